@@ -1,0 +1,58 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+
+export const DAYS_PER_WEEK = 7;
+
+/** ISO weekday numbers: Monday is 1. */
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
+export type Weekday = (typeof WEEKDAYS)[number];
+export const MONDAY_TO_FRIDAY: readonly Weekday[] = [1, 2, 3, 4, 5];
+
+/** A calendar date as `YYYY-MM-DD`. String comparison orders these chronologically. */
+export type IsoDate = string;
+
+/** Both bounds are inclusive. */
+export type DateRange = { startDate: IsoDate; endDate: IsoDate };
+
+/** `month` is 1 for January. */
+export function createDate(year: number, month: number, day: number): IsoDate {
+  return `${year}-${String(month).padStart(2, '0')}-${String(day).padStart(2, '0')}`;
+}
+
+export function splitDate(date: IsoDate): { year: number; month: number; day: number } {
+  return { year: Number(date.slice(0, 4)), month: Number(date.slice(5, 7)), day: Number(date.slice(8, 10)) };
+}
+
+/** Returns the calendar date of `instant` in the device's time zone. */
+export function getLocalDate(instant: Date): IsoDate {
+  return createDate(instant.getFullYear(), instant.getMonth() + 1, instant.getDate());
+}
+
+/** Returns the instant of a wall-clock time in the device's time zone. A negative `minute` is on the previous day. */
+export function getLocalInstant(date: IsoDate, minute: number): Date {
+  const { year, month, day } = splitDate(date);
+  return new Date(year, month - 1, day, 0, minute);
+}
+
+export function addDays(date: IsoDate, dayCount: number): IsoDate {
+  // A date-only string parses as UTC, which has no clock changes.
+  const instant = new Date(date);
+  instant.setUTCDate(instant.getUTCDate() + dayCount);
+  return createDate(instant.getUTCFullYear(), instant.getUTCMonth() + 1, instant.getUTCDate());
+}
+
+/** Returns a negative count when `toDate` precedes `fromDate`. */
+export function countDaysBetween(fromDate: IsoDate, toDate: IsoDate): number {
+  return differenceInCalendarDays(getLocalInstant(toDate, 0), getLocalInstant(fromDate, 0));
+}
+
+export function getWeekday(date: IsoDate): Weekday {
+  return (new Date(date).getUTCDay() || DAYS_PER_WEEK) as Weekday;
+}
+
+export function getMonday(date: IsoDate): IsoDate {
+  return addDays(date, 1 - getWeekday(date));
+}
+
+export function isDateInRanges(date: IsoDate, ranges: readonly DateRange[]): boolean {
+  return ranges.some((range) => range.startDate <= date && date <= range.endDate);
+}

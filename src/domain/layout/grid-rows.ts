@@ -1,0 +1,108 @@
+import type { Period } from '@/domain/schemas';
+import {
+  areRangesOverlapping,
+  getEndMin,
+  HOURS_PER_DAY,
+  MINUTES_PER_DAY,
+  MINUTES_PER_HOUR,
+  type TimeRange,
+} from '@/domain/time';
+
+/** `weight` is the row's height relative to one period or hour. An `extra` row holds classes outside the periods. */
+export type RowSpec = TimeRange & { weight: number } & (
+    { kind: 'period'; periodNumber: number } | { kind: 'hour' | 'extra' | 'break' }
+  );
+
+const DEFAULT_FIRST_HOUR = 9;
+const MIN_HOUR_ROW_COUNT = 7;
+const MIN_BREAK_DURATION_MIN = 2 * MINUTES_PER_HOUR;
+const BREAK_ROW_WEIGHT = 0.2;
+/** A class that extends past its period by less than this is drawn within the period's row. */
+const MIN_OVERHANG_MIN = 30;
+const MINUTES_PER_EXTRA_ROW = 90;
+
+function createRange(startMin: number, endMin: number): TimeRange {
+  return { startMin, durationMin: endMin - startMin };
+}
+
+function listHourRows(sessions: readonly TimeRange[]): RowSpec[] {
+  const hours = new Set<number>();
+  for (const session of sessions) {
+    const endHour = getEndMin(session) / MINUTES_PER_HOUR;
+    for (let hour = Math.floor(session.startMin / MINUTES_PER_HOUR); hour < endHour; hour++) hours.add(hour);
+  }
+  if (hours.size === 0) hours.add(DEFAULT_FIRST_HOUR);
+
+  // A single empty hour between classes keeps its row.
+  for (const hour of [...hours]) {
+    if (hours.has(hour + 2)) hours.add(hour + 1);
+  }
+  while (hours.size < MIN_HOUR_ROW_COUNT) {
+    const firstHour = Math.min(...hours);
+    const endHour = Math.max(...hours) + 1;
+    hours.add(firstHour > DEFAULT_FIRST_HOUR || endHour === HOURS_PER_DAY ? firstHour - 1 : endHour);
+  }
+  return [...hours].map((hour) => ({
+    kind: 'hour',
+    startMin: hour * MINUTES_PER_HOUR,
+    durationMin: MINUTES_PER_HOUR,
+    weight: 1,
+  }));
+}
+
+/** Returns the parts of `sessions` within `gap` that need a row. A double period crosses its gap and needs none. */
+function listPartsInGap(sessions: readonly TimeRange[], gap: TimeRange): TimeRange[] {
+  const gapEndMin = getEndMin(gap);
+  return sessions
+    .filter((session) => areRangesOverlapping(session, gap))
+    .flatMap((session) => {
+      const part = createRange(Math.max(session.startMin, gap.startMin), Math.min(getEndMin(session), gapEndMin));
+      const crossesGap = session.startMin < gap.startMin && getEndMin(session) > gapEndMin;
+      return !crossesGap && part.durationMin >= Math.min(MIN_OVERHANG_MIN, session.durationMin / 2) ? [part] : [];
+    });
+}
+
+function mergeOverlappingRanges(ranges: TimeRange[]): TimeRange[] {
+  const mergedRanges: TimeRange[] = [];
+  for (const range of sortByStart(ranges)) {
+    const previous = mergedRanges.at(-1);
+    if (previous && areRangesOverlapping(previous, range)) {
+      previous.durationMin = Math.max(getEndMin(previous), getEndMin(range)) - previous.startMin;
+    } else {
+      mergedRanges.push({ ...range });
+    }
+  }
+  return mergedRanges;
+}
+
+function listPeriodRows(sessions: readonly TimeRange[], periods: readonly Period[]): RowSpec[] {
+  const gaps = [0, ...periods.map(getEndMin)].map((startMin, index) =>
+    createRange(startMin, periods[index]?.startMin ?? MINUTES_PER_DAY),
+  );
+  const extraRows = mergeOverlappingRanges(gaps.flatMap((gap) => listPartsInGap(sessions, gap))).map(
+    (range): RowSpec => ({ ...range, kind: 'extra', weight: Math.max(1, range.durationMin / MINUTES_PER_EXTRA_ROW) }),
+  );
+  const periodRows = periods.map((period, index): RowSpec => ({
+    ...period,
+    kind: 'period',
+    periodNumber: index + 1,
+    weight: 1,
+  }));
+  return [...periodRows, ...extraRows];
+}
+
+function sortByStart<Range extends TimeRange>(ranges: readonly Range[]): Range[] {
+  return [...ranges].sort((first, second) => first.startMin - second.startMin);
+}
+
+/** Returns the grid's rows in time order: period rows when there are `periods`, otherwise hour rows. */
+export function listGridRows(sessions: readonly TimeRange[], periods: readonly Period[]): RowSpec[] {
+  const rows = sortByStart(periods.length > 0 ? listPeriodRows(sessions, periods) : listHourRows(sessions));
+  return rows.flatMap((row, index): RowSpec[] => {
+    const gap = createRange(getEndMin(row), rows[index + 1]?.startMin ?? getEndMin(row));
+    const isBreak =
+      gap.durationMin >= MIN_BREAK_DURATION_MIN &&
+      !sessions.some((session) => session.startMin < gap.startMin && getEndMin(session) > getEndMin(gap));
+    return isBreak ? [row, { ...gap, kind: 'break', weight: BREAK_ROW_WEIGHT }] : [row];
+  });
+}

@@ -1,0 +1,52 @@
+import type { AppData } from './app-data';
+
+type MergeInput = {
+  /** The empty data that was shown while storage was unreadable. */
+  base: AppData;
+  /** `base` with the user's edits. */
+  edited: AppData;
+  /** The data that storage returned on a later read. */
+  stored: AppData;
+};
+
+/** Three-way merge that keeps all of `stored` and adds each timetable and setting that the user changed in `edited`. */
+export function mergeData({ base, edited, stored }: MergeInput): AppData {
+  if (edited === base) return stored;
+
+  const changedTimetables = edited.timetables.filter(
+    (timetable) =>
+      !base.timetables.includes(timetable) || edited.sessions.some(({ timetableId }) => timetableId === timetable.id),
+  );
+  const isChanged = (timetableId: string): boolean => changedTimetables.some(({ id }) => id === timetableId);
+  // A backup that was restored into `edited` can contain the identifiers of `stored`.
+  const storedIds = new Set([...stored.timetables, ...stored.sessions].map(({ id }) => id));
+  const getUniqueId = (id: string): string => (storedIds.has(id) ? `${id}-${base.settings.activeTimetableId}` : id);
+  const pickValue = <Value>(select: (data: AppData) => Value): Value =>
+    select(edited) === select(base) ? select(stored) : select(edited);
+
+  const { activeTimetableId, remindTimetableIds } = edited.settings;
+  const timetables = changedTimetables.map((timetable) => ({ ...timetable, id: getUniqueId(timetable.id) }));
+  const sessions = edited.sessions.map((session) => ({
+    ...session,
+    id: getUniqueId(session.id),
+    timetableId: getUniqueId(session.timetableId),
+  }));
+  const vacations = edited.vacations.map((entry) => ({ ...entry, timetableId: getUniqueId(entry.timetableId) }));
+  return {
+    timetables: [...stored.timetables, ...timetables],
+    sessions: [...stored.sessions, ...sessions],
+    vacations: [...stored.vacations, ...vacations],
+    wallpaper: pickValue((data) => data.wallpaper),
+    settings: {
+      leadMin: pickValue((data) => data.settings.leadMin),
+      reminderScope: pickValue((data) => data.settings.reminderScope),
+      activeTimetableId: isChanged(activeTimetableId)
+        ? getUniqueId(activeTimetableId)
+        : stored.settings.activeTimetableId,
+      remindTimetableIds: [
+        ...stored.settings.remindTimetableIds,
+        ...remindTimetableIds.filter(isChanged).map(getUniqueId),
+      ],
+    },
+  };
+}

@@ -1,0 +1,38 @@
+import type { SessionDraft } from './schemas';
+import { areRangesOverlapping, getEndMin } from './time';
+
+export type WeeklySlot = Pick<SessionDraft, 'weekday' | 'startMin' | 'durationMin' | 'rotationWeek'>;
+
+export function compareSlots(first: WeeklySlot, second: WeeklySlot): number {
+  return first.weekday - second.weekday || first.startMin - second.startMin;
+}
+
+function isSharingWeek(first: WeeklySlot, second: WeeklySlot): boolean {
+  return first.rotationWeek === null || second.rotationWeek === null || first.rotationWeek === second.rotationWeek;
+}
+
+/** Returns the first session in `sessions` whose time range intersects `candidate` on the same weekday and week. */
+export function findOverlappingSession<Session extends WeeklySlot>(
+  candidate: WeeklySlot,
+  sessions: readonly Session[],
+): Session | undefined {
+  return sessions.find(
+    (session) =>
+      session.weekday === candidate.weekday &&
+      isSharingWeek(session, candidate) &&
+      areRangesOverlapping(session, candidate),
+  );
+}
+
+/** Sweeps `sessions` in time order, so the cost is O(n log n) and not one comparison per pair. */
+export function hasOverlap(sessions: readonly WeeklySlot[]): boolean {
+  let runningSessions: WeeklySlot[] = [];
+  for (const session of [...sessions].sort(compareSlots)) {
+    if (findOverlappingSession(session, runningSessions)) return true;
+    runningSessions = runningSessions.filter(
+      (running) => running.weekday === session.weekday && getEndMin(running) > session.startMin,
+    );
+    runningSessions.push(session);
+  }
+  return false;
+}

@@ -1,0 +1,22 @@
+export const MINUTES_PER_HOUR = 60;
+export const HOURS_PER_DAY = 24;
+export const MINUTES_PER_DAY = HOURS_PER_DAY * MINUTES_PER_HOUR;
+
+/** A half-open interval of wall-clock minutes within one day. */
+export type TimeRange = { startMin: number; durationMin: number };
+
+export function getEndMin(range: TimeRange): number {
+  return range.startMin + range.durationMin;
+}
+
+export function getMinuteOfDay(instant: Date): number {
+  return instant.getHours() * MINUTES_PER_HOUR + instant.getMinutes();
+}
+
+export function areRangesOverlapping(first: TimeRange, second: TimeRange): boolean {
+  return first.startMin < getEndMin(second) && second.startMin < getEndMin(first);
+}
+
+export function isEndingByMidnight(range: TimeRange): boolean {
+  return getEndMin(range) <= MINUTES_PER_DAY;
+}
