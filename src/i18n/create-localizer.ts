@@ -1,0 +1,66 @@
+import type { i18n as I18n } from 'i18next';
+
+import { getWeekday, splitDate } from '@/domain/date';
+import type { Locale, Localizer } from '@/domain/localizer';
+import { getEndMin, HOURS_PER_DAY, MINUTES_PER_HOUR } from '@/domain/time';
+
+const WEEKDAY_KEYS = { 1: 'mon', 2: 'tue', 3: 'wed', 4: 'thu', 5: 'fri', 6: 'sat', 7: 'sun' } as const;
+const MONTH_KEYS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'] as const;
+const NOON_HOUR = 12;
+
+function getHour(minute: number): number {
+  return Math.floor(minute / MINUTES_PER_HOUR);
+}
+
+function padNumber(value: number | string): string {
+  return String(value).padStart(2, '0');
+}
+
+export function createLocalizer(i18n: I18n, { languageTag, uses24HourClock }: Locale): Localizer {
+  const translate = i18n.getFixedT(languageTag);
+
+  function formatHour(minute: number): string {
+    return String(uses24HourClock ? getHour(minute) : getHour(minute) % NOON_HOUR || NOON_HOUR);
+  }
+
+  function formatShortTime(minute: number): string {
+    const hour = uses24HourClock ? padNumber(formatHour(minute)) : formatHour(minute);
+    return `${hour}:${padNumber(minute % MINUTES_PER_HOUR)}`;
+  }
+
+  function formatTime(minute: number): string {
+    const time = formatShortTime(minute);
+    if (uses24HourClock) return time;
+    return translate(getHour(minute) % HOURS_PER_DAY < NOON_HOUR ? 'calendar.timeAm' : 'calendar.timePm', { time });
+  }
+
+  const formatWeekday: Localizer['formatWeekday'] = (weekday, style) =>
+    translate(`calendar.weekdays.${style}.${WEEKDAY_KEYS[weekday]}`);
+
+  return {
+    uses24HourClock,
+    translate,
+    formatHour,
+    formatShortTime,
+    formatTime,
+    formatWeekday,
+    formatTimeRange: (range) => `${formatTime(range.startMin)}–${formatTime(getEndMin(range))}`,
+    formatDuration(minuteCount) {
+      const hours = getHour(minuteCount);
+      const minutes = minuteCount % MINUTES_PER_HOUR;
+      if (hours === 0) return translate('calendar.minutes', { minutes });
+      return minutes === 0
+        ? translate('calendar.hours', { hours })
+        : translate('calendar.hoursMinutes', { hours, minutes });
+    },
+    formatDate(date, style) {
+      const { year, month, day } = splitDate(date);
+      return translate(`calendar.dates.${style}`, {
+        year,
+        day,
+        month: translate(`calendar.months.${MONTH_KEYS[month - 1]!}`),
+        weekday: formatWeekday(getWeekday(date), style === 'short' ? 'short' : 'long'),
+      });
+    },
+  };
+}

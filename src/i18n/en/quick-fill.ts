@@ -1,0 +1,1 @@
+export const quickFill = {} as const;

@@ -1,0 +1,48 @@
+import type { en } from '@/i18n/en';
+import type { KoreanTranslation } from '@/i18n/translation';
+
+import { backup } from './backup';
+import { calendar } from './calendar';
+import { calendarExport } from './calendar-export';
+import { classEditor } from './class-editor';
+import { common } from './common';
+import { errors } from './errors';
+import { fileImport } from './file-import';
+import { home } from './home';
+import { linkImport } from './link-import';
+import { periods } from './periods';
+import { quickFill } from './quick-fill';
+import { reminders } from './reminders';
+import { settings } from './settings';
+import { share } from './share';
+import { shareImage } from './share-image';
+import { timetables } from './timetables';
+import { vacation } from './vacation';
+import { viewer } from './viewer';
+import { wallpaper } from './wallpaper';
+import { widgetHelp } from './widget-help';
+import { widgets } from './widgets';
+
+export const ko: KoreanTranslation<typeof en> = {
+  backup,
+  calendar,
+  calendarExport,
+  classEditor,
+  common,
+  errors,
+  fileImport,
+  home,
+  linkImport,
+  periods,
+  quickFill,
+  reminders,
+  settings,
+  share,
+  shareImage,
+  timetables,
+  vacation,
+  viewer,
+  wallpaper,
+  widgetHelp,
+  widgets,
+};

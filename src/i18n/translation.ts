@@ -1,0 +1,6 @@
+/** The keys of the English strings `Source`, without the `_one` forms, which Korean does not have. */
+export type KoreanTranslation<Source> = {
+  [Key in keyof Source as Key extends `${string}_one` ? never : Key]: Source[Key] extends string
+    ? string
+    : KoreanTranslation<Source[Key]>;
+};

@@ -1,0 +1,4 @@
+export type Clipboard = {
+  readText: () => Promise<string>;
+  writeText: (text: string) => Promise<void>;
+};

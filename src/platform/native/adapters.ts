@@ -1,0 +1,36 @@
+import type { Adapters } from '@/platform/adapters';
+
+import { createAppLifecycle } from './app-lifecycle';
+import { createClipboard } from './clipboard';
+import { createDeepLinkListener } from './deep-link-listener';
+import { createDeviceInfo } from './device-info';
+import { createFilePicker } from './file-picker';
+import { createHaptics } from './haptics';
+import { createImageExporter } from './image-exporter';
+import { createPhotoLibrary } from './photo-library';
+import { createPhotoPicker } from './photo-picker';
+import { createQrScanner } from './qr-scanner';
+import { createScheduler } from './scheduler';
+import { createShareSheet } from './share-sheet';
+import { createStorage } from './storage';
+import { createWidgetBridge } from './widget-bridge';
+
+export function createNativeAdapters(): Adapters {
+  return {
+    appLifecycle: createAppLifecycle(),
+    clipboard: createClipboard(),
+    clock: { getNow: () => new Date() },
+    deepLinkListener: createDeepLinkListener(),
+    deviceInfo: createDeviceInfo(),
+    filePicker: createFilePicker(),
+    haptics: createHaptics(),
+    imageExporter: createImageExporter(),
+    photoLibrary: createPhotoLibrary(),
+    photoPicker: createPhotoPicker(),
+    qrScanner: createQrScanner(),
+    scheduler: createScheduler(),
+    shareSheet: createShareSheet(),
+    storage: createStorage(),
+    widgetBridge: createWidgetBridge(),
+  };
+}

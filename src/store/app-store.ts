@@ -1,0 +1,103 @@
+import type { i18n as I18n } from 'i18next';
+import { shallow } from 'zustand/shallow';
+import { createStore } from 'zustand/vanilla';
+
+import { type AppData, createInitialData } from '@/domain/app-data';
+import { getLocalDate } from '@/domain/date';
+import type { Result } from '@/domain/result';
+import { endExpiredVacations } from '@/domain/vacation';
+import { createI18n } from '@/i18n/create-i18n';
+import { createLocalizer } from '@/i18n/create-localizer';
+import type { Adapters } from '@/platform/adapters';
+
+import type { AppState, StateStore } from './app-state';
+import { startMinuteTimer } from './minute-timer';
+import { createStorageSync } from './persistence';
+import { createReminderSync, type ReminderSync } from './reminder-sync';
+import { createWidgetSync } from './widget-sync';
+
+export type AppStore = {
+  state: StateStore;
+  i18n: I18n;
+  reminders: ReminderSync;
+  /** Reads storage unless it is already loaded. It never rejects: the outcome is `loadStatus`. */
+  loadState: () => Promise<void>;
+  /** Resolves when storage, reminders and widgets have processed the current state. */
+  syncAll: () => Promise<void>;
+  clearFailures: () => void;
+  /** Applies a domain function to the current data. */
+  applyEdit: (edit: (data: AppData) => AppData) => void;
+  /** Applies a domain function that can reject its input. Returns its error, or null on success. */
+  tryEdit: <Failure>(edit: (data: AppData) => Result<AppData, Failure>) => Failure | null;
+  /** Follows the clock, the locale and the foreground state. Returns a function that stops following them. */
+  watchDevice: () => () => void;
+};
+
+export function createAppStore(adapters: Adapters): AppStore {
+  const { appLifecycle, clock, deviceInfo } = adapters;
+  let locale = deviceInfo.getLocale();
+  const i18n = createI18n(locale.languageTag);
+  const state = createStore<AppState>(() => ({
+    data: createInitialData(i18n.t('common.defaultTimetableName'), clock.getNow()),
+    loadStatus: 'loading',
+    failedJobs: [],
+    now: clock.getNow(),
+    localizer: createLocalizer(i18n, locale),
+  }));
+
+  const syncStorage = createStorageSync(state, adapters);
+  const syncWidgets = createWidgetSync(state, adapters);
+  const reminders = createReminderSync(state, adapters);
+
+  async function syncAll(): Promise<void> {
+    await Promise.all([syncStorage(), reminders.syncReminders(), syncWidgets()]);
+  }
+
+  state.subscribe((current, previous) => {
+    const hasLoaded = current.loadStatus === 'loaded' && previous.loadStatus !== 'loaded';
+    if (hasLoaded || current.data !== previous.data) void syncAll();
+  });
+
+  function updateNow(): void {
+    const now = clock.getNow();
+    state.setState(({ data }) => ({ now, data: endExpiredVacations(data, getLocalDate(now)) }));
+  }
+
+  function updateLocale(): void {
+    const currentLocale = deviceInfo.getLocale();
+    if (shallow(currentLocale, locale)) return;
+    locale = currentLocale;
+    void i18n.changeLanguage(locale.languageTag);
+    state.setState({ localizer: createLocalizer(i18n, locale) });
+  }
+
+  return {
+    state,
+    i18n,
+    reminders,
+    loadState: syncStorage,
+    syncAll,
+    clearFailures: () => state.setState({ failedJobs: [] }),
+    applyEdit: (edit) => state.setState(({ data }) => ({ data: edit(data) })),
+    tryEdit(edit) {
+      const result = edit(state.getState().data);
+      if (!result.ok) return result.error;
+      state.setState({ data: result.value });
+      return null;
+    },
+    watchDevice() {
+      const stopMinuteTimer = startMinuteTimer(clock, updateNow);
+      const unsubscribe = appLifecycle.subscribeToForeground(() => {
+        updateLocale();
+        updateNow();
+        void syncAll();
+      });
+      updateLocale();
+      updateNow();
+      return () => {
+        stopMinuteTimer();
+        unsubscribe();
+      };
+    },
+  };
+}

@@ -1,0 +1,19 @@
+import type { Clock } from '@/platform/clock';
+
+const MILLISECONDS_PER_MINUTE = 60_000;
+
+/** Calls `onMinute` at the start of each minute of `clock`. Returns a function that stops the timer. */
+export function startMinuteTimer(clock: Clock, onMinute: () => void): () => void {
+  let timer: ReturnType<typeof setTimeout>;
+
+  function scheduleNextCall(): void {
+    const delayMs = MILLISECONDS_PER_MINUTE - (clock.getNow().getTime() % MILLISECONDS_PER_MINUTE);
+    timer = setTimeout(() => {
+      scheduleNextCall();
+      onMinute();
+    }, delayMs);
+  }
+
+  scheduleNextCall();
+  return () => clearTimeout(timer);
+}
