@@ -1,0 +1,71 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { type ReactElement, useContext, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import { InsideSheetContext } from './sheet/inside-sheet-context';
+import { Text } from './Text';
+import { FONT_FAMILIES, MIN_TOUCH_SIZE } from './theme/tokens';
+import { useColors } from './theme/use-colors';
+import { useAnnouncement } from './use-announcement';
+
+type TextFieldProps = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & {
+  label: string;
+  /** A `large` field is the main field of its form. */
+  size?: 'regular' | 'large';
+  error?: string | null;
+};
+
+export function TextField({ label, size = 'regular', error, ...inputProps }: TextFieldProps): ReactElement {
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  // A sheet moves above the keyboard only for its own input component.
+  const Input = useContext(InsideSheetContext) ? BottomSheetTextInput : TextInput;
+  const underlineColor = isFocused ? colors.accent : colors.line;
+  useAnnouncement(error);
+
+  return (
+    <View>
+      <Text aria-hidden variant="caption" color="textSecondary">
+        {label}
+      </Text>
+      <Input
+        aria-label={label}
+        autoCorrect={false}
+        maxFontSizeMultiplier={2}
+        placeholderTextColor={colors.textSecondary}
+        cursorColor={colors.accent}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[
+          styles.input,
+          size === 'large' && styles.large,
+          inputProps.multiline && styles.multiline,
+          { color: colors.text, borderBottomColor: error ? colors.danger : underlineColor },
+        ]}
+        {...inputProps}
+      />
+      {Boolean(error) && (
+        <Text role="alert" variant="caption" color="danger" style={styles.error}>
+          {error}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The underline shows focus, so the outline is off. The negative margin puts the touch target over the label.
+  input: {
+    minHeight: MIN_TOUCH_SIZE,
+    marginTop: -6,
+    padding: 0,
+    borderBottomWidth: 1.5,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+    fontFamily: FONT_FAMILIES.medium,
+    fontSize: 16,
+  },
+  large: { fontFamily: FONT_FAMILIES.bold, fontSize: 20 },
+  multiline: { height: 132, paddingTop: 12, textAlignVertical: 'top' },
+  error: { marginTop: 4 },
+});

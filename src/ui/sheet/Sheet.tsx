@@ -1,0 +1,106 @@
+import BottomSheet from '@gorhom/bottom-sheet';
+import { type ReactElement, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Easing } from 'react-native-reanimated';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { DiscardDialog } from '@/ui/DiscardDialog';
+import { MAX_CONTENT_WIDTH } from '@/ui/theme/tokens';
+
+import { BackdropPressContext, SheetBackdrop, SheetBackground, SheetHandle } from './SheetChrome';
+import { SheetContent, type SheetContentProps } from './SheetContent';
+import { useBackPress } from './use-back-press';
+
+const ANIMATION_CONFIG = { duration: 220, easing: Easing.out(Easing.cubic) };
+const TOP_GAP = 12;
+
+/** `close` slides the sheet out without a question, then calls `onClose`. */
+export type SheetRef = { close: () => void };
+
+type SheetProps = SheetContentProps & {
+  ref?: Ref<SheetRef>;
+  /** Called once after the sheet has slid out. The parent then unmounts it. */
+  onClose: () => void;
+  /** When true, a drag, a backdrop tap or Android's back button asks before closing. */
+  hasUnsavedChanges?: boolean;
+  /** Hides the sheet from screen readers while another sheet is above it. */
+  isCovered?: boolean;
+};
+
+/** A drag-to-dismiss sheet that is open while it is mounted. It fills its parent, so render it last in the route. */
+export function Sheet({
+  ref,
+  onClose,
+  hasUnsavedChanges = false,
+  isCovered = false,
+  ...contentProps
+}: SheetProps): ReactElement {
+  const { top } = useSafeAreaInsets();
+  const { width } = useSafeAreaFrame();
+  const bottomSheetRef = useRef<BottomSheet>(null);
+  const phaseRef = useRef<'open' | 'closing' | 'closed'>('open');
+  const [isDiscardDialogOpen, setIsDiscardDialogOpen] = useState(false);
+
+  function close(): void {
+    if (phaseRef.current === 'open') phaseRef.current = 'closing';
+    setIsDiscardDialogOpen(false);
+    Keyboard.dismiss();
+    bottomSheetRef.current?.forceClose();
+  }
+
+  function requestClose(): void {
+    if (!hasUnsavedChanges || phaseRef.current !== 'open') return close();
+    Keyboard.dismiss();
+    setIsDiscardDialogOpen(true);
+  }
+
+  function handleSlideOut(): void {
+    if (phaseRef.current === 'open' && hasUnsavedChanges) {
+      // The library ignores a snap request until it has reset its animation state, which follows this callback.
+      requestAnimationFrame(() => bottomSheetRef.current?.snapToIndex(0));
+      requestClose();
+    } else if (phaseRef.current !== 'closed') {
+      phaseRef.current = 'closed';
+      onClose();
+    }
+  }
+
+  useImperativeHandle(ref, () => ({ close }));
+  useBackPress(requestClose);
+
+  return (
+    <View
+      aria-hidden={isCovered}
+      accessibilityViewIsModal={!isCovered}
+      onAccessibilityEscape={requestClose}
+      style={styles.overlay}
+    >
+      <BackdropPressContext value={requestClose}>
+        <BottomSheet
+          ref={bottomSheetRef}
+          // An accessible container would hide its fields from VoiceOver.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          enablePanDownToClose
+          enableBlurKeyboardOnGesture
+          keyboardBlurBehavior="restore"
+          animationConfigs={ANIMATION_CONFIG}
+          topInset={top + TOP_GAP}
+          backdropComponent={SheetBackdrop}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+          onClose={handleSlideOut}
+          style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
+        >
+          <SheetContent {...contentProps} />
+        </BottomSheet>
+      </BackdropPressContext>
+      {isDiscardDialogOpen && <DiscardDialog onDiscard={close} onCancel={() => setIsDiscardDialogOpen(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', inset: 0, overflow: 'hidden' },
+});

@@ -1,0 +1,41 @@
+import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
+import { StatusBar, useColorScheme } from 'react-native';
+import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme, PaperProvider } from 'react-native-paper';
+
+import { type Colors, DARK_COLORS, FONT_FAMILIES, LIGHT_COLORS } from './tokens';
+import { ColorsContext } from './use-colors';
+
+function createPaperTheme(baseTheme: MD3Theme, colors: Colors): MD3Theme {
+  const { sheet } = colors;
+  return {
+    ...baseTheme,
+    fonts: configureFonts({ config: { fontFamily: FONT_FAMILIES.medium, fontWeight: undefined, letterSpacing: 0 } }),
+    colors: {
+      ...baseTheme.colors,
+      primary: colors.accent,
+      onPrimary: colors.onAccent,
+      background: colors.background,
+      surface: sheet,
+      surfaceVariant: colors.line,
+      onSurface: colors.text,
+      onSurfaceVariant: colors.textSecondary,
+      outlineVariant: colors.line,
+      error: colors.danger,
+      backdrop: 'rgba(0, 0, 0, 0.5)',
+      elevation: { level0: 'transparent', level1: sheet, level2: sheet, level3: sheet, level4: sheet, level5: sheet },
+    },
+  };
+}
+
+export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
+  const isDark = useColorScheme() === 'dark';
+  const colors = isDark ? DARK_COLORS : LIGHT_COLORS;
+  const paperTheme = useMemo(() => createPaperTheme(isDark ? MD3DarkTheme : MD3LightTheme, colors), [isDark, colors]);
+
+  return (
+    <ColorsContext value={colors}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+    </ColorsContext>
+  );
+}

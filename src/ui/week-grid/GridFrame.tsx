@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Weekday } from '@/domain/date';
+import { getRowLabel, type GridColumn, type GridRow } from '@/domain/layout/week-layout';
+import { joinText } from '@/domain/session-text';
+import { CompactText } from '@/ui/Text';
+import { RADII } from '@/ui/theme/tokens';
+import { useColors } from '@/ui/theme/use-colors';
+import { useLocalizer } from '@/ui/use-localizer';
+
+import { getRectStyle } from './grid-context';
+
+export function WeekdayHeader({
+  columns,
+  todayWeekday,
+}: {
+  columns: GridColumn[];
+  todayWeekday?: Weekday;
+}): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { formatWeekday } = useLocalizer();
+  return (
+    <View style={styles.header}>
+      {columns.map(({ weekday }) => {
+        const isToday = weekday === todayWeekday;
+        const accessibleName = joinText([formatWeekday(weekday, 'long'), isToday ? t('common.today') : null], ', ');
+        return (
+          <View key={weekday} accessible role="heading" aria-label={accessibleName} style={styles.headerCell}>
+            <View style={[styles.pill, isToday && { backgroundColor: colors.accent }]}>
+              <CompactText
+                variant={isToday ? 'captionBold' : 'caption'}
+                color={isToday ? 'onAccent' : 'textSecondary'}
+                numberOfLines={1}
+              >
+                {formatWeekday(weekday, 'short')}
+              </CompactText>
+            </View>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+/** The row lines with their labels. Screen readers skip them, because each block names its own time. */
+export function RowAxis({ rows, axisWidth }: { rows: GridRow[]; axisWidth: number }): ReactElement[] {
+  const colors = useColors();
+  const localizer = useLocalizer();
+  return rows.map((row) => {
+    const { number, time } = getRowLabel(row, localizer);
+    const colorStyle = { borderColor: colors.line, backgroundColor: row.kind === 'break' ? colors.surface : undefined };
+    return (
+      <View
+        key={row.startMin}
+        aria-hidden
+        style={[getRectStyle({ ...row, left: 0, width: 1 }), styles.row, colorStyle]}
+      >
+        <View style={[styles.rowLabel, row.kind === 'hour' && styles.hourLabel, { width: axisWidth }]}>
+          {number !== undefined && (
+            <CompactText variant="captionBold" color="textSecondary">
+              {number}
+            </CompactText>
+          )}
+          {time !== undefined && (
+            <CompactText variant="small" color="textSecondary">
+              {time}
+            </CompactText>
+          )}
+        </View>
+      </View>
+    );
+  });
+}
+
+export function ColumnLines({ columns }: { columns: GridColumn[] }): ReactElement[] {
+  const colors = useColors();
+  return columns.map((column) => (
+    <View
+      key={column.weekday}
+      style={[getRectStyle({ ...column, top: 0, height: 1 }), styles.column, { borderColor: colors.line }]}
+    />
+  ));
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', paddingVertical: 5 },
+  headerCell: { flex: 1, alignItems: 'center' },
+  pill: { width: '100%', maxWidth: 52, alignItems: 'center', paddingVertical: 3, borderRadius: RADII.pill },
+  row: { borderTopWidth: StyleSheet.hairlineWidth },
+  rowLabel: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  hourLabel: { justifyContent: 'flex-start', paddingTop: 3 },
+  column: { borderLeftWidth: StyleSheet.hairlineWidth },
+});

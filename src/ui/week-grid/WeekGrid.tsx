@@ -1,0 +1,51 @@
+import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import type { Weekday } from '@/domain/date';
+import type { WeekLayout } from '@/domain/layout/week-layout';
+import { MIN_TOUCH_SIZE } from '@/ui/theme/tokens';
+import { useCompactFontScale, useFontScale } from '@/ui/use-font-scale';
+import { useLayoutSize } from '@/ui/use-layout-size';
+
+import { GridSizeContext } from './grid-context';
+import { ColumnLines, RowAxis, WeekdayHeader } from './GridFrame';
+
+const AXIS_WIDTH = 38;
+const RIGHT_MARGIN = 4;
+
+type WeekGridProps = PropsWithChildren<{ layout: WeekLayout<unknown>; todayWeekday?: Weekday }>;
+
+/** The axes and lines of a week. It fills its parent, and scrolls when rows would be too short. `children` are layers. */
+export function WeekGrid({ layout, todayWeekday, children }: WeekGridProps): ReactElement {
+  const frame = useSafeAreaFrame();
+  const [viewportSize, handleLayout] = useLayoutSize();
+  const axisWidth = Math.round(AXIS_WIDTH * Math.max(1, useCompactFontScale()));
+  const minRowHeight = MIN_TOUCH_SIZE * Math.max(1, useFontScale());
+
+  const width = (viewportSize ?? frame).width - axisWidth - RIGHT_MARGIN;
+  const height = Math.max(viewportSize?.height ?? 0, layout.totalWeight * minRowHeight);
+  const bodySize = useMemo(() => ({ width, height }), [width, height]);
+
+  return (
+    <View style={styles.grid}>
+      <View style={{ marginLeft: axisWidth, marginRight: RIGHT_MARGIN }}>
+        <WeekdayHeader columns={layout.columns} todayWeekday={todayWeekday} />
+      </View>
+      <ScrollView onLayout={handleLayout} alwaysBounceVertical={false} tabIndex={0} style={styles.grid}>
+        <View style={{ height }}>
+          <RowAxis rows={layout.rows} axisWidth={axisWidth} />
+          <View style={[styles.body, { left: axisWidth }]}>
+            <ColumnLines columns={layout.columns} />
+            <GridSizeContext value={bodySize}>{children}</GridSizeContext>
+          </View>
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flex: 1 },
+  body: { position: 'absolute', top: 0, bottom: 0, right: RIGHT_MARGIN },
+});
