@@ -1,0 +1,99 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Portal } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { BackupScreen } from '@/features/backup/BackupScreen';
+import { CalendarExportScreen } from '@/features/calendar-export/CalendarExportScreen';
+import { ClassEditorSheet } from '@/features/class-editor/ClassEditorSheet';
+import { FileImportScreen } from '@/features/file-import/FileImportScreen';
+import { HomeScreen } from '@/features/home/HomeScreen';
+import { ImportPreviewScreen } from '@/features/import/ImportPreviewScreen';
+import { ImportScreen } from '@/features/import/ImportScreen';
+import { IncomingLinkHandler } from '@/features/import/IncomingLinkHandler';
+import { LinkImportScreen } from '@/features/import/LinkImportScreen';
+import { ScannerScreen } from '@/features/import/ScannerScreen';
+import { PeriodsScreen } from '@/features/periods/PeriodsScreen';
+import { QuickFillScreen } from '@/features/quick-fill/QuickFillScreen';
+import { PrivacyScreen } from '@/features/settings/PrivacyScreen';
+import { SettingsScreen } from '@/features/settings/SettingsScreen';
+import { QrCodeScreen } from '@/features/share/QrCodeScreen';
+import { SendScreen } from '@/features/share/SendScreen';
+import { ShareImageScreen } from '@/features/share/ShareImageScreen';
+import { TimetablesSheet } from '@/features/timetables/TimetablesSheet';
+import { DaysOffScreen } from '@/features/vacation/DaysOffScreen';
+import { VacationScreen } from '@/features/vacation/VacationScreen';
+import { WallpaperScreen } from '@/features/wallpaper/WallpaperScreen';
+import { WidgetHelpScreen } from '@/features/widgets/WidgetHelpScreen';
+import type { RouteParams } from '@/navigation/routes';
+import { useColors } from '@/ui/theme/use-colors';
+import { ToastHost } from '@/ui/toast/ToastHost';
+
+const Stack = createNativeStackNavigator<RouteParams>();
+
+/** A sheet animates itself over the previous screen. */
+const SHEET_OPTIONS: NativeStackNavigationOptions = { presentation: 'containedTransparentModal', animation: 'none' };
+
+/** Each route hosts its own dialogs, because a native modal covers those of the app's root view. */
+function renderScreenLayout({ children }: PropsWithChildren): ReactElement {
+  return <Portal.Host>{children}</Portal.Host>;
+}
+
+function renderSheetLayout({ children }: PropsWithChildren): ReactElement {
+  return (
+    <Portal.Host>
+      {children}
+      <ToastHost edge="top" />
+    </Portal.Host>
+  );
+}
+
+/** Home is always mounted, so it also hosts the listener for incoming links. */
+function HomeRoute(): ReactElement {
+  return (
+    <>
+      <HomeScreen />
+      <IncomingLinkHandler />
+    </>
+  );
+}
+
+export function Navigator(): ReactElement {
+  const { background } = useColors();
+  const animation = useReducedMotion() ? 'fade' : 'default';
+
+  // Metro inlines each import at its use, so `getComponent` defers a screen's modules until it first opens.
+  return (
+    <NavigationContainer
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }} screenLayout={renderScreenLayout}>
+        <Stack.Screen name="Home" component={HomeRoute} />
+        <Stack.Screen name="Periods" getComponent={() => PeriodsScreen} />
+        <Stack.Screen name="QuickFill" getComponent={() => QuickFillScreen} />
+        <Stack.Screen name="Wallpaper" getComponent={() => WallpaperScreen} />
+        <Stack.Screen name="Send" getComponent={() => SendScreen} />
+        <Stack.Screen name="QrCode" getComponent={() => QrCodeScreen} />
+        <Stack.Screen name="ShareImage" getComponent={() => ShareImageScreen} />
+        <Stack.Screen name="Import" getComponent={() => ImportScreen} />
+        <Stack.Screen name="Scanner" getComponent={() => ScannerScreen} />
+        <Stack.Screen name="LinkImport" getComponent={() => LinkImportScreen} />
+        <Stack.Screen name="ImportPreview" getComponent={() => ImportPreviewScreen} />
+        <Stack.Screen name="FileImport" getComponent={() => FileImportScreen} />
+        <Stack.Screen name="Vacation" getComponent={() => VacationScreen} />
+        <Stack.Screen name="DaysOff" getComponent={() => DaysOffScreen} />
+        <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+        <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+        <Stack.Screen name="WidgetHelp" getComponent={() => WidgetHelpScreen} />
+        <Stack.Screen name="CalendarExport" getComponent={() => CalendarExportScreen} />
+        <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
+        <Stack.Group screenOptions={SHEET_OPTIONS} screenLayout={renderSheetLayout}>
+          <Stack.Screen name="ClassEditor" getComponent={() => ClassEditorSheet} />
+          <Stack.Screen name="Timetables" getComponent={() => TimetablesSheet} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,61 @@
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
+
+import { addDays, getMonday, getWeekday, WEEKDAYS } from '@/domain/date';
+import { computeWeekLayout } from '@/domain/layout/week-layout';
+import { listOccurrences } from '@/domain/occurrences';
+import { filterByRotationWeek, getRotationWeek } from '@/domain/rotation';
+import type { Schedule } from '@/domain/schedule';
+import type { ClassSession, RotationWeek } from '@/domain/schemas';
+import { useAppNavigation } from '@/navigation/routes';
+import { useToday } from '@/store/hooks';
+import { ClassLayer } from '@/ui/week-grid/ClassLayer';
+import { WeekGrid } from '@/ui/week-grid/WeekGrid';
+
+import { CurrentClassLayer } from './CurrentClassLayer';
+import { FreeCellLayer } from './FreeCellLayer';
+import { RotationBar } from './RotationBar';
+
+export function HomeWeek({ schedule }: { schedule: Schedule }): ReactElement {
+  const navigation = useAppNavigation();
+  const today = useToday();
+  /** Null follows the current week. */
+  const [chosenWeek, setChosenWeek] = useState<RotationWeek | null>(null);
+  const currentWeek = getRotationWeek(schedule, today);
+  const shownWeek = currentWeek && (chosenWeek ?? currentWeek);
+  const isCurrentWeekShown = shownWeek === currentWeek;
+
+  const layout = useMemo(
+    () => computeWeekLayout(filterByRotationWeek(schedule.sessions, shownWeek), schedule.timetable.periods),
+    [schedule, shownWeek],
+  );
+  const weekOccurrences = useMemo(
+    () => new Set(WEEKDAYS.flatMap((weekday) => listOccurrences(schedule, addDays(getMonday(today), weekday - 1)))),
+    [schedule, today],
+  );
+  const editSession = useCallback(
+    (session: ClassSession) => navigation.navigate('ClassEditor', { sessionId: session.id }),
+    [navigation],
+  );
+
+  // During a vacation the grid is where the next term is planned, so it keeps its colours.
+  const isCancelled = (session: ClassSession): boolean =>
+    isCurrentWeekShown && !schedule.vacation && !weekOccurrences.has(session);
+
+  return (
+    <>
+      {currentWeek && shownWeek && (
+        <RotationBar
+          timetableId={schedule.timetable.id}
+          currentWeek={currentWeek}
+          shownWeek={shownWeek}
+          onShowWeek={setChosenWeek}
+        />
+      )}
+      <WeekGrid layout={layout} todayWeekday={isCurrentWeekShown ? getWeekday(today) : undefined}>
+        <FreeCellLayer layout={layout} rotationWeek={shownWeek} />
+        <ClassLayer blocks={layout.blocks} onPressSession={editSession} isCancelled={isCancelled} />
+        {isCurrentWeekShown && <CurrentClassLayer schedule={schedule} blocks={layout.blocks} />}
+      </WeekGrid>
+    </>
+  );
+}

@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '@/ui/screen/Screen';
+import { ScreenHeader } from '@/ui/screen/ScreenHeader';
+
+// SKELETON
+export function LinkImportScreen(): ReactElement {
+  return <Screen header={<ScreenHeader />} />;
+}

@@ -1,0 +1,86 @@
+import Check from 'lucide-react-native/icons/check';
+import Copy from 'lucide-react-native/icons/copy';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { listSessions } from '@/domain/schedule';
+import type { Timetable } from '@/domain/schemas';
+import { joinText } from '@/domain/session-text';
+import { getTimetableTitle } from '@/domain/timetable-edits';
+import { useAppState } from '@/store/hooks';
+import { Icon } from '@/ui/Icon';
+import { IconButton } from '@/ui/IconButton';
+import { ListRow } from '@/ui/ListRow';
+import { useIsLargeText } from '@/ui/use-font-scale';
+
+import { useDeleteTimetable } from './use-delete-timetable';
+
+type TimetableRowProps = {
+  timetable: Timetable;
+  isEditing: boolean;
+  onSelect: () => void;
+  onRename: () => void;
+  onDuplicate: () => void;
+};
+
+export function TimetableRow({
+  timetable,
+  isEditing,
+  onSelect,
+  onRename,
+  onDuplicate,
+}: TimetableRowProps): ReactElement {
+  const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
+  const deleteWithUndo = useDeleteTimetable();
+  const data = useAppState((state) => state.data);
+  const isActive = data.settings.activeTimetableId === timetable.id;
+  const title = getTimetableTitle(timetable);
+  const classCount = t('common.classCount', { count: listSessions(data, timetable.id).length });
+  const rowProps = {
+    title,
+    description: joinText([timetable.label && timetable.name, classCount]),
+    isEmphasized: isActive,
+  };
+
+  if (!isEditing) {
+    return (
+      <ListRow
+        {...rowProps}
+        role="radio"
+        isChecked={isActive}
+        trailing={isActive && <Icon icon={Check} color="accent" />}
+        onPress={onSelect}
+      />
+    );
+  }
+
+  const actions = (
+    <View style={styles.actions}>
+      <IconButton icon={Pencil} size={20} label={t('timetables.renameAction', { title })} onPress={onRename} />
+      <IconButton icon={Copy} size={20} label={t('timetables.duplicateAction', { title })} onPress={onDuplicate} />
+      {data.timetables.length > 1 && (
+        <IconButton
+          icon={Trash}
+          size={20}
+          color="danger"
+          label={t('timetables.deleteAction', { title })}
+          onPress={() => deleteWithUndo(timetable)}
+        />
+      )}
+    </View>
+  );
+  return (
+    <>
+      <ListRow {...rowProps} trailing={!isLargeText && actions} />
+      {isLargeText && actions}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', marginHorizontal: -12 },
+});
