@@ -1,0 +1,4 @@
+// SKELETON
+export function ShareSheetOverlay(): null {
+  return null;
+}

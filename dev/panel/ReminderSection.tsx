@@ -1,0 +1,4 @@
+// SKELETON
+export function ReminderSection(): null {
+  return null;
+}

@@ -1,0 +1,31 @@
+// Adds the React Native APIs that the app and its libraries call and that react-native-web does not implement.
+import { BackHandler, TextInput } from 'react-native';
+
+Object.assign(TextInput.State, { currentlyFocusedInput: () => document.querySelector('input:focus, textarea:focus') });
+
+// `findNodeHandle` throws in a browser. The sheet's text input then calls this method, and warns if it is missing.
+for (const { prototype } of [HTMLInputElement, HTMLTextAreaElement]) {
+  Object.assign(prototype, {
+    getScrollableNode(this: HTMLElement) {
+      return this;
+    },
+  });
+}
+
+// The Escape key stands in for Android's back button.
+const backPressListeners = new Set<() => boolean | null | undefined>();
+
+Object.assign(BackHandler, {
+  addEventListener(_eventName: string, listener: () => boolean | null | undefined) {
+    backPressListeners.add(listener);
+    return { remove: () => backPressListeners.delete(listener) };
+  },
+});
+
+window.addEventListener(
+  'keydown',
+  (event) => {
+    if (event.key === 'Escape') [...backPressListeners].reverse().some((listener) => listener());
+  },
+  { capture: true },
+);

@@ -1,0 +1,6 @@
+import type { QrScanner } from '@/platform/qr-scanner';
+
+// SKELETON
+export function createQrScanner(): QrScanner {
+  return {} as QrScanner;
+}
