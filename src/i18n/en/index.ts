@@ -5,6 +5,7 @@ import { classEditor } from './class-editor';
 import { common } from './common';
 import { errors } from './errors';
 import { fileImport } from './file-import';
+import { gridImport } from './grid-import';
 import { home } from './home';
 import { linkImport } from './link-import';
 import { periods } from './periods';
@@ -28,6 +29,7 @@ export const en = {
   common,
   errors,
   fileImport,
+  gridImport,
   home,
   linkImport,
   periods,

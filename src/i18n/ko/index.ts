@@ -8,6 +8,7 @@ import { classEditor } from './class-editor';
 import { common } from './common';
 import { errors } from './errors';
 import { fileImport } from './file-import';
+import { gridImport } from './grid-import';
 import { home } from './home';
 import { linkImport } from './link-import';
 import { periods } from './periods';
@@ -31,6 +32,7 @@ export const ko: KoreanTranslation<typeof en> = {
   common,
   errors,
   fileImport,
+  gridImport,
   home,
   linkImport,
   periods,
