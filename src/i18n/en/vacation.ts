@@ -1,1 +1,4 @@
-export const vacation = {} as const;
+export const vacation = {
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+} as const;
