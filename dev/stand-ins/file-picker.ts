@@ -1,6 +1,25 @@
-import type { FilePicker } from '@/platform/file-picker';
+import { createPickResult, type FilePicker } from '@/platform/file-picker';
 
-// SKELETON
+import { throwIfFailing } from '../device-state';
+
+function openFileDialog(): Promise<File | undefined> {
+  return new Promise((resolve) => {
+    const input = document.createElement('input');
+    input.type = 'file';
+    input.onchange = () => resolve(input.files?.[0]);
+    input.oncancel = () => resolve(undefined);
+    input.click();
+  });
+}
+
 export function createFilePicker(): FilePicker {
-  return {} as FilePicker;
+  return {
+    async pickTextFile(maxByteCount) {
+      throwIfFailing('filePicker');
+      const file = await openFileDialog();
+      if (!file) return { status: 'cancelled' };
+      if (file.size > maxByteCount) return { status: 'tooLarge' };
+      return createPickResult(file.name, await file.text());
+    },
+  };
 }

@@ -1,4 +1,8 @@
-// SKELETON
+/** Assign `result`, such as `{ status: 'picked', fileName, text }`, before the app opens the picker. */
 export function createFakeFilePicker() {
-  return {};
+  const filePicker = {
+    result: { status: 'cancelled' },
+    pickTextFile: jest.fn(async () => filePicker.result),
+  };
+  return filePicker;
 }
