@@ -29,6 +29,7 @@ export function createStandIns(): Adapters {
     photoPicker: createPhotoPicker(),
     qrScanner: createQrScanner(),
     scheduler: createScheduler(),
+    shareBaseUrl: `${location.origin}/viewer/`,
     shareSheet: createShareSheet(),
     storage: createStorage(),
     widgetBridge: createWidgetBridge(),

@@ -28,6 +28,8 @@ export type Adapters = {
   photoPicker: PhotoPicker;
   qrScanner: QrScanner;
   scheduler: Scheduler;
+  /** The part of a shared link before `#`. */
+  shareBaseUrl: string;
   shareSheet: ShareSheet;
   storage: KeyValueStorage;
   widgetBridge: WidgetBridge;

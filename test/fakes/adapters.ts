@@ -55,6 +55,7 @@ export function createFakeAdapters({ now = NOW, platform = 'ios', languageTag = 
     photoPicker: createFakePhotoPicker(),
     qrScanner: createFakeQrScanner(),
     scheduler: createFakeScheduler(),
+    shareBaseUrl: 'weekglass://import',
     shareSheet: createFakeShareSheet(),
     storage: createFakeStorage(),
     widgetBridge: createFakeWidgetBridge(),

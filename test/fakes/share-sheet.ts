@@ -1,4 +1,7 @@
-// SKELETON
 export function createFakeShareSheet() {
-  return {};
+  return {
+    shareText: jest.fn(async () => {}),
+    shareFile: jest.fn(async () => {}),
+    shareTextFile: jest.fn(async () => {}),
+  };
 }

@@ -1,3 +1,4 @@
+import { config } from '@/config';
 import type { Adapters } from '@/platform/adapters';
 
 import { createAppLifecycle } from './app-lifecycle';
@@ -29,6 +30,7 @@ export function createNativeAdapters(): Adapters {
     photoPicker: createPhotoPicker(),
     qrScanner: createQrScanner(),
     scheduler: createScheduler(),
+    shareBaseUrl: config.shareBaseUrl,
     shareSheet: createShareSheet(),
     storage: createStorage(),
     widgetBridge: createWidgetBridge(),

@@ -1,6 +1,36 @@
-import type { ShareSheet } from '@/platform/share-sheet';
+import { CachesDirectoryPath, copyFile, mkdir, unlink, writeFile } from '@dr.pogodin/react-native-fs';
+import { Share } from 'react-native';
+import FileShare from 'react-native-share';
 
-// SKELETON
+import { createId } from '@/domain/id';
+import type { SharedFile, ShareSheet } from '@/platform/share-sheet';
+
+/** A file name can contain a term name, which is user text. */
+const RESERVED_FILE_NAME_CHARACTERS = /[/\\:*?"<>|#%]/g;
+
 export function createShareSheet(): ShareSheet {
-  return {} as ShareSheet;
+  const sharedDirectory = `${CachesDirectoryPath}/shared`;
+  // The receiving app reads a file after the sheet has closed, so shared files stay until the next launch.
+  // `unlink` rejects when the directory does not exist.
+  const cleanup = unlink(sharedDirectory).catch(() => {});
+
+  async function openFileShare(file: SharedFile, writeContent: (path: string) => Promise<void>): Promise<void> {
+    await cleanup;
+    const fileName = file.fileName.replace(RESERVED_FILE_NAME_CHARACTERS, '_');
+    // One directory for each share keeps the file name without overwriting a file that is still being read.
+    const outputDirectory = `${sharedDirectory}/${createId()}`;
+    await mkdir(outputDirectory);
+    await writeContent(`${outputDirectory}/${fileName}`);
+    // React Native's Share sends only text on Android.
+    const url = encodeURI(`file://${outputDirectory}/${fileName}`);
+    await FileShare.open({ url, type: file.mimeType, failOnCancel: false });
+  }
+
+  return {
+    async shareText(text) {
+      await Share.share({ message: text });
+    },
+    shareFile: (file) => openFileShare(file, (path) => copyFile(file.uri, path)),
+    shareTextFile: (file) => openFileShare(file, (path) => writeFile(path, file.text, 'utf8')),
+  };
 }
