@@ -1,0 +1,54 @@
+import ICAL from 'ical.js';
+
+import { getLocalDate, type IsoDate } from '@/domain/date';
+import type { Schedule } from '@/domain/schedule';
+import { joinText } from '@/domain/session-text';
+import { getEndMin } from '@/domain/time';
+
+import { type ClassSeries, findWeeklyRule, listClassSeries } from './class-series';
+import { createTextProperty, formatDateTime, type JcalComponent, type JcalProperty } from './jcal';
+import { createTimeZoneComponent } from './time-zone';
+
+/** `timeZoneId` is the IANA name of the device's time zone. */
+type ExportOptions = { endDate: IsoDate; now: Date; timeZoneId: string };
+
+const WEEKDAY_CODES = { 1: 'MO', 2: 'TU', 3: 'WE', 4: 'TH', 5: 'FR', 6: 'SA', 7: 'SU' } as const;
+
+function createEvent(series: ClassSeries, { now, timeZoneId }: ExportOptions): JcalComponent {
+  const { session, dates } = series;
+  const { weekInterval, instanceCount, excludedDates } = findWeeklyRule(series);
+  const rule = { freq: 'WEEKLY', interval: weekInterval, count: instanceCount, byday: WEEKDAY_CODES[session.weekday] };
+  const texts = {
+    uid: `${session.id}@weekglass`,
+    summary: session.subject,
+    location: session.location,
+    description: joinText([session.teacher, session.note], '\n'),
+  };
+
+  // Times name their zone: a rule in UTC drifts at a clock change, and Google Calendar has no floating times.
+  function createTimeProperty(name: string, date: IsoDate, minute: number): JcalProperty {
+    return [name, { tzid: timeZoneId }, 'date-time', formatDateTime(date, minute)];
+  }
+
+  const properties: JcalProperty[] = [
+    ...Object.entries(texts).flatMap(([name, text]) => (text === '' ? [] : [createTextProperty(name, text)])),
+    ['dtstamp', {}, 'date-time', now.toISOString().replace(/\.\d+/, '')],
+    createTimeProperty('dtstart', dates[0], session.startMin),
+    createTimeProperty('dtend', dates[0], getEndMin(session)),
+    ['rrule', {}, 'recur', rule],
+    ...excludedDates.map((date) => createTimeProperty('exdate', date, session.startMin)),
+  ];
+  return ['vevent', properties, []];
+}
+
+/** Returns an iCalendar file with one recurring event per class, from the date of `now` to `endDate` inclusive. */
+export function buildCalendarFile(schedule: Schedule, options: ExportOptions): string {
+  const range = { startDate: getLocalDate(options.now), endDate: options.endDate };
+  const properties: JcalProperty[] = [
+    createTextProperty('version', '2.0'),
+    createTextProperty('prodid', '-//Weekglass//Timetable//EN'),
+    createTextProperty('x-wr-calname', schedule.timetable.name),
+  ];
+  const events = listClassSeries(schedule, range).map((series) => createEvent(series, options));
+  return ICAL.stringify(['vcalendar', properties, [createTimeZoneComponent(options.timeZoneId, range), ...events]]);
+}
