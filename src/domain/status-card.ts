@@ -1,11 +1,11 @@
-import { countDaysBetween, DAYS_PER_WEEK, getLocalDate, isDateInRanges, type IsoDate } from './date';
+import { countDaysBetween, DAYS_PER_WEEK, getLocalDate, getWeekday, isDateInRanges, type IsoDate } from './date';
 import { getDayStatus } from './day-status';
 import type { Localizer } from './localizer';
 import { findNextOccurrence, listOccurrences, type Occurrence } from './occurrences';
 import type { Schedule } from './schedule';
 import type { ClassSession } from './schemas';
 import { joinText } from './session-text';
-import { getEndMin, getMinuteOfDay, MINUTES_PER_HOUR } from './time';
+import { getEndMin, getMinuteOfDay, MINUTES_PER_HOUR, type TimeRange } from './time';
 
 export type StatusCardContent = {
   title: string;
@@ -40,14 +40,18 @@ function describeCurrentClass(
   };
 }
 
-/** Before the first class, the countdown bar covers the last hour. */
+/** Returns the minute at which the countdown bar to `next` starts. Before the first class it covers the last hour. */
+export function getWaitStartMin(previous: TimeRange | undefined, next: TimeRange): number {
+  return previous ? getEndMin(previous) : next.startMin - MINUTES_PER_HOUR;
+}
+
 function describeUpcomingClass(
   previous: ClassSession | undefined,
   next: ClassSession,
   minute: number,
   { translate, formatTime, formatDuration }: Localizer,
 ): StatusCardContent {
-  const waitStartMin = previous ? getEndMin(previous) : next.startMin - MINUTES_PER_HOUR;
+  const waitStartMin = getWaitStartMin(previous, next);
   return {
     title: joinText([next.subject, next.location]),
     description: translate(previous ? 'home.status.break' : 'home.status.firstClass'),
@@ -60,19 +64,29 @@ function describeUpcomingClass(
   };
 }
 
-function describeDay({ date, session }: Occurrence, today: IsoDate, localizer: Localizer): string {
-  const dayCount = countDaysBetween(today, date);
+/** Names `date`, which is `dayCount` days ahead: `tomorrow`, `Monday`, or from a week ahead `Mon 22 March`. */
+export function describeUpcomingDay(date: IsoDate, dayCount: number, localizer: Localizer): string {
   if (dayCount === 1) return localizer.translate('home.status.tomorrow');
   return dayCount < DAYS_PER_WEEK
-    ? localizer.formatWeekday(session.weekday, 'long')
+    ? localizer.formatWeekday(getWeekday(date), 'long')
     : localizer.formatDate(date, 'short');
+}
+
+/** Returns the reason why no class remains on `date`. */
+export function describeIdleDay(
+  schedule: Schedule,
+  date: IsoDate,
+  phase: 'done' | 'noClasses',
+  localizer: Localizer,
+): string {
+  return localizer.translate(`home.status.${isDateInRanges(date, schedule.excludedDateRanges) ? 'dayOff' : phase}`);
 }
 
 function describeLaterClass(next: Occurrence | null, today: IsoDate, localizer: Localizer): string {
   if (!next) return localizer.translate('home.status.nothingAhead');
   return localizer.translate('home.status.nextLater', {
     name: next.session.subject,
-    day: describeDay(next, today, localizer),
+    day: describeUpcomingDay(next.date, countDaysBetween(today, next.date), localizer),
     time: localizer.formatTime(next.session.startMin),
   });
 }
@@ -92,9 +106,8 @@ export function buildStatusCard(schedule: Schedule, now: Date, localizer: Locali
     case 'done':
     case 'noClasses': {
       const next = findNextOccurrence(schedule, today, minute);
-      const titleKey = isDateInRanges(today, schedule.excludedDateRanges) ? 'dayOff' : status.phase;
       return {
-        title: localizer.translate(`home.status.${titleKey}`),
+        title: describeIdleDay(schedule, today, status.phase, localizer),
         description: describeLaterClass(next, today, localizer),
         color: next?.session.color ?? null,
         countdown: null,

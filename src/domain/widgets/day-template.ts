@@ -1,0 +1,79 @@
+import type { Weekday } from '@/domain/date';
+import type { Localizer } from '@/domain/localizer';
+import type { ClassSession, Period } from '@/domain/schemas';
+import { joinText } from '@/domain/session-text';
+import { getEndMin, MINUTES_PER_HOUR, type TimeRange } from '@/domain/time';
+
+import type { BuildContext } from './build-context';
+import { listClassEntries } from './class-entries';
+import { roundFraction } from './fraction';
+import type { WidgetDayTemplate, WidgetRow, WidgetTick } from './snapshot-format';
+
+const MINUTES_PER_DIAL = 12 * MINUTES_PER_HOUR;
+const DEGREES_PER_MINUTE = 360 / MINUTES_PER_DIAL;
+const MAX_TICK_COUNT = 9;
+/** A tick's text starts at its fraction, so a tick beyond this one would be clipped. */
+const MAX_TICK_LEFT = 0.95;
+
+function listTicks(axis: TimeRange, { formatHour }: Localizer): WidgetTick[] {
+  const stepMin = Math.ceil(axis.durationMin / MINUTES_PER_HOUR / MAX_TICK_COUNT) * MINUTES_PER_HOUR;
+  const ticks: WidgetTick[] = [];
+  for (let offsetMin = 0; offsetMin <= axis.durationMin * MAX_TICK_LEFT; offsetMin += stepMin) {
+    ticks.push({ text: formatHour(axis.startMin + offsetMin), left: roundFraction(offsetMin / axis.durationMin) });
+  }
+  return ticks;
+}
+
+function buildRow(session: ClassSession, axis: TimeRange, { localizer, getTextColor }: BuildContext): WidgetRow {
+  return {
+    sessionId: session.id,
+    subject: session.subject,
+    location: session.location,
+    startText: localizer.formatTime(session.startMin),
+    endText: localizer.formatTime(getEndMin(session)),
+    color: session.color,
+    textColor: getTextColor(session.color),
+    left: roundFraction((session.startMin - axis.startMin) / axis.durationMin),
+    width: roundFraction(session.durationMin / axis.durationMin),
+    startAngle: (session.startMin % MINUTES_PER_DIAL) * DEGREES_PER_MINUTE,
+    sweepAngle: session.durationMin * DEGREES_PER_MINUTE,
+  };
+}
+
+/** The timeline runs from the full hour before the first class to the end of the last class. */
+function layOutDay(
+  sessions: ClassSession[],
+  context: BuildContext,
+): Pick<WidgetDayTemplate, 'rangeText' | 'rows' | 'ticks'> {
+  const first = sessions[0];
+  const last = sessions.at(-1);
+  if (!first || !last) return { rangeText: '', rows: [], ticks: [] };
+  const createRangeFrom = (startMin: number): TimeRange => ({ startMin, durationMin: getEndMin(last) - startMin });
+  const axis = createRangeFrom(first.startMin - (first.startMin % MINUTES_PER_HOUR));
+  return {
+    rangeText: context.localizer.formatTimeRange(createRangeFrom(first.startMin)),
+    rows: sessions.map((session) => buildRow(session, axis, context)),
+    ticks: listTicks(axis, context.localizer),
+  };
+}
+
+/** `sessions` are one day's occurrences in time order. */
+export function buildDayTemplate(
+  weekday: Weekday,
+  sessions: ClassSession[],
+  periods: Period[],
+  context: BuildContext,
+): WidgetDayTemplate {
+  const { translate, formatWeekday } = context.localizer;
+  const count = sessions.length;
+  const weekdayText = formatWeekday(weekday, 'long');
+  const layout = layOutDay(sessions, context);
+  return {
+    weekday,
+    weekdayText,
+    countUnit: translate('widgets.countUnit', { count }),
+    spokenText: `${joinText([weekdayText, translate('common.classCount', { count }), layout.rangeText], ', ')}.`,
+    ...layout,
+    entries: listClassEntries(sessions, periods, context.localizer),
+  };
+}

@@ -1,0 +1,6 @@
+const PRECISION = 10_000;
+
+/** Rounds to four decimals, which is below one pixel on any widget and keeps the JSON short. */
+export function roundFraction(fraction: number): number {
+  return Math.round(fraction * PRECISION) / PRECISION;
+}

@@ -1,0 +1,75 @@
+import type { AppData } from '@/domain/app-data';
+import { addDays, getLocalDate } from '@/domain/date';
+import type { Localizer } from '@/domain/localizer';
+import { buildSchedule } from '@/domain/schedule';
+import type { ClassSession } from '@/domain/schemas';
+
+import { getEpochDay } from './epoch';
+import { findCachedTimetable, getBuildContext, type SnapshotCache } from './snapshot-cache';
+import { WIDGET_SCHEMA_VERSION, type WidgetLabels, type WidgetSession, type WidgetSnapshot } from './snapshot-format';
+import { buildWidgetTimetable } from './widget-timetable';
+
+/** A change of time zone can move the local date back by up to two days. */
+const PAST_DAY_COUNT = 2;
+
+type BuildOptions = {
+  /** Pass the same object to each build, so that unchanged timetables are reused. */
+  cache?: SnapshotCache;
+  /** Awaited before each timetable that has to be built, so that the caller can yield to the user interface. */
+  waitForIdle?: () => Promise<void>;
+};
+
+function buildLabels({ translate }: Localizer): WidgetLabels {
+  return {
+    today: translate('widgets.today'),
+    countCaption: translate('common.today'),
+    boardTime: translate('widgets.board.time'),
+    boardSubject: translate('widgets.board.subject'),
+    boardLocation: translate('widgets.board.location'),
+    boardStatus: translate('widgets.board.status'),
+    statusCurrent: translate('widgets.status.current'),
+    statusNext: translate('widgets.status.next'),
+    statusLater: translate('widgets.status.later'),
+  };
+}
+
+function pickWidgetFields({ subject, location, weekday, startMin, durationMin, color }: ClassSession): WidgetSession {
+  return { subject, location, weekday, startMin, durationMin, color };
+}
+
+/** Returns everything that the widgets draw for 400 days, translated and laid out. */
+export async function buildWidgetSnapshot(
+  data: AppData,
+  now: Date,
+  localizer: Localizer,
+  { cache = {}, waitForIdle }: BuildOptions = {},
+): Promise<WidgetSnapshot> {
+  const firstDate = addDays(getLocalDate(now), -PAST_DAY_COUNT);
+  const context = getBuildContext(cache, firstDate, localizer);
+  const builds = [];
+  for (const { id } of data.timetables) {
+    const schedule = buildSchedule(data, id);
+    let timetable = findCachedTimetable(cache, schedule, context);
+    if (!timetable) {
+      await waitForIdle?.();
+      timetable = buildWidgetTimetable(schedule, context);
+    }
+    builds.push({ schedule, context, timetable });
+  }
+  cache.builds = builds;
+
+  const { activeTimetableId } = data.settings;
+  const activeSchedule = buildSchedule(data, activeTimetableId);
+  return {
+    schemaVersion: WIDGET_SCHEMA_VERSION,
+    generatedAt: now.toISOString(),
+    timetableName: activeSchedule.timetable.name,
+    sessions: activeSchedule.sessions.map(pickWidgetFields),
+    vacationResumeDate: activeSchedule.vacation?.resumeDate ?? null,
+    activeTimetableId,
+    firstEpochDay: getEpochDay(firstDate),
+    dateTexts: context.days.map(({ date }) => context.localizer.formatDate(date, 'full')),
+    labels: buildLabels(context.localizer),
+    timetables: builds.map(({ timetable }) => timetable),
+  };
+}
