@@ -28,7 +28,6 @@ import { WallpaperScreen } from '@/features/wallpaper/WallpaperScreen';
 import { WidgetHelpScreen } from '@/features/widgets/WidgetHelpScreen';
 import type { RouteParams } from '@/navigation/routes';
 import { useColors } from '@/ui/theme/use-colors';
-import { ToastHost } from '@/ui/toast/ToastHost';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
@@ -38,15 +37,6 @@ const SHEET_OPTIONS: NativeStackNavigationOptions = { presentation: 'containedTr
 /** Each route hosts its own dialogs, because a native modal covers those of the app's root view. */
 function renderScreenLayout({ children }: PropsWithChildren): ReactElement {
   return <Portal.Host>{children}</Portal.Host>;
-}
-
-function renderSheetLayout({ children }: PropsWithChildren): ReactElement {
-  return (
-    <Portal.Host>
-      {children}
-      <ToastHost edge="top" />
-    </Portal.Host>
-  );
 }
 
 /** Home is always mounted, so it also hosts the listener for incoming links. */
@@ -89,7 +79,7 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="WidgetHelp" getComponent={() => WidgetHelpScreen} />
         <Stack.Screen name="CalendarExport" getComponent={() => CalendarExportScreen} />
         <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
-        <Stack.Group screenOptions={SHEET_OPTIONS} screenLayout={renderSheetLayout}>
+        <Stack.Group screenOptions={SHEET_OPTIONS}>
           <Stack.Screen name="ClassEditor" getComponent={() => ClassEditorSheet} />
           <Stack.Screen name="Timetables" getComponent={() => TimetablesSheet} />
         </Stack.Group>

@@ -6,6 +6,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 
 import { DiscardDialog } from '@/ui/DiscardDialog';
 import { MAX_CONTENT_WIDTH } from '@/ui/theme/tokens';
+import { ToastHost } from '@/ui/toast/ToastHost';
 
 import { BackdropPressContext, SheetBackdrop, SheetBackground, SheetHandle } from './SheetChrome';
 import { SheetContent, type SheetContentProps } from './SheetContent';
@@ -96,6 +97,7 @@ export function Sheet({
           <SheetContent {...contentProps} />
         </BottomSheet>
       </BackdropPressContext>
+      <ToastHost edge="top" />
       {isDiscardDialogOpen && <DiscardDialog onDiscard={close} onCancel={() => setIsDiscardDialogOpen(false)} />}
     </View>
   );

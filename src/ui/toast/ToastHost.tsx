@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useCallback, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -33,13 +33,15 @@ function ToastCard({ toast }: { toast: Toast }): ReactElement {
   );
 }
 
-/** Shows the toasts on the focused route. Each route has a host, because a native modal covers the app's root view. */
+/** Each screen and sheet has a host, because a modal hides the app's root view from sight and from screen readers. */
 export function ToastHost({ edge }: { edge: 'top' | 'bottom' }): ReactElement | null {
-  const { toasts } = useStore(useToastStore().state);
+  const { state, registerHost } = useToastStore();
+  const { toasts, hostIds } = useStore(state);
   const inverseColors = useColors() === LIGHT_COLORS ? DARK_COLORS : LIGHT_COLORS;
   const { top } = useSafeAreaInsets();
-  const isFocused = useIsFocused();
-  if (!isFocused || toasts.length === 0) return null;
+  const hostId = useId();
+  useFocusEffect(useCallback(() => registerHost(hostId), [registerHost, hostId]));
+  if (hostIds.at(-1) !== hostId || toasts.length === 0) return null;
 
   return (
     <ColorsContext value={inverseColors}>

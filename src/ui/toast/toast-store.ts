@@ -13,15 +13,23 @@ export type ToastOptions = {
 
 export type Toast = ToastOptions & { id: string; timer: ReturnType<typeof setTimeout> };
 
+type ToastState = {
+  toasts: Toast[];
+  /** The mounted hosts of the focused route, in mount order. The last one is on top and shows the toasts. */
+  hostIds: string[];
+};
+
 export type ToastStore = {
-  state: StoreApi<{ toasts: Toast[] }>;
+  state: StoreApi<ToastState>;
   showToast: (options: ToastOptions) => void;
   closeToast: (toast: Toast) => void;
+  /** Returns a function that unregisters the host. */
+  registerHost: (hostId: string) => () => void;
   cancelTimers: () => void;
 };
 
 export function createToastStore(): ToastStore {
-  const state = createStore<{ toasts: Toast[] }>(() => ({ toasts: [] }));
+  const state = createStore<ToastState>(() => ({ toasts: [], hostIds: [] }));
 
   function closeToast(toast: Toast): void {
     const { toasts } = state.getState();
@@ -39,9 +47,14 @@ export function createToastStore(): ToastStore {
     state.setState(({ toasts }) => ({ toasts: [...toasts, toast] }));
   }
 
+  function registerHost(hostId: string): () => void {
+    state.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
+    return () => state.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
+  }
+
   function cancelTimers(): void {
     for (const { timer } of state.getState().toasts) clearTimeout(timer);
   }
 
-  return { state, showToast, closeToast, cancelTimers };
+  return { state, showToast, closeToast, registerHost, cancelTimers };
 }
