@@ -1,0 +1,141 @@
+import { createFakeAdapters } from '@test/fakes/adapters';
+import { buildData, buildSession, buildSessionDraft, NOW } from '@test/support/builders';
+import { launchStore } from '@test/support/launch-store';
+
+import { addSessions, deleteSession } from '@/domain/session-edits';
+import { encodeStorage } from '@/domain/storage-format';
+
+const MATH = buildSession();
+const DATA = buildData({ sessions: [MATH] });
+const RECOVERY_KEY = `recovery.${NOW.toISOString()}`;
+
+/** Launches with `DATA` in storage, except for the raw values in `entries`. */
+function launchWithStorage({ entries = {}, isReadFailing = false }) {
+  const adapters = createFakeAdapters();
+  Object.assign(adapters.storage, { entries: { ...encodeStorage(DATA), ...entries }, isReadFailing });
+  return launchStore({ adapters });
+}
+
+async function addArtClass(store) {
+  store.tryEdit((data) =>
+    addSessions(data, data.settings.activeTimetableId, [buildSessionDraft({ subject: 'Art', weekday: 2 })]),
+  );
+  await store.syncAll();
+}
+
+async function listSubjectsAfterRestart(adapters) {
+  const { getData } = await launchStore({ adapters });
+  return getData().sessions.map(({ subject }) => subject);
+}
+
+test('a fresh install keeps its timetable id across a restart', async () => {
+  const firstLaunch = await launchStore();
+
+  const secondLaunch = await launchStore({ adapters: firstLaunch.adapters });
+
+  expect(secondLaunch.getData()).toEqual(firstLaunch.getData());
+});
+
+test('writes an edit as one transaction of the changed keys', async () => {
+  const { store, adapters } = await launchStore({ data: DATA });
+  const setMany = jest.spyOn(adapters.storage, 'setMany');
+
+  await addArtClass(store);
+
+  expect(setMany.mock.calls).toEqual([[{ schemaVersion: '1', sessions: expect.stringContaining('Art') }]]);
+});
+
+test('purges a class that was deleted just before the app was killed', async () => {
+  const { adapters } = await launchStore({ data: deleteSession(DATA, MATH.id, NOW) });
+
+  expect(adapters.storage.entries.sessions).toBe('[]');
+});
+
+describe('when a write fails', () => {
+  async function launchWithFailedWrite() {
+    const app = await launchStore({ data: DATA });
+    app.adapters.storage.isWriteFailing = true;
+    await addArtClass(app.store);
+    return app;
+  }
+
+  test('reports it and keeps the edit in memory', async () => {
+    const { store } = await launchWithFailedWrite();
+
+    expect(store.state.getState()).toMatchObject({
+      failedJobs: ['storage'],
+      data: { sessions: [MATH, { subject: 'Art' }] },
+    });
+  });
+
+  test('the next synchronisation stores the edit', async () => {
+    const { store, adapters } = await launchWithFailedWrite();
+
+    adapters.storage.isWriteFailing = false;
+    await store.syncAll();
+
+    expect(await listSubjectsAfterRestart(adapters)).toEqual(['Math', 'Art']);
+  });
+});
+
+describe.each([
+  ['the read fails', { isReadFailing: true }],
+  ['sessions are not JSON', { entries: { sessions: '[{"subj' } }],
+  ['timetables do not match their schema', { entries: { timetables: '[{"id":1}]' } }],
+  ['the schema version is newer', { entries: { schemaVersion: '2' } }],
+])('when %s', (_condition, storageOptions) => {
+  test('shows an empty timetable', async () => {
+    const { store } = await launchWithStorage(storageOptions);
+
+    expect(store.state.getState()).toMatchObject({ loadStatus: 'unreadable', data: { sessions: [] } });
+  });
+
+  test('writes nothing', async () => {
+    const { adapters } = await launchWithStorage(storageOptions);
+
+    expect(adapters.storage.writeCount).toBe(0);
+  });
+});
+
+describe('after a failed read', () => {
+  test('loading again restores the stored data', async () => {
+    const { store, adapters, getData } = await launchWithStorage({ isReadFailing: true });
+
+    adapters.storage.isReadFailing = false;
+    await store.loadState();
+
+    expect(getData()).toEqual(DATA);
+  });
+
+  test('the first edit is stored beside the data that now loads', async () => {
+    const { store, adapters } = await launchWithStorage({ isReadFailing: true });
+
+    adapters.storage.isReadFailing = false;
+    await addArtClass(store);
+
+    expect(await listSubjectsAfterRestart(adapters)).toEqual(['Math', 'Art']);
+  });
+
+  test('another failed read fails the write of the first edit', async () => {
+    const { store, adapters } = await launchWithStorage({ isReadFailing: true });
+
+    await addArtClass(store);
+
+    expect(adapters.storage.writeCount).toBe(0);
+    expect(store.state.getState().failedJobs).toEqual(['storage']);
+  });
+});
+
+test.each(['sessions', 'settings'])('the first edit copies unparsable %s to a recovery key', async (key) => {
+  const { store, adapters } = await launchWithStorage({ entries: { [key]: '{broken' } });
+
+  await addArtClass(store);
+
+  expect(JSON.parse(adapters.storage.entries[RECOVERY_KEY])).toEqual({ ...encodeStorage(DATA), [key]: '{broken' });
+});
+
+test.each(['settings', 'vacations', 'wallpaper'])('invalid %s never discard classes', async (key) => {
+  const { getData } = await launchWithStorage({ entries: { [key]: '42' } });
+
+  expect(getData().sessions).toEqual([MATH]);
+});
