@@ -23,6 +23,7 @@ export function createDeviceInfo(): DeviceInfo {
     getPixelRatio: () => getScreen().pixelRatio,
     isTablet: () => getScreen().isTablet,
     getLocale: () => ({ languageTag: navigator.language, uses24HourClock: deviceState.getState().hourCycle === 24 }),
+    getTimeZoneId: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
     getAppVersion: () => version,
     // Stands in for a user who opens the system settings, allows everything and returns.
     openAppSettings: async () =>

@@ -9,6 +9,8 @@ export type DeviceInfo = {
   getPixelRatio: () => number;
   isTablet: () => boolean;
   getLocale: () => Locale;
+  /** The IANA name, such as `Asia/Seoul`. */
+  getTimeZoneId: () => string;
   getAppVersion: () => string;
   /** Opens this app's page in the system settings. */
   openAppSettings: () => Promise<void>;

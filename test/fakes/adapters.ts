@@ -45,6 +45,7 @@ export function createFakeAdapters({ now = NOW, platform = 'ios', languageTag = 
       getPixelRatio: () => 3,
       isTablet: () => false,
       getLocale: () => ({ languageTag, uses24HourClock }),
+      getTimeZoneId: () => 'Europe/Berlin',
       getAppVersion: () => '1.2.3',
       openAppSettings: jest.fn(async () => {}),
     },

@@ -1,5 +1,5 @@
 import { Dimensions, Linking, PixelRatio, Platform } from 'react-native';
-import { findBestLanguageTag, uses24HourClock } from 'react-native-localize';
+import { findBestLanguageTag, getTimeZone, uses24HourClock } from 'react-native-localize';
 
 import type { Size } from '@/domain/layout/fit-text';
 import { LANGUAGES } from '@/i18n/create-i18n';
@@ -37,6 +37,7 @@ export function createDeviceInfo(): DeviceInfo {
       languageTag: findBestLanguageTag(LANGUAGES)?.languageTag ?? 'en',
       uses24HourClock: uses24HourClock(),
     }),
+    getTimeZoneId: getTimeZone,
     getAppVersion: () => NativeWeekglass.getConstants().appVersion,
     openAppSettings: () => Linking.openSettings(),
   };
