@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
     paddingRight: 16,
     paddingBottom: 2,
   },
-  selector: { flexGrow: 1, maxWidth: 260 },
+  selector: { flexGrow: 1, flexBasis: 160, maxWidth: 260 },
 });

@@ -13,36 +13,33 @@ import { useLocalizer } from '@/ui/use-localizer';
 export function StatusCard({ schedule }: { schedule: Schedule }): ReactElement {
   const colors = useColors();
   const now = useAppState((state) => state.now);
-  const titleLineCount = useIsLargeText() ? 2 : 1;
+  const isLargeText = useIsLargeText();
   const { title, description, color, countdown } = buildStatusCard(schedule, now, useLocalizer());
 
   return (
     <View accessible style={[styles.card, { backgroundColor: colors.surface }]}>
       <View style={styles.row}>
         <View style={[styles.colorBar, { backgroundColor: color ?? colors.control }]} />
-        <View style={styles.text}>
-          {/* A middle ellipsis keeps the room, which ends the title. */}
-          <CompactText
-            variant="bodyBold"
-            numberOfLines={titleLineCount}
-            ellipsizeMode={titleLineCount === 1 ? 'middle' : 'tail'}
-          >
-            {title}
-          </CompactText>
-          <CompactText variant="caption" color="textSecondary" numberOfLines={2}>
-            {description}
-          </CompactText>
-        </View>
-        {countdown && (
-          <View>
-            <CompactText variant="bodyBold" color="accent" align="right">
-              {countdown.remainingText}
+        <View style={[styles.fill, !isLargeText && styles.row]}>
+          <View style={!isLargeText && styles.fill}>
+            <CompactText variant="bodyBold" numberOfLines={3}>
+              {title}
             </CompactText>
-            <CompactText variant="caption" color="textSecondary" align="right">
-              {countdown.deadlineText}
+            <CompactText variant="caption" color="textSecondary">
+              {description}
             </CompactText>
           </View>
-        )}
+          {countdown && (
+            <View style={isLargeText ? styles.stackedCountdown : styles.countdown}>
+              <CompactText variant="bodyBold" color="accent">
+                {countdown.remainingText}
+              </CompactText>
+              <CompactText variant="caption" color="textSecondary">
+                {countdown.deadlineText}
+              </CompactText>
+            </View>
+          )}
+        </View>
       </View>
       {countdown && (
         <View style={[styles.bar, { backgroundColor: colors.line }]}>
@@ -57,6 +54,8 @@ const styles = StyleSheet.create({
   card: { gap: 9, paddingHorizontal: 14, paddingVertical: 11, borderRadius: RADII.card },
   row: { flexDirection: 'row', gap: 10 },
   colorBar: { width: 5, marginVertical: 2, borderRadius: RADII.pill },
-  text: { flex: 1 },
+  fill: { flex: 1 },
+  countdown: { alignItems: 'flex-end' },
+  stackedCountdown: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 10 },
   bar: { height: 4, borderRadius: RADII.pill },
 });

@@ -19,8 +19,16 @@ const TEXT_PADDING = 2;
 /** Columns of at least this width, as on a tablet, get larger text. */
 const WIDE_COLUMN_WIDTH = 110;
 const WIDE_COLUMN_FONT_SCALE = 1.25;
+/** The width in points of a typical word at font scale 1. */
+const TYPICAL_WORD_WIDTH = 42;
 
 type ClassBlockProps<Session> = GridBlock<Session> & { isCancelled: boolean; onPress?: (session: Session) => void };
+
+/** Stops growing once a typical word fills the column, so that short subjects do not dwarf the others. */
+function getBlockFontScale(userFontScale: number, textWidth: number): number {
+  const fontScale = userFontScale * (textWidth >= WIDE_COLUMN_WIDTH ? WIDE_COLUMN_FONT_SCALE : 1);
+  return Math.min(fontScale, Math.max(1, textWidth / TYPICAL_WORD_WIDTH));
+}
 
 function FittedLines({ text, style }: { text: FittedText; style: TextStyle }): ReactElement | null {
   const { lines, fontSize, lineHeight } = text;
@@ -43,7 +51,7 @@ function UnmemoizedClassBlock<Session extends SessionDraft>({
   const gridSize = useGridSize();
   const inset = 2 * (BLOCK_MARGIN + TEXT_PADDING);
   const textBox = { width: rect.width * gridSize.width - inset, height: rect.height * gridSize.height - inset };
-  const fontScale = useFontScale() * (textBox.width >= WIDE_COLUMN_WIDTH ? WIDE_COLUMN_FONT_SCALE : 1);
+  const fontScale = getBlockFontScale(useFontScale(), textBox.width);
   const { subject, location } = fitBlockText(session, textBox, fontScale);
 
   const color = isCancelled ? colors.textSecondary : getBlockTextColor(session.color);

@@ -5,7 +5,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import type { Weekday } from '@/domain/date';
 import type { WeekLayout } from '@/domain/layout/week-layout';
 import { MIN_TOUCH_SIZE } from '@/ui/theme/tokens';
-import { useCompactFontScale, useFontScale } from '@/ui/use-font-scale';
+import { useCompactFontScale } from '@/ui/use-font-scale';
 import { useLayoutSize } from '@/ui/use-layout-size';
 
 import { GridSizeContext } from './grid-context';
@@ -20,8 +20,9 @@ type WeekGridProps = PropsWithChildren<{ layout: WeekLayout<unknown>; todayWeekd
 export function WeekGrid({ layout, todayWeekday, children }: WeekGridProps): ReactElement {
   const frame = useSafeAreaFrame();
   const [viewportSize, handleLayout] = useLayoutSize();
-  const axisWidth = Math.round(AXIS_WIDTH * Math.max(1, useCompactFontScale()));
-  const minRowHeight = MIN_TOUCH_SIZE * Math.max(1, useFontScale());
+  const fontScale = Math.max(1, useCompactFontScale());
+  const axisWidth = Math.round(AXIS_WIDTH * fontScale);
+  const minRowHeight = MIN_TOUCH_SIZE * fontScale;
 
   const width = (viewportSize ?? frame).width - axisWidth - RIGHT_MARGIN;
   const height = Math.max(viewportSize?.height ?? 0, layout.totalWeight * minRowHeight);
