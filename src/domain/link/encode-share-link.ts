@@ -18,3 +18,8 @@ export function encodeShareLink(draft: TimetableDraft, shareBaseUrl: string): Re
   if (fragment.length > MAX_LINK_FRAGMENT_LENGTH) return { ok: false, error: 'tooLarge' };
   return { ok: true, value: `${shareBaseUrl}#${fragment}` };
 }
+
+/** Returns true when a browser can open `link`, and false when only the app can. */
+export function isWebLink(link: string): boolean {
+  return /^https?:\/\//i.test(link);
+}
