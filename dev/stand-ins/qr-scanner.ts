@@ -1,6 +1,12 @@
-import type { QrScanner } from '@/platform/qr-scanner';
+import type { CameraAccess, QrScanner } from '@/platform/qr-scanner';
 
-// SKELETON
+import { deviceState } from '../device-state';
+import { ImageViewfinder } from './ImageViewfinder';
+
+async function getAccess(): Promise<CameraAccess> {
+  return deviceState.getState().cameraPermission;
+}
+
 export function createQrScanner(): QrScanner {
-  return {} as QrScanner;
+  return { getAccess, requestAccess: getAccess, Viewfinder: ImageViewfinder };
 }

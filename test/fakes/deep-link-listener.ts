@@ -1,4 +1,10 @@
-// SKELETON
 export function createFakeDeepLinkListener() {
-  return {};
+  const listeners = new Set();
+  return {
+    subscribeToLinks(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    emitLink: (url) => listeners.forEach((listener) => listener(url)),
+  };
 }

@@ -1,0 +1,20 @@
+import type { CameraOutput } from 'react-native-vision-camera';
+// This package creates a native object when it is evaluated and is not linked on iOS, so only this file imports it.
+import { type TargetBarcodeFormat, useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
+
+import type { ViewfinderProps } from '@/platform/qr-scanner';
+
+/** The hook recreates its output whenever the identity of this array changes. */
+const BARCODE_FORMATS: TargetBarcodeFormat[] = ['qr-code'];
+
+export function useQrOutput({ onScan, onError }: ViewfinderProps): CameraOutput {
+  return useBarcodeScannerOutput({
+    barcodeFormats: BARCODE_FORMATS,
+    // A timetable's code has up to 137 modules a side, which needs more detail than a preview-sized buffer.
+    outputResolution: 'full',
+    onBarcodeScanned(barcodes) {
+      for (const { rawValue } of barcodes) if (rawValue) onScan(rawValue);
+    },
+    onError,
+  });
+}
