@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '@/ui/screen/Screen';
-import { ScreenHeader } from '@/ui/screen/ScreenHeader';
+import type { ScreenProps } from '@/navigation/routes';
 
-// SKELETON
-export function ImportPreviewScreen(): ReactElement {
-  return <Screen header={<ScreenHeader />} />;
+import { FilePreview } from './FilePreview';
+import { LinkPreview } from './LinkPreview';
+
+export function ImportPreviewScreen({ route }: ScreenProps<'ImportPreview'>): ReactElement {
+  const { source, draft, notices } = route.params;
+  return source === 'file' ? <FilePreview draft={draft} notices={notices} /> : <LinkPreview draft={draft} />;
 }

@@ -1,9 +1,89 @@
-import type { ReactElement } from 'react';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import FileUp from 'lucide-react-native/icons/file-up';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { isSpreadsheetText } from '@/domain/import/pasted-text';
+import type { ScreenProps } from '@/navigation/routes';
+import { useAdapters } from '@/platform/adapters-context';
+import { Banner } from '@/ui/Banner';
+import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/screen/Screen';
+import { ScreenBody, ScreenFooter } from '@/ui/screen/ScreenContent';
 import { ScreenHeader } from '@/ui/screen/ScreenHeader';
+import { Text } from '@/ui/Text';
+import { TextButton } from '@/ui/TextButton';
+import { TextField } from '@/ui/TextField';
+import { usePickTextFile } from '@/ui/use-pick-text-file';
 
-// SKELETON
-export function ImportScreen(): ReactElement {
-  return <Screen header={<ScreenHeader />} />;
+import { SourceCard } from './SourceCard';
+
+export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElement {
+  const { t } = useTranslation();
+  const { clipboard } = useAdapters();
+  const filePicker = usePickTextFile();
+  const [fieldText, setFieldText] = useState('');
+  const [pasteError, setPasteError] = useState<'emptyClipboard' | 'clipboardFailed' | null>(null);
+
+  function importText(text: string): void {
+    if (isSpreadsheetText(text)) navigation.navigate('FileImport', { fileName: null, text });
+    else navigation.navigate('LinkImport', { text });
+  }
+
+  async function importClipboard(): Promise<void> {
+    const text = await clipboard.readText().catch(() => null);
+    if (text === null) return setPasteError('clipboardFailed');
+    if (text.trim() === '') return setPasteError('emptyClipboard');
+    setPasteError(null);
+    importText(text);
+  }
+
+  async function importFile(): Promise<void> {
+    const file = await filePicker.pickFile();
+    if (file) navigation.navigate('FileImport', file);
+  }
+
+  function changeFieldText(text: string): void {
+    setFieldText(text);
+    setPasteError(null);
+  }
+
+  const footer = fieldText.trim() !== '' && (
+    <ScreenFooter>
+      <Button label={t('linkImport.paste.continue')} onPress={() => importText(fieldText)} />
+    </ScreenFooter>
+  );
+  return (
+    <Screen header={<ScreenHeader title={t('linkImport.title')} />} footer={footer}>
+      <ScreenBody>
+        <SourceCard source="scan" icon={ScanLine} onPress={() => navigation.navigate('Scanner')} />
+        <SourceCard source="file" icon={FileUp} isBusy={filePicker.isBusy} onPress={importFile} />
+        {filePicker.errorMessage !== null && (
+          <Banner message={filePicker.errorMessage} onDismiss={filePicker.clearError} />
+        )}
+        <View style={styles.pasteHeader}>
+          <Text role="heading" variant="bodyBold" style={styles.pasteTitle}>
+            {t('linkImport.paste.title')}
+          </Text>
+          <TextButton icon={ClipboardPaste} label={t('linkImport.paste.action')} onPress={importClipboard} />
+        </View>
+        <TextField
+          multiline
+          autoCapitalize="none"
+          label={t('linkImport.paste.label')}
+          placeholder={t('linkImport.paste.placeholder')}
+          value={fieldText}
+          onChangeText={changeFieldText}
+          error={pasteError && t(`linkImport.paste.${pasteError}`)}
+        />
+      </ScreenBody>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  pasteHeader: { flexDirection: 'row', alignItems: 'center', gap: 16, marginTop: 8, marginBottom: -6 },
+  pasteTitle: { flex: 1 },
+});

@@ -1,4 +1,46 @@
-// SKELETON
+import { useEffect } from 'react';
+
+import { classifyIncomingLink } from '@/domain/link/incoming-link';
+import { updateSettings } from '@/domain/settings-edits';
+import { useAppNavigation } from '@/navigation/routes';
+import { useAdapters } from '@/platform/adapters-context';
+import { useAppStore } from '@/store/hooks';
+
+/** Opens the URLs that the system hands to the app. It must be mounted inside the Home route. */
 export function IncomingLinkHandler(): null {
+  const navigation = useAppNavigation();
+  const { deepLinkListener } = useAdapters();
+  const { applyEdit } = useAppStore();
+
+  useEffect(() => {
+    // An open form saves into the active timetable, so a widget's timetable becomes active only once Home has focus.
+    let pendingTimetableId: string | null = null;
+
+    function activatePendingTimetable(): void {
+      applyEdit((data) => {
+        const timetable = data.timetables.find(({ id }) => id === pendingTimetableId);
+        if (!timetable || timetable.id === data.settings.activeTimetableId) return data;
+        return updateSettings(data, { activeTimetableId: timetable.id });
+      });
+      pendingTimetableId = null;
+    }
+
+    function openLink(url: string): void {
+      const link = classifyIncomingLink(url);
+      if (link.kind === 'import') return navigation.push('LinkImport', { text: url });
+      pendingTimetableId = link.timetableId;
+      if (navigation.isFocused()) activatePendingTimetable();
+      // A form with unsaved changes intercepts this and asks first.
+      else navigation.popToTop();
+    }
+
+    const unsubscribeFromFocus = navigation.addListener('focus', activatePendingTimetable);
+    const unsubscribeFromLinks = deepLinkListener.subscribeToLinks(openLink);
+    return () => {
+      unsubscribeFromFocus();
+      unsubscribeFromLinks();
+    };
+  }, [navigation, deepLinkListener, applyEdit]);
+
   return null;
 }

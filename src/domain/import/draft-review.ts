@@ -1,0 +1,37 @@
+import { MAX_SESSION_COUNT } from '@/domain/limits';
+import { compareSlots, findOverlappingSession } from '@/domain/overlap';
+import type { Result } from '@/domain/result';
+import type { SessionDraft } from '@/domain/schemas';
+import type { ImportNotice, TimetableDraft } from '@/domain/timetable-draft';
+
+/** A class of an imported file. The selected candidates of one list never overlap. */
+export type Candidate = { index: number; session: SessionDraft; isSelected: boolean };
+
+/** Returns the sessions of `draft`, selected, and those left out for an overlap, unselected, in time order. */
+export function listCandidates(draft: TimetableDraft, notices: readonly ImportNotice[]): Candidate[] {
+  const selected = draft.sessions.map((session) => ({ session, isSelected: true }));
+  const unselected = notices
+    .filter((notice) => notice.reason === 'overlap')
+    .map(({ session }) => ({ session, isSelected: false }));
+  return [...selected, ...unselected]
+    .sort((first, second) => compareSlots(first.session, second.session))
+    .map((candidate, index) => ({ ...candidate, index }));
+}
+
+export function listSelectedSessions(candidates: readonly Candidate[]): SessionDraft[] {
+  return candidates.filter(({ isSelected }) => isSelected).map(({ session }) => session);
+}
+
+/** Selecting `target` deselects each candidate that overlaps it. Unchanged candidates keep their identity. */
+export function toggleCandidate(
+  candidates: readonly Candidate[],
+  target: Candidate,
+): Result<Candidate[], { code: 'tooManySessions' }> {
+  const value = candidates.map((candidate) => {
+    if (candidate.index === target.index) return { ...candidate, isSelected: !candidate.isSelected };
+    const isDisplaced = candidate.isSelected && findOverlappingSession(candidate.session, [target.session]);
+    return isDisplaced ? { ...candidate, isSelected: false } : candidate;
+  });
+  if (listSelectedSessions(value).length > MAX_SESSION_COUNT) return { ok: false, error: { code: 'tooManySessions' } };
+  return { ok: true, value };
+}

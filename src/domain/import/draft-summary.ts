@@ -1,0 +1,23 @@
+import { WEEKDAYS } from '@/domain/date';
+import type { Localizer } from '@/domain/localizer';
+import type { SessionDraft } from '@/domain/schemas';
+import { joinText } from '@/domain/session-text';
+
+/** Returns `13 classes · Mon–Fri`. Weekdays form a range only when three or more are consecutive. */
+export function summarizeSessions(sessions: readonly SessionDraft[], { translate, formatWeekday }: Localizer): string {
+  const weekdays = WEEKDAYS.filter((weekday) => sessions.some((session) => session.weekday === weekday));
+  const names = weekdays.map((weekday) => formatWeekday(weekday, 'short'));
+  const isRange = weekdays.length >= 3 && Math.max(...weekdays) - Math.min(...weekdays) === weekdays.length - 1;
+  const weekdayText = isRange ? `${names[0]}–${names.at(-1)}` : names.join(', ');
+  return joinText([translate('common.classCount', { count: sessions.length }), weekdayText]);
+}
+
+/** Returns `Mon 09:00–09:50 · Week A · Room 3`. */
+export function describeSlot(session: SessionDraft, { translate, formatWeekday, formatTimeRange }: Localizer): string {
+  const weekText = session.rotationWeek && translate('common.rotationWeek', { letter: session.rotationWeek });
+  return joinText([
+    `${formatWeekday(session.weekday, 'short')} ${formatTimeRange(session)}`,
+    weekText,
+    session.location,
+  ]);
+}

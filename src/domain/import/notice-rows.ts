@@ -1,0 +1,47 @@
+import { findOverlappingSession } from '@/domain/overlap';
+import type { SessionDraft } from '@/domain/schemas';
+import type { ImportNotice } from '@/domain/timetable-draft';
+
+import { type Candidate, listSelectedSessions } from './draft-review';
+
+type Reason = ImportNotice['reason'] | 'unticked';
+
+/** The notices of one reason that share a title, such as the cancelled occurrences of one class. */
+type TitleRow = { kind: 'title'; key: string; title: string; count: number };
+/** An unselected class. `conflict` is a selected session that overlaps it. */
+type CandidateRow = { kind: 'candidate'; key: string; candidate: Candidate; conflict?: SessionDraft };
+
+export type NoticeRow = { kind: 'heading'; key: Reason } | TitleRow | CandidateRow;
+
+/** Lists everything that is left out or shortened, under one heading for each reason. Selectable classes come first. */
+export function listNoticeRows(notices: readonly ImportNotice[], candidates: readonly Candidate[]): NoticeRow[] {
+  return [...listCandidateRows(candidates), ...listTitleRows(notices)];
+}
+
+function addHeading(reason: Reason, rows: NoticeRow[]): NoticeRow[] {
+  return rows.length > 0 ? [{ kind: 'heading', key: reason }, ...rows] : [];
+}
+
+function listCandidateRows(candidates: readonly Candidate[]): NoticeRow[] {
+  const selectedSessions = listSelectedSessions(candidates);
+  const rows = candidates
+    .filter(({ isSelected }) => !isSelected)
+    .map((candidate): CandidateRow => {
+      const conflict = findOverlappingSession(candidate.session, selectedSessions);
+      return { kind: 'candidate', key: String(candidate.index), candidate, conflict };
+    });
+  const overlapRows = rows.filter(({ conflict }) => conflict);
+  const untickedRows = rows.filter(({ conflict }) => !conflict);
+  return [...addHeading('overlap', overlapRows), ...addHeading('unticked', untickedRows)];
+}
+
+function listTitleRows(notices: readonly ImportNotice[]): NoticeRow[] {
+  const rowsByReason = new Map<Reason, Map<string, TitleRow>>();
+  for (const { reason, title } of notices.filter((notice) => notice.reason !== 'overlap')) {
+    const rowsByTitle = rowsByReason.get(reason) ?? new Map<string, TitleRow>();
+    const count = (rowsByTitle.get(title)?.count ?? 0) + 1;
+    rowsByTitle.set(title, { kind: 'title', key: `${reason}:${title}`, title, count });
+    rowsByReason.set(reason, rowsByTitle);
+  }
+  return [...rowsByReason].flatMap(([reason, rowsByTitle]) => addHeading(reason, [...rowsByTitle.values()]));
+}

@@ -1,0 +1,39 @@
+import type { AppData } from '@/domain/app-data';
+import { getTimetable, getVacationRange, listSessions } from '@/domain/schedule';
+import type { ClassSession } from '@/domain/schemas';
+import { createSession } from '@/domain/session-edits';
+import { updateSettings } from '@/domain/settings-edits';
+import type { TimetableDraft } from '@/domain/timetable-draft';
+import { updateTimetable } from '@/domain/timetable-edits';
+
+type TimetableContent = Omit<TimetableDraft, 'sessions'> & { sessions: ClassSession[] };
+
+/** Gives `timetableId` the content of `draft` and makes it active. Its label, reminders and vacation stay. */
+export function replaceTimetable(data: AppData, timetableId: string, draft: TimetableDraft): AppData {
+  const sessions = draft.sessions.map((session) => createSession(session, timetableId));
+  const replacedData = setTimetableContent(data, timetableId, { ...draft, sessions });
+  return updateSettings(replacedData, { activeTimetableId: timetableId });
+}
+
+/** Copies the replaced content from `previousData` back into `data`, and keeps every other edit made since. */
+export function undoReplacement(data: AppData, previousData: AppData, timetableId: string): AppData {
+  if (!data.timetables.some(({ id }) => id === timetableId)) return data;
+  const sessions = listSessions(previousData, timetableId);
+  return setTimetableContent(data, timetableId, { ...getTimetable(previousData, timetableId), sessions });
+}
+
+function setTimetableContent(data: AppData, timetableId: string, content: TimetableContent): AppData {
+  const { name, periods, weekRotation } = content;
+  const vacation = data.vacations.find((entry) => entry.timetableId === timetableId && entry.enabled);
+  const excludedDateRanges = [...content.excludedDateRanges];
+  if (vacation) {
+    // An enabled vacation always has its own entry in `excludedDateRanges`.
+    const { startDate, endDate } = getVacationRange(vacation);
+    const hasEntry = excludedDateRanges.some((range) => range.startDate === startDate && range.endDate === endDate);
+    if (!hasEntry) excludedDateRanges.push({ startDate, endDate });
+  }
+  return {
+    ...updateTimetable(data, timetableId, { name, periods, weekRotation, excludedDateRanges }),
+    sessions: [...data.sessions.filter((session) => session.timetableId !== timetableId), ...content.sessions],
+  };
+}

@@ -1,0 +1,45 @@
+import type { AppData } from '@/domain/app-data';
+import { shortenText } from '@/domain/file-import/import-text';
+import { MAX_NAME_LENGTH } from '@/domain/limits';
+import type { Result } from '@/domain/result';
+import { listSessions } from '@/domain/schedule';
+import type { Timetable } from '@/domain/schemas';
+import { moveRemindersToActiveTimetable } from '@/domain/settings-edits';
+import type { TimetableDraft } from '@/domain/timetable-draft';
+import { addTimetable, getTimetableTitle, type TimetableError } from '@/domain/timetable-edits';
+
+type SaveResult = Result<AppData, TimetableError>;
+
+/** Returns the imported timetables that an import named `name` can replace. An own timetable is never replaced. */
+export function listReplaceableTimetables(data: AppData, name: string): Timetable[] {
+  const normalizeName = (text: string): string => text.normalize().toLowerCase();
+  return data.timetables.filter(
+    (timetable) => timetable.kind === 'imported' && normalizeName(timetable.name) === normalizeName(name),
+  );
+}
+
+/** Without own classes, moving reminders to a new timetable turns no reminder off. */
+export function hasOwnSessions(data: AppData): boolean {
+  return data.timetables.some(({ id, kind }) => kind === 'own' && listSessions(data, id).length > 0);
+}
+
+export function addOwnTimetable(data: AppData, draft: TimetableDraft, movesReminders: boolean, now: Date): SaveResult {
+  const result = addTimetable(data, draft, { kind: 'own', label: null }, now);
+  return result.ok && movesReminders ? { ok: true, value: moveRemindersToActiveTimetable(result.value) } : result;
+}
+
+/** When an imported timetable has the same name and `label`, the new label gets a number, as in `Child (2)`. */
+export function addImportedTimetable(
+  data: AppData,
+  draft: TimetableDraft,
+  label: string | null,
+  now: Date,
+): SaveResult {
+  const usedTitles = listReplaceableTimetables(data, draft.name).map(getTimetableTitle);
+  let uniqueLabel = label;
+  for (let number = 2; usedTitles.includes(uniqueLabel ?? draft.name); number++) {
+    const suffix = ` (${number})`;
+    uniqueLabel = shortenText(label ?? draft.name, MAX_NAME_LENGTH - suffix.length) + suffix;
+  }
+  return addTimetable(data, draft, { kind: 'imported', label: uniqueLabel }, now);
+}

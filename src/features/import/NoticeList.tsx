@@ -1,0 +1,82 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Candidate } from '@/domain/import/draft-review';
+import { describeSlot } from '@/domain/import/draft-summary';
+import { listNoticeRows, type NoticeRow } from '@/domain/import/notice-rows';
+import { MAX_DURATION_MIN, MIN_DURATION_MIN } from '@/domain/limits';
+import { describeSession, describeSessionError, joinText } from '@/domain/session-text';
+import type { ImportNotice } from '@/domain/timetable-draft';
+import { Chip } from '@/ui/Chip';
+import { EmptyState } from '@/ui/EmptyState';
+import { ListRow } from '@/ui/ListRow';
+import { Text } from '@/ui/Text';
+import { CHIP_INSET } from '@/ui/theme/tokens';
+import { useIsLargeText } from '@/ui/use-font-scale';
+import { useLocalizer } from '@/ui/use-localizer';
+
+import { ReviewList } from './ReviewList';
+
+type SelectProps = { onSelect: (candidate: Candidate) => void };
+
+function NoticeItem({ row, onSelect }: SelectProps & { row: NoticeRow }): ReactElement {
+  const { t } = useTranslation();
+  const localizer = useLocalizer();
+  const isLargeText = useIsLargeText();
+
+  if (row.kind === 'heading') {
+    return (
+      <Text role="heading" variant="captionBold" color="accent" style={styles.heading}>
+        {t(`linkImport.review.reasons.${row.key}`, { min: MIN_DURATION_MIN, max: MAX_DURATION_MIN })}
+      </Text>
+    );
+  }
+  if (row.kind === 'title') {
+    const repeatCount = row.count > 1 ? t('linkImport.review.repeatCount', { total: row.count }) : undefined;
+    return <ListRow title={row.title || t('linkImport.review.untitled')} value={repeatCount} />;
+  }
+
+  const { candidate, conflict } = row;
+  const label = t(conflict ? 'linkImport.review.useInstead' : 'linkImport.review.include');
+  const accessibleName = joinText([label, describeSession(candidate.session, localizer)], ': ');
+  const conflictText = conflict && describeSessionError({ code: 'overlap', session: conflict }, localizer);
+  const action = (
+    <View style={styles.action}>
+      <Chip role="button" label={label} accessibleName={accessibleName} onPress={() => onSelect(candidate)} />
+    </View>
+  );
+  return (
+    <>
+      <ListRow
+        title={candidate.session.subject}
+        description={joinText([describeSlot(candidate.session, localizer), conflictText], '\n')}
+        trailing={!isLargeText && action}
+      />
+      {isLargeText && action}
+    </>
+  );
+}
+
+type NoticeListProps = SelectProps & { notices: ImportNotice[]; candidates: Candidate[] };
+
+export function NoticeList({ notices, candidates, onSelect }: NoticeListProps): ReactElement {
+  const { t } = useTranslation();
+  const rows = useMemo(() => listNoticeRows(notices, candidates), [notices, candidates]);
+  if (rows.length > 0) {
+    return <ReviewList data={rows} renderItem={({ item }) => <NoticeItem row={item} onSelect={onSelect} />} />;
+  }
+  return (
+    <EmptyState
+      icon={CircleCheck}
+      title={t('linkImport.review.complete.title')}
+      message={t('linkImport.review.complete.message')}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { marginTop: 14 },
+  action: { flexDirection: 'row', marginHorizontal: -CHIP_INSET },
+});
