@@ -1,4 +1,5 @@
 import BottomSheet from '@gorhom/bottom-sheet';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
@@ -36,6 +37,7 @@ export function Sheet({
   isCovered = false,
   ...contentProps
 }: SheetProps): ReactElement {
+  const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const { width } = useSafeAreaFrame();
   const bottomSheetRef = useRef<BottomSheet>(null);
@@ -68,6 +70,11 @@ export function Sheet({
 
   useImperativeHandle(ref, () => ({ close }));
   useBackPress(requestClose);
+  // An incoming link can remove the route while the sheet is open.
+  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+    if (phaseRef.current === 'open') requestClose();
+    else navigation.dispatch(data.action);
+  });
 
   return (
     <View
