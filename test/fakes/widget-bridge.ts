@@ -1,4 +1,9 @@
-// SKELETON
+/** `snapshot` is the last one written. */
 export function createFakeWidgetBridge() {
-  return {};
+  const bridge = {
+    snapshot: null,
+    writeSnapshot: jest.fn(async (snapshot) => void (bridge.snapshot = snapshot)),
+    waitForIdle: jest.fn(async () => {}),
+  };
+  return bridge;
 }

@@ -9,6 +9,7 @@ const COVERED_DAY_COUNT = 400;
 /** What all timetables of one snapshot share. Its functions are memoized, since the days repeat few distinct values. */
 export type BuildContext = {
   days: { date: IsoDate; weekday: Weekday }[];
+  dateTexts: string[];
   localizer: Localizer;
   getTextColor: (fill: string) => string;
 };
@@ -17,6 +18,7 @@ export function createBuildContext(firstDate: IsoDate, localizer: Localizer): Bu
   const dates = Array.from({ length: COVERED_DAY_COUNT }, (_, dayIndex) => addDays(firstDate, dayIndex));
   return {
     days: dates.map((date) => ({ date, weekday: getWeekday(date) })),
+    dateTexts: dates.map((date) => localizer.formatDate(date, 'full')),
     localizer: {
       ...localizer,
       translate: memoize(localizer.translate) as Localizer['translate'],

@@ -15,7 +15,7 @@ const PAST_DAY_COUNT = 2;
 type BuildOptions = {
   /** Pass the same object to each build, so that unchanged timetables are reused. */
   cache?: SnapshotCache;
-  /** Awaited before each timetable that has to be built, so that the caller can yield to the user interface. */
+  /** Awaited first, and before each timetable that has to be built, so that the caller can yield to the interface. */
   waitForIdle?: () => Promise<void>;
 };
 
@@ -45,6 +45,7 @@ export async function buildWidgetSnapshot(
   { cache = {}, waitForIdle }: BuildOptions = {},
 ): Promise<WidgetSnapshot> {
   const firstDate = addDays(getLocalDate(now), -PAST_DAY_COUNT);
+  await waitForIdle?.();
   const context = getBuildContext(cache, firstDate, localizer);
   const builds = [];
   for (const { id } of data.timetables) {
@@ -68,7 +69,7 @@ export async function buildWidgetSnapshot(
     vacationResumeDate: activeSchedule.vacation?.resumeDate ?? null,
     activeTimetableId,
     firstEpochDay: getEpochDay(firstDate),
-    dateTexts: context.days.map(({ date }) => context.localizer.formatDate(date, 'full')),
+    dateTexts: context.dateTexts,
     labels: buildLabels(context.localizer),
     timetables: builds.map(({ timetable }) => timetable),
   };

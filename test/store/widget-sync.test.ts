@@ -1,0 +1,71 @@
+import { createFakeAdapters } from '@test/fakes/adapters';
+import { buildData, buildSession } from '@test/support/builders';
+import { launchStore } from '@test/support/launch-store';
+
+async function launchWithMath() {
+  const app = await launchStore({ data: buildData({ sessions: [buildSession()] }) });
+  return { ...app, bridge: app.adapters.widgetBridge };
+}
+
+function renameSubject(store, subject) {
+  store.applyEdit((data) => ({ ...data, sessions: [{ ...data.sessions[0], subject }] }));
+}
+
+test('writes the stored classes after loading', async () => {
+  const { bridge } = await launchWithMath();
+
+  expect(bridge.snapshot.sessions).toMatchObject([{ subject: 'Math' }]);
+});
+
+test('leaves the widgets alone while storage is unreadable', async () => {
+  const adapters = createFakeAdapters();
+  jest.spyOn(adapters.storage, 'getMany').mockRejectedValue(new Error('I/O error'));
+
+  await launchStore({ adapters });
+
+  expect(adapters.widgetBridge.writeSnapshot).not.toHaveBeenCalled();
+});
+
+test('ends with the latest data when an edit arrives during a build', async () => {
+  const { store, bridge } = await launchWithMath();
+  bridge.waitForIdle.mockImplementationOnce(async () => renameSubject(store, 'Music'));
+
+  renameSubject(store, 'Art');
+  await store.syncAll();
+  await store.syncAll();
+
+  expect(bridge.snapshot.timetables[0].grids[0].blocks).toMatchObject([{ subject: 'Music' }]);
+});
+
+test('moves the covered days on return to the foreground', async () => {
+  const { store, adapters, bridge } = await launchWithMath();
+  const { firstEpochDay } = bridge.snapshot;
+  const stopWatching = store.watchDevice();
+  const nextSnapshot = new Promise((resolve) => bridge.writeSnapshot.mockImplementationOnce(resolve));
+
+  adapters.clock.now = new Date('2027-03-15T08:00');
+  adapters.appLifecycle.emitForeground();
+  stopWatching();
+
+  expect((await nextSnapshot).firstEpochDay).toBe(firstEpochDay + 5);
+});
+
+test('reports a failed write', async () => {
+  const { store, bridge } = await launchWithMath();
+  bridge.writeSnapshot.mockRejectedValueOnce(new Error('Disk full'));
+
+  await store.syncAll();
+
+  expect(store.state.getState().failedJobs).toEqual(['widgets']);
+});
+
+test('a retry writes the edit whose write failed', async () => {
+  const { store, bridge } = await launchWithMath();
+  bridge.writeSnapshot.mockRejectedValueOnce(new Error('Disk full'));
+  renameSubject(store, 'Art');
+  await store.syncAll();
+
+  await store.syncAll();
+
+  expect(bridge.snapshot.sessions).toMatchObject([{ subject: 'Art' }]);
+});
