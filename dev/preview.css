@@ -28,6 +28,7 @@ body {
     14px/1.4 Pretendard-Medium,
     sans-serif;
   word-break: keep-all;
+  font-synthesis: none;
 }
 #root {
   display: flex;
@@ -121,4 +122,8 @@ body {
   display: grid;
   grid-template-columns: 1fr 1fr;
   column-gap: 20px;
+}
+.panel img {
+  height: 120px;
+  border-radius: 8px;
 }
