@@ -18,6 +18,9 @@ function padNumber(value: number | string): string {
 
 export function createLocalizer(i18n: I18n, { languageTag, uses24HourClock }: Locale): Localizer {
   const translate = i18n.getFixedT(languageTag);
+  // Translated once, because the widget snapshot formats hundreds of dates.
+  const weekdayNames = translate('calendar.weekdays', { returnObjects: true });
+  const monthNames = translate('calendar.months', { returnObjects: true });
 
   function formatHour(minute: number): string {
     return String(uses24HourClock ? getHour(minute) : getHour(minute) % NOON_HOUR || NOON_HOUR);
@@ -34,8 +37,7 @@ export function createLocalizer(i18n: I18n, { languageTag, uses24HourClock }: Lo
     return translate(getHour(minute) % HOURS_PER_DAY < NOON_HOUR ? 'calendar.timeAm' : 'calendar.timePm', { time });
   }
 
-  const formatWeekday: Localizer['formatWeekday'] = (weekday, style) =>
-    translate(`calendar.weekdays.${style}.${WEEKDAY_KEYS[weekday]}`);
+  const formatWeekday: Localizer['formatWeekday'] = (weekday, style) => weekdayNames[style][WEEKDAY_KEYS[weekday]];
 
   return {
     uses24HourClock,
@@ -58,7 +60,7 @@ export function createLocalizer(i18n: I18n, { languageTag, uses24HourClock }: Lo
       return translate(`calendar.dates.${style}`, {
         year,
         day,
-        month: translate(`calendar.months.${MONTH_KEYS[month - 1]!}`),
+        month: monthNames[MONTH_KEYS[month - 1]!],
         weekday: formatWeekday(getWeekday(date), style === 'short' ? 'short' : 'long'),
       });
     },
