@@ -1,6 +1,64 @@
+import { addWeeks } from 'date-fns/addWeeks';
+import { createStore } from 'zustand/vanilla';
+
+import { compareTimestamps, type Reminder } from '@/domain/reminders/reminder';
 import type { Scheduler } from '@/platform/scheduler';
 
-// SKELETON
+import { deviceState, throwIfFailing } from '../device-state';
+import { createLocalState } from '../local-state';
+import { clock } from './clock';
+
+const POLL_INTERVAL_MS = 1000;
+const BANNER_DURATION_MS = 3 * 60_000;
+
+export const pendingReminders = createLocalState<Reminder[]>('dev.reminders', []);
+export const displayedReminder = createStore<Reminder | null>(() => null);
+
+function isRecentlyDue({ timestamp }: Reminder): boolean {
+  const ageMs = clock.getNow().getTime() - timestamp;
+  return ageMs >= 0 && ageMs < BANNER_DURATION_MS;
+}
+
+/** Displays the latest due reminder and re-arms the weekly ones. Returns whether any reminder was due. */
+function deliverDueReminders(): boolean {
+  const reminders = pendingReminders.getState();
+  const dueReminders = reminders.filter(({ timestamp }) => timestamp <= clock.getNow().getTime());
+  const latestReminder = dueReminders.at(-1) ?? displayedReminder.getState();
+  displayedReminder.setState(latestReminder && isRecentlyDue(latestReminder) ? latestReminder : null, true);
+  if (dueReminders.length === 0) return false;
+
+  const rearmedReminders = dueReminders
+    .filter(({ repeatsWeekly }) => repeatsWeekly)
+    .map((reminder) => ({ ...reminder, timestamp: addWeeks(reminder.timestamp, 1).getTime() }));
+  pendingReminders.setState(
+    [...reminders.slice(dueReminders.length), ...rearmedReminders].sort(compareTimestamps),
+    true,
+  );
+  return true;
+}
+
 export function createScheduler(): Scheduler {
-  return {} as Scheduler;
+  let eventHandler: (() => Promise<void>) | undefined;
+  setInterval(() => {
+    if (deliverDueReminders()) void eventHandler?.();
+  }, POLL_INTERVAL_MS);
+
+  return {
+    async getPermissions() {
+      const { notificationPermission, exactAlarmPermission } = deviceState.getState();
+      return { notificationPermission, canScheduleExactAlarms: exactAlarmPermission === 'granted' };
+    },
+    async requestPermission() {
+      if (deviceState.getState().notificationPermission !== 'undetermined') return;
+      deviceState.setState({ notificationPermission: 'granted' });
+    },
+    async replaceReminders(reminders) {
+      throwIfFailing('scheduler');
+      // Moving the panel's clock causes a new plan before the next poll.
+      deliverDueReminders();
+      pendingReminders.setState(reminders, true);
+    },
+    openAlarmSettings: async () => deviceState.setState({ exactAlarmPermission: 'granted' }),
+    setEventHandler: (handleEvent) => void (eventHandler = handleEvent),
+  };
 }

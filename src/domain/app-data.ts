@@ -31,6 +31,7 @@ export function createDefaultSettings(timetables: Timetable[]): Settings {
     remindTimetableIds: [timetable.id],
     activeTimetableId: timetable.id,
     reminderScope: 'everyClass',
+    dismissedReminderBannerIds: [],
   };
 }
 

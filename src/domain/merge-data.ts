@@ -47,6 +47,10 @@ export function mergeData({ base, edited, stored }: MergeInput): AppData {
         ...stored.settings.remindTimetableIds,
         ...remindTimetableIds.filter(isChanged).map(getUniqueId),
       ],
+      dismissedReminderBannerIds: [
+        ...stored.settings.dismissedReminderBannerIds,
+        ...edited.settings.dismissedReminderBannerIds.map(getUniqueId),
+      ],
     },
   };
 }

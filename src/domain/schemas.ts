@@ -89,6 +89,8 @@ export const settingsSchema = z.object({
   remindTimetableIds: z.array(idSchema),
   activeTimetableId: idSchema,
   reminderScope: z.enum(['everyClass', 'firstClass']),
+  /** The timetables whose reminder banner the user has dismissed. */
+  dismissedReminderBannerIds: z.array(idSchema).default([]),
 });
 
 export const vacationSchema = z.object({

@@ -1,2 +1,21 @@
-// SKELETON
-export type Scheduler = object;
+import type { Reminder } from '@/domain/reminders/reminder';
+
+export type NotificationPermission = 'undetermined' | 'granted' | 'denied';
+
+export type SchedulerPermissions = {
+  notificationPermission: NotificationPermission;
+  /** False when Android may deliver a reminder late. */
+  canScheduleExactAlarms: boolean;
+};
+
+export type Scheduler = {
+  getPermissions: () => Promise<SchedulerPermissions>;
+  /** Shows the system's prompt, and resolves when the user has answered. */
+  requestPermission: () => Promise<void>;
+  /** Makes `reminders` the only pending notifications. Calls must not overlap. */
+  replaceReminders: (reminders: Reminder[], options: { channelName: string }) => Promise<void>;
+  /** Opens Android's page for the exact-alarm permission. */
+  openAlarmSettings: () => Promise<void>;
+  /** Registers the handler for a delivery, a tap or a permission change. Call it once, at the start of the process. */
+  setEventHandler: (handleEvent: () => Promise<void>) => void;
+};

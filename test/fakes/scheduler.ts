@@ -1,4 +1,22 @@
-// SKELETON
+/** `reminders` holds the pending items. A permission request sets `notificationPermission` to `promptResult`. */
 export function createFakeScheduler() {
-  return {};
+  const scheduler = {
+    reminders: [],
+    notificationPermission: 'undetermined',
+    promptResult: 'granted',
+    canScheduleExactAlarms: true,
+    isFailing: false,
+    getPermissions: async () => ({
+      notificationPermission: scheduler.notificationPermission,
+      canScheduleExactAlarms: scheduler.canScheduleExactAlarms,
+    }),
+    requestPermission: jest.fn(async () => void (scheduler.notificationPermission = scheduler.promptResult)),
+    replaceReminders: jest.fn(async (reminders) => {
+      if (scheduler.isFailing) throw new Error('replaceReminders failed');
+      scheduler.reminders = reminders;
+    }),
+    openAlarmSettings: jest.fn(async () => {}),
+    setEventHandler: jest.fn(),
+  };
+  return scheduler;
 }

@@ -1,8 +1,54 @@
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { dismissReminderBanner, isTimetableReminded } from '@/domain/reminders/reminder-settings';
 import type { Schedule } from '@/domain/schedule';
+import { setTimetableReminded } from '@/domain/settings-edits';
+import { getTimetableTitle } from '@/domain/timetable-edits';
+import { useAppState, useAppStore } from '@/store/hooks';
+import { useReminderStatus } from '@/store/use-reminder-status';
+import { Banner } from '@/ui/Banner';
+import { useShowToast } from '@/ui/toast/ToastProvider';
+import { useOpenAppSettings } from '@/ui/use-open-app-settings';
 
-// SKELETON
-export function ReminderBanner(_props: { schedule: Schedule }): ReactElement | null {
+/** Reports a denied permission for a reminded timetable, or offers reminders for an imported one. */
+export function ReminderBanner({ schedule: { timetable, sessions } }: { schedule: Schedule }): ReactElement | null {
+  const { t } = useTranslation();
+  const { applyEdit, reminders } = useAppStore();
+  const showToast = useShowToast();
+  const openAppSettings = useOpenAppSettings();
+  const settings = useAppState((state) => state.data.settings);
+  const { notificationPermission } = useReminderStatus();
+
+  function dismissBanner(): void {
+    applyEdit((data) => dismissReminderBanner(data, timetable.id));
+  }
+
+  async function enableReminders(): Promise<void> {
+    applyEdit((data) => setTimetableReminded(data, timetable.id, true));
+    await reminders.syncReminders();
+    const status = reminders.status.getState();
+    if (status.notificationPermission !== 'granted' || status.hasFailed) return;
+    showToast({ message: t('reminders.turnedOn', { name: getTimetableTitle(timetable) }) });
+  }
+
+  const isDismissed = settings.dismissedReminderBannerIds.includes(timetable.id);
+  if (isDismissed || sessions.length === 0 || settings.leadMin === 0) return null;
+
+  const isReminded = isTimetableReminded(settings, timetable.id);
+  if (isReminded && notificationPermission === 'denied') {
+    const action = { label: t('common.openSettings'), onPress: openAppSettings };
+    return (
+      <Banner icon={BellOff} message={t('reminders.permissionDenied')} action={action} onDismiss={dismissBanner} />
+    );
+  }
+  if (!isReminded && timetable.kind === 'imported') {
+    const action = { label: t('reminders.turnOn'), onPress: enableReminders };
+    return (
+      <Banner tone="accent" icon={Bell} message={t('reminders.offer')} action={action} onDismiss={dismissBanner} />
+    );
+  }
   return null;
 }

@@ -1,8 +1,14 @@
 import type { ReactElement } from 'react';
 
 import type { Schedule } from '@/domain/schedule';
+import { describeVacation } from '@/domain/vacation-text';
+import { useAppNavigation } from '@/navigation/routes';
+import { useToday } from '@/store/hooks';
+import { useLocalizer } from '@/ui/use-localizer';
+import { VacationCard } from '@/ui/VacationCard';
 
-// SKELETON
-export function VacationBanner(_props: { schedule: Schedule }): ReactElement | null {
-  return null;
+export function VacationBanner({ schedule }: { schedule: Schedule }): ReactElement | null {
+  const navigation = useAppNavigation();
+  const summary = describeVacation(schedule, useToday(), useLocalizer());
+  return summary && <VacationCard {...summary} onPress={() => navigation.navigate('Vacation')} />;
 }

@@ -1,9 +1,87 @@
-import type { ReactElement } from 'react';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Divider } from 'react-native-paper';
 
+import { addDays } from '@/domain/date';
+import { getMaxSelectableDate, listUpcomingDaysOff } from '@/domain/days-off';
+import { getTimetableTitle } from '@/domain/timetable-edits';
+import { endVacation, setVacation, suggestResumeDate } from '@/domain/vacation';
+import { describeVacation } from '@/domain/vacation-text';
+import type { ScreenProps } from '@/navigation/routes';
+import { useActiveSchedule, useAppStore, useToday } from '@/store/hooks';
+import { ListRow } from '@/ui/ListRow';
+import { MonthCalendar } from '@/ui/pickers/MonthCalendar';
 import { Screen } from '@/ui/screen/Screen';
+import { ScreenBody } from '@/ui/screen/ScreenContent';
 import { ScreenHeader } from '@/ui/screen/ScreenHeader';
+import { SwitchRow } from '@/ui/SwitchRow';
+import { Text } from '@/ui/Text';
+import { useAnnouncement } from '@/ui/use-announcement';
+import { useLocalizer } from '@/ui/use-localizer';
+import { VacationCard } from '@/ui/VacationCard';
 
-// SKELETON
-export function VacationScreen(): ReactElement {
-  return <Screen header={<ScreenHeader />} />;
+import { EveningReminderRow } from './EveningReminderRow';
+
+export function VacationScreen({ navigation }: ScreenProps<'Vacation'>): ReactElement {
+  const { t } = useTranslation();
+  const { applyEdit } = useAppStore();
+  const today = useToday();
+  const schedule = useActiveSchedule();
+  /** A new key remounts the calendar on the month of the date that the switch has chosen. */
+  const [calendarKey, setCalendarKey] = useState(0);
+  const { timetable, vacation } = schedule;
+  const summary = describeVacation(schedule, today, useLocalizer());
+  const dayOffCount = listUpcomingDaysOff(schedule, today).length;
+  useAnnouncement(summary?.title);
+
+  function toggleVacation(isOn: boolean): void {
+    if (!isOn) return applyEdit((data) => endVacation(data, timetable.id, today));
+    applyEdit((data) => setVacation(data, timetable.id, today, suggestResumeDate(data, timetable.id, today)));
+    setCalendarKey(calendarKey + 1);
+  }
+
+  return (
+    <Screen header={<ScreenHeader title={t('home.vacation')} />}>
+      <ScreenBody>
+        {summary ? (
+          <VacationCard {...summary} />
+        ) : (
+          <VacationCard tone="neutral" title={t('vacation.off.title')} description={t('vacation.off.description')} />
+        )}
+        <SwitchRow
+          title={t('vacation.mode')}
+          description={t('vacation.modeDescription', { name: getTimetableTitle(timetable) })}
+          isOn={vacation !== null}
+          onChange={toggleVacation}
+        />
+        <Divider />
+        <View role="group" aria-label={t('vacation.schoolStarts')}>
+          <Text variant="caption" color="textSecondary">
+            {t('vacation.schoolStarts')}
+          </Text>
+          <MonthCalendar
+            key={calendarKey}
+            selection={vacation?.resumeDate ?? null}
+            minDate={addDays(today, 1)}
+            maxDate={getMaxSelectableDate(today)}
+            onSelectDate={(date) => applyEdit((data) => setVacation(data, timetable.id, today, date))}
+          />
+        </View>
+        <Divider />
+        <View>
+          {vacation && <EveningReminderRow vacation={vacation} />}
+          <ListRow
+            icon={CalendarOff}
+            title={t('vacation.daysOff.title')}
+            description={
+              dayOffCount > 0 ? t('vacation.daysOff.upcoming', { number: dayOffCount }) : t('vacation.daysOff.hint')
+            }
+            onPress={() => navigation.navigate('DaysOff')}
+          />
+        </View>
+      </ScreenBody>
+    </Screen>
+  );
 }

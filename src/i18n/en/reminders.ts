@@ -1,1 +1,11 @@
-export const reminders = {} as const;
+export const reminders = {
+  channelName: 'Class reminders',
+  startsAt: 'Starts at {{time}}',
+  tapToContinue: 'Tap to keep your reminders coming.',
+  vacationEnd: { title: 'School starts tomorrow', body: 'Tap to see the timetable.' },
+  dayOff: { title: 'No school tomorrow', body: 'Tap to pause reminders.' },
+  permissionDenied: 'Notifications are turned off.',
+  offer: 'Get reminders for these classes?',
+  turnOn: 'Turn on',
+  turnedOn: 'Reminders are on for {{name}}',
+} as const;

@@ -1,0 +1,66 @@
+import { addDays, DAYS_PER_WEEK, getLocalDate, getLocalInstant, type IsoDate } from '@/domain/date';
+import type { ClassSession } from '@/domain/schemas';
+import { getMinuteOfDay } from '@/domain/time';
+
+import { listSlots, type ReminderSlot, type SlotQuery } from './slots';
+
+/** A slot repeats when it is the same in both weeks of this window. */
+export const COMPARED_DAY_COUNT = 2 * DAYS_PER_WEEK;
+
+/** Sessions with equal keys raise the same reminder, such as one class entered in both week A and week B. */
+function getSessionKey({ timetableId, weekday, startMin, subject, location }: ClassSession): string {
+  return JSON.stringify([timetableId, weekday, startMin, subject, location]);
+}
+
+function getSlotKey(date: IsoDate, sessions: ClassSession[]): string {
+  return date + sessions.map(getSessionKey).join();
+}
+
+/** Returns the number of slots in the next 7 days, and those of them that are the same one week later. */
+function findWeeklySlots(query: SlotQuery): { firstWeekSlotCount: number; weeklySlots: ReminderSlot[] } {
+  const today = getLocalDate(query.now);
+  // A class just after midnight has its reminder on the previous day.
+  const lastDate = addDays(today, COMPARED_DAY_COUNT + 1);
+  const slots = listSlots(query, (date) => date <= lastDate);
+  const firstWeekEnd = getLocalInstant(addDays(today, DAYS_PER_WEEK), getMinuteOfDay(query.now)).getTime();
+  const firstWeekSlots = slots.filter(({ timestamp }) => timestamp <= firstWeekEnd);
+
+  const slotKeys = new Set(slots.map(({ date, sessions }) => getSlotKey(date, sessions)));
+  const weeklySlots = firstWeekSlots.filter(({ date, sessions }) =>
+    slotKeys.has(getSlotKey(addDays(date, DAYS_PER_WEEK), sessions)),
+  );
+  return { firstWeekSlotCount: firstWeekSlots.length, weeklySlots };
+}
+
+/** Returns `query` without the sessions that `weeklySlots` already remind of. */
+function excludeWeeklySessions(query: SlotQuery, weeklySlots: ReminderSlot[]): SlotQuery {
+  const weeklyKeys = new Set(weeklySlots.flatMap(({ sessions }) => sessions.map(getSessionKey)));
+  const schedules = query.schedules.map((schedule) => {
+    const weeklySessions = schedule.sessions.filter((session) => weeklyKeys.has(getSessionKey(session)));
+    const isCovered = (session: ClassSession): boolean =>
+      query.settings.reminderScope === 'firstClass'
+        ? weeklySessions.some(({ weekday, startMin }) => weekday === session.weekday && startMin <= session.startMin)
+        : weeklySessions.includes(session);
+    return { ...schedule, sessions: schedule.sessions.filter((session) => !isCovered(session)) };
+  });
+  return { ...query, schedules };
+}
+
+/** Returns one slot more than `capacity` when there are more, so that the caller can detect the overflow. */
+function listOneShotSlots(query: SlotQuery, capacity: number): ReminderSlot[] {
+  return listSlots(query, (_date, slotCount) => slotCount <= capacity).slice(0, capacity + 1);
+}
+
+/** Divides the slots into weekly triggers and one-shots. It uses one-shots only when both do not fit in `capacity`. */
+export function splitSlots(
+  query: SlotQuery,
+  capacity: number,
+): { weeklySlots: ReminderSlot[]; oneShotSlots: ReminderSlot[] } {
+  const { firstWeekSlotCount, weeklySlots } = findWeeklySlots(query);
+  if (firstWeekSlotCount <= capacity) {
+    const oneShotCapacity = capacity - weeklySlots.length;
+    const oneShotSlots = listOneShotSlots(excludeWeeklySessions(query, weeklySlots), oneShotCapacity);
+    if (oneShotCapacity > 0 || oneShotSlots.length === 0) return { weeklySlots, oneShotSlots };
+  }
+  return { weeklySlots: [], oneShotSlots: listOneShotSlots(query, capacity) };
+}

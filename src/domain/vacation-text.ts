@@ -1,0 +1,25 @@
+import { countDaysBetween, type IsoDate } from './date';
+import type { Localizer } from './localizer';
+import { findNextOccurrence } from './occurrences';
+import { getRotationWeek } from './rotation';
+import type { Schedule } from './schedule';
+import { joinText } from './session-text';
+
+/** Returns the countdown to the end of the vacation and the week letter that follows it, or null without a vacation. */
+export function describeVacation(
+  schedule: Schedule,
+  today: IsoDate,
+  { translate, formatDate }: Localizer,
+): { title: string; description: string } | null {
+  if (!schedule.vacation) return null;
+  const { resumeDate } = schedule.vacation;
+  // When `resumeDate` is on a weekend, the first class is in the following week.
+  const letter = getRotationWeek(schedule, findNextOccurrence(schedule, resumeDate, -1)?.date ?? resumeDate);
+  return {
+    title: translate('vacation.countdown', { dayCount: countDaysBetween(today, resumeDate) }),
+    description: joinText([
+      translate('vacation.backOn', { date: formatDate(resumeDate, 'full') }),
+      letter && translate('common.rotationWeek', { letter }),
+    ]),
+  };
+}

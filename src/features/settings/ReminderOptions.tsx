@@ -1,0 +1,59 @@
+import Sunrise from 'lucide-react-native/icons/sunrise';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { LEAD_MINUTES, type Settings } from '@/domain/schemas';
+import { updateSettings } from '@/domain/settings-edits';
+import { useAppState, useAppStore } from '@/store/hooks';
+import { SegmentedControl } from '@/ui/SegmentedControl';
+import { SwitchRow } from '@/ui/SwitchRow';
+import { Text } from '@/ui/Text';
+import { useLocalizer } from '@/ui/use-localizer';
+
+import { ReminderStatusRow } from './ReminderStatusRow';
+
+export function ReminderOptions(): ReactElement {
+  const { t } = useTranslation();
+  const { applyEdit } = useAppStore();
+  const { formatDuration } = useLocalizer();
+  const settings = useAppState((state) => state.data.settings);
+  const leadOptions = LEAD_MINUTES.map((value) =>
+    value === 0
+      ? { value, label: t('settings.off') }
+      : { value, label: String(value), accessibleName: formatDuration(value) },
+  );
+
+  function saveSettings(changes: Partial<Settings>): void {
+    applyEdit((data) => updateSettings(data, changes));
+  }
+
+  return (
+    <View style={styles.container}>
+      <Text variant="caption" color="textSecondary">
+        {t('settings.leadTime')}
+      </Text>
+      <SegmentedControl
+        accessibleName={t('settings.leadTime')}
+        options={leadOptions}
+        value={settings.leadMin}
+        onChange={(leadMin) => saveSettings({ leadMin })}
+      />
+      <View>
+        <ReminderStatusRow />
+        {settings.leadMin > 0 && (
+          <SwitchRow
+            icon={Sunrise}
+            title={t('settings.firstClassOnly')}
+            isOn={settings.reminderScope === 'firstClass'}
+            onChange={(isOn) => saveSettings({ reminderScope: isOn ? 'firstClass' : 'everyClass' })}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: 6 },
+});

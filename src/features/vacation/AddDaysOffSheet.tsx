@@ -1,0 +1,44 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { DateRange } from '@/domain/date';
+import { addDaysOff, countRangeDays, getMaxSelectableDate } from '@/domain/days-off';
+import { extendSelection } from '@/domain/month-calendar';
+import { useAppStore, useToday } from '@/store/hooks';
+import { Button } from '@/ui/Button';
+import { MonthCalendar } from '@/ui/pickers/MonthCalendar';
+import { Sheet, type SheetRef } from '@/ui/sheet/Sheet';
+import { Text } from '@/ui/Text';
+
+export function AddDaysOffSheet({ timetableId, onClose }: { timetableId: string; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { applyEdit } = useAppStore();
+  const today = useToday();
+  const sheetRef = useRef<SheetRef>(null);
+  const [range, setRange] = useState<DateRange | null>(null);
+
+  function saveRange(): void {
+    if (range) applyEdit((data) => addDaysOff(data, timetableId, range));
+    sheetRef.current?.close();
+  }
+
+  const label = range ? t('vacation.daysOff.addCount', { count: countRangeDays(range) }) : t('vacation.daysOff.add');
+  return (
+    <Sheet
+      ref={sheetRef}
+      title={t('vacation.daysOff.add')}
+      footer={<Button label={label} isDisabled={range === null} onPress={saveRange} />}
+      onClose={onClose}
+    >
+      <Text variant="label" color="textSecondary">
+        {t('vacation.daysOff.chooseStart')}
+      </Text>
+      <MonthCalendar
+        selection={range}
+        minDate={today}
+        maxDate={getMaxSelectableDate(today)}
+        onSelectDate={(date) => setRange(extendSelection(range, date))}
+      />
+    </Sheet>
+  );
+}

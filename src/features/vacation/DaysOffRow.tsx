@@ -1,0 +1,80 @@
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { countDaysBetween, type DateRange } from '@/domain/date';
+import { addDaysOff, countRangeDays, removeDaysOff } from '@/domain/days-off';
+import { joinText } from '@/domain/session-text';
+import { useAppStore, useToday } from '@/store/hooks';
+import { Icon } from '@/ui/Icon';
+import { IconButton } from '@/ui/IconButton';
+import { Text } from '@/ui/Text';
+import { RADII } from '@/ui/theme/tokens';
+import { useColors } from '@/ui/theme/use-colors';
+import { useShowToast } from '@/ui/toast/ToastProvider';
+import { useIsLargeText } from '@/ui/use-font-scale';
+import { useLocalizer } from '@/ui/use-localizer';
+
+export function DaysOffRow({ timetableId, range }: { timetableId: string; range: DateRange }): ReactElement {
+  const { t } = useTranslation();
+  const { applyEdit } = useAppStore();
+  const { formatDate } = useLocalizer();
+  const colors = useColors();
+  const isLargeText = useIsLargeText();
+  const showToast = useShowToast();
+  const today = useToday();
+
+  const dayCount = countRangeDays(range);
+  const daysUntilStart = countDaysBetween(today, range.startDate);
+  const dates =
+    dayCount === 1
+      ? formatDate(range.startDate, 'full')
+      : `${formatDate(range.startDate, 'dayMonth')} – ${formatDate(range.endDate, 'dayMonth')}`;
+  const description = joinText([
+    t('vacation.daysOff.dayCount', { count: dayCount }),
+    daysUntilStart > 0 ? t('vacation.daysOff.startsIn', { count: daysUntilStart }) : t('vacation.daysOff.now'),
+  ]);
+
+  function deleteRange(): void {
+    applyEdit((data) => removeDaysOff(data, timetableId, range, today));
+    showToast({
+      message: t('common.deleted', { name: dates }),
+      action: { label: t('common.undo'), onPress: () => applyEdit((data) => addDaysOff(data, timetableId, range)) },
+    });
+  }
+
+  return (
+    <View style={[styles.row, { backgroundColor: colors.surface }]}>
+      {!isLargeText && <Icon icon={dayCount === 1 ? CalendarOff : CalendarRange} color="accent" />}
+      <View accessible style={styles.text}>
+        <Text variant="bodyBold">{dates}</Text>
+        <Text variant="caption" color="textSecondary">
+          {description}
+        </Text>
+      </View>
+      <IconButton
+        icon={Trash}
+        size={20}
+        color="textSecondary"
+        label={t('vacation.daysOff.remove', { dates })}
+        onPress={deleteRange}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    paddingVertical: 12,
+    paddingLeft: 16,
+    paddingRight: 4,
+    borderRadius: RADII.card,
+  },
+  text: { flex: 1 },
+});
