@@ -1,1 +1,13 @@
-export const calendarExport = {} as const;
+export const calendarExport = {
+  title: 'Export to calendar',
+  endDate: 'Repeat classes until',
+  eventCount_one: '{{count}} event',
+  eventCount_other: '{{count}} events',
+  range: 'Today to {{date}}',
+  noEvents: 'There are no classes by that date. Choose a later one.',
+  included: 'Days off and skipped classes are left out. Teachers and notes are included.',
+  howToOpen: 'Open the file with your calendar app, or email it to yourself and tap the attachment.',
+  export: 'Export calendar file',
+  failed: "Couldn't share the file. Free up some space and try again.",
+  emptyMessage: 'Add your classes first, then put them in your calendar.',
+} as const;

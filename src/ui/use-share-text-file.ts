@@ -1,0 +1,33 @@
+import { useRef, useState } from 'react';
+
+import { useAdapters } from '@/platform/adapters-context';
+import type { SharedFile } from '@/platform/share-sheet';
+
+type TextFileSharer = {
+  /** `buildText` runs after the busy state has been drawn. It returns null to share nothing. */
+  shareFile: (file: SharedFile, buildText: () => string | null) => Promise<void>;
+  status: 'idle' | 'busy' | 'failed';
+};
+
+export function useShareTextFile(): TextFileSharer {
+  const { shareSheet } = useAdapters();
+  const [status, setStatus] = useState<TextFileSharer['status']>('idle');
+  const isSharingRef = useRef(false);
+
+  async function shareFile(file: SharedFile, buildText: () => string | null): Promise<void> {
+    if (isSharingRef.current) return;
+    isSharingRef.current = true;
+    setStatus('busy');
+    try {
+      await new Promise(requestAnimationFrame);
+      const text = buildText();
+      if (text !== null) await shareSheet.shareTextFile({ ...file, text });
+      setStatus('idle');
+    } catch {
+      setStatus('failed');
+    }
+    isSharingRef.current = false;
+  }
+
+  return { shareFile, status };
+}
