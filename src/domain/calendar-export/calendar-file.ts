@@ -23,6 +23,10 @@ function createEvent(series: ClassSeries, { now, timeZoneId }: ExportOptions): J
     summary: session.subject,
     location: session.location,
     description: joinText([session.teacher, session.note], '\n'),
+    // Import reads these: dates alone do not tell week A from week B, or a class from an event that happens once.
+    'x-weekglass-week': session.rotationWeek ?? 'EVERY',
+    'x-weekglass-color': session.color,
+    'x-weekglass-teacher': session.teacher,
   };
 
   // Times name their zone: a rule in UTC drifts at a clock change, and Google Calendar has no floating times.
