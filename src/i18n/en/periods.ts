@@ -1,1 +1,51 @@
-export const periods = {} as const;
+export const periods = {
+  switch: {
+    title: 'School periods',
+    on: 'Turn off for hour rows. Your classes stay.',
+    off: 'Your week is shown in hour rows',
+  },
+  pattern: {
+    startMin: 'First start',
+    durationMin: 'Period length',
+    breakMin: 'Break',
+    periodCount: 'Periods a day',
+    lunchIndex: 'Lunch after',
+    lunchMin: 'Lunch length',
+  },
+  stepper: { decrease: 'Decrease {{label}}', increase: 'Increase {{label}}' },
+  noLunch: 'No lunch',
+  lunchGap: 'Lunch · {{minutes}} min',
+  breakGap: 'Break · {{minutes}} min',
+  listHint: 'Tap a period to adjust it',
+  add: 'Add a period',
+  continue: 'Continue',
+  movedClasses_one: '{{count}} class moves with its period',
+  movedClasses_other: '{{count}} classes move with their periods',
+  sheet: {
+    startMin: 'Starts',
+    durationMin: 'Ends',
+    shiftLater: 'Move later periods too',
+    movedPeriods_one: 'Moves {{count}} other period',
+    movedPeriods_other: 'Moves {{count}} other periods',
+    insertBefore: 'Add a period before',
+    remove: 'Remove',
+  },
+  rotation: {
+    title: 'A/B weeks',
+    description: 'Two weeks that alternate',
+    currentWeek: 'This week is',
+    pause: 'Pause over holidays',
+    pauseDescription: "A week with no school doesn't count",
+    keepTitle: 'Which week do you keep?',
+    keepMessage:
+      "Week A has {{onlyInA}} of its own, and week B has {{onlyInB}}. The week you keep repeats every week. The other week's classes are deleted when you save.",
+    keep: 'Keep week {{letter}}',
+    removal_one: 'Saving deletes {{count}} class of week {{letter}}.',
+    removal_other: 'Saving deletes {{count}} classes of week {{letter}}.',
+  },
+  errors: {
+    outsideDay: 'That time would push a period past midnight.',
+    invalidDuration: 'A period ends {{min}} to {{max}} minutes after it starts.',
+    cannotMove: "{{subject}} on {{weekday}} can't move with its period. {{reason}}",
+  },
+} as const;

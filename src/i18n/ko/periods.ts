@@ -1,1 +1,48 @@
-export const periods = {};
+export const periods = {
+  switch: {
+    title: '교시 사용',
+    on: '끄면 시간 단위로 보여요. 수업은 그대로예요.',
+    off: '시간표가 시간 단위로 보여요',
+  },
+  pattern: {
+    startMin: '첫 수업 시작',
+    durationMin: '수업 시간',
+    breakMin: '쉬는 시간',
+    periodCount: '하루 교시 수',
+    lunchIndex: '점심 전 수업',
+    lunchMin: '점심시간',
+  },
+  stepper: { decrease: '{{label}} 줄이기', increase: '{{label}} 늘리기' },
+  noLunch: '점심 없음',
+  lunchGap: '점심시간 · {{minutes}}분',
+  breakGap: '쉬는 시간 · {{minutes}}분',
+  listHint: '교시를 눌러 시간을 따로 바꿀 수 있어요',
+  add: '교시 추가',
+  continue: '다음',
+  movedClasses_other: '수업 {{count}}개의 시간도 함께 바뀌어요',
+  sheet: {
+    startMin: '시작',
+    durationMin: '종료',
+    shiftLater: '뒤 교시도 함께 옮기기',
+    movedPeriods_other: '다른 교시 {{count}}개 이동',
+    insertBefore: '앞에 교시 추가',
+    remove: '삭제',
+  },
+  rotation: {
+    title: 'A/B 격주 시간표',
+    description: '두 시간표가 한 주씩 번갈아 나와요',
+    currentWeek: '이번 주',
+    pause: '쉬는 주는 건너뛰기',
+    pauseDescription: '수업이 없는 주는 세지 않아요',
+    keepTitle: '어느 주를 남길까요?',
+    keepMessage:
+      'A주에만 {{onlyInA}}, B주에만 {{onlyInB}}가 있어요. 남긴 주는 매주 반복되고, 다른 주의 수업은 저장할 때 삭제돼요.',
+    keep: '{{letter}}주 남기기',
+    removal_other: '저장하면 {{letter}}주 수업 {{count}}개가 삭제돼요.',
+  },
+  errors: {
+    outsideDay: '자정을 넘기는 교시가 생겨서 바꿀 수 없어요.',
+    invalidDuration: '한 교시는 {{min}}분에서 {{max}}분 사이여야 해요.',
+    cannotMove: '{{weekday}} {{subject}} 수업을 옮길 수 없어요. {{reason}}',
+  },
+};

@@ -1,0 +1,71 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { countRemovedSessions, type RotationSetup } from '@/domain/periods/rotation-edits';
+import { getOtherRotationWeek } from '@/domain/rotation';
+import { ROTATION_WEEKS, type RotationWeek, type SessionDraft } from '@/domain/schemas';
+import { Banner } from '@/ui/Banner';
+import { SegmentedControl } from '@/ui/SegmentedControl';
+import { SwitchRow } from '@/ui/SwitchRow';
+import { Text } from '@/ui/Text';
+
+import { KeepWeekDialog } from './KeepWeekDialog';
+
+type RotationFieldsProps = { setup: RotationSetup; sessions: SessionDraft[]; onChange: (setup: RotationSetup) => void };
+
+export function RotationFields({ setup, sessions, onChange }: RotationFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const removedCount = setup.isEnabled ? 0 : countRemovedSessions(sessions, setup.keptWeek);
+
+  function setEnabled(isEnabled: boolean): void {
+    if (!isEnabled && sessions.some(({ rotationWeek }) => rotationWeek !== null)) setIsDialogOpen(true);
+    else onChange({ ...setup, isEnabled });
+  }
+
+  function keepWeek(keptWeek: RotationWeek): void {
+    onChange({ ...setup, isEnabled: false, keptWeek });
+    setIsDialogOpen(false);
+  }
+
+  return (
+    <View style={styles.fields}>
+      <SwitchRow
+        title={t('periods.rotation.title')}
+        description={t('periods.rotation.description')}
+        isOn={setup.isEnabled}
+        onChange={setEnabled}
+      />
+      {setup.isEnabled && (
+        <>
+          <Text aria-hidden variant="caption" color="textSecondary">
+            {t('periods.rotation.currentWeek')}
+          </Text>
+          <SegmentedControl
+            accessibleName={t('periods.rotation.currentWeek')}
+            options={ROTATION_WEEKS.map((letter) => ({ value: letter, label: t('common.rotationWeek', { letter }) }))}
+            value={setup.currentWeek}
+            onChange={(currentWeek) => onChange({ ...setup, currentWeek })}
+          />
+          <SwitchRow
+            title={t('periods.rotation.pause')}
+            description={t('periods.rotation.pauseDescription')}
+            isOn={setup.pausesOverBreaks}
+            onChange={(pausesOverBreaks) => onChange({ ...setup, pausesOverBreaks })}
+          />
+        </>
+      )}
+      {removedCount > 0 && (
+        <Banner
+          message={t('periods.rotation.removal', { count: removedCount, letter: getOtherRotationWeek(setup.keptWeek) })}
+        />
+      )}
+      {isDialogOpen && <KeepWeekDialog sessions={sessions} onKeep={keepWeek} onCancel={() => setIsDialogOpen(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: 6 },
+});

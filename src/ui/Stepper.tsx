@@ -1,0 +1,80 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from './IconButton';
+import { CompactText, Text } from './Text';
+import { MIN_TOUCH_SIZE, RADII } from './theme/tokens';
+import { useColors } from './theme/use-colors';
+import { Touchable } from './Touchable';
+import { useIsLargeText } from './use-font-scale';
+
+type StepperProps = {
+  label: string;
+  value: number;
+  valueText: string;
+  step: number;
+  /** A button whose result is not allowed is disabled. */
+  isAllowed: (value: number) => boolean;
+  onChange: (value: number) => void;
+  /** Makes the value a button, for a picker that sets it exactly. */
+  onPressValue?: () => void;
+};
+
+export function Stepper({
+  label,
+  value,
+  valueText,
+  step,
+  isAllowed,
+  onChange,
+  onPressValue,
+}: StepperProps): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const isLargeText = useIsLargeText();
+
+  const renderButton = (direction: 'decrease' | 'increase', nextValue: number): ReactElement => (
+    <IconButton
+      icon={direction === 'decrease' ? Minus : Plus}
+      size={18}
+      label={t(`periods.stepper.${direction}`, { label })}
+      isDisabled={!isAllowed(nextValue)}
+      onPress={() => onChange(nextValue)}
+    />
+  );
+  const text = (
+    <CompactText variant="bodyBold" color={onPressValue ? 'accent' : 'text'} align="center" numberOfLines={1}>
+      {valueText}
+    </CompactText>
+  );
+
+  return (
+    <View role="group" aria-label={label} style={isLargeText ? styles.stack : styles.row}>
+      <Text style={!isLargeText && styles.label}>{label}</Text>
+      <View style={[styles.control, { backgroundColor: colors.surface }]}>
+        {renderButton('decrease', value - step)}
+        {onPressValue ? (
+          <Touchable aria-label={`${label}, ${valueText}`} onPress={onPressValue} style={styles.value}>
+            {text}
+          </Touchable>
+        ) : (
+          <View aria-live="polite" style={styles.value}>
+            {text}
+          </View>
+        )}
+        {renderButton('increase', value + step)}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 3 },
+  stack: { gap: 4, paddingVertical: 6 },
+  label: { flex: 1 },
+  control: { flexDirection: 'row', borderRadius: RADII.button },
+  value: { flexGrow: 1, minWidth: 82, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', borderRadius: RADII.button },
+});

@@ -1,0 +1,19 @@
+import { useState } from 'react';
+
+import type { PeriodSetup } from '@/domain/periods/period-setup';
+
+type OpenSheet = { kind: 'firstStart' } | { kind: 'period'; index: number } | null;
+
+export type PeriodFormState = {
+  setup: PeriodSetup;
+  setSetup: (setup: PeriodSetup) => void;
+  openSheet: OpenSheet;
+  setOpenSheet: (openSheet: OpenSheet) => void;
+};
+
+/** Holds the state that `PeriodForm` and `PeriodFormSheets` share. `setup` is always valid. */
+export function usePeriodForm(createInitialSetup: () => PeriodSetup): PeriodFormState {
+  const [setup, setSetup] = useState(createInitialSetup);
+  const [openSheet, setOpenSheet] = useState<OpenSheet>(null);
+  return { setup, setSetup, openSheet, setOpenSheet };
+}
