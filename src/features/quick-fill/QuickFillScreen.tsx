@@ -1,9 +1,89 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 
+import type { WeeklySlot } from '@/domain/overlap';
+import { getPresetLabel, type PresetEdit } from '@/domain/quick-fill/subject-presets';
+import { getRotationWeek } from '@/domain/rotation';
+import { useActiveSchedule, useToday } from '@/store/hooks';
+import { DiscardGuard } from '@/ui/DiscardGuard';
 import { Screen } from '@/ui/screen/Screen';
-import { ScreenHeader } from '@/ui/screen/ScreenHeader';
 
-// SKELETON
+import { AddSubjectsSheet } from './AddSubjectsSheet';
+import { EditSubjectSheet } from './EditSubjectSheet';
+import { RemoveClassDialog, UnusedSubjectsDialog } from './QuickFillDialogs';
+import { QuickFillGrid } from './QuickFillGrid';
+import { QuickFillHeader } from './QuickFillHeader';
+import { SubjectBar } from './SubjectBar';
+import { useCellEdits } from './use-cell-edits';
+import { useSubjectPresets } from './use-subject-presets';
+import { WeekSelector } from './WeekSelector';
+
 export function QuickFillScreen(): ReactElement {
-  return <Screen header={<ScreenHeader />} />;
+  const schedule = useActiveSchedule();
+  const today = useToday();
+  const { presets, unusedPresets, selectedPreset, selectPreset, addPreset, editPreset } = useSubjectPresets(
+    schedule.sessions,
+  );
+  const { tapCell, ...edits } = useCellEdits(schedule.timetable.id, presets);
+  const [rotationWeek, setRotationWeek] = useState(() => getRotationWeek(schedule, today));
+  const [showsWeekend, setShowsWeekend] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'add' | 'edit' | null>(presets.length === 0 ? 'add' : null);
+  const closeSheet = (): void => setOpenSheet(null);
+
+  const handleCellPress = useCallback(
+    (slot: WeeklySlot) => (selectedPreset ? tapCell(slot, selectedPreset) : setOpenSheet('add')),
+    [selectedPreset, tapCell],
+  );
+
+  function handlePresetEdit(edit: PresetEdit): void {
+    edits.editSessions(edit);
+    editPreset(edit);
+  }
+
+  return (
+    <>
+      <Screen
+        header={
+          <QuickFillHeader
+            subjectLabel={selectedPreset && getPresetLabel(selectedPreset, presets)}
+            recentChange={edits.recentChange}
+            canUndo={edits.canUndo}
+            onUndo={edits.undoLastChange}
+          />
+        }
+        footer={
+          <SubjectBar
+            presets={presets}
+            selectedPreset={selectedPreset}
+            showsWeekend={showsWeekend}
+            onSelect={selectPreset}
+            onAdd={() => setOpenSheet('add')}
+            onEdit={() => setOpenSheet('edit')}
+            onToggleWeekend={() => setShowsWeekend(!showsWeekend)}
+          />
+        }
+      >
+        {schedule.weekRotation && <WeekSelector value={rotationWeek} onChange={setRotationWeek} />}
+        <QuickFillGrid
+          schedule={schedule}
+          rotationWeek={rotationWeek}
+          showsWeekend={showsWeekend}
+          selectedPreset={selectedPreset}
+          onPressCell={handleCellPress}
+        />
+      </Screen>
+      {openSheet === 'add' && (
+        <AddSubjectsSheet presets={presets} onAdd={addPreset} onSelect={selectPreset} onClose={closeSheet} />
+      )}
+      {openSheet === 'edit' && selectedPreset && (
+        <EditSubjectSheet preset={selectedPreset} onSave={handlePresetEdit} onClose={closeSheet} />
+      )}
+      {edits.pendingTap && <RemoveClassDialog session={edits.pendingTap.session} onResolve={edits.resolvePendingTap} />}
+      <DiscardGuard
+        hasUnsavedChanges={unusedPresets.length > 0}
+        renderDialog={(handlers) => (
+          <UnusedSubjectsDialog labels={unusedPresets.map((preset) => getPresetLabel(preset, presets))} {...handlers} />
+        )}
+      />
+    </>
+  );
 }

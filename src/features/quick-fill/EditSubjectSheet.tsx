@@ -1,0 +1,65 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MAX_LOCATION_LENGTH, MAX_SUBJECT_LENGTH } from '@/domain/limits';
+import type { PresetEdit, SubjectPreset } from '@/domain/quick-fill/subject-presets';
+import { getSubjectChanges } from '@/domain/subjects';
+import { Button } from '@/ui/Button';
+import { ColorGrid } from '@/ui/pickers/ColorGrid';
+import { Sheet, type SheetRef } from '@/ui/sheet/Sheet';
+import { Text } from '@/ui/Text';
+import { TextField } from '@/ui/TextField';
+
+type EditSubjectSheetProps = { preset: SubjectPreset; onSave: (edit: PresetEdit) => void; onClose: () => void };
+
+export function EditSubjectSheet({ preset, onSave, onClose }: EditSubjectSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const sheetRef = useRef<SheetRef>(null);
+  const [subject, setSubject] = useState(preset.subject);
+  const [location, setLocation] = useState(preset.location);
+  const [color, setColor] = useState(preset.color);
+  const edited = { ...preset, subject: subject.trim(), location: location.trim(), color };
+
+  function saveSubject(): void {
+    if (edited.subject === '') return;
+    onSave({ original: preset, edited });
+    sheetRef.current?.close();
+  }
+
+  return (
+    <Sheet
+      ref={sheetRef}
+      title={t('quickFill.edit.title')}
+      footer={<Button label={t('common.save')} onPress={saveSubject} />}
+      hasUnsavedChanges={Object.keys(getSubjectChanges(preset, edited)).length > 0}
+      onClose={onClose}
+    >
+      <TextField
+        size="large"
+        label={t('common.fields.subject')}
+        autoCapitalize="words"
+        returnKeyType="done"
+        maxLength={MAX_SUBJECT_LENGTH}
+        value={subject}
+        onChangeText={setSubject}
+        error={edited.subject === '' ? t('errors.subjectRequired') : null}
+      />
+      <TextField
+        label={t('common.fields.location')}
+        placeholder={t('common.optional')}
+        returnKeyType="done"
+        maxLength={MAX_LOCATION_LENGTH}
+        value={location}
+        onChangeText={setLocation}
+        onSubmitEditing={saveSubject}
+      />
+      <Text aria-hidden variant="caption" color="textSecondary">
+        {t('common.fields.color')}
+      </Text>
+      <ColorGrid value={color} onChange={setColor} />
+      <Text variant="caption" color="textSecondary">
+        {t('quickFill.edit.hint')}
+      </Text>
+    </Sheet>
+  );
+}
