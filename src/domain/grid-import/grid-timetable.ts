@@ -1,0 +1,78 @@
+import { normalizeLine, shortenText } from '@/domain/file-import/import-text';
+import {
+  type ClassCandidate,
+  createImportedTimetable,
+  type ImportedTimetable,
+  type NameSources,
+} from '@/domain/file-import/imported-timetable';
+import { MAX_DURATION_MIN, MAX_NOTE_LENGTH } from '@/domain/limits';
+import type { Result } from '@/domain/result';
+import { type Period, periodsSchema } from '@/domain/schemas';
+import { getEndMin, type TimeRange } from '@/domain/time';
+
+import { resolveEndMin, resolveStartMin } from './clock-time';
+import type { GridError } from './grid-error';
+import type { ParsedGrid } from './parse-grid';
+import { listTimedRows, type TimedRow } from './row-times';
+
+/** Unnumbered rows that are all this short are a time axis, on which one class fills several rows. */
+const MAX_AXIS_ROW_MIN = 30;
+
+/** Returns the rows as periods that keep the grid's numbering, or no periods when that is impossible. */
+function listPeriods(rows: readonly TimedRow[]): Period[] {
+  const isNumbered = rows.some(({ span }) => span);
+  const periodRows = rows
+    .filter(({ span, isBreak }) => (isNumbered ? span && span.first > 0 && span.first === span.last : !isBreak))
+    .filter((row, index, others) => row.startMin !== others[index - 1]?.startMin);
+  const periods = periodRows.map(({ startMin, durationMin }) => ({ startMin, durationMin }));
+  const arePeriods = isNumbered
+    ? periodRows.every(({ span }, index) => span?.first === index + 1)
+    : periods.some(({ durationMin }) => durationMin > MAX_AXIS_ROW_MIN);
+  return arePeriods && periodsSchema.safeParse(periods).success ? periods : [];
+}
+
+function listCandidates(row: TimedRow): ClassCandidate[] {
+  return row.classes.map(({ times: [start, end], ...fields }) => {
+    const range: TimeRange = { startMin: row.startMin, durationMin: row.durationMin };
+    if (start && end) {
+      range.startMin = resolveStartMin(start, end, row.startMin);
+      range.durationMin = resolveEndMin(end, range.startMin) - range.startMin;
+    }
+    return { ...fields, ...range };
+  });
+}
+
+/** Joins a class that is repeated in consecutive rows. `candidates` must be in time order. */
+function mergeAdjacentCandidates(candidates: readonly ClassCandidate[]): ClassCandidate[] {
+  const merged: ClassCandidate[] = [];
+  for (const candidate of candidates) {
+    const previous = merged.filter(({ weekday }) => weekday === candidate.weekday).at(-1);
+    const continuesPrevious =
+      previous &&
+      (['subject', 'location', 'teacher'] as const).every((field) => previous[field] === candidate[field]) &&
+      getEndMin(previous) === candidate.startMin &&
+      previous.durationMin + candidate.durationMin <= MAX_DURATION_MIN;
+    if (continuesPrevious) previous.durationMin += candidate.durationMin;
+    else merged.push({ ...candidate });
+  }
+  return merged;
+}
+
+/** Converts a `grid` for which `findMissingInput` returns null. */
+export function createGridTimetable(
+  grid: ParsedGrid,
+  names: Omit<NameSources, 'title'>,
+): Result<ImportedTimetable, GridError> {
+  const rows = listTimedRows(grid);
+  const periods = listPeriods(rows);
+  const cellCandidates = rows.flatMap(listCandidates);
+  const candidates = periods.length > 0 ? cellCandidates : mergeAdjacentCandidates(cellCandidates);
+  const notices = grid.omittedTexts.map((text) => ({
+    reason: 'unreadable' as const,
+    title: shortenText(normalizeLine(text), MAX_NOTE_LENGTH),
+  }));
+  const result = createImportedTimetable({ ...names, title: null, periods, candidates, notices });
+  if (result.ok) return result;
+  if (result.error.code === 'tooManyClasses') return { ok: false, error: result.error };
+  return { ok: false, error: { code: 'noValidClasses', value: candidates[0]?.subject ?? '' } };
+}
