@@ -1,25 +1,22 @@
-import {
-  MAX_DURATION_MIN,
-  MAX_LOCATION_LENGTH,
-  MAX_NAME_LENGTH,
-  MAX_NOTE_LENGTH,
-  MAX_SESSION_COUNT,
-  MAX_SUBJECT_LENGTH,
-  MAX_TEACHER_LENGTH,
-  MIN_DURATION_MIN,
-} from '@/domain/limits';
+import { CLASS_COLORS, CLASS_PALETTE } from '@/domain/color';
+import { MAX_NAME_LENGTH, MAX_SESSION_COUNT } from '@/domain/limits';
 import { findOverlappingSession } from '@/domain/overlap';
 import type { Result } from '@/domain/result';
 import { type SessionDraft, sessionDraftSchema } from '@/domain/schemas';
-import { normalizeSubject, pickNextColor } from '@/domain/subjects';
-import { isEndingByMidnight } from '@/domain/time';
+import { normalizeSubject } from '@/domain/subjects';
 import { createEmptyDraft, type ImportNotice, type TimetableDraft } from '@/domain/timetable-draft';
 
-import { normalizeLine, shortenLocation, shortenText } from './import-text';
+import {
+  type ClassCandidate,
+  findTimeProblem,
+  normalizeCandidate,
+  shortenCandidate,
+  TEXT_FIELDS,
+} from './class-candidate';
+import { normalizeLine, shortenText } from './import-text';
+import { createNoticeList } from './notice-list';
 
-/** A class as a file states it. Its text may be too long, and its time may be invalid or taken. */
-export type ClassCandidate = Pick<SessionDraft, 'subject' | 'weekday' | 'startMin' | 'durationMin'> &
-  Partial<Omit<SessionDraft, 'color'>>;
+export type { ClassCandidate };
 
 export type ImportedTimetable = { draft: TimetableDraft; notices: ImportNotice[] };
 
@@ -36,86 +33,60 @@ type FileContent = NameSources &
     notices?: readonly ImportNotice[];
   };
 
-type NormalizedCandidate = Required<ClassCandidate>;
-
-function normalizeCandidate(candidate: ClassCandidate): NormalizedCandidate {
-  return {
-    subject: normalizeLine(candidate.subject),
-    location: normalizeLine(candidate.location ?? ''),
-    teacher: normalizeLine(candidate.teacher ?? ''),
-    note: (candidate.note ?? '').normalize('NFC').trim(),
-    weekday: candidate.weekday,
-    startMin: candidate.startMin,
-    durationMin: candidate.durationMin,
-    rotationWeek: candidate.rotationWeek ?? null,
-    excludedDates: candidate.excludedDates ?? [],
-  };
-}
-
-function shortenCandidate(candidate: NormalizedCandidate): NormalizedCandidate {
-  return {
-    ...candidate,
-    subject: shortenText(candidate.subject, MAX_SUBJECT_LENGTH),
-    location: shortenLocation(candidate.location, MAX_LOCATION_LENGTH),
-    teacher: shortenText(candidate.teacher, MAX_TEACHER_LENGTH),
-    note: shortenText(candidate.note, MAX_NOTE_LENGTH),
-  };
-}
-
-/** Returns why no class can have this time, or null when it is valid. */
-export function findTimeProblem(
-  range: Pick<ClassCandidate, 'startMin' | 'durationMin'>,
-): 'tooShort' | 'tooLong' | 'pastMidnight' | null {
-  if (range.durationMin < MIN_DURATION_MIN) return 'tooShort';
-  if (range.durationMin > MAX_DURATION_MIN) return 'tooLong';
-  return isEndingByMidnight(range) ? null : 'pastMidnight';
-}
-
 function chooseName({ title, fileName, defaultName }: NameSources): string {
   const baseName = (fileName ?? '').replace(/\.[a-z]+$/i, '').replaceAll('_', ' ');
   return normalizeLine(title ?? '') || normalizeLine(baseName) || defaultName;
 }
 
-function removeDuplicates<Value>(values: readonly Value[]): Value[] {
-  return [...new Map(values.map((value) => [JSON.stringify(value), value])).values()];
+/** Returns a function that assigns the palette, in order, to distinct subjects. */
+function createColorPicker(): (subject: string) => string {
+  const colorsBySubject = new Map<string, string>();
+  return (subject) => {
+    const key = normalizeSubject(subject);
+    const color =
+      colorsBySubject.get(key) ?? CLASS_COLORS[colorsBySubject.size % CLASS_COLORS.length] ?? CLASS_PALETTE.blue;
+    colorsBySubject.set(key, color);
+    return color;
+  };
 }
 
 /** Returns a draft that satisfies `timetableDraftSchema`, and a notice for everything that it omits or shortens. */
 export function createImportedTimetable(content: FileContent): Result<ImportedTimetable, ImportedTimetableError> {
   const { title, fileName, defaultName, candidates, notices: parserNotices = [], ...timetableFields } = content;
-  const notices = [...parserNotices];
+  const { notices, addNotice, addOverlap } = createNoticeList();
+  const getSubjectColor = createColorPicker();
   const sessions: SessionDraft[] = [];
   const candidateKeys = new Set<string>();
-  const firstSessionsBySubject = new Map<string, SessionDraft>();
 
   for (const rawCandidate of candidates) {
     const candidate = normalizeCandidate(rawCandidate);
-    const candidateKey = JSON.stringify(candidate);
-    if (candidateKeys.has(candidateKey)) continue;
-
-    const subjectKey = normalizeSubject(candidate.subject);
-    const color = firstSessionsBySubject.get(subjectKey)?.color ?? pickNextColor([...firstSessionsBySubject.values()]);
-    const session = { ...shortenCandidate(candidate), color };
-    if (!sessionDraftSchema.safeParse(session).success) {
-      notices.push({ reason: findTimeProblem(session) ?? 'unreadable', title: session.subject || session.location });
+    const problem = candidate.subject === '' ? 'unreadable' : findTimeProblem(candidate);
+    if (problem) {
+      addNotice(problem, candidate.subject || candidate.location);
       continue;
     }
-    if (candidateKeys.add(candidateKey).size > MAX_SESSION_COUNT)
-      return { ok: false, error: { code: 'tooManyClasses' } };
-    if (!firstSessionsBySubject.has(subjectKey)) firstSessionsBySubject.set(subjectKey, session);
+    const candidateKey = JSON.stringify(candidate);
+    if (candidateKeys.has(candidateKey)) continue;
+    if (candidateKeys.size === MAX_SESSION_COUNT) return { ok: false, error: { code: 'tooManyClasses' } };
+    candidateKeys.add(candidateKey);
 
-    for (const field of ['subject', 'location', 'teacher', 'note'] as const) {
-      if (session[field] === candidate[field]) continue;
-      notices.push({ reason: 'textShortened', title: shortenText(candidate[field], MAX_NOTE_LENGTH) });
+    const statedColor = rawCandidate.color && sessionDraftSchema.shape.color.safeParse(rawCandidate.color).data;
+    const session = { ...shortenCandidate(candidate), color: statedColor || getSubjectColor(candidate.subject) };
+    if (!sessionDraftSchema.safeParse(session).success) {
+      addNotice('unreadable', candidate.subject);
+      continue;
     }
-    if (findOverlappingSession(session, sessions)) notices.push({ reason: 'overlap', session });
+    for (const field of TEXT_FIELDS) {
+      if (session[field] !== candidate[field]) addNotice('textShortened', candidate[field]);
+    }
+    if (findOverlappingSession(session, sessions)) addOverlap(session);
     else sessions.push(session);
   }
-  if (sessions.length === 0) return { ok: false, error: { code: 'noClasses', notices: removeDuplicates(notices) } };
+  if (sessions.length === 0) return { ok: false, error: { code: 'noClasses', notices: parserNotices.concat(notices) } };
 
   const fullName = chooseName({ title, fileName, defaultName });
   const name = shortenText(fullName, MAX_NAME_LENGTH);
-  if (name !== fullName) notices.push({ reason: 'textShortened', title: shortenText(fullName, MAX_NOTE_LENGTH) });
+  if (name !== fullName) addNotice('textShortened', fullName);
   const draft = { ...createEmptyDraft(name), ...timetableFields, sessions };
-  return { ok: true, value: { draft, notices: removeDuplicates(notices) } };
+  return { ok: true, value: { draft, notices: parserNotices.concat(notices) } };
 }

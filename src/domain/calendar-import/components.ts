@@ -1,0 +1,59 @@
+import ICAL from 'ical.js';
+
+/** The lines from a `BEGIN:<name>` to the next component boundary. `endIndex` is their end in the file. */
+export type ComponentText = { name: string; text: string; endIndex: number };
+
+/** A property in jCal (RFC 7265) form. */
+export type Property = [name: string, parameters: { tzid?: string }, valueType: string, ...values: unknown[]];
+
+const BOUNDARY_PATTERN = /^\uFEFF?(?:BEGIN:(VCALENDAR|VEVENT|VTIMEZONE)|END:(?:VCALENDAR|VEVENT|VTIMEZONE))/gim;
+const MARKER_SEARCH_LENGTH = 1024;
+
+export function isCalendarText(text: string): boolean {
+  return /^\s*BEGIN:VCALENDAR/im.test(text.slice(0, MARKER_SEARCH_LENGTH));
+}
+
+/** A download that was interrupted lacks the last line. */
+export function isCalendarComplete(text: string): boolean {
+  return /END:VCALENDAR/i.test(text.trimEnd().slice(-MARKER_SEARCH_LENGTH));
+}
+
+/** Splits `text` lazily, so that each component is parsed, and can fail, on its own. */
+export function* splitComponents(text: string): Generator<ComponentText> {
+  let name = '';
+  let startIndex = 0;
+  for (const match of text.matchAll(BOUNDARY_PATTERN)) {
+    if (name) yield { name, text: text.slice(startIndex, match.index), endIndex: match.index };
+    name = match[1]?.toUpperCase() ?? '';
+    startIndex = match.index + match[0].length;
+  }
+}
+
+/** Accepts CR, LF and CRLF, and the doubled line ends that a text-mode write on Windows produces. */
+export function unfoldLines(text: string): string {
+  return text.replace(/[\r\n]{1,4}[ \t]/g, '');
+}
+
+/** Returns a pattern for `parseProperties` that matches the lines of the properties in `names`. */
+export function createLinePattern(names: readonly string[]): RegExp {
+  return new RegExp(`^(?:${names.join('|')})[;:].*`, 'gim');
+}
+
+/** Leaves dates and times as written: ical.js converts them by position, which drops a `Z` after milliseconds. */
+const DESIGN_SET = {
+  ...ICAL.design.icalendar,
+  value: {
+    ...ICAL.design.icalendar.value,
+    date: {},
+    'date-time': {},
+    period: {},
+    unknown: ICAL.design.icalendar.value.text,
+  },
+};
+
+/** Parses the lines that match `linePattern`, and ignores any fault in the other lines. Throws on an invalid line. */
+export function parseProperties(componentText: string, linePattern: RegExp): Property[] {
+  // An alarm has its own SUMMARY, DESCRIPTION and DURATION.
+  const text = unfoldLines(componentText).replace(/^BEGIN:VALARM[^]*?(?:^END:VALARM|(?![^]))/gim, '');
+  return (text.match(linePattern) ?? []).map((line) => ICAL.parse.property(line.trimEnd(), DESIGN_SET));
+}

@@ -1,0 +1,81 @@
+import type { ClassCandidate } from '@/domain/file-import/imported-timetable';
+import type { AddNotice } from '@/domain/file-import/notice-list';
+import { compareSlots } from '@/domain/overlap';
+import type { TimetableDraft } from '@/domain/timetable-draft';
+
+import { convertDayToDate, getDayInWeek, getWeekOfDay } from './epoch';
+import { type ClassSeries, getFirstDay, getFirstWeek, getLastDay, getLastWeek, groupWeeksByField } from './series';
+import type { Steps } from './steps';
+import { computeTermDates } from './term-dates';
+import { assignWeekLetters } from './week-letters';
+
+type TermContent = Pick<TimetableDraft, 'weekRotation' | 'excludedDateRanges'> & { candidates: ClassCandidate[] };
+
+/** `isSample` means that the file says nothing about the days before its first class. */
+type ContentOptions = { today: number; isSample: boolean; addNotice: AddNotice };
+
+function describeClass(series: ClassSeries): ClassCandidate {
+  const { title, weekday, startMin, durationMin, exportedFields } = series;
+  const location = groupWeeksByField(series, 'location').find(({ text }) => text !== '')?.text;
+  // A description that most occurrences do not share is about one lesson and not about the class.
+  const description =
+    groupWeeksByField(series, 'description').find(({ weeks }) => weeks.length > series.weeks.length / 2)?.text ?? '';
+  const candidate = { subject: title, location, weekday, startMin, durationMin };
+  if (!exportedFields) return { ...candidate, note: description === title ? '' : description };
+  const { teacher, color } = exportedFields;
+  return {
+    ...candidate,
+    teacher,
+    color,
+    note: description.slice(description.startsWith(teacher) ? teacher.length : 0),
+  };
+}
+
+/** Orders the classes for overlaps: running before not running, then long-running before brief, then by start time. */
+function sortByPriority(classes: readonly ClassSeries[], currentWeek: number): ClassSeries[] {
+  const getSpan = (series: ClassSeries): number => getLastWeek(series) - getFirstWeek(series);
+  const maxSpan = Math.max(...classes.map(getSpan));
+  const isLongRunning = (series: ClassSeries): boolean => getSpan(series) >= maxSpan / 2;
+  const isRunning = (series: ClassSeries): boolean => {
+    const margin = series.cadence === 'fortnightly' ? 1 : 0;
+    return getFirstWeek(series) - margin <= currentWeek && currentWeek <= getLastWeek(series);
+  };
+  return [...classes].sort(
+    (first, second) =>
+      Number(isRunning(second)) - Number(isRunning(first)) ||
+      Number(isLongRunning(second)) - Number(isLongRunning(first)) ||
+      compareSlots(first, second) ||
+      getFirstWeek(first) - getFirstWeek(second),
+  );
+}
+
+/** Expresses `classes` as a timetable that has the file's occurrences from `today` to the end of the term. */
+export function* buildTermContent(
+  classes: readonly ClassSeries[],
+  { today, isSample, addNotice }: ContentOptions,
+): Steps<TermContent> {
+  const fromDay = isSample ? Math.max(today, Math.min(...classes.map(getFirstDay))) : today;
+  const termEndDay = Math.max(...classes.filter(({ isOpenEnded }) => !isOpenEnded).map(getLastDay));
+
+  const { blocks, getClassLetter } = assignWeekLetters(classes);
+  const classLetters = new Set(classes.map(getClassLetter));
+  const { schoolWeeks, ...dates } = computeTermDates({ blocks, classLetters, fromWeek: getWeekOfDay(fromDay) });
+
+  const candidates: ClassCandidate[] = [];
+  for (const series of sortByPriority(classes, getWeekOfDay(today))) {
+    yield candidates.length / classes.length;
+    const rotationWeek = getClassLetter(series);
+    const weeks = new Set(series.weeks);
+    const toDay = series.isOpenEnded ? getLastDay(series) : termEndDay;
+    const excludedDates = [];
+    for (const { week, letter } of schoolWeeks) {
+      const day = getDayInWeek(week, series.weekday);
+      const isDue = rotationWeek === null || rotationWeek === letter;
+      if (isDue && !weeks.has(week) && fromDay <= day && day <= toDay) excludedDates.push(convertDayToDate(day));
+      if (!isDue && weeks.has(week)) addNotice('happensOnce', series.title);
+    }
+    if (series.fullTitle) addNotice('textShortened', series.fullTitle);
+    candidates.push({ ...describeClass(series), rotationWeek, excludedDates });
+  }
+  return { ...dates, candidates };
+}

@@ -1,0 +1,62 @@
+import { MINUTES_PER_DAY } from '@/domain/time';
+
+import type { CalendarTime } from './calendar-time';
+import { MILLISECONDS_PER_MINUTE } from './epoch';
+import { findZoneOffsets } from './zone-offsets';
+
+export type ZoneConverter = {
+  /** Returns the device's wall-clock minute at the instant when the clocks of `zoneId` show `minute`. */
+  convertToDevice: (minute: number, zoneId: string | null) => number;
+  /** Returns the wall-clock minute of `time` in `zoneId`. A floating time is the same in every zone. */
+  convertToZone: (time: CalendarTime, zoneId: string | null) => number;
+};
+
+/** Returns the minutes by which the device's clock is ahead of a zone's clock that shows `minute`. */
+type GetShift = (minute: number) => number;
+
+/** No zone changes its clocks and changes them back within this time. */
+const CACHE_INTERVAL_MIN = 4 * MINUTES_PER_DAY;
+
+function createShiftGetter(zoneId: string, definition: string | undefined): GetShift {
+  const getUtcOffset = findZoneOffsets(zoneId, definition);
+  // A timetable is almost always for the zone that its student is in.
+  if (!getUtcOffset) return () => 0;
+
+  const computeShift: GetShift = (minute) => {
+    const utcOffset = getUtcOffset(minute);
+    return -new Date((minute - utcOffset) * MILLISECONDS_PER_MINUTE).getTimezoneOffset() - utcOffset;
+  };
+  const shiftsByInterval: Record<number, number> = {};
+  const getCachedShift = (index: number): number =>
+    (shiftsByInterval[index] ??= computeShift(index * CACHE_INTERVAL_MIN));
+  return (minute) => {
+    const index = Math.floor(minute / CACHE_INTERVAL_MIN);
+    const shift = getCachedShift(index);
+    return shift === getCachedShift(index + 1) ? shift : computeShift(minute);
+  };
+}
+
+/** `zoneDefinitions` maps each TZID to the content of its VTIMEZONE. */
+export function createZoneConverter(zoneDefinitions: ReadonlyMap<string, string>): ZoneConverter {
+  const shiftGetters = new Map<string, GetShift>();
+
+  function getShift(minute: number, zoneId: string | null): number {
+    if (zoneId === null) return 0;
+    let getZoneShift = shiftGetters.get(zoneId);
+    if (!getZoneShift) {
+      getZoneShift = createShiftGetter(zoneId, zoneDefinitions.get(zoneId));
+      shiftGetters.set(zoneId, getZoneShift);
+    }
+    return getZoneShift(minute);
+  }
+
+  return {
+    convertToDevice: (minute, zoneId) => minute + getShift(minute, zoneId),
+    convertToZone(time, zoneId) {
+      if (time.zoneId === null || time.zoneId === zoneId) return time.minute;
+      const deviceMinute = time.minute + getShift(time.minute, time.zoneId);
+      const estimatedMinute = deviceMinute - getShift(deviceMinute, zoneId);
+      return deviceMinute - getShift(estimatedMinute, zoneId);
+    },
+  };
+}

@@ -1,0 +1,64 @@
+import ICAL from 'ical.js';
+
+import { HOURS_PER_DAY } from '@/domain/time';
+
+import { UTC_ZONE_ID } from './calendar-time';
+import { unfoldLines } from './components';
+import { MILLISECONDS_PER_MINUTE, SECONDS_PER_MINUTE } from './epoch';
+
+/** Returns the minutes by which a zone is ahead of UTC when its clocks show `minute`. */
+type GetUtcOffset = (minute: number) => number;
+
+/** Throws a RangeError when the device does not know `zoneId`. */
+function createIanaZone(zoneId: string): GetUtcOffset {
+  const formatter = new Intl.DateTimeFormat('en-US', {
+    // Thunderbird and libical put a vendor path before the name.
+    timeZone: zoneId.replace(/^\/(?:[^A-Z/][^/]*\/|Tzfile\/)*/, ''),
+    hour12: false,
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: 'numeric',
+  });
+
+  function getOffsetAtInstant(utcMinute: number): number {
+    const numbers = formatter.format(utcMinute * MILLISECONDS_PER_MINUTE).match(/\d+/g) ?? [];
+    const [month = 0, day = 0, year = 0, hour = 0, minute = 0] = numbers.map(Number);
+    // Some engines format midnight as hour 24.
+    return Date.UTC(year, month - 1, day, hour % HOURS_PER_DAY, minute) / MILLISECONDS_PER_MINUTE - utcMinute;
+  }
+
+  return (minute) => getOffsetAtInstant(minute - getOffsetAtInstant(minute));
+}
+
+/** Throws when `definition`, the content of a VTIMEZONE, is invalid. */
+function createDefinedZone(definition: string): GetUtcOffset {
+  // Outlook's rules start in 1601, and ical.js would expand every year since.
+  const lines = unfoldLines(definition)
+    .replaceAll('DTSTART:1601', 'DTSTART:1999')
+    .split(/[\r\n]+/);
+  // ical.js expands a zone's rules without a bound on their instances.
+  const invalidRule = lines.find(
+    (line) => /^RRULE/i.test(line) && /FREQ=(?!YEARLY)|BY(HOUR|MINUTE|SECOND)=\d+,/i.test(line),
+  );
+  if (invalidRule) throw new RangeError(`A VTIMEZONE rule must repeat yearly, received ${invalidRule}`);
+  const zone = new ICAL.Timezone(ICAL.Component.fromString(['BEGIN:VTIMEZONE', ...lines, 'END:VTIMEZONE'].join('\n')));
+  return (minute) =>
+    zone.utcOffset(ICAL.Time.fromJSDate(new Date(minute * MILLISECONDS_PER_MINUTE), true)) / SECONDS_PER_MINUTE;
+}
+
+/** Prefers the device's zone data to `definition`, which is often outdated. Returns null for an unknown zone. */
+export function findZoneOffsets(zoneId: string, definition: string | undefined): GetUtcOffset | null {
+  if (zoneId === UTC_ZONE_ID) return () => 0;
+  try {
+    return createIanaZone(zoneId);
+  } catch {
+    if (!definition?.includes('TZOFFSETTO')) return null;
+  }
+  try {
+    return createDefinedZone(definition);
+  } catch {
+    return null;
+  }
+}
