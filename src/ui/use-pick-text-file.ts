@@ -5,21 +5,24 @@ import { MAX_IMPORT_FILE_BYTES } from '@/domain/limits';
 import { useAdapters } from '@/platform/adapters-context';
 import type { PickedFile } from '@/platform/file-picker';
 
-const MAX_MEGABYTE_COUNT = MAX_IMPORT_FILE_BYTES / 2 ** 20;
+const BYTES_PER_MEBIBYTE = 2 ** 20;
+
+type PickErrorCode = 'tooLarge' | 'notText' | 'cannotOpen';
 
 type TextFilePicker = {
   /** Resolves to null when the user cancels, when a pick is already running, or when it sets `errorMessage`. */
   pickFile: () => Promise<PickedFile | null>;
   isBusy: boolean;
+  errorCode: PickErrorCode | null;
   /** Why the last pick failed, and what to do about it. */
   errorMessage: string | null;
   clearError: () => void;
 };
 
-export function usePickTextFile(): TextFilePicker {
+export function usePickTextFile(maxByteCount = MAX_IMPORT_FILE_BYTES): TextFilePicker {
   const { t } = useTranslation();
   const { filePicker } = useAdapters();
-  const [status, setStatus] = useState<'idle' | 'busy' | 'tooLarge' | 'notText' | 'cannotOpen'>('idle');
+  const [status, setStatus] = useState<'idle' | 'busy' | PickErrorCode>('idle');
   const isPickingRef = useRef(false);
 
   async function pickFile(): Promise<PickedFile | null> {
@@ -27,18 +30,19 @@ export function usePickTextFile(): TextFilePicker {
     isPickingRef.current = true;
     setStatus('busy');
     const result = await filePicker
-      .pickTextFile(MAX_IMPORT_FILE_BYTES)
+      .pickTextFile(maxByteCount)
       .catch(() => ({ status: 'cannotOpen' }) as const);
     isPickingRef.current = false;
     setStatus(result.status === 'picked' || result.status === 'cancelled' ? 'idle' : result.status);
     return result.status === 'picked' ? { fileName: result.fileName, text: result.text } : null;
   }
 
-  const hasFailed = status !== 'idle' && status !== 'busy';
+  const errorCode = status === 'idle' || status === 'busy' ? null : status;
   return {
     pickFile,
     isBusy: status === 'busy',
-    errorMessage: hasFailed ? t(`fileImport.pickErrors.${status}`, { max: MAX_MEGABYTE_COUNT }) : null,
+    errorCode,
+    errorMessage: errorCode ? t(`fileImport.pickErrors.${errorCode}`, { max: maxByteCount / BYTES_PER_MEBIBYTE }) : null,
     clearError: () => setStatus((current) => (current === 'busy' ? current : 'idle')),
   };
 }

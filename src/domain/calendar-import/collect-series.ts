@@ -13,7 +13,7 @@ import { type Series, sortAscending } from './series';
 import type { Steps } from './steps';
 import { createZoneConverter } from './zone-converter';
 
-export const MAX_OCCURRENCE_COUNT = 500_000;
+const MAX_OCCURRENCE_COUNT = 500_000;
 
 function findOmissionReason(event: CalendarEvent): NoticeReason | null {
   if (event.isCancelled) return 'cancelled';

@@ -1,6 +1,5 @@
 import type { ClassCandidate } from '@/domain/file-import/imported-timetable';
 import type { AddNotice } from '@/domain/file-import/notice-list';
-import { compareSlots } from '@/domain/overlap';
 import type { TimetableDraft } from '@/domain/timetable-draft';
 
 import { convertDayToDate, getDayInWeek, getWeekOfDay } from './epoch';
@@ -44,7 +43,7 @@ function sortByPriority(classes: readonly ClassSeries[], currentWeek: number): C
     (first, second) =>
       Number(isRunning(second)) - Number(isRunning(first)) ||
       Number(isLongRunning(second)) - Number(isLongRunning(first)) ||
-      compareSlots(first, second) ||
+      first.weekday - second.weekday || first.startMin - second.startMin ||
       getFirstWeek(first) - getFirstWeek(second),
   );
 }
