@@ -1,4 +1,3 @@
-// SKELETON
 export function createFakePhotoLibrary() {
-  return {};
+  return { saveImage: jest.fn(async () => 'saved') };
 }

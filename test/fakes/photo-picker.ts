@@ -1,4 +1,21 @@
-// SKELETON
+/** `photoUris` holds the stored photos, which are named `photo1.jpg`, `photo2.jpg` and so on. */
 export function createFakePhotoPicker() {
-  return {};
+  let photoCount = 0;
+  async function storePhoto() {
+    picker.photoUris.push(`photo${++photoCount}.jpg`);
+    return picker.photoUris.at(-1);
+  }
+  const picker = {
+    photoUris: [],
+    pickPhoto: jest.fn(storePhoto),
+    recropPhoto: jest.fn(storePhoto),
+    async resolvePhoto(photoUri) {
+      if (!picker.photoUris.includes(photoUri)) throw new Error(`photoUri is not stored: ${photoUri}`);
+      return `file:///photos/${photoUri}`;
+    },
+    async deletePhotosExcept(photoUri) {
+      picker.photoUris = picker.photoUris.filter((storedUri) => storedUri === photoUri);
+    },
+  };
+  return picker;
 }
