@@ -1,1 +1,15 @@
-export const shareImage = {} as const;
+export const shareImage = {
+  title: 'Image',
+  preview: 'Timetable image',
+  empty: 'Add a class, and your week becomes a picture to save or send.',
+  week: 'Week in the image',
+  save: 'Save to Photos',
+  saving: 'Saving…',
+  saved: 'Saved to Photos',
+  share: 'Share',
+  errors: {
+    denied: 'Allow Weekglass to add to Photos, then save again.',
+    saveFailed: "Couldn't save image. Check your free space and try again.",
+    shareFailed: "Couldn't share image. Try again.",
+  },
+} as const;

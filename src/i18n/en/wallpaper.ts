@@ -1,1 +1,60 @@
-export const wallpaper = {} as const;
+export const wallpaper = {
+  empty: 'Add a class, and your week becomes a wallpaper that fits under the clock.',
+  preview: 'Lock screen preview, {{theme}} theme',
+  controls: 'Wallpaper options',
+  tabs: { theme: 'Theme', material: 'Material', photo: 'Photo', device: 'Device' },
+  themes: { glass: 'Glass', flat: 'Flat', mono: 'Mono', pastel: 'Pastel', bigText: 'Big text' },
+  material: {
+    glass: 'Glass',
+    flat: 'Flat',
+    glassType: 'Glass type',
+    frosted: 'Frosted',
+    clear: 'Clear',
+    strength: 'Strength',
+    detail: 'Detail',
+  },
+  photo: {
+    choose: 'Choose a photo',
+    hint: 'It goes behind your timetable and stays on this device.',
+    replace: 'Replace',
+    crop: 'Crop',
+    remove: 'Remove',
+    cropTitle: 'Move and scale',
+    pickFailed: "Couldn't open that photo. Try another one.",
+    missing: "Your photo can't be opened, so the theme's background is shown.",
+    chooseAgain: 'Choose again',
+  },
+  device: {
+    phone: 'This phone',
+    tablet: 'Tablet',
+    tabletPortrait: 'Tablet portrait',
+    tabletLandscape: 'Tablet landscape',
+    cardTopPercent: { label: 'Top', accessibleName: 'Top edge of the timetable' },
+    cardBottomPercent: { label: 'Bottom', accessibleName: 'Bottom edge of the timetable' },
+  },
+  guide: {
+    intro: 'Three steps put it on your lock screen.',
+    brand: 'Your device',
+    ios: {
+      first: { title: 'Open Photos', hint: 'Your wallpaper is the newest picture.' },
+      second: { title: 'Tap Share', hint: 'It is the square with an arrow.' },
+      third: {
+        title: 'Choose “Use as Wallpaper”',
+        hint: 'Pinch to fit, keep the clock small and turn off Depth Effect.',
+      },
+    },
+    galaxy: {
+      name: 'Galaxy',
+      first: { title: 'Open Gallery', hint: 'Your wallpaper is the newest picture.' },
+      second: { title: 'Tap More options', hint: 'It is the button with three dots.' },
+      third: { title: 'Choose “Set as wallpaper”', hint: 'Then select Lock screen.' },
+    },
+    pixel: {
+      name: 'Pixel and others',
+      first: { title: 'Open “Wallpaper & style”', hint: 'Touch and hold your home screen to find it.' },
+      second: { title: 'Tap “My photos”', hint: 'Your wallpaper is the newest picture.' },
+      third: { title: 'Choose “Lock screen”', hint: 'Set the clock size to Small.' },
+    },
+  },
+  outdated: { message: 'Your lock screen is out of date.', update: 'Update' },
+} as const;

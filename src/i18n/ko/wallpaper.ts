@@ -1,1 +1,60 @@
-export const wallpaper = {};
+export const wallpaper = {
+  empty: '수업을 추가하면 시계 아래에 딱 맞는 시간표 배경화면을 만들 수 있어요.',
+  preview: '잠금화면 미리보기, {{theme}} 테마',
+  controls: '배경화면 옵션',
+  tabs: { theme: '테마', material: '재질', photo: '사진', device: '기기' },
+  themes: { glass: '글래스', flat: '플랫', mono: '모노', pastel: '파스텔', bigText: '큰 글씨' },
+  material: {
+    glass: '유리',
+    flat: '단색',
+    glassType: '유리 종류',
+    frosted: '반투명',
+    clear: '투명',
+    strength: '강도',
+    detail: '질감',
+  },
+  photo: {
+    choose: '사진 선택',
+    hint: '시간표 배경으로 쓰이고, 이 기기에만 저장돼요.',
+    replace: '바꾸기',
+    crop: '자르기',
+    remove: '삭제',
+    cropTitle: '이동 및 크기 조절',
+    pickFailed: '사진을 열지 못했어요. 다른 사진을 선택해 주세요.',
+    missing: '사진을 열 수 없어서 테마 배경을 표시했어요.',
+    chooseAgain: '다시 선택',
+  },
+  device: {
+    phone: '내 휴대폰',
+    tablet: '태블릿',
+    tabletPortrait: '태블릿 세로',
+    tabletLandscape: '태블릿 가로',
+    cardTopPercent: { label: '위쪽', accessibleName: '시간표 위쪽 위치' },
+    cardBottomPercent: { label: '아래쪽', accessibleName: '시간표 아래쪽 위치' },
+  },
+  guide: {
+    intro: '세 단계면 잠금화면에 적용할 수 있어요.',
+    brand: '사용 중인 기기',
+    ios: {
+      first: { title: '사진 앱 열기', hint: '가장 최근 사진이 방금 만든 배경화면이에요.' },
+      second: { title: '공유 버튼 누르기', hint: '화살표가 있는 네모 모양이에요.' },
+      third: {
+        title: '‘배경화면으로 사용’ 선택',
+        hint: '두 손가락으로 크기를 맞추고, 시계는 작게, 심도 효과는 꺼 주세요.',
+      },
+    },
+    galaxy: {
+      name: '갤럭시',
+      first: { title: '갤러리 열기', hint: '가장 최근 사진이 방금 만든 배경화면이에요.' },
+      second: { title: '더보기 누르기', hint: '점 세 개 모양의 버튼이에요.' },
+      third: { title: '‘배경화면으로 설정’ 선택', hint: '이어서 잠금화면을 선택해 주세요.' },
+    },
+    pixel: {
+      name: '픽셀 및 기타',
+      first: { title: '‘배경화면 및 스타일’ 열기', hint: '홈 화면을 길게 누르면 나와요.' },
+      second: { title: '‘내 사진’ 누르기', hint: '가장 최근 사진이 방금 만든 배경화면이에요.' },
+      third: { title: '‘잠금 화면’ 선택', hint: '시계 크기는 작게 설정해 주세요.' },
+    },
+  },
+  outdated: { message: '잠금화면을 만든 뒤 시간표가 바뀌었어요.', update: '다시 만들기' },
+};

@@ -1,0 +1,108 @@
+import NativeSlider from '@react-native-community/slider';
+import { type ReactElement, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { CompactText } from './Text';
+import { MIN_TOUCH_SIZE } from './theme/tokens';
+import { useColors } from './theme/use-colors';
+import { useCompactFontScale } from './use-font-scale';
+
+const LABEL_WIDTH = 62;
+const VALUE_WIDTH = 34;
+
+type SliderProps = {
+  label: string;
+  accessibleName?: string;
+  /** An integer from `min` to `max`. It should not change during a drag. */
+  value: number;
+  min: number;
+  max: number;
+  unit?: string;
+  isDisabled?: boolean;
+  /** Called for each move of a drag. */
+  onPreview: (value: number) => void;
+  /** Called when a drag ends, and for each step that a screen reader or keyboard makes. */
+  onCommit: (value: number) => void;
+};
+
+export function Slider({
+  label,
+  accessibleName = label,
+  value,
+  min,
+  max,
+  unit = '',
+  isDisabled = false,
+  onPreview,
+  onCommit,
+}: SliderProps): ReactElement {
+  const colors = useColors();
+  const fontScale = useCompactFontScale();
+  const isDraggingRef = useRef(false);
+  const [dragValue, setDragValue] = useState<number | null>(null);
+  const valueText = `${dragValue ?? value}${unit}`;
+
+  function handleValueChange(nextValue: number): void {
+    // An accessibility action changes the value without the events that start and complete a drag.
+    if (!isDraggingRef.current) {
+      if (nextValue !== value) onCommit(Math.round(nextValue));
+      return;
+    }
+    setDragValue(Math.round(nextValue));
+    onPreview(Math.round(nextValue));
+  }
+
+  function handleSlidingComplete(nextValue: number): void {
+    isDraggingRef.current = false;
+    setDragValue(null);
+    onCommit(Math.round(nextValue));
+  }
+
+  return (
+    <View style={styles.row}>
+      <CompactText
+        aria-hidden
+        variant="label"
+        color={isDisabled ? 'textSecondary' : 'text'}
+        style={{ minWidth: LABEL_WIDTH * fontScale }}
+      >
+        {label}
+      </CompactText>
+      <NativeSlider
+        accessibilityLabel={accessibleName}
+        aria-valuemin={min}
+        aria-valuemax={max}
+        aria-valuenow={dragValue ?? value}
+        aria-valuetext={valueText}
+        aria-disabled={isDisabled}
+        disabled={isDisabled}
+        value={value}
+        minimumValue={min}
+        maximumValue={max}
+        step={1}
+        tapToSeek
+        minimumTrackTintColor={isDisabled ? colors.control : colors.accent}
+        maximumTrackTintColor={colors.control}
+        thumbTintColor={isDisabled ? colors.control : colors.accent}
+        onSlidingStart={() => (isDraggingRef.current = true)}
+        onValueChange={handleValueChange}
+        onSlidingComplete={handleSlidingComplete}
+        style={styles.slider}
+      />
+      <CompactText
+        aria-hidden
+        variant="label"
+        color="textSecondary"
+        align="right"
+        style={{ width: VALUE_WIDTH * fontScale }}
+      >
+        {valueText}
+      </CompactText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  slider: { flex: 1, height: MIN_TOUCH_SIZE },
+});
