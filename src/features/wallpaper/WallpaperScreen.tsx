@@ -1,9 +1,27 @@
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { useAppNavigation } from '@/navigation/routes';
+import { useActiveSchedule } from '@/store/hooks';
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
 import { Screen } from '@/ui/screen/Screen';
 import { ScreenHeader } from '@/ui/screen/ScreenHeader';
 
-// SKELETON
+import { WallpaperBuilder } from './WallpaperBuilder';
+
 export function WallpaperScreen(): ReactElement {
-  return <Screen header={<ScreenHeader />} />;
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const schedule = useActiveSchedule();
+  if (schedule.sessions.length > 0) return <WallpaperBuilder schedule={schedule} />;
+
+  return (
+    <Screen header={<ScreenHeader title={t('home.makeLockScreen')} />}>
+      <EmptyState icon={Smartphone} title={t('common.noClassesYet')} message={t('wallpaper.empty')}>
+        <Button label={t('common.addClass')} onPress={() => navigation.navigate('ClassEditor')} />
+      </EmptyState>
+    </Screen>
+  );
 }
