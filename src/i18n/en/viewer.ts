@@ -1,1 +1,21 @@
-export const viewer = {} as const;
+export const viewer = {
+  grid: 'Timetable',
+  subjects: 'Subjects',
+  rotation: 'A/B weeks',
+  print: 'Print',
+  openInApp: 'Open in the app',
+  getApp: 'Get the app',
+  appDescription: 'Weekglass puts a timetable on your lock screen, in widgets and in reminders. No account and no ads.',
+  appStore: 'Download on the App Store',
+  playStore: 'Get it on Google Play',
+  notInStores: "It isn't on the App Store or Google Play yet. Shared links keep working here in your browser.",
+  privacy: 'This timetable is inside the link and is never uploaded. If it changes, ask for a new link.',
+  missingTitle: 'No timetable in this link',
+  unreadableTitle: "This link can't be read.",
+  errors: {
+    noFragment: 'Open the whole link that you were sent, or make your own timetable in the app.',
+    corrupt: 'Part of it may be missing. Ask the sender to share it again.',
+    newerVersion: 'It was made by a newer version of Weekglass. Open it in the latest app.',
+    tooLarge: 'It holds more than a timetable link can. Ask the sender to share it again.',
+  },
+} as const;

@@ -1,1 +1,21 @@
-export const viewer = {};
+export const viewer = {
+  grid: '시간표',
+  subjects: '과목',
+  rotation: 'A/B 격주',
+  print: '인쇄',
+  openInApp: '앱에서 열기',
+  getApp: '앱 받기',
+  appDescription: 'Weekglass로 시간표를 잠금화면, 위젯, 알림에서 볼 수 있어요. 회원가입도 광고도 없어요.',
+  appStore: 'App Store에서 다운로드',
+  playStore: 'Google Play에서 다운로드',
+  notInStores: '아직 App Store와 Google Play에 출시되지 않았어요. 받은 링크는 브라우저에서 계속 볼 수 있어요.',
+  privacy: '이 시간표는 링크 안에만 담겨 있고 서버로 전송되지 않아요. 시간표가 바뀌면 새 링크를 받아 주세요.',
+  missingTitle: '링크에 시간표가 없어요',
+  unreadableTitle: '링크를 읽을 수 없어요.',
+  errors: {
+    noFragment: '받은 링크 전체를 열거나, 앱에서 내 시간표를 만들어 보세요.',
+    corrupt: '링크 일부가 빠졌을 수 있어요. 보낸 사람에게 다시 요청해 주세요.',
+    newerVersion: '더 새로운 버전에서 만든 링크예요. 최신 앱에서 열어 주세요.',
+    tooLarge: '시간표 링크에 담을 수 있는 크기를 넘었어요. 보낸 사람에게 다시 요청해 주세요.',
+  },
+};

@@ -1,0 +1,203 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
+
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+import { getControl, openApp, pressControl } from './support/app';
+import { encodeFragment, test } from './support/built-viewer';
+
+const MATH = [1, 540, 50, 'Math', 'Room 3', '#86CBFA'];
+const PAYLOAD = { v: 1, n: 'Spring', s: [MATH] };
+const ROTATION_PAYLOAD = {
+  ...PAYLOAD,
+  s: [
+    [...MATH, 'A'],
+    [1, 540, 50, 'Art', '', '#102030', 'B'],
+  ],
+  p: [
+    [540, 50],
+    [600, 50],
+  ],
+  r: ['2027-03-01', false],
+};
+
+function getBlocks(page) {
+  return page.getByRole('button', { name: /day \d\d:\d\d–/ });
+}
+
+function listBlockNames(page) {
+  return getBlocks(page).evaluateAll((blocks) => blocks.map((block) => block.ariaLabel));
+}
+
+async function openViewer(page, builtViewer, payload = PAYLOAD) {
+  await page.clock.install({ time: new Date('2027-03-08T09:20+01:00') });
+  await page.goto(`${builtViewer.url}#${encodeFragment(payload)}`, { waitUntil: 'domcontentloaded' });
+}
+
+test('acceptance check 10: a computer shows the classes of a link copied in the app', async ({ page, browser }) => {
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await openApp(page, { sample: 'school' });
+  const expectedNames = await listBlockNames(page);
+  await pressControl(page, 'Send');
+  await pressControl(page, 'Copy');
+  await expect(page.getByText('Link copied').last()).toBeVisible();
+  const link = await page.evaluate(() => navigator.clipboard.readText());
+
+  const computer = await browser.newPage({ viewport: { width: 1280, height: 800 }, hasTouch: false });
+  await computer.goto(link);
+
+  await expect(getBlocks(computer).first()).toBeVisible();
+  expect(await listBlockNames(computer)).toEqual(expectedNames);
+  await computer.close();
+});
+
+test('ships under 100 kB of gzipped script', ({ builtViewer: { outputDirectory } }) => {
+  const scriptPaths = readdirSync(outputDirectory, { recursive: true }).filter((path) => path.endsWith('.js'));
+
+  expect(scriptPaths).toHaveLength(1);
+  expect(gzipSync(readFileSync(join(outputDirectory, scriptPaths[0]))).length).toBeLessThan(100_000);
+});
+
+test('requests only files in its own directory', async ({ page, builtViewer }) => {
+  const urls = [];
+  page.on('request', (request) => urls.push(request.url()));
+
+  await openViewer(page, builtViewer);
+  await page.waitForLoadState('networkidle');
+
+  expect(urls).toContainEqual(expect.stringContaining('.otf'));
+  expect(urls.filter((url) => !url.startsWith(builtViewer.url))).toEqual([]);
+});
+
+test('runs under a strict content security policy without a violation', async ({ page, builtViewer }) => {
+  await page.addInitScript(() => {
+    window.violations = [];
+    document.addEventListener('securitypolicyviolation', (event) => window.violations.push(event.violatedDirective));
+  });
+
+  await openViewer(page, builtViewer);
+  await getBlocks(page).click();
+
+  const policy = await page.locator('meta[http-equiv="Content-Security-Policy"]').getAttribute('content');
+  expect(policy).toContain("default-src 'none'");
+  expect(policy).not.toMatch(/unsafe|[*:]/);
+  expect(await page.evaluate(() => window.violations)).toEqual([]);
+});
+
+test('shows markup in a name, subject and room as text', async ({ page, builtViewer }) => {
+  const [name, subject, room] = ['<i>Spring</i>', '<img src=x>', '$t(common.close) &amp;'];
+
+  await openViewer(page, builtViewer, { v: 1, n: name, s: [[1, 540, 50, subject, room, '#86CBFA']] });
+
+  await expect(page.getByRole('heading')).toHaveText([name, 'Subjects', subject]);
+  await expect(page.getByRole('listitem')).toContainText(room);
+  await expect(page.locator('img, i')).toHaveCount(0);
+});
+
+test('draws text while the fonts are still loading', async ({ page, builtViewer }) => {
+  await page.route('**/*.otf', () => {});
+
+  await openViewer(page, builtViewer);
+
+  await expect(getBlocks(page).getByText('Math')).toBeVisible();
+  const fontStates = await page.evaluate(() => [...document.fonts].map((font) => `${font.status} ${font.display}`));
+  expect(fontStates).toEqual(['loading swap', 'loading swap']);
+});
+
+test('opens the full text of a subject that is truncated at 320 px', async ({ page, builtViewer }) => {
+  const subject = 'Introduction to Electromagnetism';
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openViewer(page, builtViewer, { ...PAYLOAD, s: [MATH.with(3, subject)] });
+  await expect(getBlocks(page)).toContainText('…');
+
+  await getBlocks(page).click();
+
+  await expect(page.getByRole('dialog').getByText(subject)).toBeInViewport({ ratio: 1 });
+});
+
+test('numbers the period rows', async ({ page, builtViewer }) => {
+  await openViewer(page, builtViewer, ROTATION_PAYLOAD);
+
+  await expect(page.locator('.row-label:visible')).toHaveText(['1 09:00', '2 10:00'], { useInnerText: true });
+});
+
+test('opens on the current A/B week and can show the other', async ({ page, builtViewer }) => {
+  await openViewer(page, builtViewer, ROTATION_PAYLOAD);
+  await expect(getControl(page, 'B · this week', 'radio')).toBeChecked();
+  await expect(getBlocks(page)).toHaveText(['Art']);
+
+  await pressControl(page, 'Week A', 'radio');
+
+  await expect(getBlocks(page)).toHaveText([/^Math/]);
+});
+
+test('prints both A/B weeks in light colours', async ({ page, builtViewer }) => {
+  await openViewer(page, builtViewer, ROTATION_PAYLOAD);
+
+  await page.emulateMedia({ media: 'print', colorScheme: 'dark' });
+
+  await expect(getBlocks(page)).toHaveText([/^Math/, 'Art']);
+  await expect(page.locator('body')).toHaveCSS('background-color', 'rgb(255, 255, 255)');
+});
+
+test('counts down the class in progress', async ({ page, builtViewer }) => {
+  await openViewer(page, builtViewer);
+
+  await page.clock.fastForward('10:00');
+
+  await expect(page.getByText('20 min left')).toBeVisible();
+});
+
+test('hands the same fragment to the app', async ({ page, builtViewer }) => {
+  await openViewer(page, builtViewer);
+
+  const expectedUrl = `weekglass://import#${encodeFragment(PAYLOAD)}`;
+  await expect(getControl(page, 'Open in the app', 'link')).toHaveAttribute('href', expectedUrl);
+});
+
+test('follows the fragment from missing to cut off to valid', async ({ page, builtViewer }) => {
+  const title = page.getByRole('heading', { level: 1 });
+  await page.goto(builtViewer.url);
+  await expect(title).toHaveText('No timetable in this link');
+
+  await page.goto(`${builtViewer.url}#${encodeFragment(PAYLOAD).slice(0, 20)}`);
+  await expect(title).toHaveText("This link can't be read.");
+
+  await page.goto(`${builtViewer.url}#${encodeFragment(PAYLOAD)}`);
+  await expect(title).toHaveText('Spring');
+});
+
+test('offers the app even without a timetable', async ({ page, builtViewer }) => {
+  await page.goto(builtViewer.url);
+
+  await pressControl(page, 'Get the app');
+
+  await expect(page.getByRole('dialog')).toContainText(/App Store|Google Play/);
+});
+
+for (const colorScheme of ['light', 'dark']) {
+  for (const [state, payload] of Object.entries({ timetable: ROTATION_PAYLOAD, error: { ...PAYLOAD, v: 2 } })) {
+    test(`has no accessibility violation on the ${colorScheme} ${state} page`, async ({ page, builtViewer }) => {
+      await page.emulateMedia({ colorScheme });
+      await openViewer(page, builtViewer, payload);
+
+      // Preloading makes axe fetch the style sheet, which the content security policy refuses.
+      const { violations } = await new AxeBuilder({ page }).options({ preload: false }).analyze();
+
+      expect(violations).toEqual([]);
+    });
+  }
+}
+
+test.describe('in a Korean browser', () => {
+  test.use({ locale: 'ko-KR' });
+
+  test('uses Korean and the 12-hour clock', async ({ page, builtViewer }) => {
+    await openViewer(page, builtViewer);
+
+    await expect(getControl(page, 'Math, 월요일 오전 9:00–오전 9:50, Room 3')).toBeVisible();
+    await expect(page.locator('html')).toHaveAttribute('lang', 'ko');
+  });
+});

@@ -1,0 +1,60 @@
+@page {
+  margin: 12mm;
+}
+
+@media print {
+  :root {
+    --page-margin: 0px;
+    color-scheme: light;
+    font-size: 13px;
+    print-color-adjust: exact;
+  }
+
+  body,
+  .timetable-page {
+    display: block;
+    min-height: 0;
+  }
+
+  .top-bar {
+    float: right;
+    padding: 4px 0;
+  }
+
+  .actions,
+  .status-card,
+  .week-selector,
+  dialog[open],
+  footer {
+    display: none;
+  }
+
+  h1 {
+    font-size: 1.8rem;
+  }
+
+  .timetable-page .week,
+  .week h2 {
+    display: block;
+    margin-top: 10px;
+  }
+
+  .week,
+  .grid {
+    break-inside: avoid;
+  }
+
+  h2 {
+    break-after: avoid;
+  }
+
+  .grid {
+    width: fit-content;
+    margin: 4px auto 0;
+  }
+
+  .grid-body {
+    width: var(--print-width);
+    height: var(--print-height);
+  }
+}

@@ -1,0 +1,140 @@
+.timetable-page,
+.overview {
+  display: flex;
+  flex-direction: column;
+  gap: 10px;
+}
+
+.actions {
+  position: fixed;
+  inset: auto 0 0;
+  z-index: 2;
+  display: flex;
+  gap: 8px;
+  padding: 10px var(--page-margin);
+  border-top: 1px solid var(--line);
+  background: var(--background);
+}
+
+.actions .button {
+  flex: auto;
+}
+
+.print-button {
+  display: none;
+}
+
+.color-bar {
+  flex: none;
+  width: 5px;
+  margin: 2px 0;
+  border-radius: var(--radius-pill);
+  background: var(--control);
+}
+
+.status-card {
+  display: grid;
+  grid-template-columns: auto 1fr auto;
+  gap: 9px 10px;
+  padding: 11px 14px;
+  border-radius: var(--radius-card);
+  background: var(--surface);
+}
+
+.countdown {
+  color: var(--accent);
+  text-align: right;
+}
+
+.progress-bar {
+  grid-column: 1 / -1;
+  border-radius: var(--radius-pill);
+  background: var(--line);
+}
+
+.progress-bar::before {
+  content: '';
+  display: block;
+  width: calc(var(--progress) * 100%);
+  height: 4px;
+  border-radius: inherit;
+  background: var(--accent);
+}
+
+.week {
+  --selector-height: 54px;
+}
+
+.week:not(.shown),
+.week h2 {
+  display: none;
+}
+
+.class-details {
+  display: flex;
+  gap: 10px;
+}
+
+.subjects {
+  margin-top: 22px;
+}
+
+.subjects ul {
+  columns: 17rem;
+  column-gap: 24px;
+  margin-top: 14px;
+}
+
+.subjects li {
+  padding-bottom: 1.125rem;
+  break-inside: avoid;
+}
+
+footer {
+  /* Clears the fixed actions. */
+  margin: 10px 0 6rem;
+  padding-top: 16px;
+  border-top: 1px solid var(--line);
+}
+
+@media screen and (min-width: 720px) {
+  .actions {
+    position: static;
+    padding: 0;
+    border: 0;
+  }
+
+  .actions .button {
+    display: flex;
+    min-height: var(--touch-size);
+    font-size: 0.9375rem;
+  }
+
+  .overview {
+    flex-direction: row;
+    align-items: center;
+    justify-content: space-between;
+    gap: 24px;
+    margin: 8px 0 6px;
+  }
+
+  .overview h1 {
+    font-size: 2rem;
+  }
+
+  .overview h1 + .caption {
+    font-size: 0.9375rem;
+  }
+
+  .status-card {
+    flex: 0 0 min(420px, 56%);
+  }
+
+  .week-selector {
+    width: 18rem;
+  }
+
+  footer {
+    margin-bottom: 32px;
+  }
+}
