@@ -63,7 +63,12 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="Home" component={HomeRoute} />
         <Stack.Screen name="Periods" getComponent={() => PeriodsScreen} />
         <Stack.Screen name="QuickFill" getComponent={() => QuickFillScreen} />
-        <Stack.Screen name="Wallpaper" getComponent={() => WallpaperScreen} />
+        {/* From iOS 26 a swipe anywhere goes back by default, which would compete with the sliders. */}
+        <Stack.Screen
+          name="Wallpaper"
+          getComponent={() => WallpaperScreen}
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="Send" getComponent={() => SendScreen} />
         <Stack.Screen name="QrCode" getComponent={() => QrCodeScreen} />
         <Stack.Screen name="ShareImage" getComponent={() => ShareImageScreen} />
