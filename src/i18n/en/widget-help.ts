@@ -1,1 +1,65 @@
-export const widgetHelp = {} as const;
+export const widgetHelp = {
+  title: 'Widgets',
+  placementSelector: 'Where to add a widget',
+  placements: { home: 'Home screen', lock: 'Lock screen', standBy: 'StandBy' },
+  guides: {
+    iosHome: {
+      step1: 'Touch and hold an empty spot on your Home Screen.',
+      step2: 'Tap Edit, then Add Widget. On iOS 17, tap the + button.',
+      step3: 'Search for Weekglass, swipe to a widget and add it.',
+      note: 'Widgets need iOS 17 or later.',
+    },
+    iosLock: {
+      step1: 'Touch and hold your Lock Screen, then tap Customise.',
+      step2: 'Tap the widget area, or the date above the clock.',
+      step3: 'Choose Weekglass, add a widget and tap Done.',
+      note: 'Needs iOS 17 or later. Only the smaller widgets fit here, and iOS shows them in one colour.',
+    },
+    iosStandBy: {
+      step1: 'Lock your iPhone and stand it on its side while it charges.',
+      step2: 'Touch and hold a widget, unlock, then tap the + button.',
+      step3: 'Search for Weekglass and add a widget.',
+      note: 'StandBy shows the small widgets on iPhones with iOS 17 or later. It stays lit only on models with an Always-On display.',
+    },
+    androidHome: {
+      step1: 'Touch and hold an empty spot on your home screen.',
+      step2: 'Tap Widgets and find Weekglass.',
+      step3: 'Drag a widget into place. Touch and hold it to resize it.',
+      note: 'For a running countdown, allow Alarms & reminders for Weekglass. Without it, widgets show the end time and can change a little late.',
+    },
+    androidLock: {
+      step1: 'Open your phone’s Settings and search for “lock screen widgets”.',
+      step2: 'If the option is there, turn it on.',
+      step3: 'Open the widgets on your lock screen and add one from Weekglass.',
+      note: 'Only some Android phones and tablets take widgets on the lock screen. If yours doesn’t, Make lock screen puts your week in the wallpaper.',
+    },
+  },
+  choose: {
+    title: 'A timetable for each widget',
+    ios: 'A widget follows the timetable that is open in the app. To keep it on one, such as a child’s, touch and hold it and tap Edit Widget.',
+    android:
+      'A widget follows the timetable that is open in the app. To keep it on one, such as a child’s, touch and hold it and open its settings. Before Android 12, you choose as you add it.',
+  },
+  galleryTitle: 'Seven widgets',
+  gallerySubtitle: 'They keep up with your classes while the app is closed.',
+  emptyBanner: 'Add a class to see it in these previews.',
+  catalog: {
+    nextClass: { name: 'Next class', description: 'Where to be and how long is left.' },
+    classCount: { name: 'Today’s class count', description: 'How many classes, and when you finish.' },
+    classClock: { name: 'Class clock', description: 'Your day around a clock face.' },
+    timeline: { name: 'Today timeline', description: 'Classes and breaks along one line.' },
+    board: { name: 'Departure board', description: 'Your next classes, like flights.' },
+    daySchedule: { name: 'Day schedule', description: 'The day’s classes with times and rooms.' },
+    week: { name: 'This week', description: 'Your whole timetable at a glance.' },
+  },
+  previewSelector: 'Time shown in the previews',
+  previewLabel: 'Preview',
+  previews: {
+    now: 'Now',
+    beforeSchool: 'Before school',
+    inClass: 'In class',
+    betweenClasses: 'Break',
+    done: 'After school',
+    noClasses: 'Free day',
+  },
+} as const;

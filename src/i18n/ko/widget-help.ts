@@ -1,1 +1,65 @@
-export const widgetHelp = {};
+export const widgetHelp = {
+  title: '위젯',
+  placementSelector: '위젯을 추가할 곳',
+  placements: { home: '홈 화면', lock: '잠금화면', standBy: '스탠바이' },
+  guides: {
+    iosHome: {
+      step1: '홈 화면의 빈 곳을 길게 눌러요.',
+      step2: '‘편집’에서 ‘위젯 추가’를 눌러요. iOS 17에서는 +를 눌러요.',
+      step3: 'Weekglass를 검색하고 원하는 위젯을 추가해요.',
+      note: '위젯은 iOS 17 이상에서 쓸 수 있어요.',
+    },
+    iosLock: {
+      step1: '잠금화면을 길게 누르고 ‘사용자화’를 눌러요.',
+      step2: '위젯 영역이나 시계 위의 날짜를 눌러요.',
+      step3: 'Weekglass에서 위젯을 고르고 ‘완료’를 눌러요.',
+      note: 'iOS 17 이상이 필요해요. 잠금화면에는 작은 위젯만 들어가고, 한 가지 색으로 표시돼요.',
+    },
+    iosStandBy: {
+      step1: 'iPhone을 잠그고 충전하면서 가로로 세워요.',
+      step2: '위젯을 길게 눌러 잠금을 풀고 +를 눌러요.',
+      step3: 'Weekglass를 검색하고 위젯을 추가해요.',
+      note: '스탠바이는 iOS 17 이상의 iPhone에서 작은 위젯을 보여 줘요. 상시표시형 디스플레이가 있는 모델에서만 계속 켜져 있어요.',
+    },
+    androidHome: {
+      step1: '홈 화면의 빈 곳을 길게 눌러요.',
+      step2: '‘위젯’을 누르고 Weekglass를 찾아요.',
+      step3: '위젯을 원하는 곳에 끌어다 놓아요. 길게 누르면 크기를 바꿀 수 있어요.',
+      note: '남은 시간을 실시간으로 보려면 ‘알람 및 리마인더’를 허용해 주세요. 허용하지 않으면 종료 시각만 보이고 위젯이 조금 늦게 바뀔 수 있어요.',
+    },
+    androidLock: {
+      step1: '휴대폰 설정에서 ‘잠금화면 위젯’을 검색해요.',
+      step2: '항목이 있으면 켜요.',
+      step3: '잠금화면에서 위젯을 열고 Weekglass 위젯을 추가해요.',
+      note: '잠금화면 위젯은 일부 Android 기기에서만 쓸 수 있어요. 지원하지 않으면 ‘잠금화면 만들기’로 시간표를 배경화면에 넣어 보세요.',
+    },
+  },
+  choose: {
+    title: '위젯마다 다른 시간표',
+    ios: '위젯은 앱에서 보고 있는 시간표를 따라가요. 자녀 시간표처럼 하나로 고정하려면 위젯을 길게 누르고 ‘위젯 편집’을 눌러요.',
+    android:
+      '위젯은 앱에서 보고 있는 시간표를 따라가요. 자녀 시간표처럼 하나로 고정하려면 위젯을 길게 눌러 설정을 열어요. Android 11 이하에서는 추가할 때 골라요.',
+  },
+  galleryTitle: '일곱 가지 위젯',
+  gallerySubtitle: '앱을 열지 않아도 수업에 맞춰 바뀌어요.',
+  emptyBanner: '수업을 추가하면 미리보기에 나타나요.',
+  catalog: {
+    nextClass: { name: '다음 수업', description: '장소와 남은 시간을 알려 줘요.' },
+    classCount: { name: '오늘 수업 수', description: '수업이 몇 개인지, 언제 끝나는지 알려 줘요.' },
+    classClock: { name: '수업 시계', description: '하루 수업을 시계 위에 보여 줘요.' },
+    timeline: { name: '오늘 타임라인', description: '수업과 쉬는 시간을 한 줄로 보여 줘요.' },
+    board: { name: '수업 전광판', description: '남은 수업을 공항 전광판처럼 보여 줘요.' },
+    daySchedule: { name: '하루 시간표', description: '하루 수업의 시간과 장소를 보여 줘요.' },
+    week: { name: '이번 주', description: '한 주 시간표를 한눈에 보여 줘요.' },
+  },
+  previewSelector: '미리 볼 시간',
+  previewLabel: '미리보기',
+  previews: {
+    now: '지금',
+    beforeSchool: '등교 전',
+    inClass: '수업 중',
+    betweenClasses: '쉬는 시간',
+    done: '하교 후',
+    noClasses: '수업 없는 날',
+  },
+};

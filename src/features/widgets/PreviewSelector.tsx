@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { PreviewName } from '@/domain/widgets/previews';
+import { Chip } from '@/ui/Chip';
+import { ChipScroller } from '@/ui/ChipScroller';
+import { ScreenFooter } from '@/ui/screen/ScreenContent';
+import { CompactText } from '@/ui/Text';
+import { useColors } from '@/ui/theme/use-colors';
+
+type PreviewSelectorProps = { names: PreviewName[]; value: PreviewName; onChange: (name: PreviewName) => void };
+
+export function PreviewSelector({ names, value, onChange }: PreviewSelectorProps): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  return (
+    <View style={[styles.bar, { borderColor: colors.line }]}>
+      <ScreenFooter>
+        <ChipScroller>
+          <CompactText variant="captionBold" color="textSecondary" style={styles.label}>
+            {t('widgetHelp.previewLabel')}
+          </CompactText>
+          <View role="radiogroup" aria-label={t('widgetHelp.previewSelector')} style={styles.chips}>
+            {names.map((name) => (
+              <Chip
+                key={name}
+                label={t(`widgetHelp.previews.${name}`)}
+                isSelected={name === value}
+                onPress={() => onChange(name)}
+              />
+            ))}
+          </View>
+        </ChipScroller>
+      </ScreenFooter>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: StyleSheet.hairlineWidth },
+  label: { alignSelf: 'center', marginLeft: 3, marginRight: 8 },
+  chips: { flexDirection: 'row' },
+});

@@ -1,0 +1,51 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import TreePalm from 'lucide-react-native/icons/tree-palm';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/ui/Icon';
+
+import type { PreviewProps } from './preview-props';
+import { WidgetText } from './WidgetText';
+
+/** What every widget shows during a vacation and for a timetable without classes. */
+export function NoticeWidget({ preview: { entry, timetable } }: PreviewProps): ReactElement {
+  if (entry.phase === 'empty') {
+    return (
+      <View style={styles.empty}>
+        <Icon icon={Calendar} color="textSecondary" size={26} />
+        <WidgetText isBold size={14} numberOfLines={2} style={styles.emptyTitle}>
+          {entry.title}
+        </WidgetText>
+        <WidgetText>{timetable.label ?? entry.subtitle}</WidgetText>
+      </View>
+    );
+  }
+  return (
+    <>
+      <View style={styles.header}>
+        <Icon icon={TreePalm} color="accent" size={28} />
+        <WidgetText isBold size={11.5} color="textSecondary" style={styles.label}>
+          {timetable.label}
+        </WidgetText>
+      </View>
+      <View style={styles.vacation}>
+        <WidgetText isBold size={38}>
+          {entry.title}
+        </WidgetText>
+        <WidgetText isBold size={14}>
+          {entry.subtitle}
+        </WidgetText>
+        <WidgetText>{entry.dayText}</WidgetText>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 3 },
+  emptyTitle: { marginTop: 8, textAlign: 'center' },
+  header: { flexDirection: 'row', gap: 6 },
+  label: { flex: 1, textAlign: 'right' },
+  vacation: { gap: 1 },
+});

@@ -1,0 +1,3 @@
+import type { WidgetPreview } from '@/domain/widgets/previews';
+
+export type PreviewProps = { preview: WidgetPreview };
