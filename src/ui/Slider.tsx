@@ -1,6 +1,6 @@
 import NativeSlider from '@react-native-community/slider';
 import { type ReactElement, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 
 import { CompactText } from './Text';
 import { MIN_TOUCH_SIZE } from './theme/tokens';
@@ -9,6 +9,8 @@ import { useCompactFontScale } from './use-font-scale';
 
 const LABEL_WIDTH = 62;
 const VALUE_WIDTH = 34;
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const ACCESSIBILITY_STEP_COUNT = 20;
 
 type SliderProps = {
   label: string;
@@ -43,7 +45,7 @@ export function Slider({
   const valueText = `${dragValue ?? value}${unit}`;
 
   function handleValueChange(nextValue: number): void {
-    // An accessibility action changes the value without the events that start and complete a drag.
+    // A hardware keyboard changes the value without the events that start and complete a drag.
     if (!isDraggingRef.current) {
       if (nextValue !== value) onCommit(Math.round(nextValue));
       return;
@@ -58,8 +60,26 @@ export function Slider({
     onCommit(Math.round(nextValue));
   }
 
+  function handleAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
+    const step = Math.max(1, Math.round((max - min) / ACCESSIBILITY_STEP_COUNT));
+    if (!isDisabled) onCommit(actionName === 'increment' ? Math.min(max, value + step) : Math.max(min, value - step));
+  }
+
+  // The row is the accessible element, so that its name, value and steps are the same on both platforms.
   return (
-    <View style={styles.row}>
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={handleAccessibilityAction}
+      aria-label={accessibleName}
+      aria-valuemin={min}
+      aria-valuemax={max}
+      aria-valuenow={value}
+      aria-valuetext={valueText}
+      aria-disabled={isDisabled}
+      style={styles.row}
+    >
       <CompactText
         aria-hidden
         variant="label"
@@ -68,27 +88,23 @@ export function Slider({
       >
         {label}
       </CompactText>
-      <NativeSlider
-        accessibilityLabel={accessibleName}
-        aria-valuemin={min}
-        aria-valuemax={max}
-        aria-valuenow={dragValue ?? value}
-        aria-valuetext={valueText}
-        aria-disabled={isDisabled}
-        disabled={isDisabled}
-        value={value}
-        minimumValue={min}
-        maximumValue={max}
-        step={1}
-        tapToSeek
-        minimumTrackTintColor={isDisabled ? colors.control : colors.accent}
-        maximumTrackTintColor={colors.control}
-        thumbTintColor={isDisabled ? colors.control : colors.accent}
-        onSlidingStart={() => (isDraggingRef.current = true)}
-        onValueChange={handleValueChange}
-        onSlidingComplete={handleSlidingComplete}
-        style={styles.slider}
-      />
+      <View aria-hidden style={styles.track}>
+        <NativeSlider
+          disabled={isDisabled}
+          value={value}
+          minimumValue={min}
+          maximumValue={max}
+          step={1}
+          tapToSeek
+          minimumTrackTintColor={isDisabled ? colors.control : colors.accent}
+          maximumTrackTintColor={colors.control}
+          thumbTintColor={isDisabled ? colors.control : colors.accent}
+          onSlidingStart={() => (isDraggingRef.current = true)}
+          onValueChange={handleValueChange}
+          onSlidingComplete={handleSlidingComplete}
+          style={styles.slider}
+        />
+      </View>
       <CompactText
         aria-hidden
         variant="label"
@@ -104,5 +120,6 @@ export function Slider({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  slider: { flex: 1, height: MIN_TOUCH_SIZE },
+  track: { flex: 1 },
+  slider: { height: MIN_TOUCH_SIZE },
 });

@@ -1,6 +1,6 @@
-export const GRAIN_TILE_SIZE = 48;
+export const GRAIN_TILE_SIZE = 36;
 
-const SPECK_SIZE = 0.7;
+const SPECK_SIZE = 0.6;
 const SPECKS_PER_DETAIL_STEP = 9;
 const MIN_OPACITY = 0.02;
 const OPACITY_PER_DETAIL_STEP = 0.0016;

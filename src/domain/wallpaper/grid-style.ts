@@ -5,6 +5,7 @@ export type BlockStyle = {
   fill: string;
   fillOpacity: number;
   textColor: string;
+  borderColor?: string;
   /** The colour of a short bar that identifies the class on a block without a colour of its own. */
   markerColor?: string;
 };
@@ -19,7 +20,7 @@ export type GridStyle = {
 
 const WHITE = '#FFFFFF';
 
-export const TRANSLUCENT_BLOCK = { fill: WHITE, fillOpacity: 0.11, textColor: WHITE };
+export const TRANSLUCENT_BLOCK = { fill: WHITE, fillOpacity: 0.1, textColor: WHITE };
 
 export function getSolidBlockStyle(fill: string): BlockStyle {
   return { fill, fillOpacity: 1, textColor: getBlockTextColor(fill) };
@@ -30,12 +31,12 @@ export function getPastelBlockStyle(classColor: string): BlockStyle {
 }
 
 export function getTranslucentBlockStyle(classColor: string): BlockStyle {
-  return { ...TRANSLUCENT_BLOCK, markerColor: classColor };
+  return { ...TRANSLUCENT_BLOCK, borderColor: 'rgba(255, 255, 255, 0.2)', markerColor: classColor };
 }
 
 /** A small block gets smaller corners, so that they stay circular and clear of its text. */
 export function getBlockRadius({ blockRadius }: GridStyle, { width, height }: Size, scale: number): number {
-  return Math.min(blockRadius * scale, width / 5, height / 4);
+  return Math.min(blockRadius * scale, width / 5, height / 5);
 }
 
 /** Solid colour blocks on white, as on the home screen. */

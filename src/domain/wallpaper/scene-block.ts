@@ -1,19 +1,26 @@
 import { fitBlockText } from '@/domain/layout/block-text';
 import type { FittedText } from '@/domain/layout/fit-text';
-import type { FontWeight } from '@/domain/layout/measure-text';
+import { type FontWeight, measureText } from '@/domain/layout/measure-text';
 import type { GridBlock } from '@/domain/layout/week-layout';
 
 import { centerText, insetRect, type Rect, type TextLine } from './geometry';
 
-/** `marker` is a short bar on the top edge, for themes whose blocks have no colour of their own. */
+/** `marker` is a short bar above the text, for themes whose blocks have no colour of their own. */
 export type SceneBlock = { rect: Rect; marker: Rect; color: string; lines: TextLine[] };
 
 const BLOCK_MARGIN = 1.25;
 const TEXT_PADDING = { width: 2.5, height: 1.5 };
+/** Larger text, and the least size of a cell that holds it: a width per em of the subject, and a height. */
+const LARGE_TEXT = { fontScale: 1.2, widthPerEm: 16, minHeight: 46 };
+const MARKER_INSET = 3;
 const MARKER_SIZE = { width: 18, height: 2.5 };
 
-/** Positions a class inside the grid's `body`. Of its fields only the subject, room and colour are kept. */
-export function layOutBlock({ session, left, top, width, height }: GridBlock, body: Rect, scale: number): SceneBlock {
+function layOutBlock(
+  { session, left, top, width, height }: GridBlock,
+  body: Rect,
+  scale: number,
+  fontScale: number,
+): SceneBlock {
   const cell = {
     x: body.x + left * body.width,
     y: body.y + top * body.height,
@@ -23,7 +30,7 @@ export function layOutBlock({ session, left, top, width, height }: GridBlock, bo
   // A very short class gives up its margin before its colour.
   const rect = insetRect(cell, BLOCK_MARGIN * scale, Math.min(BLOCK_MARGIN * scale, cell.height / 8));
   const textBox = insetRect(rect, TEXT_PADDING.width * scale, TEXT_PADDING.height * scale);
-  const { subject, location } = fitBlockText(session, textBox, scale);
+  const { subject, location } = fitBlockText(session, textBox, fontScale);
 
   const subjectHeight = subject.lines.length * subject.lineHeight;
   const textTop = rect.y + (rect.height - subjectHeight - location.lines.length * location.lineHeight) / 2;
@@ -34,9 +41,23 @@ export function layOutBlock({ session, left, top, width, height }: GridBlock, bo
   const lines = [...stackLines(subject, 'bold', textTop), ...stackLines(location, 'medium', textTop + subjectHeight)];
   const marker = {
     x: rect.x + (rect.width - MARKER_SIZE.width * scale) / 2,
-    y: rect.y,
+    // The marker moves up to the block's edge when the text needs the space.
+    y: rect.y + Math.max(0, Math.min(MARKER_INSET * scale, textTop - rect.y - MARKER_SIZE.height * scale)),
     width: MARKER_SIZE.width * scale,
     height: Math.min(MARKER_SIZE.height * scale, rect.height),
   };
   return { rect, marker, color: session.color, lines };
+}
+
+/**
+ * Positions classes inside the grid's `body`. Of a class only the subject, room and colour are kept. When every subject
+ * is short, as with abbreviations, all text is set larger.
+ */
+export function layOutBlocks(blocks: GridBlock[], body: Rect, scale: number): SceneBlock[] {
+  const fitsLargeText = blocks.every(
+    ({ session, width, height }) =>
+      height * body.height >= LARGE_TEXT.minHeight * scale &&
+      width * body.width >= measureText(session.subject, 'bold') * LARGE_TEXT.widthPerEm * scale,
+  );
+  return blocks.map((block) => layOutBlock(block, body, scale, fitsLargeText ? scale * LARGE_TEXT.fontScale : scale));
 }

@@ -3,7 +3,7 @@ import type { Localizer } from '@/domain/localizer';
 import { getEndMin } from '@/domain/time';
 
 import { centerText, type Rect, type TextLine } from './geometry';
-import { layOutBlock, type SceneBlock } from './scene-block';
+import { layOutBlocks, type SceneBlock } from './scene-block';
 
 /** A week in absolute coordinates, ready to draw. `scale` multiplies the sizes that suit a phone. */
 export type SceneGrid = { scale: number; labels: TextLine[]; rules: Rect[]; blocks: SceneBlock[] };
@@ -78,6 +78,6 @@ export function layOutGrid(week: WeekLayout, options: GridOptions): SceneGrid {
     scale,
     labels: [...weekdayLabels, ...week.rows.flatMap((row) => layOutRowLabel(row, axis, options))],
     rules: week.rows.flatMap((row) => layOutRules(row, week, body)),
-    blocks: week.blocks.map((block) => layOutBlock(block, body, scale)),
+    blocks: layOutBlocks(week.blocks, body, scale),
   };
 }

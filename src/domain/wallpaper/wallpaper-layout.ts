@@ -39,9 +39,9 @@ const CARD_RADIUS = 22;
 /** The fraction of the content area's height that big text may fill. */
 const BIG_TEXT_HEIGHT = 0.72;
 /** The fraction of big text's first line that is above the card. */
-const BIG_TEXT_OVERHANG = 0.62;
+const BIG_TEXT_OVERHANG = 0.76;
 /** The largest fraction of the content area's height that the card gives up to big text. */
-const MAX_CARD_OFFSET = 0.11;
+const MAX_CARD_OFFSET = 0.12;
 
 /** Returns the rectangle that holds the card, its badge and big text. */
 export function getContentArea({ device, size }: WallpaperTarget, edges: CardEdges): Rect {

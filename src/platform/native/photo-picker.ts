@@ -4,6 +4,7 @@ import { openCropper } from 'react-native-image-crop-picker';
 import { launchImageLibrary } from 'react-native-image-picker';
 
 import { createId } from '@/domain/id';
+import type { Size } from '@/domain/layout/fit-text';
 import type { CropOptions, PhotoPicker } from '@/platform/photo-picker';
 
 import { waitForTimeout } from './wait-for-timeout';
@@ -12,6 +13,8 @@ import { waitForTimeout } from './wait-for-timeout';
 const IOS_PICKER_DISMISSAL_MS = 600;
 /** Bounds the memory that the cropper needs and the size of the original that is kept. */
 const MAX_ORIGINAL_SIDE_PX = 4096;
+/** Fresco, Android's image decoder, halves the resolution of a local image with a longer side than this. */
+const MAX_ANDROID_SIDE_PX = 2048;
 const ORIGINAL_PREFIX = 'original-';
 
 function getPhotoDirectory(): string {
@@ -23,13 +26,18 @@ async function deleteTemporaryFile(uri: string): Promise<void> {
   await unlink(uri).catch(() => {});
 }
 
+function getCropSize({ width, height }: Size): Size {
+  const scale = Platform.OS === 'android' ? Math.min(1, MAX_ANDROID_SIDE_PX / Math.max(width, height)) : 1;
+  return { width: Math.round(width * scale), height: Math.round(height * scale) };
+}
+
 /** Returns the path of a temporary file, or null when the user cancels. */
 async function requestCrop(originalUri: string, { pixelSize, labels }: CropOptions): Promise<string | null> {
   try {
     const { path } = await openCropper({
       path: originalUri,
       mediaType: 'photo',
-      ...pixelSize,
+      ...getCropSize(pixelSize),
       compressImageQuality: 0.92,
       cropperToolbarTitle: labels.title,
       cropperChooseText: labels.confirm,

@@ -7,6 +7,7 @@ import type { WeekBadge } from '@/domain/wallpaper/week-badge';
 
 import { TextLines, type TextLinesProps } from './TextLines';
 
+const BORDER_WIDTH = 0.5;
 const RULE_OPACITY = 0.12;
 
 type TimetableDrawingProps = {
@@ -31,10 +32,17 @@ export const TimetableDrawing = memo(function TimetableDrawing({
       ))}
       <TextComponent lines={grid.labels} color={labelColor} />
       {grid.blocks.map(({ rect, marker, color, lines }, index) => {
-        const { fill, fillOpacity, textColor, markerColor } = getBlockStyle(color);
+        const { fill, fillOpacity, textColor, borderColor, markerColor } = getBlockStyle(color);
         return (
           <Fragment key={index}>
-            <Rect {...rect} rx={getBlockRadius(gridStyle, rect, grid.scale)} fill={fill} fillOpacity={fillOpacity} />
+            <Rect
+              {...rect}
+              rx={getBlockRadius(gridStyle, rect, grid.scale)}
+              fill={fill}
+              fillOpacity={fillOpacity}
+              stroke={borderColor}
+              strokeWidth={BORDER_WIDTH}
+            />
             {markerColor && <Rect {...marker} rx={marker.height / 2} fill={markerColor} />}
             <TextComponent lines={lines} color={textColor} />
           </Fragment>

@@ -20,7 +20,6 @@ function ThemeBackground({ theme, size }: { theme: Theme; size: Size }): ReactEl
 
   return (
     <>
-      <Rect {...size} fill={theme.backgroundColor} />
       {theme.glows.map((glow, index) => (
         <Fragment key={glow.color}>
           <Defs>
@@ -60,6 +59,7 @@ export const Backdrop = memo(function Backdrop({ layout, theme, photoSource }: B
   const { size, bigText } = layout;
   return (
     <>
+      <Rect {...size} fill={theme.backgroundColor} />
       {/* Android does not redraw an image whose source changes, so another photo is another element. */}
       {photoSource ? (
         <ScenePhoto key={photoSource} uri={photoSource} size={size} />
