@@ -29,9 +29,7 @@ export function usePickTextFile(maxByteCount = MAX_IMPORT_FILE_BYTES): TextFileP
     if (isPickingRef.current) return null;
     isPickingRef.current = true;
     setStatus('busy');
-    const result = await filePicker
-      .pickTextFile(maxByteCount)
-      .catch(() => ({ status: 'cannotOpen' }) as const);
+    const result = await filePicker.pickTextFile(maxByteCount).catch(() => ({ status: 'cannotOpen' }) as const);
     isPickingRef.current = false;
     setStatus(result.status === 'picked' || result.status === 'cancelled' ? 'idle' : result.status);
     return result.status === 'picked' ? { fileName: result.fileName, text: result.text } : null;
@@ -42,7 +40,9 @@ export function usePickTextFile(maxByteCount = MAX_IMPORT_FILE_BYTES): TextFileP
     pickFile,
     isBusy: status === 'busy',
     errorCode,
-    errorMessage: errorCode ? t(`fileImport.pickErrors.${errorCode}`, { max: maxByteCount / BYTES_PER_MEBIBYTE }) : null,
+    errorMessage: errorCode
+      ? t(`fileImport.pickErrors.${errorCode}`, { max: maxByteCount / BYTES_PER_MEBIBYTE })
+      : null,
     clearError: () => setStatus((current) => (current === 'busy' ? current : 'idle')),
   };
 }

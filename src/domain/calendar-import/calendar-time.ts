@@ -8,7 +8,8 @@ export type CalendarTime = { minute: number; zoneId: string | null; isDate: bool
 /** A date, a date-time or the start of a period, with or without separators. */
 const TIME_PATTERN = /^(\d{4})-?(\d\d)-?(\d\d)(?:T([01]\d|2[0-4]):?([0-5]\d):?(\d\d)?(?:\.\d+)?)?(Z)?(?:\/.*)?$/;
 
-export function parseCalendarTime(value: unknown, zoneId?: string): CalendarTime {
+/** Rounds to the nearest minute by default, because some exporters end a class at 09:49:59. */
+export function parseCalendarTime(value: unknown, zoneId: string | null, roundMinute = Math.round): CalendarTime {
   const match = TIME_PATTERN.exec(String(value).trim());
   if (!match) throw new RangeError(`value must be an iCalendar date or date-time, received ${value}`);
   const [, year, month, day, hour, minute = 0, second = 0, utcSuffix] = match;
@@ -18,6 +19,6 @@ export function parseCalendarTime(value: unknown, zoneId?: string): CalendarTime
 
   const isDate = hour === undefined;
   const timestamp = date.setUTCHours(Number(hour ?? 0), Number(minute), Number(second));
-  const timeZoneId = utcSuffix ? UTC_ZONE_ID : (zoneId ?? null);
-  return { minute: Math.round(timestamp / MILLISECONDS_PER_MINUTE), zoneId: isDate ? null : timeZoneId, isDate };
+  const timeZoneId = utcSuffix ? UTC_ZONE_ID : zoneId;
+  return { minute: roundMinute(timestamp / MILLISECONDS_PER_MINUTE), zoneId: isDate ? null : timeZoneId, isDate };
 }

@@ -1,5 +1,5 @@
-import { normalizeLine } from '@/domain/file-import/import-text';
 import { findTimeProblem } from '@/domain/file-import/class-candidate';
+import { normalizeLine } from '@/domain/file-import/import-text';
 import type { AddNotice, NoticeReason } from '@/domain/file-import/notice-list';
 import { normalizeSubject } from '@/domain/subjects';
 import { MINUTES_PER_DAY } from '@/domain/time';

@@ -7,16 +7,6 @@ export type ComponentText = { name: string; text: string; endIndex: number };
 export type Property = [name: string, parameters: { tzid?: string }, valueType: string, ...values: unknown[]];
 
 const BOUNDARY_PATTERN = /^\uFEFF?(?:BEGIN:(VCALENDAR|VEVENT|VTIMEZONE)|END:(?:VCALENDAR|VEVENT|VTIMEZONE))/gim;
-const MARKER_SEARCH_LENGTH = 1024;
-
-export function isCalendarText(text: string): boolean {
-  return /^\s*BEGIN:VCALENDAR/im.test(text.slice(0, MARKER_SEARCH_LENGTH));
-}
-
-/** A download that was interrupted lacks the last line. */
-export function isCalendarComplete(text: string): boolean {
-  return /END:VCALENDAR/i.test(text.trimEnd().slice(-MARKER_SEARCH_LENGTH));
-}
 
 /** Splits `text` lazily, so that each component is parsed, and can fail, on its own. */
 export function* splitComponents(text: string): Generator<ComponentText> {

@@ -1,4 +1,4 @@
-import { decodeHTMLStrict } from 'entities';
+import { decodeHTMLStrict } from 'entities/decode';
 import ICAL from 'ical.js';
 
 import { ROTATION_WEEKS, type RotationWeek } from '@/domain/schemas';
@@ -49,7 +49,7 @@ function parseTimes(properties: readonly Property[] | undefined): CalendarTime[]
     property
       .slice(3)
       .filter((value) => value !== '')
-      .map((value) => parseCalendarTime(value, property[1].tzid)),
+      .map((value) => parseCalendarTime(value, property[1].tzid ?? null)),
   );
 }
 

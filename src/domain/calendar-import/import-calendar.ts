@@ -10,8 +10,8 @@ import { MAX_SESSION_COUNT } from '@/domain/limits';
 import type { Result } from '@/domain/result';
 
 import { findClasses } from './cadence';
+import { isCalendarComplete, isCalendarText } from './calendar-markers';
 import { collectSeries } from './collect-series';
-import { isCalendarComplete, isCalendarText } from './components';
 import { convertDateToDay } from './epoch';
 import { readCalendar } from './read-calendar';
 import { isSample } from './sample-weeks';

@@ -37,7 +37,7 @@ export function parseRule(value: unknown): RecurrenceRule | null {
     frequency: isRegular && (freq === 'DAILY' || freq === 'WEEKLY') ? freq : null,
     interval: parts.interval ?? 1,
     count: parts.count ?? Infinity,
-    until: parts.until === undefined ? null : parseCalendarTime(parts.until),
+    until: parts.until === undefined ? null : parseCalendarTime(parts.until, null, Math.floor),
     weekdays: [byday].flat().map((code) => WEEKDAY_CODES.indexOf(code.slice(-2)) + 1),
     months: [bymonth].flat(),
     firstWeekday: wkst - 1 || DAYS_PER_WEEK,

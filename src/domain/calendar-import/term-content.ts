@@ -43,7 +43,8 @@ function sortByPriority(classes: readonly ClassSeries[], currentWeek: number): C
     (first, second) =>
       Number(isRunning(second)) - Number(isRunning(first)) ||
       Number(isLongRunning(second)) - Number(isLongRunning(first)) ||
-      first.weekday - second.weekday || first.startMin - second.startMin ||
+      first.weekday - second.weekday ||
+      first.startMin - second.startMin ||
       getFirstWeek(first) - getFirstWeek(second),
   );
 }

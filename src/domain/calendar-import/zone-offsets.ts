@@ -36,7 +36,7 @@ function createIanaZone(zoneId: string): GetUtcOffset {
 function createDefinedZone(definition: string): GetUtcOffset {
   // Outlook's rules start in 1601, and ical.js would expand every year since.
   const lines = unfoldLines(definition)
-    .replaceAll('DTSTART:1601', 'DTSTART:1999')
+    .replace(/DTSTART:(0\d|1[0-7])\d\d/g, 'DTSTART:1999')
     .split(/[\r\n]+/);
   // ical.js expands a zone's rules without a bound on their instances.
   const invalidRule = lines.find(
@@ -44,8 +44,11 @@ function createDefinedZone(definition: string): GetUtcOffset {
   );
   if (invalidRule) throw new RangeError(`A VTIMEZONE rule must repeat yearly, received ${invalidRule}`);
   const zone = new ICAL.Timezone(ICAL.Component.fromString(['BEGIN:VTIMEZONE', ...lines, 'END:VTIMEZONE'].join('\n')));
-  return (minute) =>
+  const getUtcOffset: GetUtcOffset = (minute) =>
     zone.utcOffset(ICAL.Time.fromJSDate(new Date(minute * MILLISECONDS_PER_MINUTE), true)) / SECONDS_PER_MINUTE;
+  // ical.js validates the definition at the first lookup.
+  getUtcOffset(0);
+  return getUtcOffset;
 }
 
 /** Prefers the device's zone data to `definition`, which is often outdated. Returns null for an unknown zone. */

@@ -1,0 +1,82 @@
+import { importCalendar } from '@/domain/calendar-import/import-calendar';
+import { addDays } from '@/domain/date';
+import { listOccurrences } from '@/domain/occurrences';
+import { compareSlots } from '@/domain/overlap';
+
+import { buildSession, buildTestSchedule } from './builders';
+
+/** The Monday of week 0. In the tests' time zone, the clocks change at the end of week 3. */
+export const TERM_START = '2027-03-01';
+
+/** Math in Room 3 on `TERM_START`, 09:00–09:50. A key may include parameters, and a null value removes a property. */
+export function buildEvent(properties = {}) {
+  const hasStart = Object.keys(properties).some((name) => name.startsWith('DTSTART'));
+  const defaults = {
+    SUMMARY: 'Math',
+    LOCATION: 'Room 3',
+    DTSTART: hasStart ? null : '20270301T090000',
+    DURATION: 'PT50M',
+  };
+  const lines = Object.entries({ ...defaults, ...properties })
+    .filter(([, value]) => value !== null)
+    .map(([name, value]) => `${name}:${value}`);
+  return ['BEGIN:VEVENT', ...lines, 'END:VEVENT'].join('\r\n');
+}
+
+export function buildWeeklyEvent(properties = {}) {
+  return buildEvent({ RRULE: 'FREQ=WEEKLY;COUNT=10', ...properties });
+}
+
+/** Returns one event without a rule for each of `weeks`. */
+export function buildSingleEvents(weeks, { weekday = 1, time = '090000', ...properties } = {}) {
+  return weeks.map((week) => {
+    const date = addDays(TERM_START, week * 7 + weekday - 1);
+    return buildEvent({ DTSTART: `${date.replaceAll('-', '')}T${time}`, ...properties });
+  });
+}
+
+export function buildCalendar(...components) {
+  return ['BEGIN:VCALENDAR', 'VERSION:2.0', ...components.flat(), 'END:VCALENDAR', ''].join('\r\n');
+}
+
+export function importText(text, today = TERM_START) {
+  const steps = importCalendar(text, {
+    now: new Date(`${today}T07:00`),
+    fileName: 'term.ics',
+    defaultName: 'Imported',
+  });
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
+}
+
+/** Returns the draft and notices of a calendar that must import. */
+export function importEvents(components, today = TERM_START) {
+  const result = importText(buildCalendar(...components), today);
+  if (!result.ok) throw new Error(`components must import, received ${JSON.stringify(result.error)}`);
+  return result.value;
+}
+
+/** Returns lines such as `Mon 09:00 Math` and `Tue 10:00 Art A`. */
+export function listClasses({ sessions }) {
+  return [...sessions].sort(compareSlots).map(({ weekday, startMin, subject, rotationWeek }) => {
+    const weekdayName = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'][weekday - 1];
+    const time = new Date(startMin * 60_000).toISOString().slice(11, 16);
+    return [weekdayName, time, subject, rotationWeek].filter(Boolean).join(' ');
+  });
+}
+
+export function buildDraftSchedule(draft) {
+  return buildTestSchedule({ ...draft, sessions: draft.sessions.map((session) => buildSession(session)) });
+}
+
+/** Returns the weeks from 0 to `lastWeek` in which the app would show `subject`. */
+export function listSubjectWeeks(draft, subject, lastWeek) {
+  const schedule = buildDraftSchedule(draft);
+  const dayOffsets = [...Array((lastWeek + 1) * 7).keys()];
+  return dayOffsets
+    .filter((offset) =>
+      listOccurrences(schedule, addDays(TERM_START, offset)).some((session) => session.subject === subject),
+    )
+    .map((offset) => Math.floor(offset / 7));
+}
