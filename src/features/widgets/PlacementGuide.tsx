@@ -3,10 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAdapters } from '@/platform/adapters-context';
+import { Chip } from '@/ui/Chip';
+import { ChipGroup } from '@/ui/ChipGroup';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { CompactText, Text } from '@/ui/Text';
 import { RADII } from '@/ui/theme/tokens';
 import { useColors } from '@/ui/theme/use-colors';
+import { useIsLargeText } from '@/ui/use-font-scale';
 
 import { SCENE_SIZE } from './previews/appearance';
 import { IosLockScene } from './previews/IosLockScene';
@@ -28,6 +31,7 @@ const STEP_KEYS = ['step1', 'step2', 'step3'] as const;
 export function PlacementGuide({ preview }: Partial<PreviewProps>): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const { deviceInfo } = useAdapters();
   const [guideIndex, setGuideIndex] = useState(0);
   // An iPad has no StandBy.
@@ -36,18 +40,24 @@ export function PlacementGuide({ preview }: Partial<PreviewProps>): ReactElement
       platform === deviceInfo.platform && !(placement === 'standBy' && deviceInfo.isTablet()),
   );
   const { key, Scene } = guides[guideIndex] ?? guides[0]!;
+  const options = guides.map(({ placement }, value) => ({ value, label: t(`widgetHelp.placements.${placement}`) }));
 
   return (
     <>
-      <SegmentedControl
-        accessibleName={t('widgetHelp.placementSelector')}
-        options={guides.map(({ placement }, index) => ({
-          value: index,
-          label: t(`widgetHelp.placements.${placement}`),
-        }))}
-        value={guideIndex}
-        onChange={setGuideIndex}
-      />
+      {isLargeText ? (
+        <ChipGroup label={t('widgetHelp.placementSelector')} layout="wrap">
+          {options.map(({ value, label }) => (
+            <Chip key={value} label={label} isSelected={value === guideIndex} onPress={() => setGuideIndex(value)} />
+          ))}
+        </ChipGroup>
+      ) : (
+        <SegmentedControl
+          accessibleName={t('widgetHelp.placementSelector')}
+          options={options}
+          value={guideIndex}
+          onChange={setGuideIndex}
+        />
+      )}
       <ScaledPicture size={SCENE_SIZE} accessibleName={preview?.entry.spokenText ?? t('widgetHelp.previewLabel')}>
         {preview && <Scene preview={preview} />}
       </ScaledPicture>

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import type { PreviewName } from '@/domain/widgets/previews';
 import { Chip } from '@/ui/Chip';
 import { ChipScroller } from '@/ui/ChipScroller';
-import { ScreenFooter } from '@/ui/screen/ScreenContent';
 import { CompactText } from '@/ui/Text';
+import { PAGE_MARGIN } from '@/ui/theme/tokens';
 import { useColors } from '@/ui/theme/use-colors';
 
 type PreviewSelectorProps = { names: PreviewName[]; value: PreviewName; onChange: (name: PreviewName) => void };
@@ -16,7 +16,7 @@ export function PreviewSelector({ names, value, onChange }: PreviewSelectorProps
   const colors = useColors();
   return (
     <View style={[styles.bar, { borderColor: colors.line }]}>
-      <ScreenFooter>
+      <View style={styles.content}>
         <ChipScroller>
           <CompactText variant="captionBold" color="textSecondary" style={styles.label}>
             {t('widgetHelp.previewLabel')}
@@ -32,13 +32,15 @@ export function PreviewSelector({ names, value, onChange }: PreviewSelectorProps
             ))}
           </View>
         </ChipScroller>
-      </ScreenFooter>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: StyleSheet.hairlineWidth },
+  // Wide enough for every chip on a tablet.
+  content: { width: '100%', maxWidth: 640, alignSelf: 'center', paddingVertical: 8, paddingHorizontal: PAGE_MARGIN },
   label: { alignSelf: 'center', marginLeft: 3, marginRight: 8 },
   chips: { flexDirection: 'row' },
 });

@@ -12,9 +12,6 @@ import type { PreviewProps } from './previews/preview-props';
 import { Widget } from './previews/Widget';
 import { ScaledPicture } from './ScaledPicture';
 
-/** The scale at which a medium widget fills its card on a tablet. */
-const MAX_SCALE = 1.5;
-
 export function WidgetGallery({ preview }: PreviewProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
@@ -36,7 +33,7 @@ export function WidgetGallery({ preview }: PreviewProps): ReactElement {
         const isRow = size === WIDGET_SIZES.small && !isLargeText;
         return (
           <View key={kind} style={[styles.card, isRow && styles.row, { backgroundColor: colors.surface }]}>
-            <View style={{ width: isRow ? '52%' : '100%', maxWidth: size.width * MAX_SCALE }}>
+            <View style={isRow && styles.rowPicture}>
               <ScaledPicture size={size} accessibleName={`${name}: ${getSpokenText(kind, preview)}`}>
                 <Widget kind={kind} preview={preview} />
               </ScaledPicture>
@@ -58,6 +55,7 @@ const styles = StyleSheet.create({
   header: { gap: 2, marginTop: 16 },
   card: { gap: 10, padding: 10, borderRadius: 30 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  rowPicture: { width: '50%' },
   caption: { gap: 2, paddingHorizontal: 14, paddingBottom: 8 },
   rowCaption: { flex: 1, paddingRight: 4, paddingBottom: 0 },
 });

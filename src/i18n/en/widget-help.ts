@@ -13,13 +13,13 @@ export const widgetHelp = {
       step1: 'Touch and hold your Lock Screen, then tap Customise.',
       step2: 'Tap the widget area, or the date above the clock.',
       step3: 'Choose Weekglass, add a widget and tap Done.',
-      note: 'Needs iOS 17 or later. Only the smaller widgets fit here, and iOS shows them in one colour.',
+      note: 'Needs iOS 17 or later. Each widget has a compact form here, which iOS shows in one colour.',
     },
     iosStandBy: {
       step1: 'Lock your iPhone and stand it on its side while it charges.',
       step2: 'Touch and hold a widget, unlock, then tap the + button.',
       step3: 'Search for Weekglass and add a widget.',
-      note: 'StandBy shows the small widgets on iPhones with iOS 17 or later. It stays lit only on models with an Always-On display.',
+      note: 'StandBy needs an iPhone with iOS 17 or later. It stays lit only on models with an Always-On display.',
     },
     androidHome: {
       step1: 'Touch and hold an empty spot on your home screen.',

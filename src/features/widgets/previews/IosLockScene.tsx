@@ -36,19 +36,33 @@ export function IosLockScene({
               <WidgetText isBold size={15}>
                 {joinText([timetable.label, entry.title])}
               </WidgetText>
-              <WidgetText size={14} color="text">
-                {joinText([entry.subtitle, timer?.phrase])}
-              </WidgetText>
+              <View style={styles.line}>
+                <WidgetText size={14} color="text" style={styles.location}>
+                  {entry.subtitle}
+                </WidgetText>
+                {timer && entry.subtitle !== '' && (
+                  <WidgetText size={14} color="text" style={styles.separator}>
+                    ·
+                  </WidgetText>
+                )}
+                <View>
+                  <WidgetText size={14} color="text">
+                    {timer?.phrase}
+                  </WidgetText>
+                </View>
+              </View>
               <WidgetText size={14}>{timer ? entry.footer : joinText([entry.dayText, entry.timeText], ' ')}</WidgetText>
             </View>
-            <View style={styles.circle}>
-              <WidgetText isBold size={21}>
-                {rows.length}
-              </WidgetText>
-              <WidgetText size={11} color="text">
-                {labels.countCaption}
-              </WidgetText>
-            </View>
+            {entry.phase !== 'vacation' && (
+              <View style={styles.circle}>
+                <WidgetText isBold size={21}>
+                  {rows.length}
+                </WidgetText>
+                <WidgetText size={11} color="text">
+                  {labels.countCaption}
+                </WidgetText>
+              </View>
+            )}
             {timer && (
               <View style={styles.circle}>
                 <Svg width={CIRCLE_SIZE} height={CIRCLE_SIZE} style={StyleSheet.absoluteFill}>
@@ -69,6 +83,9 @@ const styles = StyleSheet.create({
   content: { flex: 1, alignItems: 'center', paddingHorizontal: 22 },
   accessories: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: 12 },
   rectangle: { flex: 1, gap: 1 },
+  line: { flexDirection: 'row' },
+  location: { flexShrink: 1 },
+  separator: { flexShrink: 0, marginHorizontal: 3 },
   circle: {
     width: CIRCLE_SIZE,
     height: CIRCLE_SIZE,

@@ -9,6 +9,8 @@ import type { PreviewProps } from './preview-props';
 import { WidgetHeader } from './WidgetHeader';
 import { FittedWidgetText, WidgetText } from './WidgetText';
 
+const TIMER_WIDTH = 102;
+
 export function NextClassWidget({ preview: { entry, timetable, timer } }: PreviewProps): ReactElement {
   const colors = useColors();
   return (
@@ -25,19 +27,17 @@ export function NextClassWidget({ preview: { entry, timetable, timer } }: Previe
         <WidgetText>{entry.subtitle}</WidgetText>
       </View>
       <View style={styles.group}>
-        <WidgetText isBold size={26}>
-          {timer && (
-            <WidgetText size={13} style={styles.affix}>
-              {timer.prefix}
-            </WidgetText>
-          )}
-          {timer ? timer.digits : entry.timeText}
-          {timer && (
-            <WidgetText size={13} style={styles.affix}>
-              {timer.suffix}
-            </WidgetText>
-          )}
-        </WidgetText>
+        <View style={styles.timer}>
+          {timer?.prefix ? <WidgetText size={13}>{timer.prefix.trim()}</WidgetText> : null}
+          <FittedWidgetText
+            text={timer ? timer.digits : entry.timeText}
+            width={timer ? TIMER_WIDTH : SMALL_CONTENT_WIDTH}
+            height={32}
+            maxFontSize={26}
+            minFontSize={18}
+          />
+          {timer?.suffix ? <WidgetText size={13}>{timer.suffix.trim()}</WidgetText> : null}
+        </View>
         {timer && (
           <View style={[styles.bar, styles.track, { backgroundColor: colors.line }]}>
             <View style={[styles.bar, { width: `${timer.progress * 100}%`, backgroundColor: colors.accent }]} />
@@ -51,8 +51,7 @@ export function NextClassWidget({ preview: { entry, timetable, timer } }: Previe
 
 const styles = StyleSheet.create({
   group: { gap: 2 },
-  // A nested text's line height applies to its whole line.
-  affix: { lineHeight: 31 },
+  timer: { flexDirection: 'row', alignItems: 'baseline', gap: 4 },
   bar: { height: 4, borderRadius: RADII.pill },
   track: { marginBottom: 3 },
 });

@@ -8,8 +8,14 @@ import { Icon } from '@/ui/Icon';
 import type { PreviewProps } from './preview-props';
 import { WidgetText } from './WidgetText';
 
+const TITLE_HEIGHT_RATIO = 0.24;
+const ICON_HEIGHT_RATIO = 0.18;
+
 /** What every widget shows during a vacation and for a timetable without classes. */
-export function NoticeWidget({ preview: { entry, timetable } }: PreviewProps): ReactElement {
+export function NoticeWidget({
+  preview: { entry, timetable },
+  height,
+}: PreviewProps & { height: number }): ReactElement {
   if (entry.phase === 'empty') {
     return (
       <View style={styles.empty}>
@@ -24,13 +30,13 @@ export function NoticeWidget({ preview: { entry, timetable } }: PreviewProps): R
   return (
     <>
       <View style={styles.header}>
-        <Icon icon={TreePalm} color="accent" size={28} />
+        <Icon icon={TreePalm} color="accent" size={height * ICON_HEIGHT_RATIO} />
         <WidgetText isBold size={11.5} color="textSecondary" style={styles.label}>
           {timetable.label}
         </WidgetText>
       </View>
       <View style={styles.vacation}>
-        <WidgetText isBold size={38}>
+        <WidgetText isBold size={height * TITLE_HEIGHT_RATIO}>
           {entry.title}
         </WidgetText>
         <WidgetText isBold size={14}>

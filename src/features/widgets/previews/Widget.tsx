@@ -15,7 +15,7 @@ export function Widget({ kind, preview }: PreviewProps & { kind: WidgetKind }): 
   return (
     <ColorsContext value={colors}>
       <View style={[styles.frame, size, { backgroundColor: colors.background }]}>
-        {isNotice(preview) ? <NoticeWidget preview={preview} /> : <Content preview={preview} />}
+        {isNotice(preview) ? <NoticeWidget preview={preview} height={size.height} /> : <Content preview={preview} />}
       </View>
     </ColorsContext>
   );
