@@ -1,5 +1,6 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { DiscardDialog } from './DiscardDialog';
 
@@ -13,7 +14,10 @@ type DiscardGuardProps = {
 export function DiscardGuard({ hasUnsavedChanges, renderDialog }: DiscardGuardProps): ReactElement | null {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasUnsavedChanges, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+    Keyboard.dismiss();
+    setBlockedAction(data.action);
+  });
 
   if (!blockedAction) return null;
   const handlers = { onDiscard: () => navigation.dispatch(blockedAction), onCancel: () => setBlockedAction(null) };

@@ -1,5 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { type ReactElement, useContext, useState } from 'react';
+import { type ReactElement, type Ref, useContext, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { InsideSheetContext } from './sheet/inside-sheet-context';
@@ -8,19 +8,24 @@ import { FONT_FAMILIES, MIN_TOUCH_SIZE } from './theme/tokens';
 import { useColors } from './theme/use-colors';
 import { useAnnouncement } from './use-announcement';
 
+export type TextFieldRef = { focus: () => void };
+
 type TextFieldProps = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & {
+  ref?: Ref<TextFieldRef>;
   label: string;
   /** A `large` field is the main field of its form. */
   size?: 'regular' | 'large';
   error?: string | null;
 };
 
-export function TextField({ label, size = 'regular', error, ...inputProps }: TextFieldProps): ReactElement {
+export function TextField({ ref, label, size = 'regular', error, ...inputProps }: TextFieldProps): ReactElement {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   // A sheet moves above the keyboard only for its own input component.
   const Input = useContext(InsideSheetContext) ? BottomSheetTextInput : TextInput;
   const underlineColor = isFocused ? colors.accent : colors.line;
+  const inputRef = useRef<TextFieldRef | null | undefined>(null);
+  useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }));
   useAnnouncement(error);
 
   return (
@@ -29,6 +34,8 @@ export function TextField({ label, size = 'regular', error, ...inputProps }: Tex
         {label}
       </Text>
       <Input
+        ref={(input: TextFieldRef | null | undefined) => {
+ inputRef.current = input; }}
         aria-label={label}
         autoCorrect={false}
         maxFontSizeMultiplier={2}

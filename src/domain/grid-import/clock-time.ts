@@ -1,7 +1,13 @@
 import { HOURS_PER_DAY, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/domain/time';
 
 /** A time as it is written. An ambiguous time is before 12:00 and has no am or pm, so it may be 12 hours later. */
-export type ClockTime = { minute: number; isAmbiguous: boolean; is24HourTime: boolean; isBareNumber: boolean };
+export type ClockTime = {
+  minute: number;
+  isAmbiguous: boolean;
+  is24HourTime: boolean;
+  hasLeadingZero: boolean;
+  isBareNumber: boolean;
+};
 
 const NOON_HOUR = 12;
 const HALF_DAY_MIN = NOON_HOUR * MINUTES_PER_HOUR;
@@ -39,6 +45,7 @@ function createClockTime([
     minute: hourOfDay * MINUTES_PER_HOUR + minutes,
     isAmbiguous: dayPeriod === undefined && hour > 0 && hour < NOON_HOUR,
     is24HourTime: hour > NOON_HOUR,
+    hasLeadingZero: text.startsWith('0'),
     isBareNumber: text === hourText,
   };
 }
@@ -59,6 +66,11 @@ export function resolveStartMin(start: ClockTime, end: ClockTime | undefined, pr
   if (end && !end.isAmbiguous) return afternoonMin < (end.minute || MINUTES_PER_DAY) ? afternoonMin : start.minute;
   const followsAfternoonRow = previousStartMin >= HALF_DAY_MIN && afternoonMin >= previousStartMin;
   return followsAfternoonRow || start.minute < EARLIEST_MORNING_HOUR * MINUTES_PER_HOUR ? afternoonMin : start.minute;
+}
+
+/** Returns the reading of `time` that is nearest to `referenceMin`. */
+export function resolveNearestMin(time: ClockTime, referenceMin: number): number {
+  return time.isAmbiguous && referenceMin - time.minute > HALF_DAY_MIN / 2 ? time.minute + HALF_DAY_MIN : time.minute;
 }
 
 /** Returns the minute of the day, which is 1440 for midnight. It does not exceed `startMin` for a reversed range. */

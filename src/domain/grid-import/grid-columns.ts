@@ -2,16 +2,17 @@ import type { Weekday } from '@/domain/date';
 import type { Result } from '@/domain/result';
 
 import type { GridError } from './grid-error';
-import { type GridTable, listColumnIndexes } from './grid-table';
+import { type GridTable, listColumnIndexes, MIN_HEADER_WEEKDAY_COUNT } from './grid-table';
 import { type BareNumberUnit, hasPeriodOrTime, inferBareNumberUnit, parseLabel } from './row-label';
 import { countWeekdays, parseWeekdays } from './weekday-names';
 
 /** A weekday has several `indexes` when its heading was merged across columns, such as a subject and a room. */
 type DayColumn = { weekday: Weekday; indexes: number[] };
-type LabelColumn = { index: number; bareNumberUnit: BareNumberUnit };
+type LabelColumn = { index: number; bareNumberUnit: BareNumberUnit; isEnd: boolean };
 
 export type GridColumns = { dayColumns: DayColumn[]; labelColumns: LabelColumn[]; otherIndexes: number[] };
 
+const END_HEADING_PATTERN = /^(?:end|finish|to$|until|종료|끝)/i;
 const NON_LABEL_HEADING_PATTERN = /^(?:room|note|length|duration|min|교실|강의실|비고|분$)/i;
 
 /** Returns true for the heading of a column that continues the weekday before it. */
@@ -28,12 +29,17 @@ function parseLabelColumn({ header, body }: GridTable, index: number): LabelColu
     // `English 204` is a class, although 204 could be a time.
     return hasPeriodOrTime(label) && (label?.words.length === 0 || label?.times.length === 2);
   });
-  return hasLabel && !NON_LABEL_HEADING_PATTERN.test(heading) ? [{ index, bareNumberUnit }] : [];
+  return hasLabel && !NON_LABEL_HEADING_PATTERN.test(heading)
+    ? [{ index, bareNumberUnit, isEnd: END_HEADING_PATTERN.test(heading) }]
+    : [];
 }
 
 /** Finds a second week, beside the first or below it. */
 function findRepeatedWeekday({ header, body }: GridTable): GridError | null {
-  const row = body.find(({ cells }) => countWeekdays(cells) > 2) ?? header;
+  const headerWeekdayCount = countWeekdays(header.cells);
+  const row =
+    body.find(({ cells }) => countWeekdays(cells) >= Math.max(MIN_HEADER_WEEKDAY_COUNT, headerWeekdayCount - 1)) ??
+    header;
   const weekdays = parseWeekdays(row.cells);
   const index = weekdays.findIndex((weekday, at) => weekday && (row !== header || weekdays.indexOf(weekday) < at));
   return index < 0 ? null : { code: 'repeatedWeekday', rowNumber: row.rowNumber, value: row.cells[index] ?? '' };
@@ -52,6 +58,7 @@ export function classifyColumns(table: GridTable): Result<GridColumns, GridError
   const leadingLabels = leadingIndexes.flatMap((index) => parseLabelColumn(table, index));
   const trailingLabels = trailingIndexes.flatMap((index) => parseLabelColumn(table, index));
   const labelColumns = leadingLabels.length > 0 ? leadingLabels : trailingLabels;
+  labelColumns.sort((first, second) => Number(first.isEnd) - Number(second.isEnd));
   if (labelColumns.length === 0) return { ok: false, error: { code: body.length > 0 ? 'noTimes' : 'noClasses' } };
 
   const innerIndexes = indexes.filter(

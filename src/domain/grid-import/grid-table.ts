@@ -12,6 +12,9 @@ export type GridTable = { header: TableRow; body: TableRow[]; isTransposed: bool
 
 type Candidate = GridTable & { weekdayCount: number; error: GridError | null };
 
+/** A title can name two weekdays, and so can a row of one-letter Korean subjects. */
+export const MIN_HEADER_WEEKDAY_COUNT = 3;
+
 const DELIMITERS = ['\t', ',', ';', '|'];
 
 export function listColumnIndexes(rows: readonly TableRow[]): number[] {
@@ -36,11 +39,11 @@ function parseRows(text: string, delimiter: string): { rows: TableRow[]; error: 
   return { rows, error: quoteError ? { code: 'invalidQuotes', rowNumber: (quoteError.row ?? 0) + 1 } : null };
 }
 
-/** Takes the first row with the most weekdays as the header. The rows above it are titles. */
+/** The header is the first row with enough weekdays, or else with the most. The rows above it are titles. */
 function findHeader(rows: TableRow[], isTransposed: boolean, error: GridError | null): Candidate[] {
   const weekdayCounts = rows.map(({ cells }) => countWeekdays(cells));
   const weekdayCount = Math.max(1, ...weekdayCounts);
-  const index = weekdayCounts.indexOf(weekdayCount);
+  const index = weekdayCounts.findIndex((count) => count >= Math.min(weekdayCount, MIN_HEADER_WEEKDAY_COUNT));
   const header = rows[index];
   return header ? [{ header, body: rows.slice(index + 1), isTransposed, weekdayCount, error }] : [];
 }

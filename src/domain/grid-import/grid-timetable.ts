@@ -10,7 +10,7 @@ import type { Result } from '@/domain/result';
 import { type Period, periodsSchema } from '@/domain/schemas';
 import { getEndMin, type TimeRange } from '@/domain/time';
 
-import { resolveEndMin, resolveStartMin } from './clock-time';
+import { resolveEndMin, resolveNearestMin } from './clock-time';
 import type { GridError } from './grid-error';
 import type { ParsedGrid } from './parse-grid';
 import { listTimedRows, type TimedRow } from './row-times';
@@ -35,7 +35,7 @@ function listCandidates(row: TimedRow): ClassCandidate[] {
   return row.classes.map(({ times: [start, end], ...fields }) => {
     const range: TimeRange = { startMin: row.startMin, durationMin: row.durationMin };
     if (start && end) {
-      range.startMin = resolveStartMin(start, end, row.startMin);
+      range.startMin = resolveNearestMin(start, row.startMin);
       range.durationMin = resolveEndMin(end, range.startMin) - range.startMin;
     }
     return { ...fields, ...range };

@@ -4,7 +4,7 @@ import { joinText } from '@/domain/session-text';
 import { isBreakText, isDittoText, isFreeText } from './class-cell';
 import type { GridColumns } from './grid-columns';
 import type { GridError } from './grid-error';
-import type { TableRow } from './grid-table';
+import type { GridTable, TableRow } from './grid-table';
 import { hasPeriodOrTime, mergeLabels, parseLabel, type RowLabel } from './row-label';
 
 type BodyRow = {
@@ -62,14 +62,17 @@ function hasMergedLabels(rows: readonly BodyRow[]): boolean {
 
 /** Returns the rows that have a period or a time, and the text of the cells that belong to no such row. */
 export function parseLabelledRows(
-  body: readonly TableRow[],
+  { header, body }: GridTable,
   columns: GridColumns,
 ): Result<{ rows: LabelledRow[]; omittedTexts: string[] }, GridError> {
   const bodyRows = body.map((row) => parseBodyRow(row, columns));
   const lastRowNumber = bodyRows.filter(isLabelled).at(-1)?.rowNumber ?? 0;
   const allowsContinuation = hasMergedLabels(bodyRows);
   const rows: LabelledRow[] = [];
-  const omittedTexts = body.flatMap(({ cells }) => columns.otherIndexes.flatMap((index) => cells[index] || []));
+  const omittedTexts = columns.otherIndexes.flatMap((index) => {
+    const texts = new Set(body.flatMap(({ cells }) => cells[index] || []));
+    return texts.size > 0 ? joinText([header.cells[index], ...texts]) : [];
+  });
 
   for (const [rowIndex, row] of bodyRows.entries()) {
     const previous = rows.at(-1);

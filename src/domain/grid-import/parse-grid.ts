@@ -3,7 +3,7 @@ import { MAX_PERIOD_COUNT } from '@/domain/limits';
 import type { Result } from '@/domain/result';
 
 import { type ClassCell, parseClassCell } from './class-cell';
-import { resolveEndMin, resolveStartMin } from './clock-time';
+import { type ClockTime, resolveEndMin, resolveStartMin } from './clock-time';
 import { classifyColumns } from './grid-columns';
 import type { GridError } from './grid-error';
 import { type GridTable, readGridTable } from './grid-table';
@@ -29,11 +29,16 @@ export function getFirstPeriodNumber(rows: readonly { span?: PeriodSpan }[]): nu
 function resolveRows(rows: readonly LabelledRow[], weekdays: readonly Weekday[]): Result<ParsedRow[], GridError> {
   const labels = rows.map(({ label }) => label);
   const hasTimedPeriods = labels.some(({ span, times }) => span && times.length > 0);
-  // On a 24-hour clock, 09:00 below 14:00 is a row out of order and not an evening class.
   const uses24HourClock = labels.some(({ times }) => times.some(({ is24HourTime }) => is24HourTime));
   const maxPeriodNumber = getFirstPeriodNumber(labels) + MAX_PERIOD_COUNT - 1;
   const parsedRows: ParsedRow[] = [];
   let previousStartMin = 0;
+
+  function getStartMin(start: ClockTime, end: ClockTime | undefined): number {
+    if (!uses24HourClock) return resolveStartMin(start, end, previousStartMin);
+    // On a 24-hour clock, 9:00 below 14:00 is a row out of order and not an evening class.
+    return start.hasLeadingZero ? start.minute : resolveStartMin(start, end, 0);
+  }
 
   for (const row of rows) {
     const {
@@ -46,7 +51,7 @@ function resolveRows(rows: readonly LabelledRow[], weekdays: readonly Weekday[])
     if (!start && span && span.last > maxPeriodNumber)
       return { ok: false, error: { code: 'periodTooHigh', ...source } };
 
-    const startMin = start && resolveStartMin(start, end, uses24HourClock ? 0 : previousStartMin);
+    const startMin = start && getStartMin(start, end);
     previousStartMin = startMin ?? previousStartMin;
     const endMin = end && resolveEndMin(end, previousStartMin);
     if (endMin !== undefined && endMin <= previousStartMin)
@@ -64,7 +69,7 @@ function resolveRows(rows: readonly LabelledRow[], weekdays: readonly Weekday[])
 function parseTable(table: GridTable): Result<ParsedGrid, GridError> {
   const columns = classifyColumns(table);
   if (!columns.ok) return columns;
-  const body = parseLabelledRows(table.body, columns.value);
+  const body = parseLabelledRows(table, columns.value);
   if (!body.ok) return body;
   if (!body.value.rows.some(hasClasses)) return { ok: false, error: { code: 'noClasses' } };
 

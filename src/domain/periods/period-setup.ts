@@ -12,8 +12,15 @@ import {
 /** `original` is the stored period that this one replaces, or null for an added period. */
 export type EditedPeriod = Period & { original: Period | null };
 
-/** The state of the period form. `firstNumber` is 0 for an imported grid that has a period 0, and otherwise 1. */
-export type PeriodSetup = { pattern: PeriodPattern; periods: EditedPeriod[]; firstNumber: number };
+/** The state of the period form. */
+export type PeriodSetup = {
+  pattern: PeriodPattern;
+  periods: EditedPeriod[];
+  /** The periods that a lower `periodCount` removed. They regain their classes when the count rises again. */
+  truncatedPeriods?: EditedPeriod[];
+  /** 0 for an imported grid that has a period 0, and otherwise 1. */
+  firstNumber: number;
+};
 
 /** A shorter gap is a break, and has no room for another period. */
 const MIN_INSERTION_GAP_MIN = 15;
@@ -49,11 +56,13 @@ function replacePeriods(setup: PeriodSetup, periods: EditedPeriod[]): PeriodSetu
 /** Returns null when the resulting periods would be invalid. */
 export function changePattern(setup: PeriodSetup, changes: Partial<PeriodPattern>): PeriodSetup | null {
   const pattern = { ...setup.pattern, ...changes };
+  const knownPeriods = [...setup.periods, ...(setup.truncatedPeriods ?? [])];
+  const truncatedPeriods = knownPeriods.slice(pattern.periodCount);
   const periods = generatePeriods(pattern, setup).map((period, index) => ({
     ...period,
-    original: setup.periods[index]?.original ?? null,
+    original: knownPeriods[index]?.original ?? null,
   }));
-  return arePeriodsValid(periods) ? { ...setup, pattern, periods } : null;
+  return arePeriodsValid(periods) ? { ...setup, pattern, periods, truncatedPeriods } : null;
 }
 
 /**

@@ -11,7 +11,7 @@ import { ChipGroup } from '@/ui/ChipGroup';
 import { Sheet, type SheetRef } from '@/ui/sheet/Sheet';
 import { Text } from '@/ui/Text';
 import { TextButton } from '@/ui/TextButton';
-import { TextField } from '@/ui/TextField';
+import { TextField, type TextFieldRef } from '@/ui/TextField';
 
 type AddSubjectsSheetProps = {
   presets: SubjectPreset[];
@@ -24,6 +24,7 @@ type AddSubjectsSheetProps = {
 export function AddSubjectsSheet({ presets, onAdd, onSelect, onClose }: AddSubjectsSheetProps): ReactElement {
   const { t } = useTranslation();
   const sheetRef = useRef<SheetRef>(null);
+  const subjectFieldRef = useRef<TextFieldRef>(null);
   const [subject, setSubject] = useState('');
   const [location, setLocation] = useState('');
   const [addedPresets, setAddedPresets] = useState<SubjectPreset[]>([]);
@@ -42,6 +43,11 @@ export function AddSubjectsSheet({ presets, onAdd, onSelect, onClose }: AddSubje
     setLocation('');
   }
 
+  function continueEntry(): void {
+    addSubject();
+    subjectFieldRef.current?.focus();
+  }
+
   function finishEntry(chosenPreset?: SubjectPreset): void {
     if (hasText) addSubject();
     if (chosenPreset) onSelect(chosenPreset);
@@ -51,19 +57,20 @@ export function AddSubjectsSheet({ presets, onAdd, onSelect, onClose }: AddSubje
   const submitProps = {
     returnKeyType: 'next',
     blurOnSubmit: false,
-    onSubmitEditing: () => (hasText ? addSubject() : finishEntry()),
+    onSubmitEditing: () => (hasText ? continueEntry() : finishEntry()),
   } as const;
   return (
     <Sheet
       ref={sheetRef}
       title={t('quickFill.add.title')}
-      action={<TextButton icon={Plus} label={t('quickFill.add.action')} onPress={addSubject} />}
+      action={<TextButton icon={Plus} label={t('quickFill.add.action')} onPress={continueEntry} />}
       footer={<Button label={t('quickFill.add.finish')} onPress={() => finishEntry()} />}
       hasUnsavedChanges={hasText}
       onClose={onClose}
     >
       <TextField
         {...submitProps}
+        ref={subjectFieldRef}
         autoFocus
         size="large"
         label={t('common.fields.subject')}

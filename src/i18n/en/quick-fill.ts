@@ -1,8 +1,8 @@
 export const quickFill = {
   hint: 'Tap every <subject/> period.',
   emptyHint: 'Add a subject, then tap its periods.',
-  cleared: '{{subject}} cleared',
-  replaced: '{{subject}} replaced',
+  cleared: '{{subject}} cleared. You can undo this.',
+  replaced: '{{subject}} replaced. You can undo this.',
   weekSelector: 'Week to fill',
   addChip: 'Subject',
   showWeekend: 'Show weekend',

@@ -1,8 +1,8 @@
 export const quickFill = {
   hint: '<subject/> 수업 칸을 모두 눌러 주세요.',
   emptyHint: '과목을 추가하고 칸을 눌러 주세요.',
-  cleared: '{{subject}} 수업을 지웠어요',
-  replaced: '{{subject}} 수업을 바꿨어요',
+  cleared: '{{subject}} 수업을 지웠어요. 되돌릴 수 있어요.',
+  replaced: '{{subject}} 수업을 바꿨어요. 되돌릴 수 있어요.',
   weekSelector: '입력할 주',
   addChip: '과목',
   showWeekend: '주말 보기',

@@ -41,6 +41,8 @@ export function PeriodSheet({ setup, index, onChange, onClose }: PeriodSheetProp
   const shownMinutes = { startMin: values.startMin, durationMin: getEndMin(values) };
   const reducedSetup = removePeriod(setup, index);
   const extendedSetup = insertPeriodBefore(setup, index);
+  // Decided once, because a change of the sheet's height would move the steppers from under the finger.
+  const [offersInsertion] = useState(extendedSetup !== null);
   const movedText = movedPeriodCount > 0 ? t('periods.sheet.movedPeriods', { count: movedPeriodCount }) : null;
 
   function submitSetup(changedSetup: PeriodSetup | null): void {
@@ -106,13 +108,15 @@ export function PeriodSheet({ setup, index, onChange, onClose }: PeriodSheetProp
             onChange={(shiftsLaterPeriods) => setValues({ shiftsLaterPeriods })}
           />
         )}
-        <Button
-          variant="secondary"
-          icon={Plus}
-          label={t('periods.sheet.insertBefore')}
-          isDisabled={!extendedSetup}
-          onPress={() => submitSetup(extendedSetup)}
-        />
+        {offersInsertion && (
+          <Button
+            variant="secondary"
+            icon={Plus}
+            label={t('periods.sheet.insertBefore')}
+            isDisabled={!extendedSetup}
+            onPress={() => submitSetup(extendedSetup)}
+          />
+        )}
       </Sheet>
       {pickedField && (
         <TimeSheet
