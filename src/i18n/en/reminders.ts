@@ -5,7 +5,7 @@ export const reminders = {
   vacationEnd: { title: 'School starts tomorrow', body: 'Tap to see the timetable.' },
   dayOff: { title: 'No school tomorrow', body: 'Tap to pause reminders.' },
   permissionDenied: 'Notifications are turned off.',
-  offer: 'Get reminders for these classes?',
+  offer: 'Get class reminders?',
   turnOn: 'Turn on',
   turnedOn: 'Reminders are on for {{name}}',
 } as const;

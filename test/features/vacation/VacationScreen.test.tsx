@@ -1,0 +1,98 @@
+import { buildData, buildSession, TIMETABLE_ID } from '@test/support/builders';
+import { advanceTime, pressControl, renderApp } from '@test/support/render-app';
+import { screen } from '@testing-library/react-native';
+
+import { addDaysOff } from '@/domain/days-off';
+import { setVacation } from '@/domain/vacation';
+
+const MATH = buildData({ sessions: [buildSession()] });
+const ON_VACATION = setVacation(MATH, TIMETABLE_ID, '2027-03-10', '2027-03-22');
+
+async function openVacation(data = MATH) {
+  const app = await renderApp({ data });
+  await pressControl('Vacation');
+  return app;
+}
+
+test('starts the vacation with one tap on a date', async () => {
+  await openVacation();
+
+  await pressControl('Monday 22 March', 'checkbox');
+
+  expect(screen.getByRole('switch', { name: /^Vacation mode/ })).toBeChecked();
+  expect(screen.getByText('Sunday 21 March at 19:00')).toBeOnTheScreen();
+});
+
+test('selects a suggested date when the switch is turned on', async () => {
+  await openVacation();
+
+  await pressControl(/^Vacation mode/, 'switch');
+
+  expect(screen.getByRole('checkbox', { name: 'Monday 15 March' })).toBeChecked();
+});
+
+test('disables today and earlier months', async () => {
+  await openVacation();
+
+  expect(screen.getByRole('checkbox', { name: 'Wednesday 10 March' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Previous month' })).toBeDisabled();
+});
+
+test('restores the weekly reminder when the switch is turned off', async () => {
+  const { adapters } = await openVacation(ON_VACATION);
+
+  await pressControl(/^Vacation mode/, 'switch');
+
+  expect(adapters.scheduler.reminders).toMatchObject([{ title: 'Math', repeatsWeekly: true }]);
+});
+
+test('says that there is no evening reminder while reminders are off', async () => {
+  await openVacation({ ...ON_VACATION, settings: { ...MATH.settings, leadMin: 0 } });
+
+  expect(screen.getByText('No reminder the evening before')).toBeOnTheScreen();
+});
+
+test('keeps the grid editable below the countdown on home', async () => {
+  await renderApp({ data: ON_VACATION });
+  expect(screen.getByText('D-12 until school')).toBeOnTheScreen();
+
+  await pressControl(/^Math, Monday/);
+
+  expect(screen.getByDisplayValue('Math')).toBeOnTheScreen();
+});
+
+test('removes the countdown from home when resumeDate begins', async () => {
+  const { adapters } = await renderApp({ data: ON_VACATION });
+
+  adapters.clock.now = new Date('2027-03-22T00:00');
+  await advanceTime(60_000);
+
+  expect(screen.queryByText(/until school/)).toBeNull();
+});
+
+describe('days off', () => {
+  test('adds a range from two taps and skips its reminders', async () => {
+    const { adapters } = await openVacation();
+    await pressControl(/^Days off/);
+    await pressControl('Add days off');
+
+    await pressControl('Monday 15 March', 'checkbox');
+    await pressControl('Next month');
+    await pressControl('Friday 2 April', 'checkbox');
+    await pressControl('Add 19 days');
+
+    expect(screen.getByText('15 March – 2 April')).toBeOnTheScreen();
+    expect(new Date(adapters.scheduler.reminders[0].timestamp)).toEqual(new Date('2027-04-05T08:50'));
+  });
+
+  test('restores a deleted day with Undo', async () => {
+    await openVacation(addDaysOff(MATH, TIMETABLE_ID, { startDate: '2027-03-15', endDate: '2027-03-15' }));
+    await pressControl(/^Days off/);
+    await pressControl('Delete Monday 15 March');
+    expect(screen.getByText('No days off coming up')).toBeOnTheScreen();
+
+    await pressControl('Undo');
+
+    expect(screen.getByText('Monday 15 March')).toBeOnTheScreen();
+  });
+});

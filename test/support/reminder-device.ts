@@ -1,0 +1,82 @@
+import { createFakeAdapters } from '@test/fakes/adapters';
+import { createFakeNotifeeModule } from '@test/fakes/notifee-module';
+
+import { encodeStorage } from '@/domain/storage-format';
+import { createAppStore } from '@/store/app-store';
+import { registerReminderEventHandler } from '@/store/reminder-events';
+
+import { formatLocalTime } from './reminder-builders';
+
+/** Loads notifee and the adapter anew, because notifee reads `Platform.OS` when it is imported. */
+function loadNativeModules(platform, nativeModule, storage) {
+  const headlessTasks = {};
+  const foregroundListeners = {};
+  jest.doMock('@/platform/native/storage', () => ({ createStorage: () => storage }));
+  jest.doMock('react-native', () => ({
+    Platform: { OS: platform },
+    NativeModules: { NotifeeApiModule: nativeModule },
+    AppRegistry: { registerHeadlessTask: (name, getTask) => (headlessTasks[name] = getTask) },
+    NativeEventEmitter: jest.fn(() => ({ addListener: (name, listener) => (foregroundListeners[name] = listener) })),
+  }));
+  jest.resetModules();
+  const { EventType } = require('@notifee/react-native');
+  const eventName = 'app.notifee.notification-event';
+  return {
+    createScheduler: require('@/platform/native/scheduler').createScheduler,
+    runHeadlessTask: (type) => headlessTasks[eventName]()({ type: EventType[type] }),
+    emitForegroundEvent: (type) => foregroundListeners[eventName]({ type: EventType[type] }),
+  };
+}
+
+/** Simulates a device on which the real store, scheduler adapter and notifee JavaScript run. Times are local. */
+export function createReminderDevice(platform, { data, time }) {
+  const adapters = createFakeAdapters({ platform, now: new Date(time) });
+  const { clock, storage } = adapters;
+  const system = createFakeNotifeeModule(platform);
+  const { createScheduler, runHeadlessTask, emitForegroundEvent } = loadNativeModules(platform, system, storage);
+  Object.assign(storage.entries, encodeStorage(data));
+  jest.spyOn(Date, 'now').mockImplementation(() => clock.now.getTime());
+
+  function startProcess() {
+    const scheduler = createScheduler();
+    const store = createAppStore({ ...adapters, scheduler });
+    registerReminderEventHandler(store, scheduler);
+    return store;
+  }
+
+  async function emitBackgroundEvent(type) {
+    startProcess();
+    await runHeadlessTask(type);
+  }
+
+  return {
+    system,
+    storage,
+    createScheduler,
+    emitBackgroundEvent,
+    emitForegroundEvent,
+    async launchApp() {
+      const store = startProcess();
+      await store.loadState();
+      await store.syncAll();
+      return store;
+    },
+    /** Advances the clock with the app closed, and returns the displayed notifications. */
+    async advanceTo(endTime) {
+      const deliveries = [];
+      const endInstant = new Date(endTime);
+      for (let entry = system.findNextTrigger(); entry?.dueAt <= endInstant; entry = system.findNextTrigger()) {
+        clock.now = new Date(entry.dueAt);
+        if (!system.fireTrigger(entry)) continue;
+        deliveries.push({
+          time: formatLocalTime(clock.now),
+          title: entry.notification.title,
+          body: entry.notification.body,
+        });
+        if (platform === 'android') await emitBackgroundEvent('DELIVERED');
+      }
+      clock.now = endInstant;
+      return deliveries;
+    },
+  };
+}
