@@ -48,6 +48,9 @@ body {
   box-sizing: border-box;
   background: var(--card);
 }
+.device [role='slider'] {
+  user-select: none;
+}
 .device * {
   scrollbar-width: none;
 }

@@ -13,6 +13,8 @@ export function listOccurrences(schedule: Schedule, date: IsoDate): ClassSession
   const sessions = schedule.sessions.filter(
     (session) => session.weekday === weekday && !session.excludedDates.includes(date),
   );
+  // A search visits many dates without classes, and the rotation week is the expensive step.
+  if (sessions.length === 0) return sessions;
   return filterByRotationWeek(sessions, getRotationWeek(schedule, date));
 }
 

@@ -1,12 +1,5 @@
 import type { Period } from '@/domain/schemas';
-import {
-  areRangesOverlapping,
-  getEndMin,
-  HOURS_PER_DAY,
-  MINUTES_PER_DAY,
-  MINUTES_PER_HOUR,
-  type TimeRange,
-} from '@/domain/time';
+import { areRangesOverlapping, getEndMin, MINUTES_PER_DAY, MINUTES_PER_HOUR, type TimeRange } from '@/domain/time';
 
 /** `weight` is the row's height relative to one period or hour. An `extra` row holds classes outside the periods. */
 export type RowSpec = TimeRange & { weight: number } & (
@@ -33,14 +26,13 @@ function listHourRows(sessions: readonly TimeRange[]): RowSpec[] {
   }
   if (hours.size === 0) hours.add(DEFAULT_FIRST_HOUR);
 
+  // Padding rows extend the morning: back to the default first hour, then forward.
+  let paddingHour = Math.min(...hours);
+  while (hours.size < MIN_HOUR_ROW_COUNT && paddingHour > DEFAULT_FIRST_HOUR) hours.add(--paddingHour);
+  while (hours.size < MIN_HOUR_ROW_COUNT) hours.add(++paddingHour);
   // A single empty hour between classes keeps its row.
   for (const hour of [...hours]) {
     if (hours.has(hour + 2)) hours.add(hour + 1);
-  }
-  while (hours.size < MIN_HOUR_ROW_COUNT) {
-    const firstHour = Math.min(...hours);
-    const endHour = Math.max(...hours) + 1;
-    hours.add(firstHour > DEFAULT_FIRST_HOUR || endHour === HOURS_PER_DAY ? firstHour - 1 : endHour);
   }
   return [...hours].map((hour) => ({
     kind: 'hour',

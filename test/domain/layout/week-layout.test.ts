@@ -51,6 +51,10 @@ describe('hour rows', () => {
     ]);
   });
 
+  test('pad the morning of a timetable with an early and a late class', () => {
+    expect(listHours([buildClass('08:00'), buildClass('21:00')])).toEqual([8, 9, 10, 11, 12, 13, 'break', 21]);
+  });
+
   test('keep a single empty hour', () => {
     expect(listRowKinds([buildClass('09:00'), buildClass('11:00')], [])).not.toContain('break');
   });
