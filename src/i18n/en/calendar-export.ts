@@ -7,7 +7,7 @@ export const calendarExport = {
   noEvents: 'There are no classes by that date. Choose a later one.',
   included: 'Days off and skipped classes are left out. Teachers and notes are included.',
   howToOpen: 'Open the file with your calendar app, or email it to yourself and tap the attachment.',
-  export: 'Export calendar file',
+  export: 'Export file',
   failed: "Couldn't share the file. Free up some space and try again.",
   emptyMessage: 'Add your classes first, then put them in your calendar.',
 } as const;
