@@ -1,9 +1,77 @@
-import type { ReactElement } from 'react';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Share from 'lucide-react-native/icons/share';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { describeContents } from '@/domain/backup/backup-text';
+import { useAppState } from '@/store/hooks';
+import type { RecoveryCopy } from '@/store/recovery-copies';
+import { Button } from '@/ui/Button';
+import { Dialog } from '@/ui/Dialog';
 import { Screen } from '@/ui/screen/Screen';
+import { ScreenBody } from '@/ui/screen/ScreenContent';
 import { ScreenHeader } from '@/ui/screen/ScreenHeader';
+import { useLocalizer } from '@/ui/use-localizer';
 
-// SKELETON
+import { ActionCard } from './ActionCard';
+import { RecoveryList } from './RecoveryList';
+import { RecoverySheet } from './RecoverySheet';
+import { RestoreSheet } from './RestoreSheet';
+import { useBackupPicker } from './use-backup-picker';
+import { useRecoveryCopies } from './use-recovery-copies';
+import { useShareBackup } from './use-share-backup';
+
 export function BackupScreen(): ReactElement {
-  return <Screen header={<ScreenHeader />} />;
+  const { t } = useTranslation();
+  const localizer = useLocalizer();
+  const data = useAppState((state) => state.data);
+  const sharer = useShareBackup();
+  const picker = useBackupPicker();
+  const recovery = useRecoveryCopies();
+  const [openCopy, setOpenCopy] = useState<RecoveryCopy | null>(null);
+
+  return (
+    <>
+      <Screen header={<ScreenHeader title={t('backup.title')} />}>
+        <ScreenBody>
+          <ActionCard
+            icon={Share}
+            title={t('backup.create.title')}
+            detail={describeContents(data, localizer)}
+            message={t('backup.create.message')}
+            errorMessage={sharer.errorMessage}
+          >
+            <Button
+              label={t('backup.create.action')}
+              isDisabled={!sharer.isAvailable}
+              isBusy={sharer.isBusy}
+              onPress={sharer.shareBackup}
+            />
+          </ActionCard>
+          <ActionCard
+            icon={ArchiveRestore}
+            title={t('backup.restore.title')}
+            detail={t('backup.restore.detail')}
+            message={t('backup.restore.message')}
+          >
+            <Button
+              variant="secondary"
+              label={t('backup.restore.action')}
+              isBusy={picker.isBusy}
+              onPress={picker.pickBackup}
+            />
+          </ActionCard>
+          <RecoveryList copies={recovery.copies} onRetry={recovery.loadCopies} onOpenCopy={setOpenCopy} />
+        </ScreenBody>
+      </Screen>
+      {picker.backup && <RestoreSheet backup={picker.backup} onClose={picker.clearResult} />}
+      {openCopy && <RecoverySheet copy={openCopy} onDelete={recovery.deleteCopy} onClose={() => setOpenCopy(null)} />}
+      {picker.errorMessage !== null && (
+        <Dialog title={t('backup.restore.failed')} message={picker.errorMessage} onDismiss={picker.clearResult}>
+          <Button label={t('backup.restore.chooseAnother')} onPress={picker.pickBackup} />
+          <Button variant="text" label={t('common.cancel')} onPress={picker.clearResult} />
+        </Dialog>
+      )}
+    </>
+  );
 }

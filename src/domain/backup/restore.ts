@@ -1,0 +1,66 @@
+import { type AppData, createDefaultSettings } from '@/domain/app-data';
+import type { IsoDate } from '@/domain/date';
+import { createId } from '@/domain/id';
+import { MAX_TIMETABLE_COUNT } from '@/domain/limits';
+import { mergeData } from '@/domain/merge-data';
+import type { Result } from '@/domain/result';
+import type { Timetable } from '@/domain/schemas';
+import { createSession } from '@/domain/session-edits';
+import { updateSettings } from '@/domain/settings-edits';
+import { createDuplicateDraft, timetableDraftSchema } from '@/domain/timetable-draft';
+import { endExpiredVacations } from '@/domain/vacation';
+import { DEFAULT_WALLPAPER_CONFIG } from '@/domain/wallpaper/config';
+
+import { removeUnreachableRecords } from './consistency';
+
+type RecoveryError = 'alreadyPresent' | 'tooManyTimetables';
+
+/** Replaces everything but the wallpaper photo, which a backup does not hold. */
+export function restoreBackup(data: AppData, backupData: AppData, today: IsoDate): AppData {
+  const wallpaper = { ...backupData.wallpaper, photoUri: data.wallpaper.photoUri };
+  return endExpiredVacations(removeUnreachableRecords({ ...backupData, wallpaper }), today);
+}
+
+/** The schema removes the identifiers and fixes the key order, so equal timetables give equal text. */
+function serializeContent(data: AppData, { id, name, label }: Timetable): string {
+  return JSON.stringify([label, timetableDraftSchema.safeParse(createDuplicateDraft(data, id, name)).data]);
+}
+
+function assignNewIds(data: AppData): AppData {
+  const newIds = new Map(data.timetables.map(({ id }) => [id, createId()]));
+  const getNewId = (id: string): string => newIds.get(id) ?? id;
+  return {
+    ...updateSettings(data, { remindTimetableIds: data.settings.remindTimetableIds.map(getNewId) }),
+    timetables: data.timetables.map((timetable) => ({ ...timetable, id: getNewId(timetable.id) })),
+    sessions: data.sessions.map((session) => createSession(session, getNewId(session.timetableId))),
+    vacations: data.vacations.map((vacation) => ({ ...vacation, timetableId: getNewId(vacation.timetableId) })),
+  };
+}
+
+/** True for the single empty timetable of a fresh install. */
+export function isDataEmpty({ timetables, sessions }: AppData): boolean {
+  const hasSetup = timetables.some(({ periods, excludedDateRanges }) => periods.length + excludedDateRanges.length > 0);
+  return timetables.length === 1 && sessions.length === 0 && !hasSetup;
+}
+
+/** Adds each timetable of `salvagedData` that `data` does not already hold, and makes the first of them active. */
+export function addSalvagedData(data: AppData, salvagedData: AppData, today: IsoDate): Result<AppData, RecoveryError> {
+  const existingContents = new Set(data.timetables.map((timetable) => serializeContent(data, timetable)));
+  const timetables = salvagedData.timetables.filter(
+    (timetable) => !existingContents.has(serializeContent(salvagedData, timetable)),
+  );
+  const stored = assignNewIds(removeUnreachableRecords({ ...salvagedData, timetables }));
+  const activeTimetableId = stored.timetables[0]?.id;
+  if (activeTimetableId === undefined) return { ok: false, error: 'alreadyPresent' };
+
+  // Against this base, the merge drops an empty placeholder timetable and keeps the settings changed since.
+  const base = {
+    ...data,
+    timetables: isDataEmpty(data) ? data.timetables : [],
+    settings: createDefaultSettings(data.timetables),
+    wallpaper: DEFAULT_WALLPAPER_CONFIG,
+  };
+  const mergedData = mergeData({ base, edited: data, stored });
+  if (mergedData.timetables.length > MAX_TIMETABLE_COUNT) return { ok: false, error: 'tooManyTimetables' };
+  return { ok: true, value: endExpiredVacations(updateSettings(mergedData, { activeTimetableId }), today) };
+}

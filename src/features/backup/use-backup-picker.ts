@@ -1,0 +1,41 @@
+import { useState } from 'react';
+
+import { type Backup, type BackupError, decodeBackup, MAX_BACKUP_FILE_BYTES } from '@/domain/backup/backup-file';
+import { describeBackupError } from '@/domain/backup/backup-text';
+import type { Result } from '@/domain/result';
+import { useLocalizer } from '@/ui/use-localizer';
+import { usePickTextFile } from '@/ui/use-pick-text-file';
+
+type BackupPicker = {
+  pickBackup: () => Promise<void>;
+  clearResult: () => void;
+  isBusy: boolean;
+  backup: Backup | null;
+  errorMessage: string | null;
+};
+
+export function useBackupPicker(): BackupPicker {
+  const localizer = useLocalizer();
+  const { pickFile, isBusy, errorCode, clearError } = usePickTextFile(MAX_BACKUP_FILE_BYTES);
+  const [result, setResult] = useState<Result<Backup, BackupError> | null>(null);
+
+  function clearResult(): void {
+    clearError();
+    setResult(null);
+  }
+
+  async function pickBackup(): Promise<void> {
+    clearResult();
+    const file = await pickFile();
+    if (file) setResult(decodeBackup(file.text));
+  }
+
+  function describeCause(): string | null {
+    if (errorCode) return localizer.translate(`backup.errors.${errorCode}`);
+    return result && !result.ok ? describeBackupError(result.error, localizer) : null;
+  }
+
+  const cause = describeCause();
+  const errorMessage = cause && localizer.translate('backup.restore.unchanged', { cause });
+  return { pickBackup, clearResult, isBusy, backup: result?.ok ? result.value : null, errorMessage };
+}
