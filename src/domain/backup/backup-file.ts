@@ -36,7 +36,7 @@ export function encodeBackup(currentData: AppData, now: Date): Result<string, Co
 }
 
 /** Reads only the array's length, so that an oversized file is refused before its records are validated. */
-function countRecords(data: unknown, section: 'timetables' | 'sessions'): number {
+function countRecords(data: unknown, section: keyof AppData): number {
   const records = z.looseObject({}).safeParse(data).data?.[section];
   return Array.isArray(records) ? records.length : 0;
 }
@@ -54,6 +54,8 @@ export function decodeBackup(text: string): Result<Backup, BackupError> {
     return { ok: false, error: { code: 'tooManyTimetables' } };
   if (countRecords(file.data, 'sessions') > MAX_TIMETABLE_COUNT * MAX_SESSION_COUNT)
     return { ok: false, error: { code: 'tooManyTotalSessions' } };
+  if (countRecords(file.data, 'vacations') > MAX_TIMETABLE_COUNT)
+    return { ok: false, error: { code: 'invalidSection', section: 'vacations' } };
 
   const parsed = backupSchema.safeParse(file);
   if (!parsed.success) {

@@ -101,6 +101,7 @@ test.each([
   ['a duplicate timetable id', buildFile({ timetables: [buildTimetable(), buildTimetable()] }), 'duplicateId'],
   ['a duplicate class id', buildFile({ sessions: buildSessions(2, { id: 'same' }) }), 'duplicateId'],
   ['two vacations of one timetable', buildFile({ vacations: [VACATION, VACATION] }), 'duplicateId'],
+  ['21 vacations', buildFile({ vacations: Array(21).fill(VACATION) }), 'invalidSection'],
   ['21 timetables', buildFile({ timetables: buildTimetables(21) }), 'tooManyTimetables'],
   ['301 classes in a timetable', buildFile({ sessions: buildSessions(301) }), 'tooManySessions'],
   ['6001 unvalidated classes', buildFile({ sessions: Array(6001).fill(0) }), 'tooManyTotalSessions'],
