@@ -34,6 +34,8 @@ export function listUpcomingDaysOff(schedule: Schedule, today: IsoDate): DateRan
 }
 
 function updateDaysOff(data: AppData, timetableId: string, update: (ranges: DateRange[]) => DateRange[]): AppData {
+  // An undo can follow the deletion of the timetable.
+  if (!data.timetables.some(({ id }) => id === timetableId)) return data;
   const schedule = buildSchedule(data, timetableId);
   const vacationRanges = schedule.vacation ? [getVacationRange(schedule.vacation)] : [];
   const excludedDateRanges = [...update(listDaysOff(schedule)), ...vacationRanges];

@@ -8,6 +8,7 @@ import { CompactText } from './Text';
 import { RADII } from './theme/tokens';
 import { useColors } from './theme/use-colors';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './use-font-scale';
 
 const TONE_COLORS = {
   accent: { fill: 'accentSurface', primary: 'accent', secondary: 'accent' },
@@ -18,11 +19,12 @@ type VacationCardProps = { title: string; description: string; tone?: keyof type
 
 export function VacationCard({ title, description, tone = 'accent', onPress }: VacationCardProps): ReactElement {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const { fill, primary, secondary } = TONE_COLORS[tone];
   const style = [styles.card, { backgroundColor: colors[fill] }];
   const content = (
     <>
-      <Icon icon={TreePalm} color={secondary} size={32} />
+      {!isLargeText && <Icon icon={TreePalm} color={secondary} size={32} />}
       <View style={styles.text}>
         <CompactText variant="heading" color={primary}>
           {title}

@@ -37,3 +37,9 @@ test('keeps the elapsed days of a removed range', () => {
     buildRange(10, 14),
   ]);
 });
+
+test('changes nothing when the timetable has been deleted', () => {
+  const data = buildDaysOff();
+
+  expect(addDaysOff(data, 'deleted', buildRange(16, 18))).toBe(data);
+});

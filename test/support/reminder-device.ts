@@ -61,11 +61,12 @@ export function createReminderDevice(platform, { data, time }) {
       await store.syncAll();
       return store;
     },
-    /** Advances the clock with the app closed, and returns the displayed notifications. */
+    /** Advances the clock with the app closed, and returns the displayed notifications. The process ends each night. */
     async advanceTo(endTime) {
       const deliveries = [];
       const endInstant = new Date(endTime);
       for (let entry = system.findNextTrigger(); entry?.dueAt <= endInstant; entry = system.findNextTrigger()) {
+        const isFirstOfDay = new Date(entry.dueAt).getDate() !== clock.now.getDate();
         clock.now = new Date(entry.dueAt);
         if (!system.fireTrigger(entry)) continue;
         deliveries.push({
@@ -73,7 +74,8 @@ export function createReminderDevice(platform, { data, time }) {
           title: entry.notification.title,
           body: entry.notification.body,
         });
-        if (platform === 'android') await emitBackgroundEvent('DELIVERED');
+        if (platform === 'android')
+          await (isFirstOfDay ? emitBackgroundEvent('DELIVERED') : runHeadlessTask('DELIVERED'));
       }
       clock.now = endInstant;
       return deliveries;

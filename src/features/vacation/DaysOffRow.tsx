@@ -29,12 +29,13 @@ export function DaysOffRow({ timetableId, range }: { timetableId: string; range:
 
   const dayCount = countRangeDays(range);
   const daysUntilStart = countDaysBetween(today, range.startDate);
-  const dates =
+  const dateParts =
     dayCount === 1
-      ? formatDate(range.startDate, 'full')
-      : `${formatDate(range.startDate, 'dayMonth')} – ${formatDate(range.endDate, 'dayMonth')}`;
+      ? [formatDate(range.startDate, 'short')]
+      : [`${formatDate(range.startDate, 'dayMonth')} –`, formatDate(range.endDate, 'dayMonth')];
+  const dates = dateParts.join(' ');
   const description = joinText([
-    t('vacation.daysOff.dayCount', { count: dayCount }),
+    dayCount === 1 ? t('vacation.daysOff.oneDay') : t('vacation.daysOff.duration', { dayCount }),
     daysUntilStart > 0 ? t('vacation.daysOff.startsIn', { count: daysUntilStart }) : t('vacation.daysOff.now'),
   ]);
 
@@ -50,7 +51,13 @@ export function DaysOffRow({ timetableId, range }: { timetableId: string; range:
     <View style={[styles.row, { backgroundColor: colors.surface }]}>
       {!isLargeText && <Icon icon={dayCount === 1 ? CalendarOff : CalendarRange} color="accent" />}
       <View accessible style={styles.text}>
-        <Text variant="bodyBold">{dates}</Text>
+        <View style={styles.dates}>
+          {dateParts.map((part) => (
+            <Text key={part} variant="bodyBold">
+              {part}
+            </Text>
+          ))}
+        </View>
         <Text variant="caption" color="textSecondary">
           {description}
         </Text>
@@ -77,4 +84,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
   },
   text: { flex: 1 },
+  // A range that does not fit on one line wraps between its dates.
+  dates: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4 },
 });

@@ -5,7 +5,7 @@ export const reminders = {
   vacationEnd: { title: '내일 개학이에요', body: '눌러서 시간표를 확인해 보세요.' },
   dayOff: { title: '내일은 쉬는 날이에요', body: '수업 알림을 잠시 멈추려면 눌러 주세요.' },
   permissionDenied: '알림 권한이 꺼져 있어요.',
-  offer: '이 시간표의 알림을 받을까요?',
+  offer: '수업 알림을 받을까요?',
   turnOn: '알림 켜기',
   turnedOn: '{{name}} 수업 알림을 켰어요',
 };

@@ -81,18 +81,18 @@ describe('days off', () => {
     await pressControl('Friday 2 April', 'checkbox');
     await pressControl('Add 19 days');
 
-    expect(screen.getByText('15 March – 2 April')).toBeOnTheScreen();
+    expect(screen.getByText('19 days · in 5 days')).toBeOnTheScreen();
     expect(new Date(adapters.scheduler.reminders[0].timestamp)).toEqual(new Date('2027-04-05T08:50'));
   });
 
   test('restores a deleted day with Undo', async () => {
     await openVacation(addDaysOff(MATH, TIMETABLE_ID, { startDate: '2027-03-15', endDate: '2027-03-15' }));
     await pressControl(/^Days off/);
-    await pressControl('Delete Monday 15 March');
+    await pressControl('Delete Mon 15 March');
     expect(screen.getByText('No days off coming up')).toBeOnTheScreen();
 
     await pressControl('Undo');
 
-    expect(screen.getByText('Monday 15 March')).toBeOnTheScreen();
+    expect(screen.getByText('Mon 15 March')).toBeOnTheScreen();
   });
 });
