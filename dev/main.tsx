@@ -4,6 +4,7 @@ import { createRoot } from 'react-dom/client';
 
 import { App } from '@/app/App';
 import { createAppStore } from '@/store/app-store';
+import { registerReminderEventHandler } from '@/store/reminder-events';
 
 import { deviceState } from './device-state';
 import { ReminderOverlay } from './overlays/ReminderOverlay';
@@ -17,6 +18,7 @@ const adapters = createStandIns();
 await loadSampleFromUrl(adapters);
 applyFontScale(deviceState.getState().fontScale);
 const store = createAppStore(adapters);
+registerReminderEventHandler(store, adapters.scheduler);
 
 createRoot(document.getElementById('root')!).render(
   <>
