@@ -1,8 +1,18 @@
 import * as z from 'zod';
 
+import { MAX_PERIOD_COUNT, MAX_SESSION_COUNT } from '@/domain/limits';
 import { type TimetableDraft, timetableDraftSchema } from '@/domain/timetable-draft';
 
 export const LINK_VERSION = 1;
+export const MAX_LINK_DATE_RANGE_COUNT = 400;
+
+/** Checks the length before any row, so that a list of many thousand rows is refused quickly. */
+function createRowsSchema(maxRowCount: number): z.ZodType<unknown[][]> {
+  return z
+    .array(z.unknown())
+    .max(maxRowCount)
+    .pipe(z.array(z.array(z.unknown())));
+}
 
 /**
  * The structure of a payload; `timetableDraftSchema` validates the values. Unknown keys and trailing array elements are
@@ -11,10 +21,10 @@ export const LINK_VERSION = 1;
 const payloadSchema = z.object({
   v: z.literal(LINK_VERSION),
   n: z.string(),
-  s: z.array(z.array(z.unknown())),
-  p: z.array(z.array(z.unknown())).optional(),
+  s: createRowsSchema(MAX_SESSION_COUNT),
+  p: createRowsSchema(MAX_PERIOD_COUNT).optional(),
   r: z.array(z.unknown()).optional(),
-  x: z.array(z.array(z.unknown())).optional(),
+  x: createRowsSchema(MAX_LINK_DATE_RANGE_COUNT).optional(),
 });
 
 type Payload = z.infer<typeof payloadSchema>;
