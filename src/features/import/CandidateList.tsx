@@ -2,9 +2,9 @@ import Check from 'lucide-react-native/icons/check';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getBlockTextColor } from '@/domain/color';
 import type { Candidate } from '@/domain/import/draft-review';
 import { describeSlot } from '@/domain/import/draft-summary';
-import { Icon } from '@/ui/Icon';
 import { ListRow } from '@/ui/ListRow';
 import { RADII } from '@/ui/theme/tokens';
 import { useColors } from '@/ui/theme/use-colors';
@@ -19,7 +19,7 @@ const CandidateRow = memo(function CandidateRow({ candidate, onToggle }: ToggleP
   const localizer = useLocalizer();
   const { session, isSelected } = candidate;
   const boxStyle = isSelected
-    ? { backgroundColor: colors.accent }
+    ? { backgroundColor: session.color }
     : { borderWidth: 1.5, borderColor: colors.textSecondary };
   return (
     <ListRow
@@ -28,7 +28,9 @@ const CandidateRow = memo(function CandidateRow({ candidate, onToggle }: ToggleP
       title={session.subject}
       description={describeSlot(session, localizer)}
       trailing={
-        <View style={[styles.box, boxStyle]}>{isSelected && <Icon icon={Check} color="onAccent" size={17} />}</View>
+        <View aria-hidden style={[styles.box, boxStyle]}>
+          {isSelected && <Check color={getBlockTextColor(session.color)} size={17} strokeWidth={2.6} />}
+        </View>
       }
       onPress={() => onToggle(candidate)}
     />

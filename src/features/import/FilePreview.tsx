@@ -8,7 +8,7 @@ import { useToday } from '@/store/hooks';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { TextField } from '@/ui/TextField';
 import { MAX_CONTENT_WIDTH, PAGE_MARGIN } from '@/ui/theme/tokens';
-import { useIsLargeText } from '@/ui/use-font-scale';
+import { useFontScale } from '@/ui/use-font-scale';
 import { DraftWeek } from '@/ui/week-grid/DraftWeek';
 
 import { CandidateList } from './CandidateList';
@@ -21,7 +21,7 @@ type FilePreviewProps = { draft: TimetableDraft; notices: ImportNotice[] };
 export function FilePreview({ draft, notices }: FilePreviewProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const isLargeText = useIsLargeText();
+  const isTextEnlarged = useFontScale() > 1;
   const review = useDraftReview(draft, notices);
   const [tab, setTab] = useState<'week' | 'classes' | 'notices'>('week');
 
@@ -34,7 +34,10 @@ export function FilePreview({ draft, notices }: FilePreviewProps): ReactElement 
       : t('linkImport.review.leftOut', { total: leftOutCount });
   const tabs = [
     { value: 'week', label: t('linkImport.review.week') },
-    { value: 'classes', label: t('linkImport.review.classes', { total: selectedCount }) },
+    {
+      value: 'classes',
+      label: t(`linkImport.review.${isTextEnlarged ? 'classes' : 'classesWithCount'}`, { total: selectedCount }),
+    },
     { value: 'notices', label: noticeLabel },
   ] as const;
 
@@ -42,7 +45,7 @@ export function FilePreview({ draft, notices }: FilePreviewProps): ReactElement 
     <PreviewFrame defaultKind="own" validateDraft={review.validateDraft} isDraftEdited={review.isEdited}>
       <View style={styles.heading}>
         <TextField
-          size={isLargeText ? 'regular' : 'large'}
+          size={isTextEnlarged ? 'regular' : 'large'}
           label={t('timetables.name')}
           placeholder={t('timetables.namePlaceholder')}
           returnKeyType="done"

@@ -52,7 +52,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
 
   const footer = fieldText.trim() !== '' && (
     <ScreenFooter>
-      <Button label={t('linkImport.paste.continue')} onPress={() => importText(fieldText)} />
+      <Button label={t('linkImport.continue')} onPress={() => importText(fieldText)} />
     </ScreenFooter>
   );
   return (

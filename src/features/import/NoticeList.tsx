@@ -77,6 +77,6 @@ export function NoticeList({ notices, candidates, onSelect }: NoticeListProps): 
 }
 
 const styles = StyleSheet.create({
-  heading: { marginTop: 14 },
+  heading: { marginTop: 14, marginBottom: -4 },
   action: { flexDirection: 'row', marginHorizontal: -CHIP_INSET },
 });

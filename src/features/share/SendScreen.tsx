@@ -11,8 +11,9 @@ import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/screen/Screen';
+import { ScreenBody } from '@/ui/screen/ScreenContent';
 import { ScreenHeader } from '@/ui/screen/ScreenHeader';
-import { ScrollingFooter } from '@/ui/screen/ScrollingFooter';
+import { ScrollingFooter, useCanFitTallFooter } from '@/ui/screen/ScrollingFooter';
 import { Text } from '@/ui/Text';
 
 import { LinkRow } from './LinkRow';
@@ -22,6 +23,7 @@ import { useShareLink } from './use-share-link';
 export function SendScreen({ navigation }: ScreenProps<'Send'>): ReactElement {
   const { t } = useTranslation();
   const { draft, link } = useShareLink();
+  const canFitFooter = useCanFitTallFooter();
   const header = <ScreenHeader title={t('share.title')} />;
 
   if (draft.sessions.length === 0) {
@@ -34,8 +36,8 @@ export function SendScreen({ navigation }: ScreenProps<'Send'>): ReactElement {
     );
   }
 
-  const footer = (
-    <ScrollingFooter>
+  const choices = (
+    <>
       {link === null && <Banner message={t('share.link.tooLarge')} />}
       <View>
         {link !== null && (
@@ -61,10 +63,22 @@ export function SendScreen({ navigation }: ScreenProps<'Send'>): ReactElement {
       <Text variant="caption" color="textSecondary" align="center">
         {t('share.privacy')}
       </Text>
-    </ScrollingFooter>
+    </>
   );
+  if (!canFitFooter) {
+    return (
+      <Screen header={header}>
+        <ScreenBody>
+          <Text role="heading" variant="caption" color="textSecondary">
+            {draft.name}
+          </Text>
+          {choices}
+        </ScreenBody>
+      </Screen>
+    );
+  }
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={header} footer={<ScrollingFooter>{choices}</ScrollingFooter>}>
       <TimetableCard draft={draft} />
     </Screen>
   );

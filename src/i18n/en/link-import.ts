@@ -1,15 +1,15 @@
 export const linkImport = {
   title: 'Import a timetable',
+  continue: 'Continue',
   sources: {
-    scan: { title: 'Scan a QR code', description: 'From the Send screen on another phone' },
-    file: { title: 'Choose a file', description: 'A calendar (.ics) or a spreadsheet (.csv, .tsv)' },
+    scan: { title: 'Scan a QR code', description: "From another phone's Send screen" },
+    file: { title: 'Choose a file', description: 'Calendar (.ics) or grid (.csv, .tsv)' },
   },
   paste: {
     title: 'Paste a link or cells',
     action: 'Paste',
     label: 'Link or spreadsheet cells',
     placeholder: 'A whole message with a link in it works too',
-    continue: 'Continue',
     emptyClipboard: 'Nothing to paste. Copy a link or some cells first.',
     clipboardFailed: "Couldn't read the clipboard. Press and hold the field to paste.",
   },
@@ -34,9 +34,9 @@ export const linkImport = {
   badLink: {
     title: "This link can't be read.",
     noFragment: 'There is no timetable in it. Check that you copied the whole link.',
-    corrupt: 'Part of it may be missing. Ask for the link again.',
+    corrupt: 'Part of it may be missing. Ask for it to be sent again.',
     newerVersion: 'It comes from a newer version of Weekglass. Update the app and open it again.',
-    tooLarge: 'It holds more than a timetable can. Ask for the link again.',
+    tooLarge: 'It holds more than a timetable can. Ask for it to be sent again.',
     action: 'Go back',
   },
   preview: {
@@ -55,14 +55,15 @@ export const linkImport = {
     keepBoth: 'Keep both',
   },
   moveReminders: {
-    title: 'Get reminders for this timetable?',
-    message: 'Your other own timetables stay as they are, but stop reminding you.',
+    title: 'Move your reminders?',
+    message: 'This timetable will remind you instead of your others.',
     decline: 'Leave reminders as they are',
   },
   review: {
     tabs: 'View',
-    week: 'Preview',
-    classes: 'Classes ({{total}})',
+    week: 'Week',
+    classes: 'Classes',
+    classesWithCount: 'Classes ({{total}})',
     leftOut: 'Left out ({{total}})',
     shortened: 'Shortened ({{total}})',
     complete: { title: 'Nothing left out', message: 'Everything in the file is included.' },

@@ -1,15 +1,15 @@
 export const linkImport = {
   title: '시간표 가져오기',
+  continue: '계속',
   sources: {
     scan: { title: 'QR 코드 스캔', description: '상대방의 보내기 화면에 있어요' },
-    file: { title: '파일 선택', description: '캘린더(.ics) 또는 스프레드시트(.csv, .tsv)' },
+    file: { title: '파일 선택', description: '캘린더(.ics) 또는 표(.csv, .tsv)' },
   },
   paste: {
     title: '링크나 표로 가져오기',
     action: '붙여넣기',
     label: '링크 또는 스프레드시트 표',
     placeholder: '링크가 담긴 메시지를 통째로 넣어도 돼요',
-    continue: '계속',
     emptyClipboard: '붙여넣을 내용이 없어요. 링크나 표를 먼저 복사해 주세요.',
     clipboardFailed: '클립보드를 읽지 못했어요. 입력란을 길게 눌러 붙여넣어 주세요.',
   },
@@ -61,8 +61,9 @@ export const linkImport = {
   },
   review: {
     tabs: '보기',
-    week: '미리보기',
-    classes: '수업 ({{total}})',
+    week: '시간표',
+    classes: '수업',
+    classesWithCount: '수업 ({{total}})',
     leftOut: '제외됨 ({{total}})',
     shortened: '줄임 ({{total}})',
     complete: { title: '제외된 항목이 없어요', message: '파일의 모든 내용이 포함됐어요.' },

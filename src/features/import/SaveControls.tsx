@@ -1,0 +1,57 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MAX_NAME_LENGTH } from '@/domain/limits';
+import type { Timetable } from '@/domain/schemas';
+import { Button } from '@/ui/Button';
+import { TextField } from '@/ui/TextField';
+
+type SaveControlsProps = {
+  /** With `own`, the label field appears only after the user chooses a separate timetable. */
+  defaultKind: Timetable['kind'];
+  label: string;
+  onChangeLabel: (label: string) => void;
+  onSave: (kind: Timetable['kind']) => void;
+};
+
+export function SaveControls({ defaultKind, label, onChangeLabel, onSave }: SaveControlsProps): ReactElement {
+  const { t } = useTranslation();
+  const [isLabelShown, setIsLabelShown] = useState(defaultKind === 'imported');
+
+  if (!isLabelShown) {
+    return (
+      <View style={styles.buttons}>
+        <Button label={t('linkImport.preview.useAsOwn')} onPress={() => onSave('own')} />
+        <Button label={t('linkImport.preview.saveSeparate')} variant="text" onPress={() => setIsLabelShown(true)} />
+      </View>
+    );
+  }
+
+  return (
+    <>
+      <TextField
+        autoFocus={defaultKind === 'own'}
+        label={t('timetables.label')}
+        placeholder={t('linkImport.preview.labelPlaceholder')}
+        returnKeyType="done"
+        maxLength={MAX_NAME_LENGTH}
+        value={label}
+        onChangeText={onChangeLabel}
+      />
+      <View style={styles.buttons}>
+        <Button label={t('linkImport.preview.saveSeparate')} onPress={() => onSave('imported')} />
+        {defaultKind === 'own' ? (
+          <Button label={t('common.cancel')} variant="text" onPress={() => setIsLabelShown(false)} />
+        ) : (
+          <Button label={t('linkImport.preview.useAsOwn')} variant="text" onPress={() => onSave('own')} />
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The text button has no fill, so its own padding serves as the footer's.
+  buttons: { gap: 2, marginBottom: -8 },
+});
