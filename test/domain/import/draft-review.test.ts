@@ -1,0 +1,55 @@
+import { buildSessionDraft } from '@test/support/builders';
+import { buildDraft } from '@test/support/links';
+
+import { listCandidates, listSelectedSessions, toggleCandidate } from '@/domain/import/draft-review';
+import { listNoticeRows } from '@/domain/import/notice-rows';
+
+const MATH = buildSessionDraft();
+const ART = buildSessionDraft({ subject: 'Art', startMin: 600 });
+const LAB = buildSessionDraft({ subject: 'Lab', startMin: 570, durationMin: 60 });
+const CANDIDATES = listCandidates(buildDraft({ sessions: [ART, MATH] }), [{ reason: 'overlap', session: LAB }]);
+
+test('lists an overlapping class unselected, in time order', () => {
+  expect(CANDIDATES).toMatchObject([
+    { session: MATH, isSelected: true },
+    { session: LAB, isSelected: false },
+    { session: ART, isSelected: true },
+  ]);
+});
+
+test('deselects only the toggled class', () => {
+  expect(listSelectedSessions(toggleCandidate(CANDIDATES, CANDIDATES[0]).value)).toEqual([ART]);
+});
+
+test('selecting a class deselects every class that it overlaps', () => {
+  expect(listSelectedSessions(toggleCandidate(CANDIDATES, CANDIDATES[1]).value)).toEqual([LAB]);
+});
+
+test('refuses to select more than 300 classes', () => {
+  const sessions = Array.from({ length: 300 }, (_, index) =>
+    buildSessionDraft({ weekday: 2 + (index % 2), startMin: Math.floor(index / 2) * 5, durationMin: 5 }),
+  );
+  const candidates = listCandidates(buildDraft({ sessions }), [{ reason: 'overlap', session: LAB }]);
+
+  expect(toggleCandidate(candidates, candidates[0]).error).toEqual({ code: 'tooManySessions' });
+});
+
+test('separates overlapping classes from unticked ones', () => {
+  expect(listNoticeRows([], toggleCandidate(CANDIDATES, CANDIDATES[0]).value)).toMatchObject([
+    { key: 'overlap' },
+    { candidate: { session: LAB }, conflict: ART },
+    { key: 'unticked' },
+    { candidate: { session: MATH } },
+  ]);
+});
+
+test('groups notices by reason and counts equal titles', () => {
+  const exam = { reason: 'happensOnce', title: 'Exam' };
+
+  expect(listNoticeRows([exam, { reason: 'allDay', title: 'Trip' }, exam], [])).toMatchObject([
+    { key: 'happensOnce' },
+    { title: 'Exam', count: 2 },
+    { key: 'allDay' },
+    { title: 'Trip', count: 1 },
+  ]);
+});

@@ -1,0 +1,47 @@
+import { buildData, buildSession, buildSessionDraft, buildTimetable } from '@test/support/builders';
+import { buildDraft } from '@test/support/links';
+
+import { replaceTimetable, undoReplacement } from '@/domain/import/replace-timetable';
+import { updateSettings } from '@/domain/settings-edits';
+import { deleteTimetable } from '@/domain/timetable-edits';
+
+const CHILD = buildTimetable({ id: 'child', kind: 'imported', label: 'Child' });
+const DATA = buildData({
+  timetables: [buildTimetable(), CHILD],
+  sessions: [buildSession(), buildSession({ timetableId: 'child', note: 'Bring a ruler' })],
+  settings: { activeTimetableId: 'child', remindTimetableIds: ['child'] },
+});
+const DRAFT = buildDraft({
+  sessions: [buildSessionDraft({ subject: 'Art' })],
+  periods: [{ startMin: 540, durationMin: 50 }],
+});
+const REPLACED = replaceTimetable(DATA, 'child', DRAFT);
+
+test('replaces the sessions of one timetable only', () => {
+  expect(REPLACED.sessions).toMatchObject([DATA.sessions[0], { subject: 'Art', timetableId: 'child' }]);
+});
+
+test('takes the periods of the draft and keeps the label and reminders', () => {
+  expect(REPLACED.timetables[1]).toEqual({ ...CHILD, periods: DRAFT.periods });
+  expect(REPLACED.settings.remindTimetableIds).toEqual(['child']);
+});
+
+test('keeps the date range of an enabled vacation', () => {
+  const vacations = [{ timetableId: 'child', enabled: true, startDate: '2027-03-10', resumeDate: '2027-03-22' }];
+
+  const { timetables } = replaceTimetable({ ...DATA, vacations }, 'child', DRAFT);
+
+  expect(timetables[1].excludedDateRanges).toEqual([{ startDate: '2027-03-10', endDate: '2027-03-21' }]);
+});
+
+test('an undo restores the previous content and keeps a later edit', () => {
+  const edited = updateSettings(REPLACED, { leadMin: 30 });
+
+  expect(undoReplacement(edited, DATA, 'child')).toEqual(updateSettings(DATA, { leadMin: 30 }));
+});
+
+test('an undo changes nothing after the timetable was deleted', () => {
+  const { value } = deleteTimetable(REPLACED, 'child');
+
+  expect(undoReplacement(value, DATA, 'child')).toBe(value);
+});

@@ -1,0 +1,29 @@
+import { buildData, buildTimetable, NOW } from '@test/support/builders';
+import { buildDraft } from '@test/support/links';
+
+import { addImportedTimetable, listReplaceableTimetables } from '@/domain/import/save-draft';
+
+function buildParentData(labels) {
+  const imported = labels.map((label, index) => buildTimetable({ id: `child-${index}`, kind: 'imported', label }));
+  return buildData({ timetables: [buildTimetable(), ...imported] });
+}
+
+test('lists the imported timetables of a name in any letter case, and no own timetable', () => {
+  expect(listReplaceableTimetables(buildParentData(['Older']), 'SPRING')).toMatchObject([{ label: 'Older' }]);
+});
+
+test('lists no timetable of another name', () => {
+  expect(listReplaceableTimetables(buildParentData(['Older']), 'Autumn')).toEqual([]);
+});
+
+test.each([
+  ['Younger', ['Older'], 'Younger'],
+  [null, [], null],
+  [null, [null], 'Spring (2)'],
+  ['Child', ['Child', 'Child (2)'], 'Child (3)'],
+  ['x'.repeat(30), ['x'.repeat(30)], `${'x'.repeat(25)}… (2)`],
+])('stores label %j beside %j as %j', (label, existingLabels, expected) => {
+  const { value } = addImportedTimetable(buildParentData(existingLabels), buildDraft(), label, NOW);
+
+  expect(value.timetables.at(-1).label).toBe(expected);
+});
