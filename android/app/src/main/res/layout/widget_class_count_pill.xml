@@ -1,0 +1,9 @@
+<ImageView xmlns:android="http://schemas.android.com/apk/res/android"
+    android:id="@+id/pill"
+    android:layout_width="0dp"
+    android:layout_height="match_parent"
+    android:layout_marginEnd="3dp"
+    android:layout_weight="1"
+    android:importantForAccessibility="no"
+    android:scaleType="fitXY"
+    android:src="@drawable/widget_pill" />

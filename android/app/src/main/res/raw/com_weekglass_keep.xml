@@ -1,0 +1,3 @@
+<!-- JavaScript names this icon, so the resource shrinker finds no reference to it. -->
+<resources xmlns:tools="http://schemas.android.com/tools"
+    tools:keep="@drawable/ic_notification" />

@@ -1,0 +1,70 @@
+// Writes the images of the Android widget picker, in each language and theme, from the app's widget help page.
+import { chromium } from '@playwright/test';
+import { createServer } from 'vite';
+
+import { findChromium } from './find-chromium.js';
+
+const RESOURCE_DIRECTORY = 'android/app/src/main/res';
+const SAMPLE_TIME = '2027-03-10T11:32';
+
+/** The resource name of each key of `widgetHelp.catalog`. */
+const RESOURCE_NAMES = {
+  nextClass: 'next_class',
+  classCount: 'class_count',
+  classClock: 'class_clock',
+  timeline: 'today_timeline',
+  board: 'departure_board',
+  daySchedule: 'day_schedule',
+  week: 'this_week',
+};
+
+const VARIANTS = [
+  { directoryName: 'drawable-nodpi', language: 'en', colorScheme: 'light' },
+  { directoryName: 'drawable-night-nodpi', language: 'en', colorScheme: 'dark' },
+  { directoryName: 'drawable-ko-nodpi', language: 'ko', colorScheme: 'light' },
+  { directoryName: 'drawable-ko-night-nodpi', language: 'ko', colorScheme: 'dark' },
+];
+
+/** Shows only the element with `data-capture`, unscaled and on a transparent page. */
+const CAPTURE_STYLE = `
+  :root, body { background: none !important; color-scheme: normal !important; visibility: hidden; }
+  :has([data-capture]) { transform: none !important; overflow: visible !important; }
+  [data-capture] { position: fixed !important; top: 0; left: 0; visibility: visible; }
+`;
+
+async function openWidgetHelp(page, url, translations) {
+  await page.addInitScript((time) => {
+    const clockOffsetMs = new Date(time).getTime() - Date.now();
+    globalThis.localStorage.setItem('dev.device', JSON.stringify({ platform: 'android', clockOffsetMs }));
+  }, SAMPLE_TIME);
+  await page.goto(`${url}?sample=school`);
+  await page.getByRole('button', { name: translations.home.settings, exact: true }).click();
+  await page.getByRole('button', { name: new RegExp(`^${translations.widgetHelp.title}`) }).click();
+}
+
+async function writePreviews(browser, server, { directoryName, language, colorScheme }) {
+  const { [language]: translations } = await server.ssrLoadModule(`/src/i18n/${language}/index.ts`);
+  const viewport = { width: 393, height: 852 };
+  const page = await browser.newPage({ viewport, deviceScaleFactor: 2, hasTouch: true, locale: language, colorScheme });
+  page.setDefaultTimeout(120_000);
+  await openWidgetHelp(page, server.resolvedUrls.local[0], translations);
+  for (const [kind, resourceName] of Object.entries(RESOURCE_NAMES)) {
+    const picture = page.locator(`[aria-label^="${translations.widgetHelp.catalog[kind].name}:"]`).last();
+    const widget = picture.locator('> * > *');
+    await widget.evaluate((element) => element.toggleAttribute('data-capture'));
+    const path = `${RESOURCE_DIRECTORY}/${directoryName}/widget_${resourceName}_preview.png`;
+    await widget.screenshot({ path, omitBackground: true, style: CAPTURE_STYLE });
+    await widget.evaluate((element) => element.toggleAttribute('data-capture'));
+  }
+  await page.close();
+}
+
+const server = await createServer({ configFile: 'dev/vite.config.mts', logLevel: 'warn', server: { port: 0 } });
+await server.listen();
+const browser = await chromium.launch({ executablePath: findChromium() });
+try {
+  for (const variant of VARIANTS) await writePreviews(browser, server, variant);
+} finally {
+  await browser.close();
+  await server.close();
+}
