@@ -16,6 +16,10 @@ export function isBreakText(text: string): boolean {
   return BREAK_PATTERN.test(text.toLowerCase().replace(/\d\s*(?:[ap]m|min(?:ute)?s?|분)|\P{L}/gu, ''));
 }
 
+export function isLunchText(text: string): boolean {
+  return /lunch|점심|중식/i.test(text.replace(/\s/g, ''));
+}
+
 export function isFreeText(text: string): boolean {
   return FREE_PATTERN.test(text);
 }

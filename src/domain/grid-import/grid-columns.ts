@@ -45,6 +45,15 @@ function findRepeatedWeekday({ header, body }: GridTable): GridError | null {
   return index < 0 ? null : { code: 'repeatedWeekday', rowNumber: row.rowNumber, value: row.cells[index] ?? '' };
 }
 
+/** Names the first cell in the columns at `indexes` that was probably meant as a time, if there is one. */
+function createMissingLabelError({ body }: GridTable, indexes: readonly number[]): GridError {
+  for (const { rowNumber, cells } of body) {
+    const value = indexes.map((index) => cells[index] ?? '').find((cell) => /\d/.test(cell));
+    if (value) return { code: 'invalidLabel', rowNumber, value };
+  }
+  return { code: body.length > 0 ? 'noTimes' : 'noClasses' };
+}
+
 export function classifyColumns(table: GridTable): Result<GridColumns, GridError> {
   const { header, body } = table;
   const repetition = findRepeatedWeekday(table);
@@ -59,7 +68,7 @@ export function classifyColumns(table: GridTable): Result<GridColumns, GridError
   const trailingLabels = trailingIndexes.flatMap((index) => parseLabelColumn(table, index));
   const labelColumns = leadingLabels.length > 0 ? leadingLabels : trailingLabels;
   labelColumns.sort((first, second) => Number(first.isEnd) - Number(second.isEnd));
-  if (labelColumns.length === 0) return { ok: false, error: { code: body.length > 0 ? 'noTimes' : 'noClasses' } };
+  if (labelColumns.length === 0) return { ok: false, error: createMissingLabelError(table, leadingIndexes) };
 
   const innerIndexes = indexes.filter(
     (index) => ![...leadingIndexes, ...dayIndexes, ...trailingIndexes].includes(index),

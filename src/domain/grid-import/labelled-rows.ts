@@ -1,7 +1,7 @@
 import type { Result } from '@/domain/result';
 import { joinText } from '@/domain/session-text';
 
-import { isBreakText, isDittoText, isFreeText } from './class-cell';
+import { isBreakText, isDittoText, isFreeText, isLunchText } from './class-cell';
 import type { GridColumns } from './grid-columns';
 import type { GridError } from './grid-error';
 import type { GridTable, TableRow } from './grid-table';
@@ -12,11 +12,12 @@ type BodyRow = {
   labelText: string;
   label: RowLabel | null;
   isBreak: boolean;
+  isLunch: boolean;
   /** One text per day column, which is empty where there is no class. */
   classTexts: string[];
 };
 
-export type LabelledRow = BodyRow & { label: RowLabel };
+export type LabelledRow = BodyRow & { label: RowLabel; precedesLunch?: boolean };
 
 function parseBodyRow({ rowNumber, cells }: TableRow, { dayColumns, labelColumns }: GridColumns): BodyRow {
   const labelText = joinText(
@@ -34,7 +35,8 @@ function parseBodyRow({ rowNumber, cells }: TableRow, { dayColumns, labelColumns
   const spellsBreak = isBreakText(texts.join(''));
   const classTexts = texts.map((text) => (spellsBreak || isBreakText(text) ? '' : text));
   const isBreak = spellsBreak || isBreakText(labelText) || texts.filter(isBreakText).length > texts.length / 2;
-  return { rowNumber, labelText, label, isBreak, classTexts };
+  const isLunch = isBreak && isLunchText(cells.join(''));
+  return { rowNumber, labelText, label, isBreak, isLunch, classTexts };
 }
 
 function isLabelled(row: BodyRow): row is LabelledRow {
@@ -81,7 +83,8 @@ export function parseLabelledRows(
       const classTexts = row.classTexts.map((text, index) =>
         isDittoText(text) ? (previous?.classTexts[index] ?? '') : text,
       );
-      rows.push({ ...row, classTexts });
+      const next = bodyRows[rowIndex + 1];
+      rows.push({ ...row, classTexts, precedesLunch: next?.isLunch && !isLabelled(next) });
     } else if (previous && allowsContinuation && isAdjacent && canContinue(row, previous)) {
       previous.classTexts = previous.classTexts.map((text, index) => joinText([text, row.classTexts[index]], '\n'));
     } else if (hasClasses(row)) {

@@ -19,7 +19,7 @@ export type ParsedRow = {
   classes: (ClassCell & { weekday: Weekday })[];
 };
 
-export type ParsedGrid = { rows: ParsedRow[]; omittedTexts: string[] };
+export type ParsedGrid = { rows: ParsedRow[]; omittedTexts: string[]; periodNumberBeforeLunch?: number };
 
 /** Returns 0 when `rows` has a period 0, and otherwise 1. */
 export function getFirstPeriodNumber(rows: readonly { span?: PeriodSpan }[]): number {
@@ -79,7 +79,9 @@ function parseTable(table: GridTable): Result<ParsedGrid, GridError> {
     dayRows,
     columns.value.dayColumns.map(({ weekday }) => weekday),
   );
-  return rows.ok ? { ok: true, value: { rows: rows.value, omittedTexts: body.value.omittedTexts } } : rows;
+  if (!rows.ok) return rows;
+  const periodNumberBeforeLunch = dayRows.find(({ precedesLunch }) => precedesLunch)?.label.span?.last;
+  return { ok: true, value: { rows: rows.value, omittedTexts: body.value.omittedTexts, periodNumberBeforeLunch } };
 }
 
 /** Parses delimited `text` that has weekdays on one axis, and times or period numbers on the other. */

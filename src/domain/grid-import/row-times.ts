@@ -1,6 +1,6 @@
 import { MAX_DURATION_MIN, MIN_DURATION_MIN } from '@/domain/limits';
 import { DEFAULT_PERIOD_PATTERN, findMode } from '@/domain/periods/period-pattern';
-import { createDefaultSetup, type PeriodSetup } from '@/domain/periods/period-setup';
+import { changePattern, createDefaultSetup, type PeriodSetup } from '@/domain/periods/period-setup';
 import { getEndMin, MINUTES_PER_DAY, type TimeRange } from '@/domain/time';
 
 import { getFirstPeriodNumber, type ParsedGrid, type ParsedRow } from './parse-grid';
@@ -29,7 +29,9 @@ export function getLastPeriodNumber({ rows }: ParsedGrid): number {
 
 export function createGridSetup(grid: ParsedGrid): PeriodSetup {
   const firstNumber = getFirstPeriodNumber(grid.rows);
-  return createDefaultSetup(getLastPeriodNumber(grid) - firstNumber + 1, firstNumber);
+  const setup = createDefaultSetup(getLastPeriodNumber(grid) - firstNumber + 1, firstNumber);
+  const numberBeforeLunch = grid.periodNumberBeforeLunch ?? DEFAULT_PERIOD_PATTERN.lunchIndex;
+  return changePattern(setup, { lunchIndex: numberBeforeLunch - firstNumber + 1 }) ?? setup;
 }
 
 /** Gives each numbered row the time of its period. Returns null when `setup` has too few periods. */

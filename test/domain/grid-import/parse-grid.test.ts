@@ -133,6 +133,7 @@ test.each([
   [{ code: 'noWeekdays' }, ['Zeit,Montag,Dienstag', ...BODY]],
   [{ code: 'weekdaysInColumn' }, ['Day,Start,Subject', 'Mon,9:00,Math', 'Tue,9:00,Art']],
   [{ code: 'noTimes' }, ['Mon,Tue', 'Math,Art']],
+  [{ code: 'invalidLabel', rowNumber: 2, value: '0.375' }, [HEADER, '0.375,Art']],
   [{ code: 'noClasses' }, [HEADER, '9:00-9:50,,']],
   [{ code: 'noValidClasses', value: 'Work' }, [HEADER, '9:00-17:00,Work']],
   [{ code: 'unknownWeekday', rowNumber: 1, value: 'Teusday' }, [',Mon,Teusday,Wed', ...BODY]],

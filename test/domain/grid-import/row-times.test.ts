@@ -91,6 +91,12 @@ describe('period numbers', () => {
     expect(findMissingInput(parseLabels(['1', '2']))).toBe('periods');
   });
 
+  test('a lunch row sets the position of lunch', () => {
+    const lines = [',월,화', '1,국어', '점심시간', '2,수학'];
+
+    expect(importGrid(lines, applyDefaultPeriods).periods).toEqual(['09:00–09:50', '10:40–11:30']);
+  });
+
   test('a span is a double period', () => {
     expect(listTimes(['1~2교시'], applyDefaultPeriods)).toEqual(['09:00–10:50']);
   });
