@@ -35,8 +35,7 @@ const Cell = memo(function Cell(props: CellProps): ReactElement {
       style={({ pressed }) => [
         getRectStyle(rect),
         styles.cell,
-        (pressed || isChecked) && { borderColor: colors.accent },
-        pressed && styles.pressed,
+        pressed && [styles.pressed, { backgroundColor: colors.accent }],
       ]}
     >
       {contentText === '' && <Icon icon={Plus} color="control" size={16} />}
@@ -69,12 +68,6 @@ export function PeriodCellLayer({ cells, selectedPreset, onPressCell }: PeriodCe
 }
 
 const styles = StyleSheet.create({
-  cell: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 2,
-    borderColor: 'transparent',
-    borderRadius: RADII.block + 1,
-  },
-  pressed: { opacity: 0.5 },
+  cell: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.block },
+  pressed: { opacity: 0.25 },
 });
