@@ -58,6 +58,11 @@ export function inferPattern(periods: readonly Period[]): PeriodPattern {
   };
 }
 
+/** Returns `lunchIndex`, or 0 when no period follows lunch. */
+export function getLunchIndex({ lunchIndex, periodCount }: PeriodPattern): number {
+  return lunchIndex < periodCount ? lunchIndex : 0;
+}
+
 function getPatternGap(pattern: PeriodPattern, index: number): number {
   return index === pattern.lunchIndex ? pattern.lunchMin : pattern.breakMin;
 }

@@ -6,7 +6,8 @@ import { applyPeriodSetup, createGridSetup, getLastPeriodNumber } from '@/domain
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { DiscardGuard } from '@/ui/DiscardGuard';
-import { PeriodForm, PeriodFormSheets } from '@/ui/periods/PeriodForm';
+import { PeriodForm } from '@/ui/periods/PeriodForm';
+import { PeriodFormSheets } from '@/ui/periods/PeriodFormSheets';
 import { usePeriodForm } from '@/ui/periods/use-period-form';
 import { Screen } from '@/ui/screen/Screen';
 import { ScreenBody, ScreenFooter } from '@/ui/screen/ScreenContent';

@@ -1,47 +1,52 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { MINUTE_STEP, type PeriodPattern } from '@/domain/periods/period-pattern';
+import { getLunchIndex, type PeriodPattern } from '@/domain/periods/period-pattern';
 import { changePattern, type PeriodSetup } from '@/domain/periods/period-setup';
 import { Stepper } from '@/ui/Stepper';
 import { useLocalizer } from '@/ui/use-localizer';
 
-type PatternFieldsProps = { setup: PeriodSetup; onChange: (setup: PeriodSetup) => void; onPickStart: () => void };
+type PatternStepperProps = {
+  field: keyof PeriodPattern;
+  step: number;
+  setup: PeriodSetup;
+  onChange: (setup: PeriodSetup) => void;
+  onPressValue?: () => void;
+};
 
-export function PatternFields({ setup, onChange, onPickStart }: PatternFieldsProps): ReactElement {
+export function PatternStepper({ field, step, setup, onChange, onPressValue }: PatternStepperProps): ReactElement {
   const { t } = useTranslation();
   const { formatTime } = useLocalizer();
-  const { startMin, durationMin, breakMin, lunchMin, periodCount } = setup.pattern;
-  const lunchIndex = setup.pattern.lunchIndex < periodCount ? setup.pattern.lunchIndex : 0;
-  const values = { ...setup.pattern, lunchIndex };
+  const { pattern, firstNumber } = setup;
+  const value = field === 'lunchIndex' ? getLunchIndex(pattern) : pattern[field];
+  const maxValue = field === 'lunchIndex' ? pattern.periodCount - 1 : Infinity;
 
-  const formatMinutes = (minutes: number): string => t('calendar.minutes', { minutes });
-  const lunchText =
-    lunchIndex > 0 ? t('common.period', { number: setup.firstNumber + lunchIndex - 1 }) : t('periods.noLunch');
+  function formatValue(): string {
+    switch (field) {
+      case 'startMin':
+        return formatTime(value);
+      case 'periodCount':
+        return String(value);
+      case 'lunchIndex':
+        return value > 0 ? t('common.period', { number: firstNumber + value - 1 }) : t('periods.noLunch');
+      default:
+        return t('calendar.minutes', { minutes: value });
+    }
+  }
 
-  function renderStepper(field: keyof PeriodPattern, valueText: string, step: number, max = Infinity): ReactElement {
-    return (
-      <Stepper
-        label={t(`periods.pattern.${field}`)}
-        value={values[field]}
-        valueText={valueText}
-        step={step}
-        isAllowed={(value) => value >= 0 && value <= max && changePattern(setup, { [field]: value }) !== null}
-        onChange={(value) => onChange(changePattern(setup, { [field]: value }) ?? setup)}
-        onPressValue={field === 'startMin' ? onPickStart : undefined}
-      />
-    );
+  function getChangedSetup(nextValue: number): PeriodSetup | null {
+    return nextValue >= 0 && nextValue <= maxValue ? changePattern(setup, { [field]: nextValue }) : null;
   }
 
   return (
-    <View>
-      {renderStepper('startMin', formatTime(startMin), MINUTE_STEP)}
-      {renderStepper('durationMin', formatMinutes(durationMin), MINUTE_STEP)}
-      {renderStepper('breakMin', formatMinutes(breakMin), MINUTE_STEP)}
-      {renderStepper('periodCount', String(periodCount), 1)}
-      {renderStepper('lunchIndex', lunchText, 1, periodCount - 1)}
-      {lunchIndex > 0 && renderStepper('lunchMin', formatMinutes(lunchMin), MINUTE_STEP)}
-    </View>
+    <Stepper
+      label={t(`periods.pattern.${field}`)}
+      value={value}
+      valueText={formatValue()}
+      step={step}
+      isAllowed={(nextValue) => getChangedSetup(nextValue) !== null}
+      onChange={(nextValue) => onChange(getChangedSetup(nextValue) ?? setup)}
+      onPressValue={onPressValue}
+    />
   );
 }

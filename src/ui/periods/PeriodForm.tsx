@@ -4,24 +4,43 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
+import { getLunchIndex, MINUTE_STEP, type PeriodPattern } from '@/domain/periods/period-pattern';
 import { changePattern } from '@/domain/periods/period-setup';
 import { Button } from '@/ui/Button';
-import { TimeSheet } from '@/ui/pickers/TimeSheet';
 import { Text } from '@/ui/Text';
-import { useShowToast } from '@/ui/toast/ToastProvider';
 
-import { PatternFields } from './PatternFields';
+import { PatternStepper } from './PatternStepper';
 import { PeriodList } from './PeriodList';
-import { PeriodSheet } from './PeriodSheet';
 import type { PeriodFormState } from './use-period-form';
 
 /** The generator and its periods, for a `ScreenBody`. Render `PeriodFormSheets` after the `Screen`. */
 export function PeriodForm({ form: { setup, setSetup, setOpenSheet } }: { form: PeriodFormState }): ReactElement {
   const { t } = useTranslation();
   const extendedSetup = changePattern(setup, { periodCount: setup.periods.length + 1 });
+
+  const renderCountStepper = (field: keyof PeriodPattern): ReactElement => (
+    <PatternStepper field={field} step={1} setup={setup} onChange={setSetup} />
+  );
+  const renderMinuteStepper = (field: keyof PeriodPattern): ReactElement => (
+    <PatternStepper
+      field={field}
+      step={MINUTE_STEP}
+      setup={setup}
+      onChange={setSetup}
+      onPressValue={() => setOpenSheet({ kind: 'pattern', field })}
+    />
+  );
+
   return (
     <>
-      <PatternFields setup={setup} onChange={setSetup} onPickStart={() => setOpenSheet({ kind: 'firstStart' })} />
+      <View>
+        {renderMinuteStepper('startMin')}
+        {renderMinuteStepper('durationMin')}
+        {renderMinuteStepper('breakMin')}
+        {renderCountStepper('periodCount')}
+        {renderCountStepper('lunchIndex')}
+        {getLunchIndex(setup.pattern) > 0 && renderMinuteStepper('lunchMin')}
+      </View>
       <Divider />
       <View>
         <Text variant="caption" color="textSecondary">
@@ -33,25 +52,5 @@ export function PeriodForm({ form: { setup, setSetup, setOpenSheet } }: { form: 
         )}
       </View>
     </>
-  );
-}
-
-export function PeriodFormSheets({ form }: { form: PeriodFormState }): ReactElement | null {
-  const { setup, setSetup, openSheet, setOpenSheet } = form;
-  const { t } = useTranslation();
-  const showToast = useShowToast();
-
-  function applyFirstStart(startMin: number): void {
-    const changedSetup = changePattern(setup, { startMin });
-    if (changedSetup) setSetup(changedSetup);
-    else showToast({ message: t('periods.errors.outsideDay') });
-    setOpenSheet(null);
-  }
-
-  if (!openSheet) return null;
-  return openSheet.kind === 'period' ? (
-    <PeriodSheet setup={setup} index={openSheet.index} onChange={setSetup} onClose={() => setOpenSheet(null)} />
-  ) : (
-    <TimeSheet title={t('periods.pattern.startMin')} initialMinute={setup.pattern.startMin} onClose={applyFirstStart} />
   );
 }

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
+import type { PeriodPattern } from '@/domain/periods/period-pattern';
 import type { PeriodSetup } from '@/domain/periods/period-setup';
 
-type OpenSheet = { kind: 'firstStart' } | { kind: 'period'; index: number } | null;
+type OpenSheet = { kind: 'pattern'; field: keyof PeriodPattern } | { kind: 'period'; index: number } | null;
 
 export type PeriodFormState = {
   setup: PeriodSetup;

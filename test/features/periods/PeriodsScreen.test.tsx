@@ -38,6 +38,17 @@ test('names both classes when a move would overlap', async () => {
   expect(screen.getByText("Math on Monday can't move with its period. Overlaps Club 09:50–10:00.")).toBeOnTheScreen();
 });
 
+test('sets the period length to an exact minute', async () => {
+  const { getData } = await openPeriods();
+
+  await pressControl('Period length, 50 min');
+  await pressControl('Decrease Period length');
+  await pressControl('Done');
+  await pressControl('Save');
+
+  expect(getData().timetables[0].periods[0].durationMin).toBe(49);
+});
+
 test('returns to hour rows', async () => {
   const { getData } = await openPeriods();
 
