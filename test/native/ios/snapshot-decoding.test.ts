@@ -29,7 +29,9 @@ function buildSchema(typeName) {
 }
 
 function findDecodingError(snapshot) {
-  return buildSchema('WidgetSnapshot').safeParse(JSON.parse(JSON.stringify(snapshot))).error?.issues[0];
+  const linesSchema = z.tuple([buildSchema('WidgetSnapshot')], buildSchema('WidgetTimetable'));
+  const lines = JSON.parse(JSON.stringify([snapshot, ...snapshot.timetables]));
+  return linesSchema.safeParse(lines).error?.issues[0];
 }
 
 test.each(['family', 'edge', 'korean'])('the Decodable types match the %s snapshot', async (name) => {
