@@ -12,7 +12,8 @@ async function openCalendarExport(dataFields = {}) {
 test('shares a calendar file that ends on the chosen date', async () => {
   const { adapters } = await openCalendarExport();
 
-  await pressControl(/Monday 7 June/);
+  await pressControl('Previous month');
+  await pressControl('Monday 7 June', 'checkbox');
   await pressControl('Export file');
 
   expect(adapters.shareSheet.shareTextFile).toHaveBeenCalledWith({
@@ -33,8 +34,8 @@ test('offers a whole term after a long vacation', async () => {
 test('does not export a range without classes', async () => {
   await openCalendarExport();
 
-  for (let monthCount = 0; monthCount < 3; monthCount++) await pressControl('Previous month');
-  await pressControl(/Friday 12 March/);
+  for (let monthCount = 0; monthCount < 4; monthCount++) await pressControl('Previous month');
+  await pressControl('Friday 12 March', 'checkbox');
 
   expect(screen.getByRole('button', { name: 'Export file' })).toBeDisabled();
   expect(screen.getByText(/no classes by that date/)).toBeOnTheScreen();
