@@ -169,6 +169,12 @@ test('follows the fragment from missing to cut off to valid', async ({ page, bui
   await expect(title).toHaveText('Spring');
 });
 
+test('treats an empty fragment as a link that was cut off', async ({ page, builtViewer }) => {
+  await page.goto(`${builtViewer.url}#`);
+
+  await expect(page.getByRole('heading')).toHaveText("This link can't be read.");
+});
+
 test('offers the app even without a timetable', async ({ page, builtViewer }) => {
   await page.goto(builtViewer.url);
 

@@ -28,7 +28,7 @@ function createIllustration(): HTMLElement {
 export function createErrorPage(error: LinkError, localizer: Localizer): HTMLElement[] {
   const { translate } = localizer;
   // The decoder ignores a fragment that is too short for a timetable, which here means a link that was cut off.
-  const cause = error === 'noFragment' && location.hash !== '' ? 'corrupt' : error;
+  const cause = error === 'noFragment' && location.href.includes('#') ? 'corrupt' : error;
   const main = createElement(
     'main',
     { class: 'error-page' },

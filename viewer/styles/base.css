@@ -116,7 +116,7 @@ button {
 }
 
 .caption {
-  font-size: 0.8125rem;
+  font-size: 0.8125em;
 }
 
 .top-bar {

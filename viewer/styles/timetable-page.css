@@ -18,6 +18,8 @@
 
 .actions .button {
   flex: auto;
+  /* The fixed bar would otherwise cover the grid at a large browser text size. */
+  font-size: min(1rem, 20px);
 }
 
 .print-button {
@@ -34,11 +36,12 @@
 
 .status-card {
   display: grid;
-  grid-template-columns: auto 1fr auto;
+  grid-template-columns: auto 1fr fit-content(45%);
   gap: 9px 10px;
   padding: 11px 14px;
   border-radius: var(--radius-card);
   background: var(--surface);
+  font-size: min(1rem, 20px);
 }
 
 .countdown {
@@ -93,8 +96,7 @@
 footer {
   /* Clears the fixed actions. */
   margin: 10px 0 6rem;
-  padding-top: 16px;
-  border-top: 1px solid var(--line);
+  padding-top: 6px;
 }
 
 @media screen and (min-width: 720px) {
@@ -107,7 +109,7 @@ footer {
   .actions .button {
     display: flex;
     min-height: var(--touch-size);
-    font-size: 0.9375rem;
+    font-size: min(0.9375rem, 20px);
   }
 
   .overview {
