@@ -13,7 +13,7 @@ export const fileImport = {
   errors: {
     notCalendar: {
       title: '캘린더 파일이 아니에요',
-      message: '이름은 .ics로 끝나지만 로그인 페이지 같은 다른 내용이 들어 있어요. 다시 내려받아 주세요.',
+      message: '이름은 .ics로 끝나지만 비어 있거나 로그인 페이지 같은 다른 내용이 들어 있어요. 다시 내려받아 주세요.',
     },
     incomplete: {
       title: '파일이 중간에 끊겼어요',
