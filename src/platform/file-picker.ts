@@ -13,7 +13,7 @@ export type FilePicker = {
 };
 
 /**
- * Validates the output of a UTF-8 decoder, which writes U+FFFD for an invalid byte sequence. NUL is valid UTF-8 but
+ * Validates the output of a UTF-8 decoder, which may write U+FFFD for an invalid sequence. NUL is valid UTF-8 but
  * occurs only in UTF-16 and binary files. The returned text has no byte-order mark.
  */
 export function createPickResult(fileName: string, decodedText: string): FilePickResult {

@@ -13,7 +13,8 @@ export const fileImport = {
   errors: {
     notCalendar: {
       title: "This file isn't a calendar",
-      message: 'Its name ends in .ics, but it is empty or holds something else, such as a sign-in page. Download it again.',
+      message:
+        'Its name ends in .ics, but it is empty or holds something else, such as a sign-in page. Download it again.',
     },
     incomplete: {
       title: 'This calendar is cut off',

@@ -18,7 +18,6 @@ function mockFile(bytes, reportedSize = bytes.length) {
   pick.mockResolvedValue([{ uri: 'content://documents/1', name: 'term.ics', size: reportedSize }]);
   keepLocalCopy.mockResolvedValue([{ status: 'success', localUri: 'file:///My%20Caches/1/picked' }]);
   stat.mockResolvedValue({ size: bytes.length });
-  // The library decodes with Buffer on both platforms.
   readFile.mockImplementation(async (_, encoding) => bytes.toString(encoding));
 }
 

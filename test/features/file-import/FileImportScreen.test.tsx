@@ -1,0 +1,55 @@
+import { buildData, NOW } from '@test/support/builders';
+import { buildCalendar, buildEvent, buildWeeklyEvent } from '@test/support/calendar-files';
+import { advanceTime, pressControl, renderApp } from '@test/support/render-app';
+import { screen } from '@testing-library/react-native';
+
+import { encodeBackup } from '@/domain/backup/backup-file';
+
+async function openImport() {
+  const app = await renderApp();
+  await pressControl('Import a timetable');
+  return app;
+}
+
+async function chooseFile({ adapters }, text, buttonName = /Choose a file/) {
+  adapters.filePicker.result = { status: 'picked', fileName: 'term.ics', text };
+  await pressControl(buttonName);
+  await advanceTime();
+}
+
+test('saves the classes of a calendar file through the preview', async () => {
+  const app = await openImport();
+  await chooseFile(app, buildCalendar(buildWeeklyEvent()));
+  await pressControl('Use as my own');
+  expect(app.getData().sessions).toMatchObject([{ subject: 'Math', location: 'Room 3', weekday: 1, startMin: 540 }]);
+});
+
+test('names the cause when the only rule repeats every second', async () => {
+  await chooseFile(await openImport(), buildCalendar(buildEvent({ RRULE: 'FREQ=SECONDLY' })));
+  expect(screen.getByText('No classes in this calendar')).toBeOnTheScreen();
+  expect(screen.getByText("Doesn't repeat every week or two")).toBeOnTheScreen();
+});
+
+test('imports another file from the error state', async () => {
+  const app = await openImport();
+  await chooseFile(app, '<html>Sign in</html>');
+  await chooseFile(app, buildCalendar(buildWeeklyEvent()), 'Choose another file');
+  expect(screen.getByText('Classes (1)')).toBeOnTheScreen();
+});
+
+test('leads from a backup file to the backup screen', async () => {
+  await chooseFile(await openImport(), encodeBackup(buildData(), NOW).value);
+  await pressControl('Go to Back up and restore');
+  expect(screen.getByRole('heading', { name: 'Back up and restore' })).toBeOnTheScreen();
+});
+
+test.each([
+  ['is too large', async () => ({ status: 'tooLarge' }), /larger than 10 MB/],
+  ['is not text', async () => ({ status: 'notText' }), /isn't UTF-8 text/],
+  ['cannot be opened', () => Promise.reject(new Error('EIO')), /Couldn't open this file/],
+])('shows a message when the file %s', async (_, pickTextFile, expectedMessage) => {
+  const { adapters } = await openImport();
+  adapters.filePicker.pickTextFile.mockImplementation(pickTextFile);
+  await pressControl(/Choose a file/);
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+});
