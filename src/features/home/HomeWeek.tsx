@@ -1,6 +1,6 @@
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 
-import { addDays, getMonday, getWeekday, WEEKDAYS } from '@/domain/date';
+import { addDays, getMonday, getWeekday, isDateInRanges, WEEKDAYS } from '@/domain/date';
 import { computeWeekLayout } from '@/domain/layout/week-layout';
 import { listOccurrences } from '@/domain/occurrences';
 import { filterByRotationWeek, getRotationWeek } from '@/domain/rotation';
@@ -37,9 +37,12 @@ export function HomeWeek({ schedule }: { schedule: Schedule }): ReactElement {
     [navigation],
   );
 
-  // During a vacation the grid is where the next term is planned, so it keeps its colours.
+  // During a vacation or a whole week off, the grid is where the next term is planned, so it keeps its colours.
+  const isWholeWeekOff = WEEKDAYS.every((weekday) =>
+    isDateInRanges(addDays(getMonday(today), weekday - 1), schedule.excludedDateRanges),
+  );
   const isCancelled = (session: ClassSession): boolean =>
-    isCurrentWeekShown && !schedule.vacation && !weekOccurrences.has(session);
+    isCurrentWeekShown && !schedule.vacation && !isWholeWeekOff && !weekOccurrences.has(session);
 
   return (
     <>

@@ -119,3 +119,11 @@ describe('A/B weeks', () => {
     expect(screen.getByRole('radio', { name: 'B · this week' })).toBeChecked();
   });
 });
+
+test('does not mark classes as cancelled when the whole week is off', async () => {
+  const excludedDateRanges = [{ startDate: '2027-03-08', endDate: '2027-04-04' }];
+  await renderApp({
+    data: buildData({ timetables: [buildTimetable({ excludedDateRanges })], sessions: [buildSession()] }),
+  });
+  expect(screen.getByRole('button', { name: /^Math, Monday/ })).not.toHaveAccessibleName(/not this week/);
+});
