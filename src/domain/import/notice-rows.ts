@@ -6,8 +6,7 @@ import { type Candidate, listSelectedSessions } from './draft-review';
 
 type Reason = ImportNotice['reason'] | 'unticked';
 
-/** The notices of one reason that share a title, such as the cancelled occurrences of one class. */
-type TitleRow = { kind: 'title'; key: string; title: string; count: number };
+type TitleRow = { kind: 'title'; key: string; title: string };
 /** An unselected class. `conflict` is a selected session that overlaps it. */
 type CandidateRow = { kind: 'candidate'; key: string; candidate: Candidate; conflict?: SessionDraft };
 
@@ -36,12 +35,11 @@ function listCandidateRows(candidates: readonly Candidate[]): NoticeRow[] {
 }
 
 function listTitleRows(notices: readonly ImportNotice[]): NoticeRow[] {
-  const rowsByReason = new Map<Reason, Map<string, TitleRow>>();
-  for (const { reason, title } of notices.filter((notice) => notice.reason !== 'overlap')) {
-    const rowsByTitle = rowsByReason.get(reason) ?? new Map<string, TitleRow>();
-    const count = (rowsByTitle.get(title)?.count ?? 0) + 1;
-    rowsByTitle.set(title, { kind: 'title', key: `${reason}:${title}`, title, count });
-    rowsByReason.set(reason, rowsByTitle);
-  }
-  return [...rowsByReason].flatMap(([reason, rowsByTitle]) => addHeading(reason, [...rowsByTitle.values()]));
+  const titleNotices = notices.filter((notice) => notice.reason !== 'overlap');
+  return [...new Set(titleNotices.map(({ reason }) => reason))].flatMap((reason) => {
+    const rows = titleNotices
+      .filter((notice) => notice.reason === reason)
+      .map(({ title }, index): TitleRow => ({ kind: 'title', key: `${reason}-${index}`, title }));
+    return addHeading(reason, rows);
+  });
 }

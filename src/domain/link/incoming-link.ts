@@ -1,4 +1,5 @@
-export type IncomingLink = { kind: 'import' } | { kind: 'home'; timetableId: string | null };
+/** `timetableId` is percent-encoded, as in the URL. */
+type IncomingLink = { kind: 'import' } | { kind: 'home'; timetableId: string | null };
 
 const HOME_URL_PATTERN = /^weekglass:\/*(?:timetable(?:\/([^/?#]*))?\/?)?$/i;
 

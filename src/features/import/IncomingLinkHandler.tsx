@@ -18,7 +18,7 @@ export function IncomingLinkHandler(): null {
 
     function activatePendingTimetable(): void {
       applyEdit((data) => {
-        const timetable = data.timetables.find(({ id }) => id === pendingTimetableId);
+        const timetable = data.timetables.find(({ id }) => encodeURIComponent(id) === pendingTimetableId);
         if (!timetable || timetable.id === data.settings.activeTimetableId) return data;
         return updateSettings(data, { activeTimetableId: timetable.id });
       });

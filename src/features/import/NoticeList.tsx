@@ -33,10 +33,7 @@ function NoticeItem({ row, onSelect }: SelectProps & { row: NoticeRow }): ReactE
       </Text>
     );
   }
-  if (row.kind === 'title') {
-    const repeatCount = row.count > 1 ? t('linkImport.review.repeatCount', { total: row.count }) : undefined;
-    return <ListRow title={row.title || t('linkImport.review.untitled')} value={repeatCount} />;
-  }
+  if (row.kind === 'title') return <ListRow title={row.title || t('linkImport.review.untitled')} />;
 
   const { candidate, conflict } = row;
   const label = t(conflict ? 'linkImport.review.useInstead' : 'linkImport.review.include');

@@ -70,7 +70,6 @@ export const linkImport = {
     useInstead: 'Use instead',
     include: 'Include',
     untitled: 'Untitled',
-    repeatCount: '{{total}} times',
     reasons: {
       overlap: 'Overlaps another class',
       unticked: 'Not ticked',

@@ -70,7 +70,6 @@ export const linkImport = {
     useInstead: '대신 넣기',
     include: '넣기',
     untitled: '제목 없음',
-    repeatCount: '{{total}}건',
     reasons: {
       overlap: '다른 수업과 겹쳐요',
       unticked: '선택하지 않았어요',

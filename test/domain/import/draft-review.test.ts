@@ -43,13 +43,14 @@ test('separates overlapping classes from unticked ones', () => {
   ]);
 });
 
-test('groups notices by reason and counts equal titles', () => {
+test('groups notices by reason', () => {
   const exam = { reason: 'happensOnce', title: 'Exam' };
 
-  expect(listNoticeRows([exam, { reason: 'allDay', title: 'Trip' }, exam], [])).toMatchObject([
+  expect(listNoticeRows([exam, { reason: 'allDay', title: 'Trip' }, { ...exam, title: 'Quiz' }], [])).toMatchObject([
     { key: 'happensOnce' },
-    { title: 'Exam', count: 2 },
+    { title: 'Exam' },
+    { title: 'Quiz' },
     { key: 'allDay' },
-    { title: 'Trip', count: 1 },
+    { title: 'Trip' },
   ]);
 });
