@@ -4,8 +4,6 @@ import { getWeekday, splitDate } from '@/domain/date';
 import type { Locale, Localizer } from '@/domain/localizer';
 import { getEndMin, HOURS_PER_DAY, MINUTES_PER_HOUR } from '@/domain/time';
 
-const WEEKDAY_KEYS = { 1: 'mon', 2: 'tue', 3: 'wed', 4: 'thu', 5: 'fri', 6: 'sat', 7: 'sun' } as const;
-const MONTH_KEYS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'] as const;
 const NOON_HOUR = 12;
 
 function getHour(minute: number): number {
@@ -19,8 +17,7 @@ function padNumber(value: number | string): string {
 export function createLocalizer(i18n: I18n, { languageTag, uses24HourClock }: Locale): Localizer {
   const translate = i18n.getFixedT(languageTag);
   // Translated once, because the widget snapshot formats hundreds of dates.
-  const weekdayNames = translate('calendar.weekdays', { returnObjects: true });
-  const monthNames = translate('calendar.months', { returnObjects: true });
+  const { weekdays, months, dates } = translate('calendar', { returnObjects: true, skipInterpolation: true });
 
   function formatHour(minute: number): string {
     return String(uses24HourClock ? getHour(minute) : getHour(minute) % NOON_HOUR || NOON_HOUR);
@@ -37,7 +34,7 @@ export function createLocalizer(i18n: I18n, { languageTag, uses24HourClock }: Lo
     return translate(getHour(minute) % HOURS_PER_DAY < NOON_HOUR ? 'calendar.timeAm' : 'calendar.timePm', { time });
   }
 
-  const formatWeekday: Localizer['formatWeekday'] = (weekday, style) => weekdayNames[style][WEEKDAY_KEYS[weekday]];
+  const formatWeekday: Localizer['formatWeekday'] = (weekday, style) => weekdays[style][weekday];
 
   return {
     uses24HourClock,
@@ -57,12 +54,11 @@ export function createLocalizer(i18n: I18n, { languageTag, uses24HourClock }: Lo
     },
     formatDate(date, style) {
       const { year, month, day } = splitDate(date);
-      return translate(`calendar.dates.${style}`, {
-        year,
-        day,
-        month: monthNames[MONTH_KEYS[month - 1]!],
-        weekday: formatWeekday(getWeekday(date), style === 'short' ? 'short' : 'long'),
-      });
+      return dates[style]
+        .replace('{{year}}', String(year))
+        .replace('{{month}}', String(months[month - 1]))
+        .replace('{{day}}', String(day))
+        .replace('{{weekday}}', formatWeekday(getWeekday(date), style === 'short' ? 'short' : 'long'));
     },
   };
 }
