@@ -51,6 +51,10 @@ body {
 .device [role='slider'] {
   user-select: none;
 }
+/* A browser scrolls an `overflow: hidden` box to reveal a focused field, which displaces a sheet as it slides in. */
+.device [style*='overflow: hidden'] {
+  overflow: clip !important;
+}
 .device * {
   scrollbar-width: none;
 }

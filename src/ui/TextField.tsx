@@ -35,7 +35,8 @@ export function TextField({ ref, label, size = 'regular', error, ...inputProps }
       </Text>
       <Input
         ref={(input: TextFieldRef | null | undefined) => {
- inputRef.current = input; }}
+          inputRef.current = input;
+        }}
         aria-label={label}
         autoCorrect={false}
         maxFontSizeMultiplier={2}
@@ -73,6 +74,6 @@ const styles = StyleSheet.create({
     fontSize: 16,
   },
   large: { fontFamily: FONT_FAMILIES.bold, fontSize: 20 },
-  multiline: { height: 132, paddingTop: 12, textAlignVertical: 'top' },
+  multiline: { height: 122, marginTop: 4, paddingTop: 2, textAlignVertical: 'top' },
   error: { marginTop: 4 },
 });
