@@ -40,12 +40,9 @@
   }
 
   .week,
-  .grid {
+  .grid,
+  .subjects {
     break-inside: avoid;
-  }
-
-  h2 {
-    break-after: avoid;
   }
 
   .grid {
