@@ -10,6 +10,8 @@ export type SceneBlock = { rect: Rect; marker: Rect; color: string; lines: TextL
 
 const BLOCK_MARGIN = 1.25;
 const TEXT_PADDING = { width: 2.5, height: 1.5 };
+/** The narrow columns of a seven-day week need their width for text. */
+const MAX_PADDING_FRACTION = 0.035;
 /** Larger text, and the least size of a cell that holds it: a width per em of the subject, and a height. */
 const LARGE_TEXT = { fontScale: 1.2, widthPerEm: 16, minHeight: 46 };
 const MARKER_INSET = 3;
@@ -29,7 +31,8 @@ function layOutBlock(
   };
   // A very short class gives up its margin before its colour.
   const rect = insetRect(cell, BLOCK_MARGIN * scale, Math.min(BLOCK_MARGIN * scale, cell.height / 8));
-  const textBox = insetRect(rect, TEXT_PADDING.width * scale, TEXT_PADDING.height * scale);
+  const paddingX = Math.min(TEXT_PADDING.width * scale, rect.width * MAX_PADDING_FRACTION);
+  const textBox = insetRect(rect, paddingX, TEXT_PADDING.height * scale);
   const { subject, location } = fitBlockText(session, textBox, fontScale);
 
   const subjectHeight = subject.lines.length * subject.lineHeight;

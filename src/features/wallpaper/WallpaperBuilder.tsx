@@ -114,5 +114,5 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   body: { flex: 1, flexDirection: 'row' },
   sidebar: { width: 393, maxWidth: '60%', justifyContent: 'center' },
-  weekSelector: { marginRight: 8 },
+  weekSelector: { marginHorizontal: 8 },
 });

@@ -1,0 +1,123 @@
+import { expect } from '@playwright/test';
+
+import { getContrastRatio } from '../src/domain/color';
+import { getControl, openApp, pressControl, test, waitForSheet } from './support/app';
+import { getCoverage, listPixels } from './support/png';
+import { choosePhoto, dragSlider, saveImage, saveWallpaper } from './support/wallpaper';
+
+const getGreen = () => [0, 160, 0];
+const isGreen = ({ r, g, b }) => r < 6 && Math.abs(g - 160) < 6 && b < 6;
+const isWhite = ({ r, g, b }) => Math.min(r, g, b) > 245;
+
+async function openBuilder(page, options) {
+  await openApp(page, { sample: 'school', ...options });
+  await pressControl(page, 'Make lock screen');
+}
+
+test('acceptance check 8: Big text under clear glass over a photo is saved at the size of the device', async ({
+  page,
+}) => {
+  await openBuilder(page);
+  await pressControl(page, 'Big text', 'radio');
+  await pressControl(page, 'Material', 'radio');
+  await pressControl(page, 'Clear', 'radio');
+  await choosePhoto(page, getGreen);
+
+  const png = await saveImage(page);
+
+  expect([png.width, png.height]).toEqual([1179, 2556]);
+  expect(getCoverage(png, { bottom: 0.3 }, isGreen)).toBe(1);
+  // The white name is above the card, and continues as grey under the tinted glass.
+  expect(getCoverage(png, { top: 0.34, bottom: 0.38 }, isWhite)).toBeGreaterThan(0.4);
+  expect(getCoverage(png, { top: 0.44, bottom: 0.54 }, ({ r }) => r > 80 && r < 130)).toBeGreaterThan(0.3);
+  await expect(await waitForSheet(page, 'Saved to Photos')).toContainText(/Open Photos.*Tap Share.*Use as Wallpaper/);
+});
+
+for (const [screen, deviceName, expectedSize] of [
+  ['750x1334', 'This phone', '750x1334'],
+  ['1080x2400', 'This phone', '1080x2400'],
+  ['1290x2796', 'This phone', '1290x2796'],
+  ['1179x2556', 'Tablet portrait', '2048x2732'],
+  ['1640x2360', 'Tablet landscape', '2360x1640'],
+]) {
+  test(`a ${expectedSize} wallpaper with the largest card has only the photo outside the safe area`, async ({
+    page,
+  }) => {
+    await openBuilder(page, { sample: 'two-week', device: { screen } });
+    await pressControl(page, 'Big text', 'radio');
+    await pressControl(page, 'Device', 'radio');
+    await pressControl(page, deviceName, 'radio');
+    await expect(await dragSlider(page, 'Top edge', 1)).toHaveAttribute('aria-valuenow', '30');
+    await expect(await dragSlider(page, 'Bottom edge', 392)).toHaveAttribute('aria-valuenow', '88');
+    await choosePhoto(page, getGreen);
+
+    const png = await saveImage(page);
+
+    expect(`${png.width}x${png.height}`).toBe(expectedSize);
+    expect(getCoverage(png, { bottom: 0.3 }, isGreen)).toBe(1);
+    expect(getCoverage(png, { top: 0.88 }, isGreen)).toBe(1);
+    expect(getCoverage(png, { top: 0.3, bottom: 0.88 }, isGreen)).toBeLessThan(0.4);
+  });
+}
+
+/** Returns the text colour of the tall Coding block, and the region of the block between its marker and its text. */
+function measureCodingBlock(page) {
+  const preview = page.getByRole('img', { name: /^Lock screen preview/ });
+  return preview.getByText('Coding').evaluate((text) => {
+    const { width, height } = text.ownerSVGElement.viewBox.baseVal;
+    const box = text.getBBox();
+    const region = {
+      left: box.x / width,
+      right: (box.x + box.width) / width,
+      top: (box.y - 24) / height,
+      bottom: box.y / height,
+    };
+    return { textColor: text.getAttribute('fill'), region };
+  });
+}
+
+for (const [photoName, getColor] of Object.entries({
+  white: () => [255, 255, 255],
+  black: () => [0, 0, 0],
+  busy: (x, y) => [x & 2, y & 2, (x + y) & 4].map((bit) => (bit ? 255 : 0)),
+})) {
+  test(`class text has a contrast of 4.5 in every theme over a ${photoName} photo`, async ({ page }) => {
+    await openBuilder(page, { device: { screen: '1080x2400' } });
+    await choosePhoto(page, getColor);
+    await pressControl(page, 'Theme', 'radio');
+
+    for (const themeName of ['Glass', 'Flat', 'Mono', 'Pastel', 'Big text']) {
+      await pressControl(page, themeName, 'radio');
+      const png = await saveWallpaper(page);
+      const { textColor, region } = await measureCodingBlock(page);
+
+      const contrasts = listPixels(png, region).map((pixel) => getContrastRatio(pixel, textColor));
+      expect(Math.min(...contrasts), themeName).toBeGreaterThanOrEqual(4.5);
+    }
+  });
+}
+
+test('the theme and the photo survive a restart', async ({ page }) => {
+  await openBuilder(page);
+  await pressControl(page, 'Mono', 'radio');
+  await choosePhoto(page, getGreen);
+
+  await page.goto('/');
+  await pressControl(page, 'Make lock screen');
+
+  await expect(getControl(page, 'Mono', 'radio')).toBeChecked();
+  await expect(page.locator('image').first()).toBeVisible();
+  expect(getCoverage(await saveImage(page), { bottom: 0.3 }, isGreen)).toBe(1);
+});
+
+test('the timetable-only image has colour blocks on white, also in dark mode', async ({ page }) => {
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await openApp(page, { sample: 'school' });
+  await pressControl(page, 'Send');
+  await pressControl(page, /^Image/);
+
+  const png = await saveImage(page);
+
+  expect(getCoverage(png, { top: 0.98 }, isWhite)).toBe(1);
+  expect(getCoverage(png, { left: 0.15, top: 0.2, bottom: 0.8 }, isWhite)).toBeLessThan(0.3);
+});
