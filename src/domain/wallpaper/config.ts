@@ -8,7 +8,7 @@ export const GLASS_TYPES = ['frosted', 'clear'] as const;
 export const DEVICES = ['phone', 'tabletPortrait', 'tabletLandscape'] as const;
 
 /** The part of a lock screen between the clock and the buttons, in percent of its height from the top. */
-export const SAFE_AREA = { topPercent: 30, bottomPercent: 88 };
+const SAFE_AREA = { topPercent: 30, bottomPercent: 88 };
 
 export const CONFIG_RANGES = {
   strength: { min: 0, max: 100 },
@@ -59,7 +59,7 @@ export type CardEdges = Pick<WallpaperConfig, 'cardTopPercent' | 'cardBottomPerc
 const FROSTED_GLASS: MaterialConfig = { material: 'glass', glassType: 'frosted', strength: 60, detail: 20 };
 const FLAT_CARD: MaterialConfig = { ...FROSTED_GLASS, material: 'flat' };
 
-export const DEFAULT_MATERIALS: Record<ThemeName, MaterialConfig> = {
+const DEFAULT_MATERIALS: Record<ThemeName, MaterialConfig> = {
   glass: FROSTED_GLASS,
   flat: FLAT_CARD,
   mono: FLAT_CARD,

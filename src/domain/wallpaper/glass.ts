@@ -1,6 +1,7 @@
 import { getContrastRatio, mixColors } from '@/domain/color';
 
 import type { MaterialConfig } from './config';
+import { getGrainOpacity } from './grain';
 import { TRANSLUCENT_BLOCK } from './grid-style';
 import type { Theme } from './themes';
 
@@ -15,13 +16,14 @@ export type Glass = {
   reflectionOpacity: number;
 };
 
+const WHITE = '#FFFFFF';
 const BLUR_RADIUS_RANGE = { min: 2, max: 26 };
 /** The tint's opacity at strength 0, as a fraction of its opacity at strength 100. */
 const MIN_TINT_FRACTION = { frosted: 0.3, clear: 0.15 };
 const MAX_PHOTO_TINT_OPACITY = { frosted: 0.82, clear: 0.9 };
 const REFLECTION_OPACITY_RANGE = { min: 0.02, max: 0.16 };
-/** Above 4.5, to leave a margin for grain and the reflection. */
-const TARGET_CONTRAST = 5.2;
+/** Above 4.5, to leave a margin for each renderer's rounding. */
+const TARGET_CONTRAST = 4.7;
 const SCRIM_OPACITY_STEP = 0.02;
 
 function interpolate({ min, max }: { min: number; max: number }, percent: number): number {
@@ -43,12 +45,14 @@ export function getGlass(theme: Theme, { glassType, strength, detail }: Material
   const tintColor = hasPhoto ? theme.photoTintColor : theme.tint.color;
   const max = hasPhoto ? MAX_PHOTO_TINT_OPACITY[glassType] : theme.tint.maxOpacity;
   const tintOpacity = interpolate({ min: max * MIN_TINT_FRACTION[glassType], max }, strength);
-  const lightestColor = theme.lightestColor && (hasPhoto ? '#FFFFFF' : theme.lightestColor);
-  return {
-    blurRadius: glassType === 'frosted' ? interpolate(BLUR_RADIUS_RANGE, strength) : 0,
-    tintColor,
-    tintOpacity,
-    scrimOpacity: lightestColor ? findScrimOpacity(mixColors(lightestColor, tintColor, tintOpacity), tintColor) : 0,
-    reflectionOpacity: glassType === 'clear' ? interpolate(REFLECTION_OPACITY_RANGE, detail) : 0,
-  };
+  const reflectionOpacity = glassType === 'clear' ? interpolate(REFLECTION_OPACITY_RANGE, detail) : 0;
+
+  let scrimOpacity = 0;
+  if (theme.lightestColor) {
+    const tintedColor = mixColors(hasPhoto ? WHITE : theme.lightestColor, tintColor, tintOpacity);
+    const lightestCardColor = mixColors(tintedColor, WHITE, reflectionOpacity + getGrainOpacity(detail));
+    scrimOpacity = findScrimOpacity(lightestCardColor, tintColor);
+  }
+  const blurRadius = glassType === 'frosted' ? interpolate(BLUR_RADIUS_RANGE, strength) : 0;
+  return { blurRadius, tintColor, tintOpacity, scrimOpacity, reflectionOpacity };
 }

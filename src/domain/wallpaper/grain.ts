@@ -3,7 +3,7 @@ export const GRAIN_TILE_SIZE = 48;
 const SPECK_SIZE = 0.6;
 const SPECKS_PER_DETAIL_STEP = 12;
 const MIN_OPACITY = 0.02;
-const OPACITY_PER_DETAIL_STEP = 0.0014;
+const OPACITY_PER_DETAIL_STEP = 0.0018;
 // The Park-Miller generator.
 const RANDOM_MULTIPLIER = 48_271;
 const RANDOM_MODULUS = 2_147_483_647;

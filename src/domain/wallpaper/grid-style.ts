@@ -1,7 +1,7 @@
 import { getBlockTextColor, mixColors } from '@/domain/color';
 import type { Size } from '@/domain/layout/fit-text';
 
-export type BlockStyle = {
+type BlockStyle = {
   fill: string;
   fillOpacity: number;
   textColor: string;

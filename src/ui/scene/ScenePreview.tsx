@@ -32,7 +32,7 @@ export function ScenePreview({
   return (
     <View style={[styles.preview, { backgroundColor: colors.surface }]}>
       <View accessible role="img" aria-label={accessibleName} onLayout={handleLayout} style={styles.viewport}>
-        {scale > 0 && (
+        {viewSize.width > 0 && viewSize.height > 0 && (
           <View aria-hidden style={[styles.scene, viewSize, { borderRadius: cornerRadius * scale }]}>
             {renderScene(viewSize)}
           </View>
