@@ -1,0 +1,45 @@
+import { buildSession, buildTestSchedule } from '@test/support/builders';
+
+import { describeSavedWallpaper, isWallpaperOutdated } from '@/domain/wallpaper/edits';
+
+const WEEK_ROTATION = { anchorDate: '2027-03-08', pausesOverBreaks: false };
+
+function isOutdatedAfter(changes, theme = 'glass') {
+  const saved = describeSavedWallpaper(buildTestSchedule({ sessions: [buildSession()] }), null, theme);
+  return isWallpaperOutdated(saved, buildTestSchedule({ sessions: [buildSession()], ...changes }));
+}
+
+test.each([{ subject: 'Art' }, { location: 'Gym' }, { weekday: 2 }, { startMin: 600 }, { color: '#FF9A90' }])(
+  'a class changed to %j outdates the wallpaper',
+  (changes) => {
+    expect(isOutdatedAfter({ sessions: [buildSession(changes)] })).toBe(true);
+  },
+);
+
+test.each([{ teacher: 'Tutor' }, { note: 'Quiz' }, { excludedDates: ['2027-03-15'] }])(
+  'a class changed to %j leaves the wallpaper current',
+  (changes) => {
+    expect(isOutdatedAfter({ sessions: [buildSession(changes)] })).toBe(false);
+  },
+);
+
+test('a new term name outdates only Big text', () => {
+  expect(isOutdatedAfter({ name: 'Autumn' }, 'bigText')).toBe(true);
+  expect(isOutdatedAfter({ name: 'Autumn' }, 'glass')).toBe(false);
+});
+
+test('a new colour leaves Mono current', () => {
+  expect(isOutdatedAfter({ sessions: [buildSession({ color: '#FF9A90' })] }, 'mono')).toBe(false);
+});
+
+test('another timetable does not outdate the wallpaper', () => {
+  expect(isOutdatedAfter({ sessions: [buildSession(), buildSession({ timetableId: 'other' })] })).toBe(false);
+});
+
+test('a class added to week B leaves the wallpaper of week A current', () => {
+  const before = buildTestSchedule({ sessions: [buildSession()], weekRotation: WEEK_ROTATION });
+  const sessions = [buildSession(), buildSession({ weekday: 2, rotationWeek: 'B' })];
+  const after = buildTestSchedule({ sessions, weekRotation: WEEK_ROTATION });
+
+  expect(isWallpaperOutdated(describeSavedWallpaper(before, 'A', 'glass'), after)).toBe(false);
+});

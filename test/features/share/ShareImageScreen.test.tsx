@@ -1,0 +1,59 @@
+import { buildData, buildSession, buildTimetable } from '@test/support/builders';
+import { advanceTime, pressControl, renderApp } from '@test/support/render-app';
+import { exportScene, getCaptureView, listSceneTexts } from '@test/support/scene';
+import { act, screen } from '@testing-library/react-native';
+
+async function openImage(timetableFields = {}) {
+  const sessions = [buildSession({ teacher: 'Tutor', note: 'Quiz' })];
+  const app = await renderApp({ data: buildData({ timetables: [buildTimetable(timetableFields)], sessions }) });
+  await pressControl('Send');
+  await pressControl(/^Image/);
+  return app;
+}
+
+test('exports the name, periods, subjects, rooms and chosen week, and no teacher or note', async () => {
+  await openImage({
+    periods: [{ startMin: 540, durationMin: 50 }],
+    weekRotation: { anchorDate: '2027-03-08', pausesOverBreaks: false },
+  });
+
+  await pressControl('Week B', 'radio');
+  await pressControl('Save to Photos');
+
+  expect(listSceneTexts(getCaptureView()).join('|')).toBe('Spring|Mon|Tue|Wed|Thu|Fri|1|09:00|Math|Room 3|Week B');
+});
+
+test('confirms a save', async () => {
+  await openImage();
+
+  await exportScene();
+
+  expect(screen.getByText('Saved to Photos')).toBeOnTheScreen();
+});
+
+test('shares a PNG and deletes the temporary file', async () => {
+  const { adapters } = await openImage();
+
+  await exportScene('Share');
+
+  expect(adapters.shareSheet.shareFile).toHaveBeenCalledWith(expect.objectContaining({ mimeType: 'image/png' }));
+  expect(adapters.imageExporter.temporaryUris.size).toBe(0);
+});
+
+test('reports a failed share', async () => {
+  const { adapters } = await openImage();
+  adapters.shareSheet.shareFile.mockRejectedValue(new Error('no activity'));
+
+  await exportScene('Share');
+
+  expect(screen.getByText(/^Couldn't share image/)).toBeOnTheScreen();
+});
+
+test('has an empty state without classes', async () => {
+  const { store } = await openImage();
+
+  act(() => store.applyEdit((data) => ({ ...data, sessions: [] })));
+  await advanceTime();
+
+  expect(screen.getByText(/your week becomes a picture/)).toBeOnTheScreen();
+});
