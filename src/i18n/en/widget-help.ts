@@ -10,8 +10,8 @@ export const widgetHelp = {
       note: 'Widgets need iOS 17 or later.',
     },
     iosLock: {
-      step1: 'Touch and hold your Lock Screen, then tap Customise.',
-      step2: 'Tap the widget area, or the date above the clock.',
+      step1: 'Touch and hold your Lock Screen and tap Customise. If asked, choose Lock Screen.',
+      step2: 'Tap Add Widgets, or the date above the clock.',
       step3: 'Choose Weekglass, add a widget and tap Done.',
       note: 'Needs iOS 17 or later. Each widget has a compact form here, which iOS shows in one colour.',
     },
