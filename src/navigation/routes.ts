@@ -23,7 +23,8 @@ export type RouteParams = {
   LinkImport: { text: string };
   /** The content of a chosen file. `fileName` is null for cells pasted from a spreadsheet. */
   FileImport: { fileName: string | null; text: string };
-  ImportPreview: { source: 'link' | 'file'; draft: TimetableDraft; notices: ImportNotice[] };
+  /** The timetable that was read from a file. */
+  ImportPreview: { draft: TimetableDraft; notices: ImportNotice[] };
   Vacation: undefined;
   DaysOff: undefined;
   Settings: undefined;

@@ -41,7 +41,7 @@ function GridResult({ grid, fileName }: { grid: ParsedGrid; fileName: string | n
   const result = useMemo(() => createGridTimetable(grid, { fileName, defaultName }), [grid, fileName, defaultName]);
 
   useEffect(() => {
-    if (result.ok) navigation.replace('ImportPreview', { source: 'file', ...result.value });
+    if (result.ok) navigation.replace('ImportPreview', result.value);
   }, [result, navigation]);
 
   return result.ok ? <Screen header={<ScreenHeader />} /> : <GridFailure error={result.error} />;

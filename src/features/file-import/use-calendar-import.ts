@@ -27,7 +27,7 @@ export function useCalendarImport(fileName: string | null, text: string): Calend
         runInSlices(importCalendar(text, { fileName, defaultName, now: clock.getNow() }), {
           onProgress: (progress) => setPercent(Math.floor(progress * 100)),
           onComplete(result) {
-            if (result.ok) navigation.replace('ImportPreview', { source: 'file', ...result.value });
+            if (result.ok) navigation.replace('ImportPreview', result.value);
             else setError(result.error);
           },
           onError: () => setError({ code: 'failed' }),

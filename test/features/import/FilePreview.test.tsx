@@ -12,9 +12,7 @@ jest.mock('@/features/file-import/FileImportScreen', () => ({ FileImportScreen: 
 const DRAFT = buildDraft({ sessions: [buildSessionDraft(), buildSessionDraft({ subject: 'Art', weekday: 2 })] });
 
 async function openPreview(notices = []) {
-  FileImportScreen.mockReturnValue(
-    <ImportPreviewScreen route={{ params: { source: 'file', draft: DRAFT, notices } }} />,
-  );
+  FileImportScreen.mockReturnValue(<ImportPreviewScreen route={{ params: { draft: DRAFT, notices } }} />);
   const app = await renderApp();
   app.adapters.clipboard.text = 'Mon\tTue';
   await pressControl('Import a timetable');
