@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAdapters } from '@/platform/adapters-context';
 import { RADII } from '@/ui/theme/tokens';
 import { useColors } from '@/ui/theme/use-colors';
 
@@ -13,6 +14,8 @@ const TIMER_WIDTH = 102;
 
 export function NextClassWidget({ preview: { entry, timetable, timer } }: PreviewProps): ReactElement {
   const colors = useColors();
+  // An Android widget cannot animate a bar, so it prints the time that the countdown runs to.
+  const hasProgressBar = useAdapters().deviceInfo.platform === 'ios';
   return (
     <>
       <View style={styles.group}>
@@ -38,7 +41,12 @@ export function NextClassWidget({ preview: { entry, timetable, timer } }: Previe
           />
           {timer?.suffix ? <WidgetText size={13}>{timer.suffix.trim()}</WidgetText> : null}
         </View>
-        {timer && (
+        {timer && !hasProgressBar && (
+          <WidgetText isBold size={11.5} color="accent">
+            {entry.timeText}
+          </WidgetText>
+        )}
+        {timer && hasProgressBar && (
           <View style={[styles.bar, styles.track, { backgroundColor: colors.line }]}>
             <View style={[styles.bar, { width: `${timer.progress * 100}%`, backgroundColor: colors.accent }]} />
           </View>
