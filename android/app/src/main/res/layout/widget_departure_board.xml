@@ -17,14 +17,14 @@
             android:id="@+id/subject_heading"
             style="@style/BoardText.Caption"
             android:layout_width="0dp"
-            android:layout_weight="5"
+            android:layout_weight="3"
             android:layout_marginStart="10dp" />
 
         <TextView
             android:id="@+id/location_heading"
             style="@style/BoardText.Caption"
             android:layout_width="0dp"
-            android:layout_weight="3"
+            android:layout_weight="2"
             android:layout_marginStart="10dp" />
 
         <TextView

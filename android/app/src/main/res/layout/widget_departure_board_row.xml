@@ -25,7 +25,7 @@
             android:id="@+id/subject"
             style="@style/BoardText"
             android:layout_width="0dp"
-            android:layout_weight="5"
+            android:layout_weight="3"
             android:layout_marginStart="10dp"
             android:textAllCaps="true"
             android:textColor="@color/board_text" />
@@ -34,7 +34,7 @@
             android:id="@+id/location"
             style="@style/BoardText"
             android:layout_width="0dp"
-            android:layout_weight="3"
+            android:layout_weight="2"
             android:layout_marginStart="10dp" />
 
         <TextView
