@@ -1,11 +1,7 @@
 // Writes the images of the Android widget picker, in each language and theme, from the app's widget help page.
-import { chromium } from '@playwright/test';
-import { createServer } from 'vite';
-
-import { findChromium } from './find-chromium.js';
+import { runWithPreview } from './preview-session.mjs';
 
 const RESOURCE_DIRECTORY = 'android/app/src/main/res';
-const SAMPLE_TIME = '2027-03-10T11:32';
 
 /** The resource name of each key of `widgetHelp.catalog`. */
 const RESOURCE_NAMES = {
@@ -32,22 +28,15 @@ const CAPTURE_STYLE = `
   [data-capture] { position: fixed !important; top: 0; left: 0; visibility: visible; }
 `;
 
-async function openWidgetHelp(page, url, translations) {
-  await page.addInitScript((time) => {
-    const clockOffsetMs = new Date(time).getTime() - Date.now();
-    globalThis.localStorage.setItem('dev.device', JSON.stringify({ platform: 'android', clockOffsetMs }));
-  }, SAMPLE_TIME);
-  await page.goto(`${url}?sample=school`);
+async function openWidgetHelp(page, translations) {
   await page.getByRole('button', { name: translations.home.settings, exact: true }).click();
   await page.getByRole('button', { name: new RegExp(`^${translations.widgetHelp.title}`) }).click();
 }
 
-async function writePreviews(browser, server, { directoryName, language, colorScheme }) {
+async function writePreviews({ server, openSample }, { directoryName, language, colorScheme }) {
   const { [language]: translations } = await server.ssrLoadModule(`/src/i18n/${language}/index.ts`);
-  const viewport = { width: 393, height: 852 };
-  const page = await browser.newPage({ viewport, deviceScaleFactor: 2, hasTouch: true, locale: language, colorScheme });
-  page.setDefaultTimeout(120_000);
-  await openWidgetHelp(page, server.resolvedUrls.local[0], translations);
+  const page = await openSample('school', { platform: 'android', locale: language, colorScheme });
+  await openWidgetHelp(page, translations);
   for (const [kind, resourceName] of Object.entries(RESOURCE_NAMES)) {
     const picture = page.locator(`[aria-label^="${translations.widgetHelp.catalog[kind].name}:"]`).last();
     const widget = picture.locator('> * > *');
@@ -59,12 +48,6 @@ async function writePreviews(browser, server, { directoryName, language, colorSc
   await page.close();
 }
 
-const server = await createServer({ configFile: 'dev/vite.config.mts', logLevel: 'warn', server: { port: 0 } });
-await server.listen();
-const browser = await chromium.launch({ executablePath: findChromium() });
-try {
-  for (const variant of VARIANTS) await writePreviews(browser, server, variant);
-} finally {
-  await browser.close();
-  await server.close();
-}
+await runWithPreview(async (session) => {
+  for (const variant of VARIANTS) await writePreviews(session, variant);
+});
