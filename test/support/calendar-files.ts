@@ -39,9 +39,10 @@ export function buildCalendar(...components) {
   return ['BEGIN:VCALENDAR', 'VERSION:2.0', ...components.flat(), 'END:VCALENDAR', ''].join('\r\n');
 }
 
-export function importText(text, today = TERM_START) {
+export function importText(text, today = TERM_START, zoneId = null) {
   const steps = importCalendar(text, {
     now: new Date(`${today}T07:00`),
+    zoneId,
     fileName: 'term.ics',
     defaultName: 'Imported',
   });

@@ -4,7 +4,7 @@ export function isCalendarText(text: string): boolean {
   return /^\s*BEGIN:VCALENDAR/im.test(text.slice(0, MARKER_SEARCH_LENGTH));
 }
 
-/** A download that was interrupted lacks the last line. */
+/** An interrupted download ends within an event. A file that lacks only its last line has all of its events. */
 export function isCalendarComplete(text: string): boolean {
-  return /END:VCALENDAR/i.test(text.trimEnd().slice(-MARKER_SEARCH_LENGTH));
+  return /END:VCALENDAR|END:VEVENT$/i.test(text.trimEnd().slice(-MARKER_SEARCH_LENGTH));
 }

@@ -4,6 +4,7 @@ import type { AddNotice, NoticeReason } from '@/domain/file-import/notice-list';
 import { normalizeSubject } from '@/domain/subjects';
 import { MINUTES_PER_DAY } from '@/domain/time';
 
+import type { CalendarTime } from './calendar-time';
 import { getDayOfMinute, getWeekdayOfDay, getWeekOfDay } from './epoch';
 import { type EventTimes, expandEvent, hasSupportedDates } from './event-times';
 import type { CalendarEvent } from './events';
@@ -11,7 +12,9 @@ import { groupByKey } from './group-by-key';
 import type { Calendar } from './read-calendar';
 import { type Series, sortAscending } from './series';
 import type { Steps } from './steps';
-import { createZoneConverter } from './zone-converter';
+
+/** `zoneId` is the zone of the timetable, or null for the device's zone. */
+type SeriesOptions = { today: number; zoneId: string | null; addNotice: AddNotice };
 
 const MAX_OCCURRENCE_COUNT = 500_000;
 
@@ -62,36 +65,40 @@ function addOccurrences(
 }
 
 /** Expands the events and groups their occurrences. Returns null past `MAX_OCCURRENCE_COUNT`. */
-export function* collectSeries(calendar: Calendar, today: number, addNotice: AddNotice): Steps<Series[] | null> {
-  const converter = createZoneConverter(calendar.zoneDefinitions);
-  const replacements = calendar.events.filter(({ replacedTime }) => replacedTime !== null);
-  const context = { today, converter, replacementsByUid: groupByKey(replacements, ({ uid }) => uid) };
-  const recurringEvents = calendar.events.filter(
-    ({ uid, replacedTime }) => !replacedTime && context.replacementsByUid.has(uid),
-  );
+export function* collectSeries(
+  { events, convertMinute }: Calendar,
+  { today, zoneId, addNotice }: SeriesOptions,
+): Steps<Series[] | null> {
+  const replacements = events.filter(({ replacedTime }) => replacedTime !== null);
+  const replacementsByUid = groupByKey(replacements, ({ uid }) => uid);
+  const recurringEvents = events.filter(({ uid, replacedTime }) => !replacedTime && replacementsByUid.has(uid));
   const recurringTitlesByUid = new Map(recurringEvents.map(({ uid, title }) => [uid, title]));
+  const context = { today, zoneId, convertMinute, replacementsByUid };
   const seriesByKey = new Map<string, Series>();
   let occurrenceCount = 0;
 
-  for (const [index, event] of calendar.events.entries()) {
-    yield index / calendar.events.length;
-    const { start, end } = event;
+  for (const [index, event] of events.entries()) {
+    yield index / events.length;
+    const { start, end, replacedTime } = event;
+    const countMinutesFromStart = (time: CalendarTime): number =>
+      convertMinute(time.minute, time.zoneId, start.zoneId) - start.minute;
+    const recurringTitle = recurringTitlesByUid.get(event.uid) ?? '';
     const omissionReason = findOmissionReason(event);
-    const durationMin = omissionReason ? 0 : converter.convertToZone(end, start.zoneId) - start.minute;
+    const durationMin = omissionReason ? 0 : countMinutesFromStart(end);
     const reason = omissionReason ?? findDurationProblem(event, durationMin);
     if (reason) {
-      addNotice(reason, event.title);
+      addNotice(reason, event.title || recurringTitle);
       continue;
     }
 
     const { startMinutes, isOpenEnded } = expandEvent(event, context);
-    if (startMinutes.length === 0 && !context.replacementsByUid.has(event.uid)) addNotice('notWeekly', event.title);
+    if (startMinutes.length === 0 && !replacementsByUid.has(event.uid)) addNotice('notWeekly', event.title);
     occurrenceCount += startMinutes.length;
     if (occurrenceCount > MAX_OCCURRENCE_COUNT) return null;
 
     // An occurrence that was renamed but not moved, such as "Maths (test)", still belongs to its class.
-    const isUnmoved = event.replacedTime && converter.convertToZone(event.replacedTime, start.zoneId) === start.minute;
-    const title = normalizeLine((isUnmoved && recurringTitlesByUid.get(event.uid)) || event.title);
+    const isUnmoved = replacedTime && countMinutesFromStart(replacedTime) === 0;
+    const title = normalizeLine((isUnmoved && recurringTitle) || event.title);
     addOccurrences(seriesByKey, event, { title, durationMin, startMinutes, isOpenEnded });
   }
 

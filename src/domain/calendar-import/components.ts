@@ -1,7 +1,8 @@
+import { decodeHTMLStrict } from 'entities/decode';
 import ICAL from 'ical.js';
 
 /** The lines from a `BEGIN:<name>` to the next component boundary. `endIndex` is their end in the file. */
-export type ComponentText = { name: string; text: string; endIndex: number };
+type ComponentText = { name: string; text: string; endIndex: number };
 
 /** A property in jCal (RFC 7265) form. */
 export type Property = [name: string, parameters: { tzid?: string }, valueType: string, ...values: unknown[]];
@@ -29,15 +30,18 @@ export function createLinePattern(names: readonly string[]): RegExp {
   return new RegExp(`^(?:${names.join('|')})[;:].*`, 'gim');
 }
 
-/** Leaves dates and times as written: ical.js converts them by position, which drops a `Z` after milliseconds. */
+const VALUE_TYPES = ICAL.design.icalendar.value;
 const DESIGN_SET = {
   ...ICAL.design.icalendar,
   value: {
-    ...ICAL.design.icalendar.value,
+    ...VALUE_TYPES,
+    // Dates and times stay as written: ical.js converts them by position, which drops a `Z` after milliseconds.
     date: {},
     'date-time': {},
     period: {},
-    unknown: ICAL.design.icalendar.value.text,
+    // ical.js rejects lower case, spaces and a trailing comma, as in `BYDAY=Mo, We,`.
+    recur: { fromICAL: (rule: string) => VALUE_TYPES.recur.fromICAL(rule.toUpperCase().replace(/ |,(?=;|$)/g, '')) },
+    unknown: VALUE_TYPES.text,
   },
 };
 
@@ -46,4 +50,13 @@ export function parseProperties(componentText: string, linePattern: RegExp): Pro
   // An alarm has its own SUMMARY, DESCRIPTION and DURATION.
   const text = unfoldLines(componentText).replace(/^BEGIN:VALARM[^]*?(?:^END:VALARM|(?![^]))/gim, '');
   return (text.match(linePattern) ?? []).map((line) => ICAL.parse.property(line.trimEnd(), DESIGN_SET));
+}
+
+/** Returns the text of the first property that has one of `names`, or an empty string. */
+export function findPropertyText(componentText: string, names: readonly string[]): string {
+  try {
+    return decodeHTMLStrict(String(parseProperties(componentText, createLinePattern(names))[0]?.[3] ?? '')).trim();
+  } catch {
+    return '';
+  }
 }

@@ -1,19 +1,21 @@
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/domain/time';
 
 import { type CalendarTime, UTC_ZONE_ID } from './calendar-time';
-import { convertDateToDay, getDayOfMinute } from './epoch';
+import { convertDateToDay, getDayOfMinute, getWeekdayOfDay } from './epoch';
 import type { CalendarEvent } from './events';
 import { listRuleDays, type RecurrenceRule } from './recurrence';
-import type { ZoneConverter } from './zone-converter';
+import type { ConvertMinute } from './zone-converter';
 
 type ExpansionContext = {
   today: number;
-  converter: ZoneConverter;
+  /** The zone of the timetable. Null is the device's zone. */
+  zoneId: string | null;
+  convertMinute: ConvertMinute;
   /** The events that have a RECURRENCE-ID. */
   replacementsByUid: ReadonlyMap<string, CalendarEvent[]>;
 };
 
-/** `startMinutes` are on the device's clock. An open-ended event continues after the last of them. */
+/** `startMinutes` are in the zone of the timetable. An open-ended event continues after the last of them. */
 export type EventTimes = { startMinutes: number[]; isOpenEnded: boolean };
 
 /** How far after today, or after its start if that is later, a rule is expanded. */
@@ -34,10 +36,19 @@ function getRuleMinuteOfDay({ hour, minute }: RecurrenceRule, startMin: number):
   return (hour ?? Math.floor(startMin / MINUTES_PER_HOUR)) * MINUTES_PER_HOUR + (minute ?? startMin % MINUTES_PER_HOUR);
 }
 
+/**
+ * Some exporters convert DTSTART to UTC but leave the school's weekdays in BYDAY. Returns the days by which those
+ * weekdays are ahead of UTC, or 0 for a correct rule.
+ */
+function findWeekdayOffset({ weekdays }: RecurrenceRule, utcStartDay: number, localStartDay: number): number {
+  const isInRule = (day: number): boolean => weekdays.includes(getWeekdayOfDay(day));
+  return isInRule(localStartDay) && !isInRule(utcStartDay) ? localStartDay - utcStartDay : 0;
+}
+
 /** DTSTART is an occurrence only if a rule yields it, because registrars set it to the first day of term. */
 export function expandEvent(
   event: CalendarEvent,
-  { today, converter, replacementsByUid }: ExpansionContext,
+  { today, zoneId, convertMinute, replacementsByUid }: ExpansionContext,
 ): EventTimes {
   const { start, rules, addedTimes, excludedTimes } = event;
   const startDay = getDayOfMinute(start.minute);
@@ -47,7 +58,8 @@ export function expandEvent(
   function convertToEventZone(time: CalendarTime): number {
     if (time.isDate) return time.minute + startMin;
     // The offset of a far date, such as UNTIL=99991231, is irrelevant and slow to compute.
-    return isSupportedDay(getDayOfMinute(time.minute)) ? converter.convertToZone(time, start.zoneId) : time.minute;
+    if (!isSupportedDay(getDayOfMinute(time.minute))) return time.minute;
+    return convertMinute(time.minute, time.zoneId, start.zoneId);
   }
 
   const replacements = event.replacedTime ? [] : (replacementsByUid.get(event.uid) ?? []);
@@ -58,21 +70,24 @@ export function expandEvent(
   const startMinutes = (rules.length === 0 ? [start, ...addedTimes] : addedTimes)
     .map(convertToEventZone)
     .filter((minute) => isSupportedDay(getDayOfMinute(minute)) && !excludedDays.has(getDayOfMinute(minute)))
-    .map((minute) => converter.convertToDevice(minute, start.zoneId));
+    .map((minute) => convertMinute(minute, start.zoneId, zoneId));
 
   let isOpenEnded = false;
   for (const rule of rules) {
+    const isUtc = start.zoneId === UTC_ZONE_ID;
+    const startShift = convertMinute(start.minute, start.zoneId, zoneId) - start.minute;
+    const dayOffset = isUtc ? findWeekdayOffset(rule, startDay, getDayOfMinute(start.minute + startShift)) : 0;
     const minuteOfDay = getRuleMinuteOfDay(rule, startMin);
     const untilDay = rule.until ? getDayOfMinute(convertToEventZone(rule.until) - minuteOfDay) : Infinity;
-    const days = listRuleDays(rule, startDay, Math.min(untilDay, horizonDay));
-    isOpenEnded ||= untilDay > horizonDay && days.length < rule.count;
-    // A rule in UTC would move by an hour at a clock change, whereas the class keeps its time.
-    const fixedShift =
-      start.zoneId === UTC_ZONE_ID ? converter.convertToDevice(start.minute, UTC_ZONE_ID) - start.minute : null;
-    for (const day of days) {
+    const ruleDays = listRuleDays(rule, startDay + dayOffset, Math.min(untilDay, horizonDay) + dayOffset);
+    isOpenEnded ||= untilDay > horizonDay && ruleDays.length < rule.count;
+
+    for (const ruleDay of ruleDays) {
+      const day = ruleDay - dayOffset;
       if (excludedDays.has(day)) continue;
       const minute = day * MINUTES_PER_DAY + minuteOfDay;
-      startMinutes.push(fixedShift === null ? converter.convertToDevice(minute, start.zoneId) : minute + fixedShift);
+      // A rule in UTC would move by an hour at a clock change, whereas the class keeps its time.
+      startMinutes.push(isUtc ? minute + startShift : convertMinute(minute, start.zoneId, zoneId));
     }
   }
   return { startMinutes, isOpenEnded };

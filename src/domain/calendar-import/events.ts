@@ -28,20 +28,10 @@ export type CalendarEvent = {
   exportedFields: ExportedFields | null;
 };
 
-const TITLE_LINE_PATTERN = createLinePattern(['summary', 'x-wr-calname', 'name']);
 const EVENT_LINE_PATTERN = createLinePattern([
   ...['uid', 'summary', 'location', 'description', 'status', 'x-weekglass-[a-z]+'],
   ...['dtstart', 'dtend', 'duration', 'rrule', 'rdate', 'exdate', 'recurrence-id'],
 ]);
-
-/** Returns the title of an event or a calendar, or an empty string. */
-export function parseTitle(componentText: string): string {
-  try {
-    return decodeHTMLStrict(String(parseProperties(componentText, TITLE_LINE_PATTERN)[0]?.[3] ?? ''));
-  } catch {
-    return '';
-  }
-}
 
 function parseTimes(properties: readonly Property[] | undefined): CalendarTime[] {
   if (!properties) return [];
@@ -61,7 +51,9 @@ function addDuration(start: CalendarTime, duration: string): CalendarTime {
 
 function createEvent(properties: ReadonlyMap<string, Property[]>): CalendarEvent | null {
   const getValue = (name: string): string => String(properties.get(name)?.[0]?.[3] ?? '').trim();
-  const start = parseTimes(properties.get('dtstart')).at(-1);
+  const replacedTime = parseTimes(properties.get('recurrence-id'))[0] ?? null;
+  // The cancellation of one occurrence needs no DTSTART.
+  const start = parseTimes(properties.get('dtstart')).at(-1) ?? replacedTime;
   if (!start) return null;
 
   const exportedWeek = getValue('x-weekglass-week');
@@ -78,7 +70,7 @@ function createEvent(properties: ReadonlyMap<string, Property[]>): CalendarEvent
     rules: (properties.get('rrule') ?? []).flatMap((property) => parseRule(property[3]) ?? []),
     addedTimes: parseTimes(properties.get('rdate')),
     excludedTimes: parseTimes(properties.get('exdate')),
-    replacedTime: parseTimes(properties.get('recurrence-id'))[0] ?? null,
+    replacedTime,
     exportedFields: exportedWeek
       ? {
           rotationWeek: ROTATION_WEEKS.find((letter) => letter === exportedWeek) ?? null,

@@ -1,32 +1,40 @@
 import type { AddNotice } from '@/domain/file-import/notice-list';
 
-import { splitComponents, unfoldLines } from './components';
-import { type CalendarEvent, parseEvent, parseTitle } from './events';
+import { findPropertyText, splitComponents } from './components';
+import { type CalendarEvent, parseEvent } from './events';
 import type { Steps } from './steps';
+import { type ConvertMinute, createZoneConverter } from './zone-converter';
 
-export type Calendar = { title: string; events: CalendarEvent[]; zoneDefinitions: Map<string, string> };
+export type Calendar = {
+  title: string;
+  /** The zone in which the file's UTC times are meant to be shown, or an empty string. */
+  defaultZoneId: string;
+  events: CalendarEvent[];
+  convertMinute: ConvertMinute;
+};
 
 /** One component is one step, so this bounds the time of a step. */
 const MAX_COMPONENT_LENGTH = 128 * 1024;
 
-function findZoneId(definition: string): string {
-  const zoneId = /^TZID:(.*)/im.exec(unfoldLines(definition))?.[1] ?? '';
-  return zoneId.replaceAll('\\', '').trim();
-}
-
 /** Reads every VCALENDAR in `fileText` as one calendar. */
 export function* readCalendar(fileText: string, addNotice: AddNotice): Steps<Calendar> {
-  const calendar: Calendar = { title: '', events: [], zoneDefinitions: new Map() };
+  let title = '';
+  let defaultZoneId = '';
+  const events: CalendarEvent[] = [];
+  const zoneDefinitions = new Map<string, string>();
   for (const component of splitComponents(fileText)) {
     const text = component.text.slice(0, MAX_COMPONENT_LENGTH);
-    if (component.name === 'VCALENDAR') calendar.title ||= parseTitle(text);
-    if (component.name === 'VTIMEZONE') calendar.zoneDefinitions.set(findZoneId(text), text);
-    if (component.name === 'VEVENT') {
+    if (component.name === 'VCALENDAR') {
+      title ||= findPropertyText(text, ['x-wr-calname', 'name']);
+      defaultZoneId ||= findPropertyText(text, ['x-wr-timezone']);
+    } else if (component.name === 'VTIMEZONE') {
+      zoneDefinitions.set(findPropertyText(text, ['tzid']), text);
+    } else {
       const event = text.length === component.text.length ? parseEvent(text) : null;
-      if (event) calendar.events.push(event);
-      else addNotice('unreadable', parseTitle(text));
+      if (event) events.push(event);
+      else addNotice('unreadable', findPropertyText(text, ['summary']));
     }
     yield component.endIndex / fileText.length;
   }
-  return calendar;
+  return { title, defaultZoneId, events, convertMinute: createZoneConverter(zoneDefinitions) };
 }

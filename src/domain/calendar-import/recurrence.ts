@@ -1,7 +1,7 @@
-import { DAYS_PER_WEEK, splitDate } from '@/domain/date';
+import { DAYS_PER_WEEK } from '@/domain/date';
 
 import { type CalendarTime, parseCalendarTime } from './calendar-time';
-import { convertDayToDate, getWeekdayOfDay } from './epoch';
+import { getWeekdayOfDay } from './epoch';
 
 export type RecurrenceRule = {
   /** Null for a rule that cannot describe a weekly class, such as a monthly or an hourly one. */
@@ -9,9 +9,8 @@ export type RecurrenceRule = {
   interval: number;
   count: number;
   until: CalendarTime | null;
-  /** ISO weekday numbers. An empty array, here and in `months`, is no restriction. */
+  /** ISO weekday numbers. An empty array is no restriction. */
   weekdays: number[];
-  months: number[];
   firstWeekday: number;
   hour: number | null;
   minute: number | null;
@@ -19,16 +18,16 @@ export type RecurrenceRule = {
 
 /** A `recur` value as ical.js parses it. `wkst` is 1 for Sunday. */
 type RuleParts = { freq?: string; interval?: number; count?: number; until?: string; wkst?: number } & Partial<
-  Record<'byday', string | string[]> & Record<'bymonth' | 'byhour' | 'byminute', number | number[]>
+  Record<'byday', string | string[]> & Record<'byhour' | 'byminute', number | number[]>
 >;
 
 const WEEKDAY_CODES = ['MO', 'TU', 'WE', 'TH', 'FR', 'SA', 'SU'];
-const IRREGULAR_PARTS = ['bymonthday', 'byyearday', 'byweekno', 'bysetpos'];
+const IRREGULAR_PARTS = ['bymonth', 'bymonthday', 'byyearday', 'byweekno', 'bysetpos'];
 
 /** Returns null for an empty RRULE. */
 export function parseRule(value: unknown): RecurrenceRule | null {
   const parts = value as RuleParts;
-  const { freq, byday = [], bymonth = [], byhour = [], byminute = [], wkst = 2 } = parts;
+  const { freq, byday = [], byhour = [], byminute = [], wkst = 2 } = parts;
   if (freq === undefined) return null;
   const hours = [byhour].flat();
   const minutes = [byminute].flat();
@@ -39,7 +38,6 @@ export function parseRule(value: unknown): RecurrenceRule | null {
     count: parts.count ?? Infinity,
     until: parts.until === undefined ? null : parseCalendarTime(parts.until, null, Math.floor),
     weekdays: [byday].flat().map((code) => WEEKDAY_CODES.indexOf(code.slice(-2)) + 1),
-    months: [bymonth].flat(),
     firstWeekday: wkst - 1 || DAYS_PER_WEEK,
     hour: hours[0] ?? null,
     minute: minutes[0] ?? null,
@@ -58,10 +56,10 @@ function listFirstPeriodDays({ frequency, weekdays, firstWeekday }: RecurrenceRu
 
 /**
  * Returns the days of `rule` from `startDay` to `lastDay` inclusive. The iterator of ical.js cannot be used here: for a
- * rule without instances, such as 30 February, one call to it never returns.
+ * rule without instances, such as `FREQ=DAILY;INTERVAL=7;BYDAY=TU` from a Monday, one call to it never returns.
  */
 export function listRuleDays(rule: RecurrenceRule, startDay: number, lastDay: number): number[] {
-  const { frequency, interval, count, weekdays, months } = rule;
+  const { frequency, interval, count, weekdays } = rule;
   const firstPeriodDays = listFirstPeriodDays(rule, startDay);
   const hasWeekdayFilter = frequency === 'DAILY' && weekdays.length > 0;
   const days: number[] = [];
@@ -70,7 +68,6 @@ export function listRuleDays(rule: RecurrenceRule, startDay: number, lastDay: nu
       const day = firstDay + offset;
       if (day > lastDay || days.length >= count) return days;
       if (hasWeekdayFilter && !weekdays.includes(getWeekdayOfDay(day))) continue;
-      if (months.length > 0 && !months.includes(splitDate(convertDayToDate(day)).month)) continue;
       if (day >= startDay) days.push(day);
     }
   }

@@ -1,4 +1,4 @@
-import type { ClassCandidate } from '@/domain/file-import/imported-timetable';
+import type { ClassCandidate } from '@/domain/file-import/class-candidate';
 import type { AddNotice } from '@/domain/file-import/notice-list';
 import type { TimetableDraft } from '@/domain/timetable-draft';
 

@@ -5,7 +5,7 @@ import type { RotationWeek, WeekRotation } from '@/domain/schemas';
 import { convertDayToDate, getDayInWeek } from './epoch';
 import { getWeekLetter, type WeekBlock } from './week-letters';
 
-export type TermDates = {
+type TermDates = {
   weekRotation: WeekRotation | null;
   excludedDateRanges: DateRange[];
   /** The weeks from `fromWeek` to the last class that are not days off. */

@@ -6,7 +6,7 @@ import { type ClassSeries, listActiveWeeks } from './series';
 /** Consecutive weeks with classes. Letters alternate within a block, starting with `firstLetter`. */
 export type WeekBlock = { firstWeek: number; lastWeek: number; firstLetter: RotationWeek };
 
-export type WeekLetters = { blocks: WeekBlock[]; getClassLetter: (series: ClassSeries) => RotationWeek | null };
+type WeekLetters = { blocks: WeekBlock[]; getClassLetter: (series: ClassSeries) => RotationWeek | null };
 
 /** Continues the alternation of `block` to `week`. */
 export function getWeekLetter({ firstWeek, firstLetter }: WeekBlock, week: number): RotationWeek {

@@ -1,15 +1,13 @@
 import { MINUTES_PER_DAY } from '@/domain/time';
 
-import type { CalendarTime } from './calendar-time';
 import { MILLISECONDS_PER_MINUTE } from './epoch';
 import { findZoneOffsets } from './zone-offsets';
 
-export type ZoneConverter = {
-  /** Returns the device's wall-clock minute at the instant when the clocks of `zoneId` show `minute`. */
-  convertToDevice: (minute: number, zoneId: string | null) => number;
-  /** Returns the wall-clock minute of `time` in `zoneId`. A floating time is the same in every zone. */
-  convertToZone: (time: CalendarTime, zoneId: string | null) => number;
-};
+/**
+ * Returns the wall-clock minute in `toZoneId` at the instant when the clocks of `fromZoneId` show `minute`. A null
+ * `fromZoneId` is a floating time, which is the same in every zone. A null `toZoneId` is the device's zone.
+ */
+export type ConvertMinute = (minute: number, fromZoneId: string | null, toZoneId: string | null) => number;
 
 /** Returns the minutes by which the device's clock is ahead of a zone's clock that shows `minute`. */
 type GetShift = (minute: number) => number;
@@ -37,11 +35,10 @@ function createShiftGetter(zoneId: string, definition: string | undefined): GetS
 }
 
 /** `zoneDefinitions` maps each TZID to the content of its VTIMEZONE. */
-export function createZoneConverter(zoneDefinitions: ReadonlyMap<string, string>): ZoneConverter {
+export function createZoneConverter(zoneDefinitions: ReadonlyMap<string, string>): ConvertMinute {
   const shiftGetters = new Map<string, GetShift>();
 
-  function getShift(minute: number, zoneId: string | null): number {
-    if (zoneId === null) return 0;
+  function getShift(minute: number, zoneId: string): number {
     let getZoneShift = shiftGetters.get(zoneId);
     if (!getZoneShift) {
       getZoneShift = createShiftGetter(zoneId, zoneDefinitions.get(zoneId));
@@ -50,13 +47,11 @@ export function createZoneConverter(zoneDefinitions: ReadonlyMap<string, string>
     return getZoneShift(minute);
   }
 
-  return {
-    convertToDevice: (minute, zoneId) => minute + getShift(minute, zoneId),
-    convertToZone(time, zoneId) {
-      if (time.zoneId === null || time.zoneId === zoneId) return time.minute;
-      const deviceMinute = time.minute + getShift(time.minute, time.zoneId);
-      const estimatedMinute = deviceMinute - getShift(deviceMinute, zoneId);
-      return deviceMinute - getShift(estimatedMinute, zoneId);
-    },
+  return (minute, fromZoneId, toZoneId) => {
+    if (fromZoneId === null || fromZoneId === toZoneId) return minute;
+    const deviceMinute = minute + getShift(minute, fromZoneId);
+    if (toZoneId === null) return deviceMinute;
+    const estimatedMinute = deviceMinute - getShift(deviceMinute, toZoneId);
+    return deviceMinute - getShift(estimatedMinute, toZoneId);
   };
 }

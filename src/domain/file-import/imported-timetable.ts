@@ -1,4 +1,5 @@
 import { CLASS_COLORS, CLASS_PALETTE } from '@/domain/color';
+import type { Weekday } from '@/domain/date';
 import { MAX_NAME_LENGTH, MAX_SESSION_COUNT } from '@/domain/limits';
 import { findOverlappingSession } from '@/domain/overlap';
 import type { Result } from '@/domain/result';
@@ -14,9 +15,7 @@ import {
   TEXT_FIELDS,
 } from './class-candidate';
 import { normalizeLine, shortenText } from './import-text';
-import { createNoticeList } from './notice-list';
-
-export type { ClassCandidate };
+import type { NoticeList } from './notice-list';
 
 export type ImportedTimetable = { draft: TimetableDraft; notices: ImportNotice[] };
 
@@ -29,8 +28,6 @@ type FileContent = NameSources &
   Partial<Pick<TimetableDraft, 'periods' | 'weekRotation' | 'excludedDateRanges'>> & {
     /** Of two candidates that overlap, the earlier one in this array is kept. */
     candidates: readonly ClassCandidate[];
-    /** The entries that the parser has already left out. */
-    notices?: readonly ImportNotice[];
   };
 
 function chooseName({ title, fileName, defaultName }: NameSources): string {
@@ -50,12 +47,16 @@ function createColorPicker(): (subject: string) => string {
   };
 }
 
-/** Returns a draft that satisfies `timetableDraftSchema`, and a notice for everything that it omits or shortens. */
-export function createImportedTimetable(content: FileContent): Result<ImportedTimetable, ImportedTimetableError> {
-  const { title, fileName, defaultName, candidates, notices: parserNotices = [], ...timetableFields } = content;
-  const { notices, addNotice, addOverlap } = createNoticeList();
+/** Returns a draft that satisfies `timetableDraftSchema`, and adds a notice for everything that it omits or shortens. */
+export function createImportedTimetable(
+  content: FileContent,
+  { notices, addNotice, addOverlap }: NoticeList,
+): Result<ImportedTimetable, ImportedTimetableError> {
+  const { title, fileName, defaultName, candidates, ...timetableFields } = content;
   const getSubjectColor = createColorPicker();
   const sessions: SessionDraft[] = [];
+  // An overlap search in all of `sessions` would make the import quadratic in the class count.
+  const sessionsByWeekday = new Map<Weekday, SessionDraft[]>();
   const candidateKeys = new Set<string>();
 
   for (const rawCandidate of candidates) {
@@ -79,14 +80,19 @@ export function createImportedTimetable(content: FileContent): Result<ImportedTi
     for (const field of TEXT_FIELDS) {
       if (session[field] !== candidate[field]) addNotice('textShortened', candidate[field]);
     }
-    if (findOverlappingSession(session, sessions)) addOverlap(session);
-    else sessions.push(session);
+    const weekdaySessions = sessionsByWeekday.get(session.weekday) ?? [];
+    if (findOverlappingSession(session, weekdaySessions)) {
+      addOverlap(session);
+      continue;
+    }
+    sessions.push(session);
+    sessionsByWeekday.set(session.weekday, [...weekdaySessions, session]);
   }
-  if (sessions.length === 0) return { ok: false, error: { code: 'noClasses', notices: parserNotices.concat(notices) } };
+  if (sessions.length === 0) return { ok: false, error: { code: 'noClasses', notices } };
 
   const fullName = chooseName({ title, fileName, defaultName });
   const name = shortenText(fullName, MAX_NAME_LENGTH);
   if (name !== fullName) addNotice('textShortened', fullName);
   const draft = { ...createEmptyDraft(name), ...timetableFields, sessions };
-  return { ok: true, value: { draft, notices: parserNotices.concat(notices) } };
+  return { ok: true, value: { draft, notices } };
 }

@@ -6,7 +6,7 @@ import { normalizeLine, shortenText } from './import-text';
 export type NoticeReason = Exclude<ImportNotice['reason'], 'overlap'>;
 export type AddNotice = (reason: NoticeReason, title: string) => void;
 
-type NoticeList = { notices: ImportNotice[]; addNotice: AddNotice; addOverlap: (session: SessionDraft) => void };
+export type NoticeList = { notices: ImportNotice[]; addNotice: AddNotice; addOverlap: (session: SessionDraft) => void };
 
 const MAX_TITLE_LENGTH = 160;
 

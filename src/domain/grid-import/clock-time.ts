@@ -29,13 +29,8 @@ const SPELLING_REPLACEMENTS: [RegExp, string][] = [
 ];
 const TIME_PATTERN = /(\d{1,2}?)(?:[:.h](\d\d)(?::\d\d)?|(\d\d)|h\b)?(?![:.]?\d)([ap]m)?/g;
 
-function createClockTime([
-  text,
-  hourText,
-  separatedMinutes,
-  compactMinutes,
-  dayPeriod,
-]: RegExpMatchArray): ClockTime | null {
+function createClockTime(match: RegExpMatchArray): ClockTime | null {
+  const [text, hourText, separatedMinutes, compactMinutes, dayPeriod] = match;
   const hour = Number(hourText);
   const minutes = Number(separatedMinutes ?? compactMinutes ?? 0);
   const isTwelveHourTime = dayPeriod !== undefined && hour <= NOON_HOUR;
@@ -50,10 +45,18 @@ function createClockTime([
   };
 }
 
+/** Beside a complete range, a number such as the one in `1A (09:00-09:30)` names the row and is not a time. */
+function selectTimeMatches(matches: RegExpMatchArray[]): RegExpMatchArray[] {
+  const matchesWithMinutes = matches.filter(([, , separatedMinutes]) => separatedMinutes !== undefined);
+  const [start, end, third] = matchesWithMinutes;
+  const isRange = start && end && !third && matches.indexOf(end) === matches.indexOf(start) + 1;
+  return isRange ? matchesWithMinutes : matches;
+}
+
 /** Returns the times in the lower-case `text` and its other words, or null when it has a number that is not a time. */
 export function extractClockTimes(text: string): { times: ClockTime[]; words: string[] } | null {
   const normalizedText = SPELLING_REPLACEMENTS.reduce((result, [from, to]) => result.replace(from, to), text);
-  const times = [...normalizedText.matchAll(TIME_PATTERN)].map(createClockTime);
+  const times = selectTimeMatches([...normalizedText.matchAll(TIME_PATTERN)]).map(createClockTime);
   const remainder = normalizedText.replace(TIME_PATTERN, ' ').replace(/\b(?:from|to|until|hrs?)\b|부터|까지/g, ' ');
   if (/\d/.test(remainder) || !times.every((time) => time !== null)) return null;
   return { times, words: remainder.match(/\p{L}+/gu) ?? [] };

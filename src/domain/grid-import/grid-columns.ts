@@ -1,5 +1,6 @@
 import type { Weekday } from '@/domain/date';
 import type { Result } from '@/domain/result';
+import { joinText } from '@/domain/session-text';
 
 import type { GridError } from './grid-error';
 import { type GridTable, listColumnIndexes, MIN_HEADER_WEEKDAY_COUNT } from './grid-table';
@@ -8,41 +9,63 @@ import { countWeekdays, parseWeekdays } from './weekday-names';
 
 /** A weekday has several `indexes` when its heading was merged across columns, such as a subject and a room. */
 type DayColumn = { weekday: Weekday; indexes: number[] };
-type LabelColumn = { index: number; bareNumberUnit: BareNumberUnit; isEnd: boolean };
+type LabelColumn = { index: number; bareNumberUnit: BareNumberUnit };
 
-export type GridColumns = { dayColumns: DayColumn[]; labelColumns: LabelColumn[]; otherIndexes: number[] };
+/** `omittedTexts` has the content of each column that is neither a weekday nor a label. */
+export type GridColumns = { dayColumns: DayColumn[]; labelColumns: LabelColumn[]; omittedTexts: string[] };
 
-const END_HEADING_PATTERN = /^(?:end|finish|to$|until|종료|끝)/i;
 const NON_LABEL_HEADING_PATTERN = /^(?:room|note|length|duration|min|교실|강의실|비고|분$)/i;
 
-/** Returns true for the heading of a column that continues the weekday before it. */
-function isDetailHeading(heading = ''): boolean {
+/** Returns true for the heading of a column or a row that continues the one before it. */
+export function isDetailHeading(heading = ''): boolean {
   return /^(?:room|location|교실|강의실|장소)?$/i.test(heading);
 }
 
-function parseLabelColumn({ header, body }: GridTable, index: number): LabelColumn[] {
-  const heading = header.cells[index] ?? '';
-  const cells = body.map((row) => row.cells[index] ?? '');
+function listDistinctCells({ body }: GridTable, index: number): string[] {
+  return [...new Set(body.flatMap(({ cells }) => cells[index] || []))];
+}
+
+function parseLabelColumn(table: GridTable, index: number): LabelColumn[] {
+  const heading = table.header.cells[index] ?? '';
+  const cells = listDistinctCells(table, index);
   const bareNumberUnit = inferBareNumberUnit(cells, heading);
   const hasLabel = cells.some((cell) => {
     const label = parseLabel(cell, bareNumberUnit);
-    // `English 204` is a class, although 204 could be a time.
+    // `English 204` is not a label, although 204 could be a time.
     return hasPeriodOrTime(label) && (label?.words.length === 0 || label?.times.length === 2);
   });
-  return hasLabel && !NON_LABEL_HEADING_PATTERN.test(heading)
-    ? [{ index, bareNumberUnit, isEnd: END_HEADING_PATTERN.test(heading) }]
-    : [];
+  return hasLabel && !NON_LABEL_HEADING_PATTERN.test(heading) ? [{ index, bareNumberUnit }] : [];
+}
+
+/** A number that is the same in every row, such as the year group, is neither a period nor an hour. */
+function findLabelColumns(table: GridTable, indexes: readonly number[]): LabelColumn[] {
+  const columns = indexes.flatMap((index) => parseLabelColumn(table, index));
+  const varyingColumns = columns.filter(({ index }) => listDistinctCells(table, index).length > 1);
+  return varyingColumns.length > 0 ? varyingColumns : columns;
 }
 
 /** Finds a second week, beside the first or below it. */
 function findRepeatedWeekday({ header, body }: GridTable): GridError | null {
-  const headerWeekdayCount = countWeekdays(header.cells);
-  const row =
-    body.find(({ cells }) => countWeekdays(cells) >= Math.max(MIN_HEADER_WEEKDAY_COUNT, headerWeekdayCount - 1)) ??
-    header;
-  const weekdays = parseWeekdays(row.cells);
-  const index = weekdays.findIndex((weekday, at) => weekday && (row !== header || weekdays.indexOf(weekday) < at));
-  return index < 0 ? null : { code: 'repeatedWeekday', rowNumber: row.rowNumber, value: row.cells[index] ?? '' };
+  const minWeekdayCount = Math.max(MIN_HEADER_WEEKDAY_COUNT, countWeekdays(header.cells) - 1);
+  const headerRows = [header, ...body.filter(({ cells }) => countWeekdays(cells) >= minWeekdayCount)];
+  const seenWeekdays = new Set<Weekday>();
+  for (const { rowNumber, cells } of headerRows) {
+    for (const [index, weekday] of parseWeekdays(cells).entries()) {
+      if (!weekday) continue;
+      if (seenWeekdays.has(weekday)) return { code: 'repeatedWeekday', rowNumber, value: cells[index] ?? '' };
+      seenWeekdays.add(weekday);
+    }
+  }
+  return null;
+}
+
+/** Finds a row that an unquoted delimiter has shifted. A spreadsheet writes the same number of cells in every row. */
+function findExtraCell({ header, body }: GridTable): GridError | null {
+  for (const { rowNumber, cells } of body) {
+    const value = cells.slice(header.cells.length).find(Boolean);
+    if (value && hasPeriodOrTime(parseLabel(cells[0] ?? '', 'period'))) return { code: 'extraCell', rowNumber, value };
+  }
+  return null;
 }
 
 /** Names the first cell in the columns at `indexes` that was probably meant as a time, if there is one. */
@@ -56,37 +79,35 @@ function createMissingLabelError({ body }: GridTable, indexes: readonly number[]
 
 export function classifyColumns(table: GridTable): Result<GridColumns, GridError> {
   const { header, body } = table;
-  const repetition = findRepeatedWeekday(table);
-  if (repetition) return { ok: false, error: repetition };
+  const error = findRepeatedWeekday(table) ?? findExtraCell(table);
+  if (error) return { ok: false, error };
 
   const weekdays = parseWeekdays(header.cells);
   const indexes = listColumnIndexes([header, ...body]);
   const dayIndexes = indexes.filter((index) => weekdays[index]);
-  const leadingIndexes = indexes.filter((index) => index < Math.min(...dayIndexes));
-  const trailingIndexes = indexes.filter((index) => index > Math.max(...dayIndexes));
-  const leadingLabels = leadingIndexes.flatMap((index) => parseLabelColumn(table, index));
-  const trailingLabels = trailingIndexes.flatMap((index) => parseLabelColumn(table, index));
-  const labelColumns = leadingLabels.length > 0 ? leadingLabels : trailingLabels;
-  labelColumns.sort((first, second) => Number(first.isEnd) - Number(second.isEnd));
+  const firstDayIndex = Math.min(...dayIndexes);
+  const lastDayIndex = Math.max(...dayIndexes);
+
+  const leadingIndexes = indexes.filter((index) => index < firstDayIndex);
+  const labelColumns = findLabelColumns(table, leadingIndexes);
   if (labelColumns.length === 0) return { ok: false, error: createMissingLabelError(table, leadingIndexes) };
 
-  const innerIndexes = indexes.filter(
-    (index) => ![...leadingIndexes, ...dayIndexes, ...trailingIndexes].includes(index),
-  );
+  const innerIndexes = indexes.filter((index) => firstDayIndex < index && index < lastDayIndex && !weekdays[index]);
   const unknownHeading = innerIndexes.map((index) => header.cells[index]).find((heading) => !isDetailHeading(heading));
   if (unknownHeading) {
     return { ok: false, error: { code: 'unknownWeekday', rowNumber: header.rowNumber, value: unknownHeading } };
   }
 
   const dayColumns: DayColumn[] = [];
-  const otherIndexes: number[] = [];
+  const omittedTexts: string[] = [];
   for (const index of indexes.filter((candidate) => !labelColumns.some((column) => column.index === candidate))) {
     const weekday = weekdays[index];
+    const heading = header.cells[index];
     const previousDay = dayColumns.at(-1);
+    const cells = listDistinctCells(table, index);
     if (weekday) dayColumns.push({ weekday, indexes: [index] });
-    else if (previousDay && innerIndexes.length > 0 && isDetailHeading(header.cells[index]))
-      previousDay.indexes.push(index);
-    else otherIndexes.push(index);
+    else if (previousDay && innerIndexes.length > 0 && isDetailHeading(heading)) previousDay.indexes.push(index);
+    else if (cells.length > 0) omittedTexts.push(joinText([heading, ...cells]));
   }
-  return { ok: true, value: { dayColumns, labelColumns, otherIndexes } };
+  return { ok: true, value: { dayColumns, labelColumns, omittedTexts } };
 }

@@ -14,7 +14,14 @@ export type GridError =
   | { code: 'invalidQuotes'; rowNumber: number }
   | { code: 'noValidClasses'; value: string }
   | {
-      code: 'unknownWeekday' | 'repeatedWeekday' | 'invalidLabel' | 'endBeforeStart' | 'missingTime' | 'periodTooHigh';
+      code:
+        | 'unknownWeekday'
+        | 'repeatedWeekday'
+        | 'extraCell'
+        | 'invalidLabel'
+        | 'endBeforeStart'
+        | 'missingTime'
+        | 'periodTooHigh';
       rowNumber: number;
       value: string;
     };

@@ -1,11 +1,11 @@
-import { normalizeLine, shortenText } from '@/domain/file-import/import-text';
+import type { ClassCandidate } from '@/domain/file-import/class-candidate';
 import {
-  type ClassCandidate,
   createImportedTimetable,
   type ImportedTimetable,
   type NameSources,
 } from '@/domain/file-import/imported-timetable';
-import { MAX_DURATION_MIN, MAX_NOTE_LENGTH } from '@/domain/limits';
+import { createNoticeList } from '@/domain/file-import/notice-list';
+import { MAX_DURATION_MIN } from '@/domain/limits';
 import type { Result } from '@/domain/result';
 import { type Period, periodsSchema } from '@/domain/schemas';
 import { getEndMin, type TimeRange } from '@/domain/time';
@@ -67,11 +67,9 @@ export function createGridTimetable(
   const periods = listPeriods(rows);
   const cellCandidates = rows.flatMap(listCandidates);
   const candidates = periods.length > 0 ? cellCandidates : mergeAdjacentCandidates(cellCandidates);
-  const notices = grid.omittedTexts.map((text) => ({
-    reason: 'unreadable' as const,
-    title: shortenText(normalizeLine(text), MAX_NOTE_LENGTH),
-  }));
-  const result = createImportedTimetable({ ...names, title: null, periods, candidates, notices });
+  const noticeList = createNoticeList();
+  for (const text of grid.omittedTexts) noticeList.addNotice('unreadable', text);
+  const result = createImportedTimetable({ ...names, title: null, periods, candidates }, noticeList);
   if (result.ok) return result;
   if (result.error.code === 'tooManyClasses') return { ok: false, error: result.error };
   return { ok: false, error: { code: 'noValidClasses', value: candidates[0]?.subject ?? '' } };

@@ -13,7 +13,7 @@ const SPAN = String.raw`(\d\d?)(?:\s*[-,&+/]\s*(\d\d?)(?![:.]?\d|\s*(?:시|[ap]\
 const NAMED_PERIOD_PATTERNS = [
   new RegExp(String.raw`제?\s*${SPAN}\s*교시`),
   /(\d\d?)(?:st|nd|rd|th)\b(?:\s*(?:period|lesson|hour|block))?/,
-  new RegExp(String.raw`\b(?:periods?|per|pd|p|lessons?|l|block|session)[\s.#-]*${SPAN}(?![:.]?\d)`),
+  new RegExp(String.raw`\b(?:periods?|per|pd|p|lessons?|l|block|session|slot|hour)[\s.#-]*${SPAN}(?![:.]?\d)`),
   // A number before a time, as in `1 (9:00-9:50)`.
   /^(\d\d?)(?:[.:]?\s+|\s*[()[]\s*)(?=[([]?(?:\d|오[전후]))/,
 ];

@@ -3,7 +3,8 @@ import { DEFAULT_PERIOD_PATTERN, findMode } from '@/domain/periods/period-patter
 import { changePattern, createDefaultSetup, type PeriodSetup } from '@/domain/periods/period-setup';
 import { getEndMin, MINUTES_PER_DAY, type TimeRange } from '@/domain/time';
 
-import { getFirstPeriodNumber, type ParsedGrid, type ParsedRow } from './parse-grid';
+import type { ParsedGrid } from './parse-grid';
+import { getFirstPeriodNumber, type ParsedRow } from './resolve-rows';
 
 export type TimedRow = ParsedRow & TimeRange;
 

@@ -15,6 +15,8 @@ const MAX_HEADING_LENGTH = 60;
 /** In `3월 8일`, 월 and 일 mean month and day, not Monday and Sunday. In `8th`, "th" is not Thursday. */
 const DATE_PATTERN =
   /\d+년|(?:\d+월\s*)?\d+일(?!요)|\d+(?:st|nd|rd|th)\b|\b(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*|\bof\b/g;
+/** In `Mon A` and `Monday (week 2)`, these words name the week. */
+const WEEK_PATTERN = /\b(?:week|wk|a|b)\b/g;
 const WORD_PATTERN = /\p{L}+/gu;
 /** A single letter is ambiguous, so it counts only within a whole week. */
 const INITIALS_PATTERN = /^(su?,)?m,tu?,w,(?:th?|r),f(?:,sa?(?:,su?)?)?$/;
@@ -22,7 +24,8 @@ const INITIALS_PATTERN = /^(su?,)?m,tu?,w,(?:th?|r),f(?:,sa?(?:,su?)?)?$/;
 /** Returns the word in `cell` if it is the only one besides a date. */
 function extractName(cell: string): string {
   if (cell === '' || cell.length > MAX_HEADING_LENGTH) return '';
-  const words = cell.normalize('NFKC').toLowerCase().replace(DATE_PATTERN, ' ').match(WORD_PATTERN) ?? [];
+  const text = cell.normalize('NFKC').toLowerCase().replace(' 요 일', '요일');
+  const words = text.replace(DATE_PATTERN, ' ').replace(WEEK_PATTERN, ' ').match(WORD_PATTERN) ?? [];
   // A heading can name its weekday in both languages.
   const meanings = new Set(words.map((word) => WEEKDAYS_BY_NAME.get(word) ?? word));
   return meanings.size === 1 ? (words[0] ?? '') : '';

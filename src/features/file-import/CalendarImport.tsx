@@ -11,6 +11,7 @@ import { RADII } from '@/ui/theme/tokens';
 import { useColors } from '@/ui/theme/use-colors';
 
 import { CalendarFailure } from './CalendarFailure';
+import { CalendarZoneStep } from './CalendarZoneStep';
 import { useCalendarImport } from './use-calendar-import';
 
 type CalendarImportProps = { fileName: string | null; text: string };
@@ -19,9 +20,11 @@ export function CalendarImport({ fileName, text }: CalendarImportProps): ReactEl
   const { t } = useTranslation();
   const colors = useColors();
   const navigation = useAppNavigation();
-  const { percent, error } = useCalendarImport(fileName, text);
-  if (error) return <CalendarFailure error={error} />;
+  const { state, chooseZone } = useCalendarImport(fileName, text);
+  if (state.status === 'failed') return <CalendarFailure error={state.error} />;
+  if (state.status === 'choosingZone') return <CalendarZoneStep {...state.zoneDifference} onChoose={chooseZone} />;
 
+  const { percent } = state;
   return (
     <EmptyState icon={CalendarSearch} title={t('fileImport.reading')} message={fileName ?? ''}>
       <View

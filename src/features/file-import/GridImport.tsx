@@ -37,7 +37,7 @@ function GridFailure({ error }: { error: GridError }): ReactElement {
 function GridResult({ grid, fileName }: { grid: ParsedGrid; fileName: string | null }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const defaultName = t('gridImport.defaultName');
+  const defaultName = t('fileImport.defaultName');
   const result = useMemo(() => createGridTimetable(grid, { fileName, defaultName }), [grid, fileName, defaultName]);
 
   useEffect(() => {

@@ -3,6 +3,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type CalendarImportError, importCalendar } from '@/domain/calendar-import/import-calendar';
+import type { ZoneDifference } from '@/domain/calendar-import/zone-difference';
 import { useAppNavigation } from '@/navigation/routes';
 import { useAdapters } from '@/platform/adapters-context';
 
@@ -10,30 +11,48 @@ import { runInSlices } from './run-in-slices';
 
 export type CalendarFailureCause = CalendarImportError | { code: 'failed' };
 
-type CalendarImportState = { percent: number; error: CalendarFailureCause | null };
+type ImportState =
+  | { status: 'reading'; percent: number }
+  | { status: 'choosingZone'; zoneDifference: ZoneDifference }
+  | { status: 'failed'; error: CalendarFailureCause };
+
+type CalendarImport = {
+  state: ImportState;
+  /** Restarts the import with the wall-clock times of `zoneId`. Null is the device's zone. */
+  chooseZone: (zoneId: string | null) => void;
+};
+
+const INITIAL_STATE: ImportState = { status: 'reading', percent: 0 };
 
 /** Imports the calendar while its screen has the focus, and replaces the screen with the preview on success. */
-export function useCalendarImport(fileName: string | null, text: string): CalendarImportState {
+export function useCalendarImport(fileName: string | null, text: string): CalendarImport {
   const { t } = useTranslation();
   const { clock } = useAdapters();
   const navigation = useAppNavigation();
-  const [percent, setPercent] = useState(0);
-  const [error, setError] = useState<CalendarFailureCause | null>(null);
+  const [state, setState] = useState(INITIAL_STATE);
+  const [zoneChoice, setZoneChoice] = useState<{ zoneId: string | null }>();
   const defaultName = t('fileImport.defaultName');
 
   useFocusEffect(
     useCallback(
       () =>
-        runInSlices(importCalendar(text, { fileName, defaultName, now: clock.getNow() }), {
-          onProgress: (progress) => setPercent(Math.floor(progress * 100)),
+        runInSlices(importCalendar(text, { fileName, defaultName, now: clock.getNow(), ...zoneChoice }), {
+          onProgress: (progress) => setState({ status: 'reading', percent: Math.floor(progress * 100) }),
           onComplete(result) {
-            if (result.ok) navigation.replace('ImportPreview', result.value);
-            else setError(result.error);
+            const { zoneDifference } = result;
+            if (zoneDifference && !zoneChoice) setState({ status: 'choosingZone', zoneDifference });
+            else if (result.ok) navigation.replace('ImportPreview', result.value);
+            else setState({ status: 'failed', error: result.error });
           },
-          onError: () => setError({ code: 'failed' }),
+          onError: () => setState({ status: 'failed', error: { code: 'failed' } }),
         }),
-      [text, fileName, defaultName, clock, navigation],
+      [text, fileName, defaultName, zoneChoice, clock, navigation],
     ),
   );
-  return { percent, error };
+
+  function chooseZone(zoneId: string | null): void {
+    setState(INITIAL_STATE);
+    setZoneChoice({ zoneId });
+  }
+  return { state, chooseZone };
 }

@@ -10,6 +10,13 @@ export const fileImport = {
   percent: '{{percent}}%',
   chooseAnother: 'Choose another file',
   moreTitles: '{{title}} and {{total}} more',
+  zone: {
+    title: 'This calendar is in another time zone',
+    message:
+      'A class at {{zoneTime}} in {{zone}} is at {{deviceTime}} here. Keep the times if you will go to class there.',
+    keep: "Keep the calendar's times",
+    convert: 'Convert to the time here',
+  },
   errors: {
     notCalendar: {
       title: "This file isn't a calendar",

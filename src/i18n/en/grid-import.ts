@@ -1,5 +1,4 @@
 export const gridImport = {
-  defaultName: 'Imported timetable',
   periods: {
     title: 'When are your periods?',
     message: 'Your grid has period numbers but no times. Set them to match your school day.',
@@ -29,6 +28,8 @@ export const gridImport = {
     invalidQuotes: 'Row {{row}} has a stray quotation mark. Remove it, or save the sheet as CSV again.',
     unknownWeekday: '“{{value}}” in row {{row}} is not a weekday. Correct it, or remove that column.',
     repeatedWeekday: '“{{value}}” in row {{row}} repeats a weekday. Import the grid of one week.',
+    extraCell:
+      '“{{value}}” in row {{row}} is past the last column. Put quotation marks around any text with a comma in it.',
     invalidLabel: '“{{value}}” in row {{row}} is not a time or a period. Write it like 9:00–9:50 or Period 1.',
     endBeforeStart: '“{{value}}” in row {{row}} does not end after it starts. Correct that time.',
     missingTime: '“{{value}}” in row {{row}} has no time, although other periods do. Add its time.',

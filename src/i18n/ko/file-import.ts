@@ -10,6 +10,13 @@ export const fileImport = {
   percent: '{{percent}}%',
   chooseAnother: '다른 파일 선택',
   moreTitles: '{{title}} 외 {{total}}개',
+  zone: {
+    title: '시간대가 다른 캘린더예요',
+    message:
+      '{{zone}} 기준 {{zoneTime}} 수업은 이곳 시간으로 {{deviceTime}}에 시작해요. 현지에서 수업을 듣는다면 시간을 그대로 두세요.',
+    keep: '캘린더 시간 그대로 쓰기',
+    convert: '이곳 시간으로 바꾸기',
+  },
   errors: {
     notCalendar: {
       title: '캘린더 파일이 아니에요',

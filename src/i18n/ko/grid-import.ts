@@ -1,5 +1,4 @@
 export const gridImport = {
-  defaultName: '가져온 시간표',
   periods: {
     title: '교시 시간 설정',
     message: '표에 교시만 있고 시간이 없어요. 학교 일과에 맞게 정해 주세요.',
@@ -29,6 +28,7 @@ export const gridImport = {
     invalidQuotes: '{{row}}행에 짝이 맞지 않는 큰따옴표가 있어요. 지우거나 CSV로 다시 저장해 주세요.',
     unknownWeekday: '{{row}}행의 “{{value}}” 칸은 요일이 아니에요. 고치거나 그 열을 지워 주세요.',
     repeatedWeekday: '{{row}}행의 “{{value}}” 칸에 같은 요일이 또 나와요. 한 주의 표만 가져와 주세요.',
+    extraCell: '{{row}}행의 “{{value}}” 칸이 마지막 열을 벗어났어요. 쉼표가 들어간 내용은 큰따옴표로 묶어 주세요.',
     invalidLabel: '{{row}}행의 “{{value}}” 칸을 읽을 수 없어요. 9:00~9:50 또는 1교시처럼 적어 주세요.',
     endBeforeStart: '{{row}}행의 “{{value}}” 칸은 종료 시간이 시작 시간보다 늦어야 해요.',
     missingTime: '{{row}}행의 “{{value}}” 칸에 시간이 없어요. 다른 교시처럼 시간을 적어 주세요.',

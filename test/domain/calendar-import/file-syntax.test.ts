@@ -24,6 +24,7 @@ test.each([
     'an alarm',
     (text) => text.replace('SUMMARY', 'BEGIN:VALARM\r\nSUMMARY:Ring\r\nDURATION:PT5M\r\nEND:VALARM\r\nSUMMARY'),
   ],
+  ['no END:VCALENDAR', (text) => text.replace('END:VCALENDAR', '')],
   ['every event twice', (text) => text + text],
 ])('gives the same result for a file with %s', (_, changeText) => {
   expect(importText(changeText(CALENDAR))).toEqual(importText(CALENDAR));
@@ -48,7 +49,7 @@ function buildDistinctEvents(eventCount, RRULE) {
 
 test.each([
   ['notCalendar', '<html>Sign in</html>'],
-  ['incomplete', CALENDAR.replace('END:VCALENDAR', '')],
+  ['incomplete', CALENDAR.slice(0, CALENDAR.indexOf('END:VEVENT'))],
   ['noEvents', buildCalendar()],
   ['noClasses', buildCalendar(buildEvent({ RRULE: 'FREQ=SECONDLY' }))],
   ['tooManyClasses', buildCalendar(buildDistinctEvents(301, 'FREQ=WEEKLY;COUNT=3'))],

@@ -13,6 +13,13 @@ test('creates one class for each weekday in BYDAY', () => {
   expect(listClasses(draft)).toEqual(['Mon 09:00 Math', 'Wed 09:00 Math', 'Fri 09:00 Math']);
 });
 
+test.each(['freq=weekly;byday=mo,we', 'FREQ=WEEKLY;BYDAY=Mo, We', 'FREQ=WEEKLY;BYDAY=MO,WE,;COUNT=20;'])(
+  'reads the rule %s as Monday and Wednesday',
+  (RRULE) => {
+    expect(listClasses(importEvents([buildEvent({ RRULE })]).draft)).toEqual(['Mon 09:00 Math', 'Wed 09:00 Math']);
+  },
+);
+
 test('ignores a DTSTART whose weekday is not in BYDAY', () => {
   const { draft, notices } = importEvents([buildEvent({ RRULE: 'FREQ=WEEKLY;BYDAY=TU' })]);
   expect(listClasses(draft)).toEqual(['Tue 09:00 Math']);
@@ -34,7 +41,6 @@ test.each([
   ['UNTIL=20270315', [0, 1, 2]],
   ['UNTIL=20270315T080000Z', [0, 1, 2]],
   ['UNTIL=20270315T075959Z', [0, 1]],
-  ['BYMONTH=3;UNTIL=20270601', [0, 1, 2, 3, 4]],
   ['INTERVAL=2;BYDAY=SU;WKST=MO;COUNT=3', [0, 2, 4]],
   ['INTERVAL=2;BYDAY=SU;WKST=SU;COUNT=3', [1, 3, 5]],
 ])('a weekly rule with %s occurs in weeks %j', (ruleParts, expectedWeeks) => {
@@ -86,6 +92,13 @@ describe('an event with a RECURRENCE-ID', () => {
     const { draft, notices } = importReplacement({ STATUS: 'CANCELLED' });
     expect(draft.sessions[0].excludedDates).toEqual(['2027-03-15']);
     expect(notices).toEqual([{ reason: 'cancelled', title: 'Math' }]);
+  });
+
+  test('applies a cancellation that has no start and no title', () => {
+    const cancellation = { STATUS: 'CANCELLED' };
+    expect(importReplacement({ ...cancellation, DTSTART: null, SUMMARY: null })).toEqual(
+      importReplacement(cancellation),
+    );
   });
 
   test('keeps an occurrence that has only another title and room', () => {

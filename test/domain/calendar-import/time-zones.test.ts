@@ -65,6 +65,14 @@ test('moves the weekday when the conversion crosses midnight', () => {
   expect(listClasses(importEvents([event]).draft)).toEqual(['Mon 22:00 Math']);
 });
 
+test.each([
+  ['UTC', 'MO,WE'],
+  ['local', 'TU,TH'],
+])('reads %s weekdays in the BYDAY of a UTC rule that starts on another local date', (_, weekdays) => {
+  const event = buildEvent({ DTSTART: '20270301T233000Z', RRULE: `FREQ=WEEKLY;BYDAY=${weekdays};COUNT=6` });
+  expect(listClasses(importEvents([event]).draft)).toEqual(['Tue 00:30 Math', 'Thu 00:30 Math']);
+});
+
 test('computes the duration when DTEND is in another zone', () => {
   const event = buildWeeklyEvent({ 'DTSTART;TZID=Europe/Berlin': '20270301T090000', DTEND: '20270301T093000Z' });
   expect(importEvents([event]).draft.sessions[0].durationMin).toBe(90);

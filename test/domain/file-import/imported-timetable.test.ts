@@ -1,4 +1,5 @@
 import { createImportedTimetable } from '@/domain/file-import/imported-timetable';
+import { createNoticeList } from '@/domain/file-import/notice-list';
 import { timetableDraftSchema } from '@/domain/timetable-draft';
 
 function importCandidates(overrides, content = {}) {
@@ -9,7 +10,10 @@ function importCandidates(overrides, content = {}) {
     durationMin: 50,
     ...fields,
   }));
-  return createImportedTimetable({ title: null, fileName: null, defaultName: 'Imported', candidates, ...content });
+  return createImportedTimetable(
+    { title: null, fileName: null, defaultName: 'Imported', candidates, ...content },
+    createNoticeList(),
+  );
 }
 
 test.each([

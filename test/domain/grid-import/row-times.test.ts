@@ -41,6 +41,10 @@ describe('time ranges', () => {
     'P1 0900-0950',
     '1 (9:00-9:50)',
     '1. 9:00-9:50',
+    '1 - 9:00-9:50',
+    '1A (09:00~09:50)',
+    '1. Stunde 9:00-9:50',
+    '9:00-9:50 (50m)',
     '1st period 9:00-9:50',
     '09:00-09:50 (50 min)',
   ])('parses %j as 09:00–09:50', (label) => {
@@ -81,6 +85,7 @@ describe('period numbers', () => {
     ['제 1 교시', '제 2 교시'],
     ['Period 1', 'PERIOD 2'],
     ['P1', 'P2'],
+    ['Hour 1', 'Hour 2'],
     ['1st', '2nd'],
     ['①', '②'],
   ])('%s and %s take their times from the set-up', (...labels) => {
