@@ -1,17 +1,19 @@
 import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme, PaperProvider } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme, PaperProvider } from 'react-native-paper';
 
 import { type Colors, DARK_COLORS, FONT_FAMILIES, LIGHT_COLORS } from './tokens';
 import { ColorsContext } from './use-colors';
 
-function createPaperTheme(baseTheme: MD3Theme, colors: Colors): MD3Theme {
+/** Extends `DefaultTheme`, because Paper's Babel plugin does not map `MD3DarkTheme`, which bundles all of Paper. */
+function createPaperTheme(isDark: boolean, colors: Colors): MD3Theme {
   const { sheet } = colors;
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: isDark,
     fonts: configureFonts({ config: { fontFamily: FONT_FAMILIES.medium, fontWeight: undefined, letterSpacing: 0 } }),
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: colors.accent,
       onPrimary: colors.onAccent,
       background: colors.background,
@@ -30,7 +32,7 @@ function createPaperTheme(baseTheme: MD3Theme, colors: Colors): MD3Theme {
 export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
   const isDark = useColorScheme() === 'dark';
   const colors = isDark ? DARK_COLORS : LIGHT_COLORS;
-  const paperTheme = useMemo(() => createPaperTheme(isDark ? MD3DarkTheme : MD3LightTheme, colors), [isDark, colors]);
+  const paperTheme = useMemo(() => createPaperTheme(isDark, colors), [isDark, colors]);
 
   return (
     <ColorsContext value={colors}>
