@@ -35,12 +35,16 @@ test.each([
 });
 
 describe.each(providers)('$className', ({ info }) => {
-  test('is resizable, reconfigurable and offered on the lock screen', () => {
-    expect(info).toMatchObject({
-      resizeMode: 'horizontal|vertical',
-      widgetFeatures: 'reconfigurable|configuration_optional',
-      widgetCategory: 'home_screen|keyguard',
-    });
+  test('is resizable', () => {
+    expect(info.resizeMode).toBe('horizontal|vertical');
+  });
+
+  test('can be configured after it is added', () => {
+    expect(info.widgetFeatures).toBe('reconfigurable|configuration_optional');
+  });
+
+  test('is offered on the lock screen', () => {
+    expect(info.widgetCategory).toBe('home_screen|keyguard');
   });
 
   test('has a size and a preview before and from Android 12', () => {
