@@ -81,6 +81,7 @@
 
         <activity
             android:name=".widgets.WidgetConfigurationActivity"
+            android:configChanges="orientation|screenLayout|screenSize|smallestScreenSize"
             android:excludeFromRecents="true"
             android:exported="true"
             android:taskAffinity=""
