@@ -1,4 +1,5 @@
 import { findTimeProblem } from '@/domain/file-import/class-candidate';
+import { groupByKey } from '@/domain/file-import/group-by-key';
 import { normalizeLine } from '@/domain/file-import/import-text';
 import type { AddNotice, NoticeReason } from '@/domain/file-import/notice-list';
 import { normalizeSubject } from '@/domain/subjects';
@@ -8,7 +9,6 @@ import type { CalendarTime } from './calendar-time';
 import { getDayOfMinute, getWeekdayOfDay, getWeekOfDay } from './epoch';
 import { type EventTimes, expandEvent, hasSupportedDates } from './event-times';
 import type { CalendarEvent } from './events';
-import { groupByKey } from './group-by-key';
 import type { Calendar } from './read-calendar';
 import { type Series, sortAscending } from './series';
 import type { Steps } from './steps';

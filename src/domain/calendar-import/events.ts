@@ -1,12 +1,12 @@
 import { decodeHTMLStrict } from 'entities/decode';
 import ICAL from 'ical.js';
 
+import { groupByKey } from '@/domain/file-import/group-by-key';
 import { ROTATION_WEEKS, type RotationWeek } from '@/domain/schemas';
 
 import { type CalendarTime, parseCalendarTime } from './calendar-time';
 import { createLinePattern, parseProperties, type Property } from './components';
 import { SECONDS_PER_MINUTE } from './epoch';
-import { groupByKey } from './group-by-key';
 import { parseRule, type RecurrenceRule } from './recurrence';
 
 /** What a Weekglass export states about a class, beyond the standard properties. */

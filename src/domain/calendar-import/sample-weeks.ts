@@ -1,6 +1,6 @@
 import { DAYS_PER_WEEK } from '@/domain/date';
+import { groupByKey } from '@/domain/file-import/group-by-key';
 
-import { groupByKey } from './group-by-key';
 import {
   type Cadence,
   getFirstDay,

@@ -1,8 +1,8 @@
 import type { Weekday } from '@/domain/date';
+import { groupByKey } from '@/domain/file-import/group-by-key';
 
 import { getDayInWeek } from './epoch';
 import type { CalendarEvent, ExportedFields } from './events';
-import { groupByKey } from './group-by-key';
 
 /** The occurrences that share a title, a weekday and a time. */
 export type Series = {

@@ -13,9 +13,20 @@ type TermContent = Pick<TimetableDraft, 'weekRotation' | 'excludedDateRanges'> &
 /** `isSample` means that the file says nothing about the days before its first class. */
 type ContentOptions = { today: number; isSample: boolean; addNotice: AddNotice };
 
-function describeClass(series: ClassSeries): ClassCandidate {
+/** Fewer remaining occurrences in another room are exceptions and not a permanent change. */
+const MIN_ROOM_CHANGE_COUNT = 3;
+
+/** Returns the room of most remaining occurrences, or else the most frequent one. */
+function findUsualLocation(series: ClassSeries, currentWeek: number): string | undefined {
+  const countRemaining = (weeks: readonly number[]): number => weeks.filter((week) => week >= currentWeek).length;
+  const minCount = Math.max(MIN_ROOM_CHANGE_COUNT, countRemaining(series.weeks) / 2);
+  const rooms = groupWeeksByField(series, 'location').filter(({ text }) => text !== '');
+  return (rooms.find(({ weeks }) => countRemaining(weeks) >= minCount) ?? rooms[0])?.text;
+}
+
+function createCandidate(series: ClassSeries, currentWeek: number): ClassCandidate {
   const { title, weekday, startMin, durationMin, exportedFields } = series;
-  const location = groupWeeksByField(series, 'location').find(({ text }) => text !== '')?.text;
+  const location = findUsualLocation(series, currentWeek);
   // A description that most occurrences do not share is about one lesson and not about the class.
   const description =
     groupWeeksByField(series, 'description').find(({ weeks }) => weeks.length > series.weeks.length / 2)?.text ?? '';
@@ -34,19 +45,20 @@ function describeClass(series: ClassSeries): ClassCandidate {
 function sortByPriority(classes: readonly ClassSeries[], currentWeek: number): ClassSeries[] {
   const getSpan = (series: ClassSeries): number => getLastWeek(series) - getFirstWeek(series);
   const maxSpan = Math.max(...classes.map(getSpan));
-  const isLongRunning = (series: ClassSeries): boolean => getSpan(series) >= maxSpan / 2;
-  const isRunning = (series: ClassSeries): boolean => {
+  const rankedClasses = classes.map((series) => {
     const margin = series.cadence === 'fortnightly' ? 1 : 0;
-    return getFirstWeek(series) - margin <= currentWeek && currentWeek <= getLastWeek(series);
-  };
-  return [...classes].sort(
+    const isRunning = getFirstWeek(series) - margin <= currentWeek && currentWeek <= getLastWeek(series);
+    return { series, isRunning, isLongRunning: getSpan(series) >= maxSpan / 2 };
+  });
+  rankedClasses.sort(
     (first, second) =>
-      Number(isRunning(second)) - Number(isRunning(first)) ||
-      Number(isLongRunning(second)) - Number(isLongRunning(first)) ||
-      first.weekday - second.weekday ||
-      first.startMin - second.startMin ||
-      getFirstWeek(first) - getFirstWeek(second),
+      Number(second.isRunning) - Number(first.isRunning) ||
+      Number(second.isLongRunning) - Number(first.isLongRunning) ||
+      first.series.weekday - second.series.weekday ||
+      first.series.startMin - second.series.startMin ||
+      getFirstWeek(first.series) - getFirstWeek(second.series),
   );
+  return rankedClasses.map(({ series }) => series);
 }
 
 /** Expresses `classes` as a timetable that has the file's occurrences from `today` to the end of the term. */
@@ -54,6 +66,7 @@ export function* buildTermContent(
   classes: readonly ClassSeries[],
   { today, isSample, addNotice }: ContentOptions,
 ): Steps<TermContent> {
+  const currentWeek = getWeekOfDay(today);
   const fromDay = isSample ? Math.max(today, Math.min(...classes.map(getFirstDay))) : today;
   const termEndDay = Math.max(...classes.filter(({ isOpenEnded }) => !isOpenEnded).map(getLastDay));
 
@@ -62,7 +75,7 @@ export function* buildTermContent(
   const { schoolWeeks, ...dates } = computeTermDates({ blocks, classLetters, fromWeek: getWeekOfDay(fromDay) });
 
   const candidates: ClassCandidate[] = [];
-  for (const series of sortByPriority(classes, getWeekOfDay(today))) {
+  for (const series of sortByPriority(classes, currentWeek)) {
     yield candidates.length / classes.length;
     const rotationWeek = getClassLetter(series);
     const weeks = new Set(series.weeks);
@@ -75,7 +88,7 @@ export function* buildTermContent(
       if (!isDue && weeks.has(week)) addNotice('happensOnce', series.title);
     }
     if (series.fullTitle) addNotice('textShortened', series.fullTitle);
-    candidates.push({ ...describeClass(series), rotationWeek, excludedDates });
+    candidates.push({ ...createCandidate(series, currentWeek), rotationWeek, excludedDates });
   }
   return { ...dates, candidates };
 }

@@ -1,4 +1,5 @@
-import { addToGroup } from './group-by-key';
+import { addToGroup } from '@/domain/file-import/group-by-key';
+
 import { getFirstWeek, listActiveWeeks, type Series } from './series';
 import type { Steps } from './steps';
 

@@ -1,7 +1,7 @@
 import { DAYS_PER_WEEK } from '@/domain/date';
+import { groupByKey } from '@/domain/file-import/group-by-key';
 import { MINUTES_PER_DAY } from '@/domain/time';
 
-import { groupByKey } from './group-by-key';
 import type { Calendar } from './read-calendar';
 
 /** The device's clock is `shiftMin` minutes ahead of the clocks in `zoneId`. */

@@ -14,6 +14,7 @@ import {
   shortenCandidate,
   TEXT_FIELDS,
 } from './class-candidate';
+import { addToGroup } from './group-by-key';
 import { normalizeLine, shortenText } from './import-text';
 import type { NoticeList } from './notice-list';
 
@@ -55,8 +56,8 @@ export function createImportedTimetable(
   const { title, fileName, defaultName, candidates, ...timetableFields } = content;
   const getSubjectColor = createColorPicker();
   const sessions: SessionDraft[] = [];
-  // An overlap search in all of `sessions` would make the import quadratic in the class count.
-  const sessionsByWeekday = new Map<Weekday, SessionDraft[]>();
+  // Limits each overlap search to one weekday.
+  const sessionsByWeekday = new Map<Weekday, [SessionDraft, ...SessionDraft[]]>();
   const candidateKeys = new Set<string>();
 
   for (const rawCandidate of candidates) {
@@ -80,13 +81,12 @@ export function createImportedTimetable(
     for (const field of TEXT_FIELDS) {
       if (session[field] !== candidate[field]) addNotice('textShortened', candidate[field]);
     }
-    const weekdaySessions = sessionsByWeekday.get(session.weekday) ?? [];
-    if (findOverlappingSession(session, weekdaySessions)) {
+    if (findOverlappingSession(session, sessionsByWeekday.get(session.weekday) ?? [])) {
       addOverlap(session);
       continue;
     }
     sessions.push(session);
-    sessionsByWeekday.set(session.weekday, [...weekdaySessions, session]);
+    addToGroup(sessionsByWeekday, session.weekday, session);
   }
   if (sessions.length === 0) return { ok: false, error: { code: 'noClasses', notices } };
 

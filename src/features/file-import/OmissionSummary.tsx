@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { groupByKey } from '@/domain/calendar-import/group-by-key';
+import { groupByKey } from '@/domain/file-import/group-by-key';
 import { MAX_DURATION_MIN, MIN_DURATION_MIN } from '@/domain/limits';
 import type { ImportNotice } from '@/domain/timetable-draft';
 import { Text } from '@/ui/Text';

@@ -11,9 +11,8 @@ export const fileImport = {
   chooseAnother: 'Choose another file',
   moreTitles: '{{title}} and {{total}} more',
   zone: {
-    title: 'This calendar is in another time zone',
-    message:
-      'A class at {{zoneTime}} in {{zone}} is at {{deviceTime}} here. Keep the times if you will go to class there.',
+    title: 'Another time zone',
+    message: '{{zoneTime}} in {{zone}} is {{deviceTime}} here. Keep the times if you will go to class there.',
     keep: "Keep the calendar's times",
     convert: 'Convert to the time here',
   },

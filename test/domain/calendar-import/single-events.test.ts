@@ -8,6 +8,16 @@ describe('a term of single events', () => {
     expect(draft.sessions).toMatchObject([{ location: 'Room 3', excludedDates: [] }]);
   });
 
+  test('gives a class its new room after a permanent change', () => {
+    const events = [buildSingleEvents([0, 1, 2, 3, 4]), buildSingleEvents([5, 6, 7], { LOCATION: 'Hall' })];
+    expect(importEvents(events, '2027-04-05').draft.sessions).toMatchObject([{ location: 'Hall' }]);
+  });
+
+  test('keeps the usual room when only the last occurrence is elsewhere', () => {
+    const events = [buildSingleEvents([0, 1, 2, 3, 4]), buildSingleEvents([5], { LOCATION: 'Hall' })];
+    expect(importEvents(events, '2027-04-05').draft.sessions).toMatchObject([{ location: 'Room 3' }]);
+  });
+
   test('does not take two tests for a fortnightly class', () => {
     const { draft, notices } = importEvents([
       buildSingleEvents(TERM_WEEKS),
