@@ -41,7 +41,11 @@ export function Banner({
         <CompactText role={isError ? 'alert' : undefined} variant="labelBold" color={tone} style={styles.message}>
           {message}
         </CompactText>
-        {action && <TextButton {...action} color={tone} size="small" isUnderlined />}
+        {action && (
+          <View style={styles.action}>
+            <TextButton {...action} color={tone} size="small" isUnderlined />
+          </View>
+        )}
       </View>
       {onDismiss && <IconButton icon={X} label={t('common.dismiss')} color={tone} size={18} onPress={onDismiss} />}
     </View>
@@ -51,6 +55,17 @@ export function Banner({
 const styles = StyleSheet.create({
   banner: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 14, borderRadius: RADII.button },
   dismissible: { paddingRight: 0 },
-  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 12, marginLeft: 10 },
-  message: { flexGrow: 1, flexBasis: 140, paddingVertical: 12 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 12,
+    rowGap: 4,
+    marginLeft: 10,
+    paddingVertical: 12,
+  },
+  message: { flexGrow: 1, flexBasis: 140 },
+  // The touch target extends over the padding.
+  action: { marginVertical: -12 },
 });

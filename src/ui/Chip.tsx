@@ -62,7 +62,11 @@ export function Chip({
         ]}
       >
         {icon && <Icon icon={icon} color={contentColor} size={16} />}
-        {dotColor !== undefined && <ColorDot color={dotColor} size={10} />}
+        {dotColor !== undefined && (
+          <View style={[styles.dotRing, isSelected && { backgroundColor: colors.onAccent }]}>
+            <ColorDot color={dotColor} size={10} />
+          </View>
+        )}
         <CompactText
           variant={isSelected ? 'labelBold' : 'label'}
           color={contentColor}
@@ -89,5 +93,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.pill,
   },
   intrinsicPill: { paddingHorizontal: 14 },
+  // Without a ring, a blue or green dot is lost on the selected fill.
+  dotRing: { padding: 1.5, margin: -1.5, borderRadius: RADII.pill },
   label: { flexShrink: 1 },
 });

@@ -6,6 +6,7 @@ import { IconBadge } from './IconBadge';
 import { Text } from './Text';
 import { PAGE_MARGIN } from './theme/tokens';
 import { useAnnouncement } from './use-announcement';
+import { useIsLargeText } from './use-font-scale';
 
 type EmptyStateProps = PropsWithChildren<{
   title: string;
@@ -25,12 +26,14 @@ export function EmptyState({
   tone = 'accent',
   children,
 }: EmptyStateProps): ReactElement {
+  // With large text, a picture would push the message and the buttons out of view.
+  const showsPicture = !useIsLargeText();
   useAnnouncement(tone === 'danger' ? title : null);
   return (
-    <ScrollView contentContainerStyle={styles.content}>
-      {illustration}
-      {icon && <IconBadge icon={icon} tone={tone} size={72} />}
-      <Text role="heading" variant="heading" align="center" style={styles.title}>
+    <ScrollView nestedScrollEnabled contentContainerStyle={styles.content}>
+      {showsPicture && illustration}
+      {showsPicture && icon && <IconBadge icon={icon} tone={tone} size={72} />}
+      <Text role="heading" variant="heading" align="center" style={showsPicture && styles.title}>
         {title}
       </Text>
       <Text color="textSecondary" align="center" style={styles.message}>

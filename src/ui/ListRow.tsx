@@ -37,7 +37,12 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const isLargeText = useIsLargeText();
   const valueText = value !== undefined && (
-    <Text variant="label" color="textSecondary" numberOfLines={1} style={!isLargeText && styles.value}>
+    <Text
+      variant="label"
+      color="textSecondary"
+      numberOfLines={isLargeText ? 2 : 1}
+      style={!isLargeText && styles.value}
+    >
       {value}
     </Text>
   );
@@ -46,12 +51,12 @@ export function ListRow({
       {icon && <Icon icon={icon} color="textSecondary" size={20} />}
       <View style={styles.text}>
         <Text variant={isEmphasized ? 'bodyBold' : 'body'}>{title}</Text>
+        {isLargeText && valueText}
         {description !== undefined && (
           <Text variant="caption" color="textSecondary">
             {description}
           </Text>
         )}
-        {isLargeText && valueText}
       </View>
       {!isLargeText && valueText}
       {trailing}

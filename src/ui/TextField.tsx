@@ -7,10 +7,11 @@ import { Text } from './Text';
 import { FONT_FAMILIES, MIN_TOUCH_SIZE } from './theme/tokens';
 import { useColors } from './theme/use-colors';
 import { useAnnouncement } from './use-announcement';
+import { useIsLargeText } from './use-font-scale';
 
 export type TextFieldRef = { focus: () => void };
 
-type TextFieldProps = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & {
+export type TextFieldProps = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & {
   ref?: Ref<TextFieldRef>;
   label: string;
   /** A `large` field is the main field of its form. */
@@ -20,6 +21,7 @@ type TextFieldProps = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & {
 
 export function TextField({ ref, label, size = 'regular', error, ...inputProps }: TextFieldProps): ReactElement {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const [isFocused, setIsFocused] = useState(false);
   // A sheet moves above the keyboard only for its own input component.
   const Input = useContext(InsideSheetContext) ? BottomSheetTextInput : TextInput;
@@ -46,7 +48,9 @@ export function TextField({ ref, label, size = 'regular', error, ...inputProps }
         onBlur={() => setIsFocused(false)}
         style={[
           styles.input,
-          size === 'large' && styles.large,
+          size === 'large' && !isLargeText && styles.large,
+          // A bold placeholder would look like a value.
+          size === 'large' && inputProps.value !== '' && styles.bold,
           inputProps.multiline && styles.multiline,
           { color: colors.text, borderBottomColor: error ? colors.danger : underlineColor },
         ]}
@@ -73,7 +77,8 @@ const styles = StyleSheet.create({
     fontFamily: FONT_FAMILIES.medium,
     fontSize: 16,
   },
-  large: { fontFamily: FONT_FAMILIES.bold, fontSize: 20 },
+  large: { fontSize: 20 },
+  bold: { fontFamily: FONT_FAMILIES.bold },
   multiline: { height: 122, marginTop: 4, paddingTop: 2, textAlignVertical: 'top' },
   error: { marginTop: 4 },
 });

@@ -8,7 +8,9 @@ import { CompactText } from './Text';
 import { RADII } from './theme/tokens';
 import { useColors } from './theme/use-colors';
 import { Touchable } from './Touchable';
-import { useIsLargeText } from './use-font-scale';
+import { useScaledWidth } from './use-scaled-width';
+
+const MIN_WIDTH_FOR_ICON = 350;
 
 const TONE_COLORS = {
   accent: { fill: 'accentSurface', primary: 'accent', secondary: 'accent' },
@@ -19,12 +21,12 @@ type VacationCardProps = { title: string; description: string; tone?: keyof type
 
 export function VacationCard({ title, description, tone = 'accent', onPress }: VacationCardProps): ReactElement {
   const colors = useColors();
-  const isLargeText = useIsLargeText();
+  const showsIcon = useScaledWidth() >= MIN_WIDTH_FOR_ICON;
   const { fill, primary, secondary } = TONE_COLORS[tone];
   const style = [styles.card, { backgroundColor: colors[fill] }];
   const content = (
     <>
-      {!isLargeText && <Icon icon={TreePalm} color={secondary} size={32} />}
+      {showsIcon && <Icon icon={TreePalm} color={secondary} size={32} />}
       <View style={styles.text}>
         <CompactText variant="heading" color={primary}>
           {title}

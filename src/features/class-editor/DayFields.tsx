@@ -1,23 +1,26 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { DAYS_PER_WEEK, type Weekday, WEEKDAYS } from '@/domain/date';
-import { ROTATION_WEEKS } from '@/domain/schemas';
 import { Chip } from '@/ui/Chip';
 import { ChipGroup } from '@/ui/ChipGroup';
-import { useIsLargeText } from '@/ui/use-font-scale';
+import { MIN_TOUCH_SIZE } from '@/ui/theme/tokens';
 import { useLocalizer } from '@/ui/use-localizer';
+import { useScaledWidth } from '@/ui/use-scaled-width';
+import { WEEKS_WITH_EVERY_WEEK } from '@/ui/WeekSelector';
 
 import type { ClassFieldsProps } from './use-class-form';
 
-const LARGE_TEXT_COLUMN_COUNT = 4;
+const MIN_WIDTH_FOR_ONE_LINE = 290;
+const TWO_LINE_COLUMN_COUNT = 4;
 
 type DayFieldsProps = ClassFieldsProps & { allowsSeveralDays: boolean; hasRotation: boolean };
 
 export function DayFields({ values, onChange, allowsSeveralDays, hasRotation }: DayFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { formatWeekday } = useLocalizer();
-  const columnCount = useIsLargeText() ? LARGE_TEXT_COLUMN_COUNT : DAYS_PER_WEEK;
+  const columnCount = useScaledWidth() < MIN_WIDTH_FOR_ONE_LINE ? TWO_LINE_COLUMN_COUNT : DAYS_PER_WEEK;
 
   function getNextWeekdays(pressedWeekday: Weekday): Weekday[] {
     if (!allowsSeveralDays) return [pressedWeekday];
@@ -28,21 +31,25 @@ export function DayFields({ values, onChange, allowsSeveralDays, hasRotation }: 
   return (
     <>
       <ChipGroup label={t('classEditor.day')}>
-        {WEEKDAYS.map((weekday) => (
-          <Chip
-            key={weekday}
-            role={allowsSeveralDays ? 'checkbox' : 'radio'}
-            columnCount={columnCount}
-            label={formatWeekday(weekday, 'short')}
-            accessibleName={formatWeekday(weekday, 'long')}
-            isSelected={values.weekdays.includes(weekday)}
-            onPress={() => onChange({ weekdays: getNextWeekdays(weekday) })}
-          />
-        ))}
+        <View style={styles.line}>
+          <View style={styles.weekdays}>
+            {WEEKDAYS.map((weekday) => (
+              <Chip
+                key={weekday}
+                role={allowsSeveralDays ? 'checkbox' : 'radio'}
+                columnCount={columnCount}
+                label={formatWeekday(weekday, 'short')}
+                accessibleName={formatWeekday(weekday, 'long')}
+                isSelected={values.weekdays.includes(weekday)}
+                onPress={() => onChange({ weekdays: getNextWeekdays(weekday) })}
+              />
+            ))}
+          </View>
+        </View>
       </ChipGroup>
       {hasRotation && (
         <ChipGroup label={t('common.fields.week')}>
-          {[null, ...ROTATION_WEEKS].map((letter) => (
+          {WEEKS_WITH_EVERY_WEEK.map((letter) => (
             <Chip
               key={String(letter)}
               label={letter ? t('common.rotationWeek', { letter }) : t('common.everyWeek')}
@@ -55,3 +62,15 @@ export function DayFields({ values, onChange, allowsSeveralDays, hasRotation }: 
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { width: '100%' },
+  // On a 320 pt screen the chips extend into the page margins to keep their touch targets.
+  weekdays: {
+    width: '100%',
+    minWidth: DAYS_PER_WEEK * MIN_TOUCH_SIZE,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+  },
+});

@@ -2,7 +2,7 @@ import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_NOTE_LENGTH } from '@/domain/limits';
-import { getEndMin, MINUTES_PER_DAY } from '@/domain/time';
+import { getEndMin } from '@/domain/time';
 import { Button } from '@/ui/Button';
 import { ColorGrid } from '@/ui/pickers/ColorGrid';
 import { TimeSheet } from '@/ui/pickers/TimeSheet';
@@ -43,12 +43,12 @@ export function PickerSheet({ name, values, subjectScope, onChange, onClose }: P
         />
       );
     case 'endTime':
-      // An end time of 00:00 is the midnight that ends the day.
       return (
         <TimeSheet
+          isEndTime
           title={t('classEditor.endTime')}
           initialMinute={getEndMin(values)}
-          onClose={(endMin) => applyTime({ durationMin: (endMin || MINUTES_PER_DAY) - values.startMin })}
+          onClose={(endMin) => applyTime({ durationMin: endMin - values.startMin })}
         />
       );
     case 'color':

@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { MAX_LOCATION_LENGTH, MAX_SUBJECT_LENGTH, MAX_TEACHER_LENGTH } from '@/domain/limits';
+import { MAX_TEACHER_LENGTH } from '@/domain/limits';
 import type { ClassSession } from '@/domain/schemas';
 import { isSameSubject, listSubjects } from '@/domain/subjects';
 import { Chip } from '@/ui/Chip';
 import { ChipGroup } from '@/ui/ChipGroup';
+import { LocationField, SubjectField } from '@/ui/ClassTextFields';
 import { TextField } from '@/ui/TextField';
 import { useIsLargeText } from '@/ui/use-font-scale';
 
@@ -25,16 +26,7 @@ export function SubjectFields({ values, onChange, isNewClass, sessions }: Subjec
 
   return (
     <>
-      <TextField
-        size="large"
-        label={t('common.fields.subject')}
-        placeholder={t('classEditor.subjectPlaceholder')}
-        autoCapitalize="words"
-        returnKeyType="done"
-        maxLength={MAX_SUBJECT_LENGTH}
-        value={values.subject}
-        onChangeText={(subject) => onChange({ subject })}
-      />
+      <SubjectField autoFocus={isNewClass} value={values.subject} onChangeText={(subject) => onChange({ subject })} />
       {isNewClass && sessions.length > 0 && (
         <ChipGroup layout="scroll">
           {listSubjects(sessions).map(({ subject, color }) => (
@@ -50,14 +42,7 @@ export function SubjectFields({ values, onChange, isNewClass, sessions }: Subjec
       )}
       <View style={isLargeText ? styles.stack : styles.row}>
         <View style={!isLargeText && styles.column}>
-          <TextField
-            label={t('common.fields.location')}
-            placeholder={t('common.optional')}
-            returnKeyType="done"
-            maxLength={MAX_LOCATION_LENGTH}
-            value={values.location}
-            onChangeText={(location) => onChange({ location })}
-          />
+          <LocationField value={values.location} onChangeText={(location) => onChange({ location })} />
         </View>
         <View style={!isLargeText && styles.column}>
           <TextField

@@ -1,26 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getLocalDate } from '@/domain/date';
-import { getDayStatus } from '@/domain/day-status';
 import type { GridBlock } from '@/domain/layout/week-layout';
-import { listOccurrences } from '@/domain/occurrences';
-import type { Schedule } from '@/domain/schedule';
 import { getMinuteOfDay } from '@/domain/time';
 import { useAppState } from '@/store/hooks';
 import { RADII } from '@/ui/theme/tokens';
 import { useColors } from '@/ui/theme/use-colors';
 import { getRectStyle } from '@/ui/week-grid/grid-context';
 
-type CurrentClassLayerProps = { schedule: Schedule; blocks: GridBlock[] };
-
-/** Outlines the class in progress. It is the only layer that follows the clock, so blocks do not re-render each minute. */
-export function CurrentClassLayer({ schedule, blocks }: CurrentClassLayerProps): ReactElement | null {
+/** Outlines `block`, which is today's current or next class, once it has started. */
+export function CurrentClassLayer({ block }: { block: GridBlock }): ReactElement | null {
   const colors = useColors();
-  const now = useAppState((state) => state.now);
-  const status = getDayStatus(listOccurrences(schedule, getLocalDate(now)), getMinuteOfDay(now));
-  const block = status.phase === 'inClass' && blocks.find(({ session }) => session === status.current);
-  if (!block) return null;
+  const hasStarted = useAppState(({ now }) => getMinuteOfDay(now) >= block.session.startMin);
+  if (!hasStarted) return null;
 
   return (
     <View style={[getRectStyle(block), styles.outline, { borderColor: colors.text }]}>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useActiveSchedule } from '@/store/hooks';
 import { Screen } from '@/ui/screen/Screen';
@@ -23,29 +23,31 @@ export function HomeScreen(): ReactElement {
 
   return (
     <Screen header={<HomeHeader timetable={schedule.timetable} />} footer={<BottomBar />}>
-      <ScrollView
-        alwaysBounceVertical={false}
-        tabIndex={0}
-        style={styles.notices}
-        contentContainerStyle={styles.noticeList}
-      >
-        <StorageBanner />
-        <VacationBanner schedule={schedule} />
-        {hasSessions && !schedule.vacation && <StatusCard schedule={schedule} />}
-        <ReminderBanner schedule={schedule} />
-        <WallpaperBanner schedule={schedule} />
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.page}>
+        <View style={styles.notices}>
+          <StorageBanner />
+          <VacationBanner schedule={schedule} />
+          {hasSessions && !schedule.vacation && <StatusCard schedule={schedule} />}
+          <ReminderBanner schedule={schedule} />
+          <WallpaperBanner schedule={schedule} />
+        </View>
+        <View style={styles.week}>
+          <View style={StyleSheet.absoluteFill}>
+            {hasSessions ? (
+              <HomeWeek key={schedule.timetable.id} schedule={schedule} />
+            ) : (
+              <EmptyHome timetable={schedule.timetable} />
+            )}
+          </View>
+        </View>
       </ScrollView>
-      {hasSessions ? (
-        <HomeWeek key={schedule.timetable.id} schedule={schedule} />
-      ) : (
-        <EmptyHome timetable={schedule.timetable} />
-      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  // With large text on a small phone the notices scroll, so that the grid keeps its share of the screen.
-  notices: { flexGrow: 0, flexShrink: 0, maxHeight: '45%' },
-  noticeList: { gap: 6, paddingHorizontal: 12, paddingBottom: 6 },
+  page: { flexGrow: 1 },
+  notices: { gap: 6, paddingHorizontal: 12, paddingBottom: 6 },
+  // Its content is positioned absolutely and adds no height, so the page scrolls only when less than this remains.
+  week: { flexGrow: 1, minHeight: 260 },
 });

@@ -14,6 +14,8 @@ import { WeekGrid } from '@/ui/week-grid/WeekGrid';
 import { CurrentClassLayer } from './CurrentClassLayer';
 import { FreeCellLayer } from './FreeCellLayer';
 import { RotationBar } from './RotationBar';
+import { ShortClassTargetLayer } from './ShortClassTargetLayer';
+import { useCurrentOrNextSession } from './use-current-or-next-session';
 
 export function HomeWeek({ schedule }: { schedule: Schedule }): ReactElement {
   const navigation = useAppNavigation();
@@ -27,6 +29,10 @@ export function HomeWeek({ schedule }: { schedule: Schedule }): ReactElement {
   const layout = useMemo(
     () => computeWeekLayout(filterByRotationWeek(schedule.sessions, shownWeek), schedule.timetable.periods),
     [schedule, shownWeek],
+  );
+  const currentOrNextSession = useCurrentOrNextSession(schedule);
+  const currentOrNextBlock = layout.blocks.find(
+    ({ session }) => isCurrentWeekShown && session === currentOrNextSession,
   );
   const weekOccurrences = useMemo(
     () => new Set(WEEKDAYS.flatMap((weekday) => listOccurrences(schedule, addDays(getMonday(today), weekday - 1)))),
@@ -54,10 +60,15 @@ export function HomeWeek({ schedule }: { schedule: Schedule }): ReactElement {
           onShowWeek={setChosenWeek}
         />
       )}
-      <WeekGrid layout={layout} todayWeekday={isCurrentWeekShown ? getWeekday(today) : undefined}>
+      <WeekGrid
+        layout={layout}
+        todayWeekday={isCurrentWeekShown ? getWeekday(today) : undefined}
+        revealedRect={currentOrNextBlock}
+      >
         <FreeCellLayer layout={layout} rotationWeek={shownWeek} />
+        <ShortClassTargetLayer blocks={layout.blocks} onPressSession={editSession} />
         <ClassLayer blocks={layout.blocks} onPressSession={editSession} isCancelled={isCancelled} />
-        {isCurrentWeekShown && <CurrentClassLayer schedule={schedule} blocks={layout.blocks} />}
+        {currentOrNextBlock && <CurrentClassLayer block={currentOrNextBlock} />}
       </WeekGrid>
     </>
   );

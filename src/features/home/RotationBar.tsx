@@ -6,9 +6,13 @@ import { getOtherRotationWeek } from '@/domain/rotation';
 import { ROTATION_WEEKS, type RotationWeek } from '@/domain/schemas';
 import { setRotationWeek } from '@/domain/timetable-edits';
 import { useAppStore, useToday } from '@/store/hooks';
-import { SegmentedControl } from '@/ui/SegmentedControl';
 import { TextButton } from '@/ui/TextButton';
 import { useShowToast } from '@/ui/toast/ToastProvider';
+import { useScaledWidth } from '@/ui/use-scaled-width';
+import { WeekSelector } from '@/ui/WeekSelector';
+
+/** The width, at the default text size, that the full labels and the correction need to share a line. */
+const MIN_WIDTH_FOR_FULL_LABELS = 320;
 
 type RotationBarProps = {
   timetableId: string;
@@ -23,6 +27,7 @@ export function RotationBar({ timetableId, currentWeek, shownWeek, onShowWeek }:
   const { applyEdit } = useAppStore();
   const showToast = useShowToast();
   const today = useToday();
+  const isCompact = useScaledWidth() < MIN_WIDTH_FOR_FULL_LABELS;
 
   function setCurrentWeek(rotationWeek: RotationWeek): void {
     applyEdit((data) => setRotationWeek(data, timetableId, today, rotationWeek));
@@ -39,16 +44,14 @@ export function RotationBar({ timetableId, currentWeek, shownWeek, onShowWeek }:
     });
   }
 
-  const options = ROTATION_WEEKS.map((letter) => ({
-    value: letter,
-    label: t(letter === currentWeek ? 'home.rotation.currentWeek' : 'common.rotationWeek', { letter }),
-  }));
   return (
     <View style={styles.bar}>
       <View style={styles.selector}>
-        <SegmentedControl
+        <WeekSelector
           accessibleName={t('home.rotation.selector')}
-          options={options}
+          weeks={ROTATION_WEEKS}
+          currentWeek={currentWeek}
+          isCompact={isCompact}
           value={shownWeek}
           onChange={(letter) => onShowWeek(letter === currentWeek ? null : letter)}
         />
@@ -67,10 +70,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: 16,
+    columnGap: 10,
     paddingLeft: 12,
     paddingRight: 16,
     paddingBottom: 2,
   },
-  selector: { flexGrow: 1, flexBasis: 160, maxWidth: 260 },
+  selector: { flexGrow: 1, flexBasis: 168, maxWidth: 260 },
 });

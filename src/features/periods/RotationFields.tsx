@@ -6,9 +6,9 @@ import { countRemovedSessions, type RotationSetup } from '@/domain/periods/rotat
 import { getOtherRotationWeek } from '@/domain/rotation';
 import { ROTATION_WEEKS, type RotationWeek, type SessionDraft } from '@/domain/schemas';
 import { Banner } from '@/ui/Banner';
-import { SegmentedControl } from '@/ui/SegmentedControl';
 import { SwitchRow } from '@/ui/SwitchRow';
 import { Text } from '@/ui/Text';
+import { WeekSelector } from '@/ui/WeekSelector';
 
 import { KeepWeekDialog } from './KeepWeekDialog';
 
@@ -42,9 +42,9 @@ export function RotationFields({ setup, sessions, onChange }: RotationFieldsProp
           <Text aria-hidden variant="caption" color="textSecondary">
             {t('periods.rotation.currentWeek')}
           </Text>
-          <SegmentedControl
+          <WeekSelector
             accessibleName={t('periods.rotation.currentWeek')}
-            options={ROTATION_WEEKS.map((letter) => ({ value: letter, label: t('common.rotationWeek', { letter }) }))}
+            weeks={ROTATION_WEEKS}
             value={setup.currentWeek}
             onChange={(currentWeek) => onChange({ ...setup, currentWeek })}
           />

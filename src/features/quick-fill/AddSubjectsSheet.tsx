@@ -2,16 +2,16 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MAX_LOCATION_LENGTH, MAX_SUBJECT_LENGTH } from '@/domain/limits';
 import { createPreset, getPresetKey, listPresets, type SubjectPreset } from '@/domain/quick-fill/subject-presets';
 import { joinText } from '@/domain/session-text';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
 import { ChipGroup } from '@/ui/ChipGroup';
+import { LocationField, SubjectField } from '@/ui/ClassTextFields';
 import { Sheet, type SheetRef } from '@/ui/sheet/Sheet';
 import { Text } from '@/ui/Text';
 import { TextButton } from '@/ui/TextButton';
-import { TextField, type TextFieldRef } from '@/ui/TextField';
+import type { TextFieldRef } from '@/ui/TextField';
 
 type AddSubjectsSheetProps = {
   presets: SubjectPreset[];
@@ -68,27 +68,15 @@ export function AddSubjectsSheet({ presets, onAdd, onSelect, onClose }: AddSubje
       hasUnsavedChanges={hasText}
       onClose={onClose}
     >
-      <TextField
+      <SubjectField
         {...submitProps}
         ref={subjectFieldRef}
         autoFocus
-        size="large"
-        label={t('common.fields.subject')}
-        placeholder={t('classEditor.subjectPlaceholder')}
-        autoCapitalize="words"
-        maxLength={MAX_SUBJECT_LENGTH}
         value={subject}
         onChangeText={setSubject}
         error={isSubmitted && !hasSubject ? t('errors.subjectRequired') : null}
       />
-      <TextField
-        {...submitProps}
-        label={t('common.fields.location')}
-        placeholder={t('common.optional')}
-        maxLength={MAX_LOCATION_LENGTH}
-        value={location}
-        onChangeText={setLocation}
-      />
+      <LocationField {...submitProps} value={location} onChangeText={setLocation} />
       <Text variant="caption" color="textSecondary">
         {t('quickFill.add.hint')}
       </Text>

@@ -1,14 +1,13 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MAX_LOCATION_LENGTH, MAX_SUBJECT_LENGTH } from '@/domain/limits';
 import type { PresetEdit, SubjectPreset } from '@/domain/quick-fill/subject-presets';
 import { getSubjectChanges } from '@/domain/subjects';
 import { Button } from '@/ui/Button';
+import { LocationField, SubjectField } from '@/ui/ClassTextFields';
 import { ColorGrid } from '@/ui/pickers/ColorGrid';
 import { Sheet, type SheetRef } from '@/ui/sheet/Sheet';
 import { Text } from '@/ui/Text';
-import { TextField } from '@/ui/TextField';
 
 type EditSubjectSheetProps = { preset: SubjectPreset; onSave: (edit: PresetEdit) => void; onClose: () => void };
 
@@ -34,25 +33,12 @@ export function EditSubjectSheet({ preset, onSave, onClose }: EditSubjectSheetPr
       hasUnsavedChanges={Object.keys(getSubjectChanges(preset, edited)).length > 0}
       onClose={onClose}
     >
-      <TextField
-        size="large"
-        label={t('common.fields.subject')}
-        autoCapitalize="words"
-        returnKeyType="done"
-        maxLength={MAX_SUBJECT_LENGTH}
+      <SubjectField
         value={subject}
         onChangeText={setSubject}
         error={edited.subject === '' ? t('errors.subjectRequired') : null}
       />
-      <TextField
-        label={t('common.fields.location')}
-        placeholder={t('common.optional')}
-        returnKeyType="done"
-        maxLength={MAX_LOCATION_LENGTH}
-        value={location}
-        onChangeText={setLocation}
-        onSubmitEditing={saveSubject}
-      />
+      <LocationField value={location} onChangeText={setLocation} onSubmitEditing={saveSubject} />
       <Text aria-hidden variant="caption" color="textSecondary">
         {t('common.fields.color')}
       </Text>

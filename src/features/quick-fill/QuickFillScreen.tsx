@@ -1,4 +1,6 @@
 import { type ReactElement, useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { WeeklySlot } from '@/domain/overlap';
 import { getPresetLabel, type PresetEdit } from '@/domain/quick-fill/subject-presets';
@@ -6,6 +8,8 @@ import { getRotationWeek } from '@/domain/rotation';
 import { useActiveSchedule, useToday } from '@/store/hooks';
 import { DiscardGuard } from '@/ui/DiscardGuard';
 import { Screen } from '@/ui/screen/Screen';
+import { MAX_CONTENT_WIDTH } from '@/ui/theme/tokens';
+import { WEEKS_WITH_EVERY_WEEK, WeekSelector } from '@/ui/WeekSelector';
 
 import { AddSubjectsSheet } from './AddSubjectsSheet';
 import { EditSubjectSheet } from './EditSubjectSheet';
@@ -15,9 +19,9 @@ import { QuickFillHeader } from './QuickFillHeader';
 import { SubjectBar } from './SubjectBar';
 import { useCellEdits } from './use-cell-edits';
 import { useSubjectPresets } from './use-subject-presets';
-import { WeekSelector } from './WeekSelector';
 
 export function QuickFillScreen(): ReactElement {
+  const { t } = useTranslation();
   const schedule = useActiveSchedule();
   const today = useToday();
   const { presets, unusedPresets, selectedPreset, selectPreset, addPreset, editPreset } = useSubjectPresets(
@@ -62,7 +66,16 @@ export function QuickFillScreen(): ReactElement {
           />
         }
       >
-        {schedule.weekRotation && <WeekSelector value={rotationWeek} onChange={setRotationWeek} />}
+        {schedule.weekRotation && (
+          <View style={styles.weekSelector}>
+            <WeekSelector
+              accessibleName={t('quickFill.weekSelector')}
+              weeks={WEEKS_WITH_EVERY_WEEK}
+              value={rotationWeek}
+              onChange={setRotationWeek}
+            />
+          </View>
+        )}
         <QuickFillGrid
           schedule={schedule}
           rotationWeek={rotationWeek}
@@ -87,3 +100,7 @@ export function QuickFillScreen(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  weekSelector: { maxWidth: MAX_CONTENT_WIDTH, paddingHorizontal: 12, paddingVertical: 2 },
+});

@@ -5,7 +5,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { getPresetKey, getPresetLabel, isSamePreset, type SubjectPreset } from '@/domain/quick-fill/subject-presets';
 import { Chip } from '@/ui/Chip';
@@ -13,7 +12,7 @@ import { ChipGroup } from '@/ui/ChipGroup';
 import { TextButton } from '@/ui/TextButton';
 import { PAGE_MARGIN } from '@/ui/theme/tokens';
 import { useColors } from '@/ui/theme/use-colors';
-import { useCompactFontScale } from '@/ui/use-font-scale';
+import { useScaledWidth } from '@/ui/use-scaled-width';
 
 /** The width, at the default text size, that both actions need to share a line with their icons. */
 const MIN_WIDTH_FOR_ICONS = 300;
@@ -39,7 +38,7 @@ export function SubjectBar({
 }: SubjectBarProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const showsIcons = useSafeAreaFrame().width / useCompactFontScale() >= MIN_WIDTH_FOR_ICONS;
+  const showsIcons = useScaledWidth() >= MIN_WIDTH_FOR_ICONS;
   const weekendIcon = showsWeekend ? CalendarMinus : CalendarPlus;
   return (
     <View style={[styles.bar, { borderColor: colors.line }]}>

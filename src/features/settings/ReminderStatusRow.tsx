@@ -19,7 +19,7 @@ export function ReminderStatusRow(): ReactElement {
   function describeStatus(): string {
     if (notificationPermission === 'denied') return t('settings.reminders.denied');
     if (hasFailed) return t('settings.reminders.failed');
-    return t(isOn ? 'settings.reminders.on' : 'settings.off');
+    return t(isOn ? 'settings.reminders.on' : 'settings.reminders.off');
   }
 
   return (

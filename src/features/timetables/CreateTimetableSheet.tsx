@@ -71,6 +71,7 @@ export function CreateTimetableSheet({ source, onCreate, onClose }: CreateTimeta
         maxLength={MAX_NAME_LENGTH}
         value={name}
         onChangeText={setName}
+        onSubmitEditing={() => submitOnce(createTimetable)}
         error={isSubmitted && !parsedName.success ? t('errors.nameRequired') : null}
       />
       <SwitchRow

@@ -16,14 +16,13 @@ import { IconButton } from '@/ui/IconButton';
 import { ListRow } from '@/ui/ListRow';
 import { useIsLargeText } from '@/ui/use-font-scale';
 
-import { useDeleteTimetable } from './use-delete-timetable';
-
 type TimetableRowProps = {
   timetable: Timetable;
   isEditing: boolean;
   onSelect: () => void;
   onRename: () => void;
   onDuplicate: () => void;
+  onDelete: () => void;
 };
 
 export function TimetableRow({
@@ -32,10 +31,10 @@ export function TimetableRow({
   onSelect,
   onRename,
   onDuplicate,
+  onDelete,
 }: TimetableRowProps): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
-  const deleteWithUndo = useDeleteTimetable();
   const data = useAppState((state) => state.data);
   const isActive = data.settings.activeTimetableId === timetable.id;
   const title = getTimetableTitle(timetable);
@@ -68,7 +67,7 @@ export function TimetableRow({
           size={20}
           color="danger"
           label={t('timetables.deleteAction', { title })}
-          onPress={() => deleteWithUndo(timetable)}
+          onPress={onDelete}
         />
       )}
     </View>

@@ -15,10 +15,12 @@ import { ListRow } from '@/ui/ListRow';
 import { Sheet, type SheetRef } from '@/ui/sheet/Sheet';
 import { Text } from '@/ui/Text';
 import { TextButton } from '@/ui/TextButton';
+import { usePressThrottle } from '@/ui/use-press-throttle';
 
 import { CreateTimetableSheet } from './CreateTimetableSheet';
 import { RenameTimetableSheet } from './RenameTimetableSheet';
 import { TimetableRow } from './TimetableRow';
+import { useDeleteTimetable } from './use-delete-timetable';
 
 type OpenForm = { kind: 'rename'; timetable: Timetable } | { kind: 'create'; source?: Timetable };
 
@@ -27,6 +29,8 @@ export function TimetablesSheet({ navigation }: ScreenProps<'Timetables'>): Reac
   const { applyEdit } = useAppStore();
   const timetables = useAppState((state) => state.data.timetables);
   const hasPeriods = useActiveSchedule().timetable.periods.length > 0;
+  const deleteWithUndo = useDeleteTimetable();
+  const throttlePress = usePressThrottle();
   const sheetRef = useRef<SheetRef>(null);
   const [isEditing, setIsEditing] = useState(false);
   const [openForm, setOpenForm] = useState<OpenForm | null>(null);
@@ -68,6 +72,7 @@ export function TimetablesSheet({ navigation }: ScreenProps<'Timetables'>): Reac
                 onSelect={() => selectTimetable(timetable.id)}
                 onRename={() => setOpenForm({ kind: 'rename', timetable })}
                 onDuplicate={() => setOpenForm({ kind: 'create', source: timetable })}
+                onDelete={() => throttlePress(() => deleteWithUndo(timetable))}
               />
             ))}
           </View>

@@ -28,6 +28,7 @@ export function AddDaysOffSheet({ timetableId, onClose }: { timetableId: string;
       ref={sheetRef}
       title={t('vacation.daysOff.add')}
       footer={<Button label={label} isDisabled={range === null} onPress={saveRange} />}
+      hasUnsavedChanges={range !== null}
       onClose={onClose}
     >
       <Text variant="label" color="textSecondary">

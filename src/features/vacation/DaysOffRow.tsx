@@ -6,25 +6,25 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { countDaysBetween, type DateRange } from '@/domain/date';
-import { addDaysOff, countRangeDays, removeDaysOff } from '@/domain/days-off';
+import { countRangeDays } from '@/domain/days-off';
 import { joinText } from '@/domain/session-text';
-import { useAppStore, useToday } from '@/store/hooks';
+import { useToday } from '@/store/hooks';
 import { Icon } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';
 import { Text } from '@/ui/Text';
 import { RADII } from '@/ui/theme/tokens';
 import { useColors } from '@/ui/theme/use-colors';
-import { useShowToast } from '@/ui/toast/ToastProvider';
 import { useIsLargeText } from '@/ui/use-font-scale';
 import { useLocalizer } from '@/ui/use-localizer';
 
-export function DaysOffRow({ timetableId, range }: { timetableId: string; range: DateRange }): ReactElement {
+/** `onDelete` receives the dates as the row shows them. */
+type DaysOffRowProps = { range: DateRange; onDelete: (datesText: string) => void };
+
+export function DaysOffRow({ range, onDelete }: DaysOffRowProps): ReactElement {
   const { t } = useTranslation();
-  const { applyEdit } = useAppStore();
   const { formatDate } = useLocalizer();
   const colors = useColors();
   const isLargeText = useIsLargeText();
-  const showToast = useShowToast();
   const today = useToday();
 
   const dayCount = countRangeDays(range);
@@ -38,14 +38,6 @@ export function DaysOffRow({ timetableId, range }: { timetableId: string; range:
     dayCount === 1 ? t('vacation.daysOff.oneDay') : t('vacation.daysOff.duration', { dayCount }),
     daysUntilStart > 0 ? t('vacation.daysOff.startsIn', { count: daysUntilStart }) : t('vacation.daysOff.now'),
   ]);
-
-  function deleteRange(): void {
-    applyEdit((data) => removeDaysOff(data, timetableId, range, today));
-    showToast({
-      message: t('common.deleted', { name: dates }),
-      action: { label: t('common.undo'), onPress: () => applyEdit((data) => addDaysOff(data, timetableId, range)) },
-    });
-  }
 
   return (
     <View style={[styles.row, { backgroundColor: colors.surface }]}>
@@ -67,7 +59,7 @@ export function DaysOffRow({ timetableId, range }: { timetableId: string; range:
         size={20}
         color="textSecondary"
         label={t('vacation.daysOff.remove', { dates })}
-        onPress={deleteRange}
+        onPress={() => onDelete(dates)}
       />
     </View>
   );

@@ -3,32 +3,50 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { listUpcomingDaysOff } from '@/domain/days-off';
+import type { DateRange } from '@/domain/date';
+import { addDaysOff, listUpcomingDaysOff, removeDaysOff } from '@/domain/days-off';
 import { getTimetableTitle } from '@/domain/timetable-edits';
-import { useActiveSchedule, useToday } from '@/store/hooks';
+import { useActiveSchedule, useAppStore, useToday } from '@/store/hooks';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { Screen } from '@/ui/screen/Screen';
 import { ScreenBody, ScreenFooter } from '@/ui/screen/ScreenContent';
 import { ScreenHeader } from '@/ui/screen/ScreenHeader';
 import { Text } from '@/ui/Text';
+import { useShowToast } from '@/ui/toast/ToastProvider';
+import { usePressThrottle } from '@/ui/use-press-throttle';
 
 import { AddDaysOffSheet } from './AddDaysOffSheet';
 import { DaysOffRow } from './DaysOffRow';
 
 export function DaysOffScreen(): ReactElement {
   const { t } = useTranslation();
+  const { applyEdit } = useAppStore();
+  const showToast = useShowToast();
+  const throttlePress = usePressThrottle();
+  const today = useToday();
   const schedule = useActiveSchedule();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { timetable } = schedule;
-  const ranges = listUpcomingDaysOff(schedule, useToday());
-  const addButton = <Button icon={Plus} label={t('vacation.daysOff.add')} onPress={() => setIsSheetOpen(true)} />;
+  const ranges = listUpcomingDaysOff(schedule, today);
+
+  function deleteRange(range: DateRange, datesText: string): void {
+    applyEdit((data) => removeDaysOff(data, timetable.id, range, today));
+    showToast({
+      message: t('common.deleted', { name: datesText }),
+      action: { label: t('common.undo'), onPress: () => applyEdit((data) => addDaysOff(data, timetable.id, range)) },
+    });
+  }
 
   return (
     <>
       <Screen
         header={<ScreenHeader title={t('vacation.daysOff.title')} />}
-        footer={ranges.length > 0 && <ScreenFooter>{addButton}</ScreenFooter>}
+        footer={
+          <ScreenFooter>
+            <Button icon={Plus} label={t('vacation.daysOff.add')} onPress={() => setIsSheetOpen(true)} />
+          </ScreenFooter>
+        }
       >
         {ranges.length > 0 ? (
           <ScreenBody>
@@ -36,7 +54,11 @@ export function DaysOffScreen(): ReactElement {
               {t('vacation.daysOff.description', { name: getTimetableTitle(timetable) })}
             </Text>
             {ranges.map((range, index) => (
-              <DaysOffRow key={index} timetableId={timetable.id} range={range} />
+              <DaysOffRow
+                key={index}
+                range={range}
+                onDelete={(datesText) => throttlePress(() => deleteRange(range, datesText))}
+              />
             ))}
           </ScreenBody>
         ) : (
@@ -44,9 +66,7 @@ export function DaysOffScreen(): ReactElement {
             icon={CalendarOff}
             title={t('vacation.daysOff.emptyTitle')}
             message={t('vacation.daysOff.emptyMessage')}
-          >
-            {addButton}
-          </EmptyState>
+          />
         )}
       </Screen>
       {isSheetOpen && <AddDaysOffSheet timetableId={timetable.id} onClose={() => setIsSheetOpen(false)} />}

@@ -1,6 +1,6 @@
 export const classEditor = {
   editTitle: 'Edit class',
-  subjectPlaceholder: 'e.g. Math',
+  subjectPlaceholder: 'e.g. Biology',
   day: 'Day',
   period: 'Period',
   starts: 'Starts',

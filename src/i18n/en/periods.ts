@@ -1,8 +1,8 @@
 export const periods = {
   switch: {
     title: 'School periods',
-    on: 'Turn off for hour rows. Your classes stay.',
-    off: 'Your week is shown in hour rows',
+    on: 'Turn off to show hours instead. Your classes stay.',
+    off: 'Your week is shown by the hour',
   },
   pattern: {
     startMin: 'First start',
@@ -28,7 +28,6 @@ export const periods = {
     movedPeriods_one: 'Moves {{count}} other period',
     movedPeriods_other: 'Moves {{count}} other periods',
     insertBefore: 'Add a period before',
-    remove: 'Remove',
   },
   rotation: {
     title: 'A/B weeks',

@@ -15,13 +15,13 @@ export const quickFill = {
   },
   edit: {
     title: 'Edit subject',
-    hint: 'This also changes the classes you have filled in. For a second room, add the subject again with that room.',
+    hint: 'This also changes the classes you have filled in. For a second location, add the subject again.',
   },
   remove: {
-    title: 'Remove this {{subject}} class?',
-    message: 'Its details are removed with it.',
+    title: 'Delete this {{subject}} class?',
+    message: 'Its details are deleted with it.',
     cancel: 'Keep class',
-    confirm: 'Remove class',
+    confirm: 'Delete class',
   },
   unused: {
     title_one: '{{count}} subject has no period yet',

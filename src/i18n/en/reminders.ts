@@ -4,7 +4,7 @@ export const reminders = {
   tapToContinue: 'Tap to keep your reminders coming.',
   vacationEnd: { title: 'School starts tomorrow', body: 'Tap to see the timetable.' },
   dayOff: { title: 'No school tomorrow', body: 'Tap to pause reminders.' },
-  permissionDenied: 'Notifications are turned off.',
+  permissionDenied: 'Notifications are off.',
   offer: 'Get class reminders?',
   turnOn: 'Turn on',
   turnedOn: 'Reminders are on for {{name}}',

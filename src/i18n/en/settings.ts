@@ -6,9 +6,10 @@ export const settings = {
   reminders: {
     title: 'Reminders',
     on: 'On',
+    off: 'Off',
     denied: 'Off (permission)',
     failed: 'Not scheduled',
-    endDate: 'Scheduled until {{date}}. Each visit to the app adds more.',
+    endDate: 'Scheduled until {{date}}. Opening the app extends this.',
     inexact: 'Reminders may arrive late.',
     allowAlarms: 'Allow alarms',
   },

@@ -16,5 +16,5 @@ export const timetables = {
   label: 'Whose timetable is this?',
   create: 'Create',
   moveReminders: 'Move reminders here',
-  moveRemindersDescription: 'Your other own timetables stop reminding you',
+  moveRemindersDescription: 'Turns them off for your other terms',
 } as const;

@@ -6,7 +6,7 @@ export const common = {
   cancel: '취소',
   close: '닫기',
   delete: '삭제',
-  dismiss: '알림 닫기',
+  dismiss: '안내 닫기',
   done: '완료',
   edit: '편집',
   openSettings: '설정 열기',

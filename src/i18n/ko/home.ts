@@ -4,7 +4,7 @@ export const home = {
   settings: '설정',
   makeLockScreen: '잠금화면 만들기',
   send: '보내기',
-  freeCell: '빈 시간, {{weekday}} {{time}}',
+  freeCell: '공강, {{weekday}} {{time}}',
   unreadableStorage: '저장된 시간표를 불러오지 못했어요.',
   empty: {
     message: '시간표를 한 번만 입력하면 잠금화면, 위젯, 알림으로 볼 수 있어요.',
@@ -30,7 +30,7 @@ export const home = {
   rotation: {
     selector: '표시할 주',
     currentWeek: '{{letter}} · 이번 주',
-    correct: '{{letter}}주가 아닌가요?',
+    correct: '{{letter}}주 아닌가요?',
     corrected: '이번 주를 {{letter}}주로 바꿨어요',
   },
 };

@@ -10,22 +10,22 @@ export const quickFill = {
   add: {
     title: '과목 추가',
     action: '추가',
-    hint: '과목명마다 키보드의 다음 키를 누르면 여러 과목을 한 번에 추가할 수 있어요.',
+    hint: '키보드의 ‘다음’을 누르면 과목을 이어서 추가할 수 있어요.',
     finish: '칸 채우기',
   },
   edit: {
     title: '과목 편집',
-    hint: '이미 채운 수업도 함께 바뀌어요. 교실이 여러 곳이면 같은 과목을 다른 장소로 한 번 더 추가해 주세요.',
+    hint: '이미 채운 수업도 함께 바뀌어요. 장소가 여러 곳이면 같은 과목을 한 번 더 추가해 주세요.',
   },
   remove: {
-    title: '{{subject}} 수업을 지울까요?',
-    message: '아래 내용도 함께 지워져요.',
+    title: '{{subject}} 수업을 삭제할까요?',
+    message: '아래 내용도 함께 삭제돼요.',
     cancel: '그대로 두기',
-    confirm: '수업 지우기',
+    confirm: '수업 삭제',
   },
   unused: {
     title_other: '아직 넣지 않은 과목이 {{count}}개 있어요',
-    message: '채운 수업은 저장됐지만, 칸에 넣지 않은 과목은 사라져요: {{subjects}}',
+    message: '채운 수업은 저장됐어요. 칸에 넣지 않은 과목({{subjects}})은 사라져요.',
     confirm: '그대로 마치기',
   },
 };

@@ -1,11 +1,12 @@
 export const settings = {
   leadTime: '수업 몇 분 전에 알릴까요?',
-  off: '꺼짐',
+  off: '안 함',
   firstClassOnly: '하루 첫 수업만 알림',
   remindAbout: '알림 받을 시간표',
   reminders: {
     title: '수업 알림',
     on: '켜짐',
+    off: '꺼짐',
     denied: '꺼짐 (권한 없음)',
     failed: '예약 안 됨',
     endDate: '{{date}}까지 예약됐어요. 앱을 열면 이어서 예약돼요.',

@@ -3,7 +3,7 @@ export const timetables = {
   own: '내 시간표',
   imported: '받은 시간표',
   quickFill: '빠른 입력',
-  periods: '교시 및 A/B 격주 설정',
+  periods: '교시·격주 설정',
   import: '시간표 가져오기',
   renameAction: '{{title}} 이름 변경',
   duplicateAction: '{{title}} 복제',

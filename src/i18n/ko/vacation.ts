@@ -16,7 +16,7 @@ export const vacation = {
   daysOff: {
     title: '쉬는 날',
     upcoming: '{{number}}개 예정',
-    hint: '공휴일과 휴업일을 미리 추가해요',
+    hint: '공휴일과 재량휴업일을 미리 추가해요',
     description: '아래 날짜에는 {{name}} 수업이 없어요.',
     emptyTitle: '예정된 쉬는 날이 없어요',
     emptyMessage: '공휴일과 재량휴업일을 추가하면 홈, 위젯, 수업 알림에 반영돼요.',

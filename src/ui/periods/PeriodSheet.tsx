@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { MINUTE_STEP } from '@/domain/periods/period-pattern';
 import { insertPeriodBefore, type PeriodSetup, removePeriod } from '@/domain/periods/period-setup';
 import { joinText } from '@/domain/session-text';
-import { getEndMin, MINUTES_PER_DAY, type TimeRange } from '@/domain/time';
+import { getEndMin, type TimeRange } from '@/domain/time';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { TimeSheet } from '@/ui/pickers/TimeSheet';
@@ -54,9 +54,7 @@ export function PeriodSheet({ setup, index, onChange, onClose }: PeriodSheetProp
   }
 
   function applyPickedTime(minute: number): void {
-    // An end time of 00:00 is the midnight that ends the day.
-    const durationMin = (minute || MINUTES_PER_DAY) - values.startMin;
-    setValues(pickedField === 'startMin' ? { startMin: minute } : { durationMin });
+    setValues(pickedField === 'startMin' ? { startMin: minute } : { durationMin: minute - values.startMin });
     setPickedField(null);
   }
 
@@ -70,7 +68,7 @@ export function PeriodSheet({ setup, index, onChange, onClose }: PeriodSheetProp
             <TextButton
               icon={Trash}
               color="danger"
-              label={t('periods.sheet.remove')}
+              label={t('common.delete')}
               onPress={() => submitSetup(reducedSetup)}
             />
           )
@@ -122,6 +120,7 @@ export function PeriodSheet({ setup, index, onChange, onClose }: PeriodSheetProp
         <TimeSheet
           title={t(`periods.sheet.${pickedField}`)}
           initialMinute={shownMinutes[pickedField]}
+          isEndTime={pickedField === 'durationMin'}
           onClose={applyPickedTime}
         />
       )}

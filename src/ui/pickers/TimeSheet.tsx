@@ -12,7 +12,9 @@ import { useLocalizer } from '@/ui/use-localizer';
 type TimeSheetProps = {
   title: string;
   initialMinute: number;
-  /** Receives the chosen minute of the day, from 0 to 1439, however the sheet was closed. */
+  /** Makes 00:00 the midnight that ends the day, which is minute 1440. */
+  isEndTime?: boolean;
+  /** Receives the chosen minute of the day, however the sheet was closed. */
   onClose: (minute: number) => void;
 };
 
@@ -21,7 +23,7 @@ function listNumbers(first: number, count: number, step = 1): number[] {
 }
 
 /** Sets any minute in three taps: the hour, the ten minutes, and the exact minute. */
-export function TimeSheet({ title, initialMinute, onClose }: TimeSheetProps): ReactElement {
+export function TimeSheet({ title, initialMinute, isEndTime, onClose }: TimeSheetProps): ReactElement {
   const { t } = useTranslation();
   const { formatHour, formatTime, uses24HourClock } = useLocalizer();
   const sheetRef = useRef<SheetRef>(null);
@@ -56,7 +58,7 @@ export function TimeSheet({ title, initialMinute, onClose }: TimeSheetProps): Re
         </CompactText>
       }
       footer={<Button label={t('common.done')} onPress={() => sheetRef.current?.close()} />}
-      onClose={() => onClose(minuteOfDay)}
+      onClose={() => onClose(isEndTime && minuteOfDay === 0 ? MINUTES_PER_DAY : minuteOfDay)}
     >
       {hourGroups.map(({ label, options }) => (
         <ChipGroup key={label} label={label}>

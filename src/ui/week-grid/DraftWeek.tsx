@@ -7,7 +7,7 @@ import { computeWeekLayout } from '@/domain/layout/week-layout';
 import { filterByRotationWeek, getRotationWeek, listPausedMondays } from '@/domain/rotation';
 import { ROTATION_WEEKS } from '@/domain/schemas';
 import type { TimetableDraft } from '@/domain/timetable-draft';
-import { SegmentedControl } from '@/ui/SegmentedControl';
+import { WeekSelector } from '@/ui/WeekSelector';
 
 import { ClassLayer } from './ClassLayer';
 import { WeekGrid } from './WeekGrid';
@@ -23,18 +23,15 @@ export const DraftWeek = memo(function DraftWeek({ draft, today }: DraftWeekProp
     () => computeWeekLayout(filterByRotationWeek(draft.sessions, shownWeek), draft.periods),
     [draft, shownWeek],
   );
-  const options = ROTATION_WEEKS.map((letter) => ({
-    value: letter,
-    label: t(letter === currentWeek ? 'home.rotation.currentWeek' : 'common.rotationWeek', { letter }),
-  }));
 
   return (
     <>
       {shownWeek && (
         <View style={styles.selector}>
-          <SegmentedControl
+          <WeekSelector
             accessibleName={t('home.rotation.selector')}
-            options={options}
+            weeks={ROTATION_WEEKS}
+            currentWeek={currentWeek}
             value={shownWeek}
             onChange={setShownWeek}
           />

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Weekday } from '@/domain/date';
 import { getRowLabel, type GridColumn, type GridRow } from '@/domain/layout/week-layout';
 import { joinText } from '@/domain/session-text';
+import { MINUTES_PER_DAY } from '@/domain/time';
 import { CompactText } from '@/ui/Text';
 import { RADII } from '@/ui/theme/tokens';
 import { useColors } from '@/ui/theme/use-colors';
@@ -12,13 +13,9 @@ import { useLocalizer } from '@/ui/use-localizer';
 
 import { getRectStyle } from './grid-context';
 
-export function WeekdayHeader({
-  columns,
-  todayWeekday,
-}: {
-  columns: GridColumn[];
-  todayWeekday?: Weekday;
-}): ReactElement {
+type WeekdayHeaderProps = { columns: GridColumn[]; todayWeekday?: Weekday; weekdayFormat: 'short' | 'narrow' };
+
+export function WeekdayHeader({ columns, todayWeekday, weekdayFormat }: WeekdayHeaderProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const { formatWeekday } = useLocalizer();
@@ -35,7 +32,7 @@ export function WeekdayHeader({
                 color={isToday ? 'onAccent' : 'textSecondary'}
                 numberOfLines={1}
               >
-                {formatWeekday(weekday, 'short')}
+                {formatWeekday(weekday, weekdayFormat)}
               </CompactText>
             </View>
           </View>
@@ -51,6 +48,8 @@ export function RowAxis({ rows, axisWidth }: { rows: GridRow[]; axisWidth: numbe
   const localizer = useLocalizer();
   return rows.map((row) => {
     const { number, time } = getRowLabel(row, localizer);
+    // Periods are in the school day, but any other 9:00 could be in the morning or the evening.
+    const showsMeridiem = !localizer.uses24HourClock && (row.kind === 'hour' || row.kind === 'extra');
     const colorStyle = { borderColor: colors.line, backgroundColor: row.kind === 'break' ? colors.surface : undefined };
     return (
       <View
@@ -67,6 +66,11 @@ export function RowAxis({ rows, axisWidth }: { rows: GridRow[]; axisWidth: numbe
           {time !== undefined && (
             <CompactText variant="small" color="textSecondary">
               {time}
+            </CompactText>
+          )}
+          {showsMeridiem && (
+            <CompactText variant="small" color="textSecondary">
+              {localizer.translate(row.startMin < MINUTES_PER_DAY / 2 ? 'calendar.am' : 'calendar.pm')}
             </CompactText>
           )}
         </View>

@@ -1,9 +1,9 @@
-import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { Weekday } from '@/domain/date';
-import type { WeekLayout } from '@/domain/layout/week-layout';
+import type { GridRect, WeekLayout } from '@/domain/layout/week-layout';
 import { MIN_TOUCH_SIZE } from '@/ui/theme/tokens';
 import { useCompactFontScale } from '@/ui/use-font-scale';
 import { useLayoutSize } from '@/ui/use-layout-size';
@@ -13,11 +13,19 @@ import { ColumnLines, RowAxis, WeekdayHeader } from './GridFrame';
 
 const AXIS_WIDTH = 38;
 const RIGHT_MARGIN = 4;
+const REVEAL_MARGIN = 24;
+/** A narrower column, at the default text size, has space for only the initial of its weekday. */
+const MIN_WIDTH_FOR_SHORT_WEEKDAY = 34;
 
-type WeekGridProps = PropsWithChildren<{ layout: WeekLayout<unknown>; todayWeekday?: Weekday }>;
+type WeekGridProps = PropsWithChildren<{
+  layout: WeekLayout<unknown>;
+  todayWeekday?: Weekday;
+  /** The grid scrolls down to this rectangle when it lies below the first screenful. */
+  revealedRect?: GridRect;
+}>;
 
 /** The axes and lines of a week. It fills its parent, and scrolls when rows would be too short. `children` are layers. */
-export function WeekGrid({ layout, todayWeekday, children }: WeekGridProps): ReactElement {
+export function WeekGrid({ layout, todayWeekday, revealedRect, children }: WeekGridProps): ReactElement {
   const frame = useSafeAreaFrame();
   const [viewportSize, handleLayout] = useLayoutSize();
   const fontScale = Math.max(1, useCompactFontScale());
@@ -28,12 +36,30 @@ export function WeekGrid({ layout, todayWeekday, children }: WeekGridProps): Rea
   const height = Math.max(viewportSize?.height ?? 0, layout.totalWeight * minRowHeight);
   const bodySize = useMemo(() => ({ width, height }), [width, height]);
 
+  const scrollViewRef = useRef<ScrollView>(null);
+  const revealedBottom = revealedRect ? (revealedRect.top + revealedRect.height) * height : 0;
+  const scrollOffset = Math.round(revealedBottom - (viewportSize?.height ?? height));
+  useEffect(() => {
+    if (scrollOffset > 0) scrollViewRef.current?.scrollTo({ y: scrollOffset + REVEAL_MARGIN, animated: false });
+  }, [scrollOffset]);
+
   return (
     <View style={styles.grid}>
       <View style={{ marginLeft: axisWidth, marginRight: RIGHT_MARGIN }}>
-        <WeekdayHeader columns={layout.columns} todayWeekday={todayWeekday} />
+        <WeekdayHeader
+          columns={layout.columns}
+          todayWeekday={todayWeekday}
+          weekdayFormat={width / layout.columns.length / fontScale < MIN_WIDTH_FOR_SHORT_WEEKDAY ? 'narrow' : 'short'}
+        />
       </View>
-      <ScrollView onLayout={handleLayout} alwaysBounceVertical={false} tabIndex={0} style={styles.grid}>
+      <ScrollView
+        ref={scrollViewRef}
+        nestedScrollEnabled
+        onLayout={handleLayout}
+        alwaysBounceVertical={false}
+        tabIndex={0}
+        style={styles.grid}
+      >
         <View style={{ height }}>
           <RowAxis rows={layout.rows} axisWidth={axisWidth} />
           <View style={[styles.body, { left: axisWidth }]}>

@@ -7,7 +7,7 @@ import * as blockText from '@/domain/layout/block-text';
 
 const CHEMISTRY = buildSession({ subject: 'Chemistry', location: 'Lab 2', weekday: 3, startMin: 660 });
 
-test('names a block by its subject, day, time and room', async () => {
+test('names a block by its subject, day, time and location', async () => {
   await renderApp({ data: buildData({ sessions: [buildSession()] }) });
 
   expect(screen.getByRole('button', { name: 'Math, Monday 09:00–09:50, Room 3' })).toBeOnTheScreen();
@@ -20,6 +20,15 @@ test('uses the 12-hour clock when the device does', async () => {
   });
 
   expect(screen.getByText('ends 11:50 AM')).toBeOnTheScreen();
+});
+
+test('marks each hour row as AM or PM on a 12-hour clock', async () => {
+  await renderApp({
+    data: buildData({ sessions: [buildSession({ startMin: 1260 })] }),
+    adapters: createFakeAdapters({ uses24HourClock: false }),
+  });
+
+  expect(screen.getAllByText('PM', { includeHiddenElements: true })).not.toHaveLength(0);
 });
 
 test('follows a language change on return to the foreground', async () => {

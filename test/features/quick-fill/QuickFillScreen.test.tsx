@@ -42,7 +42,7 @@ test('undo restores a cleared class with all its fields', async () => {
   const { getData } = await openQuickFill(session);
 
   await pressControl(/^Monday/, 'checkbox');
-  await pressControl('Remove class');
+  await pressControl('Delete class');
   await pressControl('Undo');
 
   expect(getData().sessions).toEqual([session]);

@@ -48,13 +48,22 @@ test('relabels an imported timetable', async () => {
   expect(getData().timetables[1].label).toBe('Older child');
 });
 
-test('Undo brings a deleted timetable back', async () => {
+test('Undo restores a deleted timetable', async () => {
   const { getData } = await openSheet('Edit', 'Delete Child');
   expect(getData().timetables).toHaveLength(1);
 
   await pressControl('Undo');
 
   expect(getData()).toEqual(DATA);
+});
+
+test('a double tap on Delete does not delete the next timetable', async () => {
+  const timetables = [...DATA.timetables, buildTimetable({ id: 'sibling', kind: 'imported', label: 'Sibling' })];
+  const { getData } = await renderApp({ data: { ...DATA, timetables } });
+
+  for (const name of [/switch or edit/, 'Edit', 'Delete Child', 'Delete Sibling']) await pressControl(name);
+
+  expect(getData().timetables.map(({ label }) => label)).toEqual([null, 'Sibling']);
 });
 
 test('a duplicate opens on home with the same classes', async () => {
