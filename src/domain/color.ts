@@ -1,6 +1,8 @@
 import { colord, extend } from 'colord';
 import a11yPlugin from 'colord/plugins/a11y';
 
+import { memoize } from './memoize';
+
 extend([a11yPlugin]);
 
 /** The class colours, in the order given to new subjects. */
@@ -39,7 +41,7 @@ export function getContrastRatio(first: string, second: string): number {
 }
 
 /** Returns a text colour with a contrast ratio of at least 4.5 on any `fill`. */
-export function getBlockTextColor(fill: string): string {
+export const getBlockTextColor = memoize((fill: string): string => {
   const candidates = [mixColors(fill, BLACK, 0.8), WHITE];
   return candidates.find((color) => getContrastRatio(fill, color) >= MIN_TEXT_CONTRAST) ?? BLACK;
-}
+});

@@ -1,6 +1,8 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { memoize } from './memoize';
+import { MILLISECONDS_PER_MINUTE, MINUTES_PER_DAY } from './time';
 
 export const DAYS_PER_WEEK = 7;
+const MILLISECONDS_PER_UTC_DAY = MINUTES_PER_DAY * MILLISECONDS_PER_MINUTE;
 
 /** ISO weekday numbers: Monday is 1. */
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
@@ -33,20 +35,25 @@ export function getLocalInstant(date: IsoDate, minute: number): Date {
   return new Date(year, month - 1, day, 0, minute);
 }
 
+// A date-only string parses as UTC, which has no clock changes. The three conversions are memoized, because each edit
+// plans reminders and widgets over the same few hundred dates.
+
+/** Returns the number of days from 1970-01-01 to `date`. */
+export const convertDateToDay = memoize((date: IsoDate): number => Date.parse(date) / MILLISECONDS_PER_UTC_DAY);
+
+export const convertDayToDate = memoize((day: number): IsoDate =>
+  new Date(day * MILLISECONDS_PER_UTC_DAY).toISOString().slice(0, 10),
+);
+
+export const getWeekday = memoize((date: IsoDate): Weekday => (new Date(date).getUTCDay() || DAYS_PER_WEEK) as Weekday);
+
 export function addDays(date: IsoDate, dayCount: number): IsoDate {
-  // A date-only string parses as UTC, which has no clock changes.
-  const instant = new Date(date);
-  instant.setUTCDate(instant.getUTCDate() + dayCount);
-  return createDate(instant.getUTCFullYear(), instant.getUTCMonth() + 1, instant.getUTCDate());
+  return convertDayToDate(convertDateToDay(date) + dayCount);
 }
 
 /** Returns a negative count when `toDate` precedes `fromDate`. */
 export function countDaysBetween(fromDate: IsoDate, toDate: IsoDate): number {
-  return differenceInCalendarDays(getLocalInstant(toDate, 0), getLocalInstant(fromDate, 0));
-}
-
-export function getWeekday(date: IsoDate): Weekday {
-  return (new Date(date).getUTCDay() || DAYS_PER_WEEK) as Weekday;
+  return convertDateToDay(toDate) - convertDateToDay(fromDate);
 }
 
 export function getMonday(date: IsoDate): IsoDate {

@@ -16,6 +16,7 @@ export type DateStyle =
 /** Produces user-facing text. Domain functions take it as a parameter and never read the device's language. */
 export type Localizer = {
   uses24HourClock: boolean;
+  /** Takes `count` and placeholder values, and none of i18next's other options. */
   translate: TFunction;
   /** `09:00` or `9:00 AM`. */
   formatTime: (minute: number) => string;

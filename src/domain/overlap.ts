@@ -11,17 +11,16 @@ function isSharingWeek(first: WeeklySlot, second: WeeklySlot): boolean {
   return first.rotationWeek === null || second.rotationWeek === null || first.rotationWeek === second.rotationWeek;
 }
 
-/** Returns the first session in `sessions` whose time range intersects `candidate` on the same weekday and week. */
+/** Returns true when the time ranges intersect on the same weekday and week. */
+export function areSlotsOverlapping(first: WeeklySlot, second: WeeklySlot): boolean {
+  return first.weekday === second.weekday && isSharingWeek(first, second) && areRangesOverlapping(first, second);
+}
+
 export function findOverlappingSession<Session extends WeeklySlot>(
   candidate: WeeklySlot,
   sessions: readonly Session[],
 ): Session | undefined {
-  return sessions.find(
-    (session) =>
-      session.weekday === candidate.weekday &&
-      isSharingWeek(session, candidate) &&
-      areRangesOverlapping(session, candidate),
-  );
+  return sessions.find((session) => areSlotsOverlapping(session, candidate));
 }
 
 /** Sweeps `sessions` in time order, so the cost is O(n log n) and not one comparison per pair. */

@@ -1,41 +1,71 @@
 import {
   addDays,
+  convertDateToDay,
+  convertDayToDate,
   countDaysBetween,
   type DateRange,
   DAYS_PER_WEEK,
   getMonday,
-  isDateInRanges,
   type IsoDate,
   MONDAY_TO_FRIDAY,
+  WEEKDAYS,
 } from './date';
 import type { WeeklySlot } from './overlap';
 import type { RotationWeek, WeekRotation } from './schemas';
 
 type PauseInput = { weekRotation: WeekRotation | null; excludedDateRanges: DateRange[]; sessions: WeeklySlot[] };
 type RotationCalendar = { weekRotation: WeekRotation | null; pausedMondays: IsoDate[] };
+/** A `DateRange` in days from 1970-01-01. */
+type DayRange = { firstMonday: number; startDay: number; endDay: number };
 
-/** Returns the Monday of each week that does not advance the rotation because all of its class days are off. */
+/** Returns, ascending, the Monday of each week that does not advance the rotation because all its class days are off. */
 export function listPausedMondays({ weekRotation, excludedDateRanges, sessions }: PauseInput): IsoDate[] {
   if (!weekRotation?.pausesOverBreaks) return [];
-  const classWeekdays = sessions.length > 0 ? [...new Set(sessions.map(({ weekday }) => weekday))] : MONDAY_TO_FRIDAY;
-  return listIntersectedMondays(excludedDateRanges).filter((monday) =>
-    classWeekdays.every((weekday) => isDateInRanges(addDays(monday, weekday - 1), excludedDateRanges)),
-  );
+  const classWeekdays =
+    sessions.length > 0 ? WEEKDAYS.filter((day) => sessions.some(({ weekday }) => weekday === day)) : MONDAY_TO_FRIDAY;
+  const ranges = excludedDateRanges.map(convertToDayRange).sort((first, second) => first.startDay - second.startDay);
+  let rangeIndex = 0;
+
+  /** Successive calls pass ascending days, so a range that has ended is never examined again. */
+  function isDayOff(day: number): boolean {
+    let range = ranges[rangeIndex];
+    while (range && range.endDay < day) range = ranges[++rangeIndex];
+    return range !== undefined && range.startDay <= day;
+  }
+
+  return listIntersectedMondays(ranges)
+    .filter((monday) => classWeekdays.every((weekday) => isDayOff(monday + weekday - 1)))
+    .map(convertDayToDate);
 }
 
-/** Returns the Monday of each week that intersects `ranges`, once. */
-function listIntersectedMondays(ranges: DateRange[]): IsoDate[] {
-  const mondays: IsoDate[] = [];
-  let monday = '';
-  for (const range of [...ranges].sort((first, second) => (first.startDate < second.startDate ? -1 : 1))) {
-    const firstMonday = getMonday(range.startDate);
-    if (firstMonday > monday) monday = firstMonday;
-    while (monday <= range.endDate) {
-      mondays.push(monday);
-      monday = addDays(monday, DAYS_PER_WEEK);
-    }
+function convertToDayRange({ startDate, endDate }: DateRange): DayRange {
+  return {
+    firstMonday: convertDateToDay(getMonday(startDate)),
+    startDay: convertDateToDay(startDate),
+    endDay: convertDateToDay(endDate),
+  };
+}
+
+/** Returns the Monday of each week that intersects `sortedRanges`, once. */
+function listIntersectedMondays(sortedRanges: DayRange[]): number[] {
+  const mondays: number[] = [];
+  let monday = -Infinity;
+  for (const { firstMonday, endDay } of sortedRanges) {
+    for (monday = Math.max(monday, firstMonday); monday <= endDay; monday += DAYS_PER_WEEK) mondays.push(monday);
   }
   return mondays;
+}
+
+/** A binary search, because one long range pauses thousands of weeks. */
+function countDatesBefore(sortedDates: IsoDate[], date: IsoDate): number {
+  let lowIndex = 0;
+  let highIndex = sortedDates.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+    if (sortedDates[middleIndex]! < date) lowIndex = middleIndex + 1;
+    else highIndex = middleIndex;
+  }
+  return lowIndex;
 }
 
 /** Returns null when there is no rotation. A paused week has the letter that school resumes with. */
@@ -43,9 +73,8 @@ export function getRotationWeek({ weekRotation, pausedMondays }: RotationCalenda
   if (!weekRotation) return null;
   const monday = getMonday(date);
   const { anchorDate } = weekRotation;
-  const [fromMonday, toMonday] = anchorDate <= monday ? [anchorDate, monday] : [monday, anchorDate];
-  const weekCount = countDaysBetween(fromMonday, toMonday) / DAYS_PER_WEEK;
-  const pausedWeekCount = pausedMondays.filter((paused) => fromMonday <= paused && paused < toMonday).length;
+  const weekCount = countDaysBetween(anchorDate, monday) / DAYS_PER_WEEK;
+  const pausedWeekCount = countDatesBefore(pausedMondays, monday) - countDatesBefore(pausedMondays, anchorDate);
   return (weekCount - pausedWeekCount) % 2 === 0 ? 'A' : 'B';
 }
 

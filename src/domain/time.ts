@@ -1,3 +1,4 @@
+export const MILLISECONDS_PER_MINUTE = 60_000;
 export const MINUTES_PER_HOUR = 60;
 export const HOURS_PER_DAY = 24;
 export const MINUTES_PER_DAY = HOURS_PER_DAY * MINUTES_PER_HOUR;

@@ -2,7 +2,10 @@ import type { i18n as I18n } from 'i18next';
 
 import { getWeekday, splitDate } from '@/domain/date';
 import type { Locale, Localizer } from '@/domain/localizer';
+import { memoize } from '@/domain/memoize';
 import { getEndMin, HOURS_PER_DAY, MINUTES_PER_HOUR } from '@/domain/time';
+
+import { createTranslate } from './create-translate';
 
 const NOON_HOUR = 12;
 
@@ -15,9 +18,9 @@ function padNumber(value: number | string): string {
 }
 
 export function createLocalizer(i18n: I18n, { languageTag, uses24HourClock }: Locale): Localizer {
-  const translate = i18n.getFixedT(languageTag);
-  // Translated once, because the widget snapshot formats hundreds of dates.
-  const { weekdays, months, dates } = translate('calendar', { returnObjects: true, skipInterpolation: true });
+  const t = i18n.getFixedT(languageTag);
+  const translate = createTranslate(t);
+  const { weekdays, months } = t('calendar', { returnObjects: true });
 
   function formatHour(minute: number): string {
     return String(uses24HourClock ? getHour(minute) : getHour(minute) % NOON_HOUR || NOON_HOUR);
@@ -28,11 +31,11 @@ export function createLocalizer(i18n: I18n, { languageTag, uses24HourClock }: Lo
     return `${hour}:${padNumber(minute % MINUTES_PER_HOUR)}`;
   }
 
-  function formatTime(minute: number): string {
+  const formatTime = memoize((minute: number): string => {
     const time = formatShortTime(minute);
     if (uses24HourClock) return time;
     return translate(getHour(minute) % HOURS_PER_DAY < NOON_HOUR ? 'calendar.timeAm' : 'calendar.timePm', { time });
-  }
+  });
 
   const formatWeekday: Localizer['formatWeekday'] = (weekday, style) => weekdays[style][weekday];
 
@@ -54,11 +57,8 @@ export function createLocalizer(i18n: I18n, { languageTag, uses24HourClock }: Lo
     },
     formatDate(date, style) {
       const { year, month, day } = splitDate(date);
-      return dates[style]
-        .replace('{{year}}', String(year))
-        .replace('{{month}}', String(months[month - 1]))
-        .replace('{{day}}', String(day))
-        .replace('{{weekday}}', formatWeekday(getWeekday(date), style === 'short' ? 'short' : 'long'));
+      const weekday = formatWeekday(getWeekday(date), style === 'short' ? 'short' : 'long');
+      return translate(`calendar.dates.${style}`, { year, month: months[month - 1]!, day, weekday });
     },
   };
 }

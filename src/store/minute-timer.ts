@@ -1,6 +1,5 @@
+import { MILLISECONDS_PER_MINUTE } from '@/domain/time';
 import type { Clock } from '@/platform/clock';
-
-const MILLISECONDS_PER_MINUTE = 60_000;
 
 /** Calls `onMinute` at the start of each minute of `clock`. Returns a function that stops the timer. */
 export function startMinuteTimer(clock: Clock, onMinute: () => void): () => void {

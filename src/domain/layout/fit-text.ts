@@ -62,12 +62,15 @@ function breakCjkLine(line: string, maxWidth: number, weight: FontWeight): strin
 /** Wraps `text` between words, shrinks it to `minFontSize`, then truncates it. The result never exceeds the box. */
 export function fitText(text: string, options: FitOptions): FittedText {
   const { width, height, weight, maxFontSize, minFontSize, lineHeightRatio = LINE_HEIGHT_RATIO } = options;
+  const getMaxLineCount = (fontSize: number): number =>
+    Math.floor(Math.max(0, height) / (fontSize * lineHeightRatio) + EPSILON);
+  const minMetrics = { fontSize: minFontSize, lineHeight: minFontSize * lineHeightRatio };
+  if (getMaxLineCount(minFontSize) === 0) return { ...minMetrics, lines: [], isTruncated: text.trim() !== '' };
+
   const wordTexts = text.split(/\s+/).filter(Boolean);
   const words = wordTexts.map((word) => ({ text: word, width: measureText(word, weight) }));
   const spaceWidth = measureText(' ', weight);
   const maxWordWidth = Math.max(...words.map((word) => word.width));
-  const getMaxLineCount = (fontSize: number): number =>
-    Math.floor(Math.max(0, height) / (fontSize * lineHeightRatio) + EPSILON);
 
   for (let fontSize = maxFontSize; fontSize >= minFontSize; fontSize -= FONT_SIZE_STEP) {
     if (maxWordWidth * fontSize > width) continue;
@@ -87,5 +90,5 @@ export function fitText(text: string, options: FitOptions): FittedText {
     remainingText = remainingText.slice(line.length).trimStart();
   }
   const isTruncated = allLines.some((line, index) => line !== lines[index]);
-  return { lines, fontSize: minFontSize, lineHeight: minFontSize * lineHeightRatio, isTruncated };
+  return { ...minMetrics, lines, isTruncated };
 }

@@ -17,7 +17,7 @@ export type LinkError = 'noFragment' | 'corrupt' | 'newerVersion' | 'tooLarge';
 /** Bounds the work for a text with many fragments. */
 const MAX_CANDIDATE_COUNT = 4;
 
-const newerPayloadSchema = z.object({ v: z.int().gt(LINK_VERSION) });
+const headerSchema = z.object({ v: z.int() });
 
 class PayloadSizeError extends Error {}
 
@@ -31,7 +31,7 @@ function decodeFragment(fragment: string): Result<TimetableDraft, LinkError> {
   if (fragment.length > MAX_LINK_FRAGMENT_LENGTH) return { ok: false, error: 'tooLarge' };
   try {
     const json: unknown = JSON.parse(inflatePayload(decodeBase64Url(fragment)));
-    if (newerPayloadSchema.safeParse(json).success) return { ok: false, error: 'newerVersion' };
+    if (headerSchema.parse(json).v > LINK_VERSION) return { ok: false, error: 'newerVersion' };
     return { ok: true, value: parsePayload(json) };
   } catch (error) {
     return { ok: false, error: error instanceof PayloadSizeError ? 'tooLarge' : 'corrupt' };

@@ -8,10 +8,9 @@ export const MAX_LINK_DATE_RANGE_COUNT = 400;
 
 /** Checks the length before any row, so that a list of many thousand rows is refused quickly. */
 function createRowsSchema(maxRowCount: number): z.ZodType<unknown[][]> {
-  return z
-    .array(z.unknown())
-    .max(maxRowCount)
-    .pipe(z.array(z.array(z.unknown())));
+  return z.custom<unknown[][]>(
+    (rows) => Array.isArray(rows) && rows.length <= maxRowCount && rows.every(Array.isArray),
+  );
 }
 
 /**

@@ -1,5 +1,5 @@
 import { MIN_DURATION_MIN } from '@/domain/limits';
-import { findOverlappingSession, type WeeklySlot } from '@/domain/overlap';
+import { areSlotsOverlapping, findOverlappingSession, type WeeklySlot } from '@/domain/overlap';
 import { getOtherRotationWeek } from '@/domain/rotation';
 import type { Schedule } from '@/domain/schedule';
 import { type ClassSession, type Period, ROTATION_WEEKS, type SessionDraft } from '@/domain/schemas';
@@ -25,7 +25,7 @@ export function listSessionsInSlot<Session extends WeeklySlot>(
   sessions: readonly Session[],
   slot: WeeklySlot,
 ): Session[] {
-  return sessions.filter((session) => session.weekday === slot.weekday && findOverlappingSession(slot, [session]));
+  return sessions.filter((session) => areSlotsOverlapping(session, slot));
 }
 
 /** Returns the parts of `session` before and after `slot`, without the breaks that separate them from it. */

@@ -11,7 +11,7 @@ export type ReminderSlot = { date: IsoDate; timestamp: number; sessions: ClassSe
 
 export type SlotQuery = { schedules: Schedule[]; settings: Settings; now: Date };
 
-function listDaySlots({ schedules, settings, now }: SlotQuery, date: IsoDate): ReminderSlot[] {
+export function listDaySlots({ schedules, settings, now }: SlotQuery, date: IsoDate): ReminderSlot[] {
   const sessionsByStartMin = new Map<number, ClassSession[]>();
   for (const schedule of schedules) {
     const occurrences = listOccurrences(schedule, date);

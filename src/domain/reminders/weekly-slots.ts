@@ -2,7 +2,7 @@ import { addDays, DAYS_PER_WEEK, getLocalDate, getLocalInstant, type IsoDate } f
 import type { ClassSession } from '@/domain/schemas';
 import { getMinuteOfDay } from '@/domain/time';
 
-import { listSlots, type ReminderSlot, type SlotQuery } from './slots';
+import { listDaySlots, listSlots, type ReminderSlot, type SlotQuery } from './slots';
 
 /** A slot repeats when it is the same in both weeks of this window. */
 export const COMPARED_DAY_COUNT = 2 * DAYS_PER_WEEK;
@@ -16,20 +16,21 @@ function getSlotKey(date: IsoDate, sessions: ClassSession[]): string {
   return date + sessions.map(getSessionKey).join();
 }
 
-/** Returns the number of slots in the next 7 days, and those of them that are the same one week later. */
-function findWeeklySlots(query: SlotQuery): { firstWeekSlotCount: number; weeklySlots: ReminderSlot[] } {
-  const today = getLocalDate(query.now);
+/** Returns the slots of the next 7 days. It stops early once they exceed `capacity`. */
+function listFirstWeekSlots(query: SlotQuery, capacity: number): ReminderSlot[] {
+  const endDate = addDays(getLocalDate(query.now), DAYS_PER_WEEK);
+  const endTimestamp = getLocalInstant(endDate, getMinuteOfDay(query.now)).getTime();
   // A class just after midnight has its reminder on the previous day.
-  const lastDate = addDays(today, COMPARED_DAY_COUNT + 1);
-  const slots = listSlots(query, (date) => date <= lastDate);
-  const firstWeekEnd = getLocalInstant(addDays(today, DAYS_PER_WEEK), getMinuteOfDay(query.now)).getTime();
-  const firstWeekSlots = slots.filter(({ timestamp }) => timestamp <= firstWeekEnd);
+  const slots = listSlots(query, (date, slotCount) => date <= addDays(endDate, 1) && slotCount <= capacity);
+  return slots.filter(({ timestamp }) => timestamp <= endTimestamp);
+}
 
-  const slotKeys = new Set(slots.map(({ date, sessions }) => getSlotKey(date, sessions)));
-  const weeklySlots = firstWeekSlots.filter(({ date, sessions }) =>
-    slotKeys.has(getSlotKey(addDays(date, DAYS_PER_WEEK), sessions)),
-  );
-  return { firstWeekSlotCount: firstWeekSlots.length, weeklySlots };
+/** Returns those of `slots` that are the same one week later. */
+function filterWeeklySlots(query: SlotQuery, slots: ReminderSlot[]): ReminderSlot[] {
+  const laterDates = new Set(slots.map(({ date }) => addDays(date, DAYS_PER_WEEK)));
+  const laterSlots = [...laterDates].flatMap((date) => listDaySlots(query, date));
+  const laterKeys = new Set(laterSlots.map(({ date, sessions }) => getSlotKey(date, sessions)));
+  return slots.filter(({ date, sessions }) => laterKeys.has(getSlotKey(addDays(date, DAYS_PER_WEEK), sessions)));
 }
 
 /** Returns `query` without the sessions that `weeklySlots` already remind of. */
@@ -56,8 +57,9 @@ export function splitSlots(
   query: SlotQuery,
   capacity: number,
 ): { weeklySlots: ReminderSlot[]; oneShotSlots: ReminderSlot[] } {
-  const { firstWeekSlotCount, weeklySlots } = findWeeklySlots(query);
-  if (firstWeekSlotCount <= capacity) {
+  const firstWeekSlots = listFirstWeekSlots(query, capacity);
+  if (firstWeekSlots.length <= capacity) {
+    const weeklySlots = filterWeeklySlots(query, firstWeekSlots);
     const oneShotCapacity = capacity - weeklySlots.length;
     const oneShotSlots = listOneShotSlots(excludeWeeklySessions(query, weeklySlots), oneShotCapacity);
     if (oneShotCapacity > 0 || oneShotSlots.length === 0) return { weeklySlots, oneShotSlots };

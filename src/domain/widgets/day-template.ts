@@ -1,10 +1,10 @@
+import { getBlockTextColor } from '@/domain/color';
 import type { Weekday } from '@/domain/date';
 import type { Localizer } from '@/domain/localizer';
 import type { ClassSession, Period } from '@/domain/schemas';
 import { joinText } from '@/domain/session-text';
 import { getEndMin, MINUTES_PER_HOUR, type TimeRange } from '@/domain/time';
 
-import type { BuildContext } from './build-context';
 import { listClassEntries } from './class-entries';
 import { roundFraction } from './fraction';
 import type { WidgetDayTemplate, WidgetRow, WidgetTick } from './snapshot-format';
@@ -24,7 +24,7 @@ function listTicks(axis: TimeRange, { formatHour }: Localizer): WidgetTick[] {
   return ticks;
 }
 
-function buildRow(session: ClassSession, axis: TimeRange, { localizer, getTextColor }: BuildContext): WidgetRow {
+function buildRow(session: ClassSession, axis: TimeRange, localizer: Localizer): WidgetRow {
   return {
     sessionId: session.id,
     subject: session.subject,
@@ -32,7 +32,7 @@ function buildRow(session: ClassSession, axis: TimeRange, { localizer, getTextCo
     startText: localizer.formatTime(session.startMin),
     endText: localizer.formatTime(getEndMin(session)),
     color: session.color,
-    textColor: getTextColor(session.color),
+    textColor: getBlockTextColor(session.color),
     left: roundFraction((session.startMin - axis.startMin) / axis.durationMin),
     width: roundFraction(session.durationMin / axis.durationMin),
     startAngle: (session.startMin % MINUTES_PER_DIAL) * DEGREES_PER_MINUTE,
@@ -43,7 +43,7 @@ function buildRow(session: ClassSession, axis: TimeRange, { localizer, getTextCo
 /** The timeline runs from the full hour before the first class to the end of the last class. */
 function layOutDay(
   sessions: ClassSession[],
-  context: BuildContext,
+  localizer: Localizer,
 ): Pick<WidgetDayTemplate, 'rangeText' | 'rows' | 'ticks'> {
   const first = sessions[0];
   const last = sessions.at(-1);
@@ -51,9 +51,9 @@ function layOutDay(
   const createRangeFrom = (startMin: number): TimeRange => ({ startMin, durationMin: getEndMin(last) - startMin });
   const axis = createRangeFrom(first.startMin - (first.startMin % MINUTES_PER_HOUR));
   return {
-    rangeText: context.localizer.formatTimeRange(createRangeFrom(first.startMin)),
-    rows: sessions.map((session) => buildRow(session, axis, context)),
-    ticks: listTicks(axis, context.localizer),
+    rangeText: localizer.formatTimeRange(createRangeFrom(first.startMin)),
+    rows: sessions.map((session) => buildRow(session, axis, localizer)),
+    ticks: listTicks(axis, localizer),
   };
 }
 
@@ -62,18 +62,18 @@ export function buildDayTemplate(
   weekday: Weekday,
   sessions: ClassSession[],
   periods: Period[],
-  context: BuildContext,
+  localizer: Localizer,
 ): WidgetDayTemplate {
-  const { translate, formatWeekday } = context.localizer;
+  const { translate, formatWeekday } = localizer;
   const count = sessions.length;
   const weekdayText = formatWeekday(weekday, 'long');
-  const layout = layOutDay(sessions, context);
+  const layout = layOutDay(sessions, localizer);
   return {
     weekday,
     weekdayText,
     countUnit: translate('widgets.countUnit', { count }),
     spokenText: `${joinText([weekdayText, translate('common.classCount', { count }), layout.rangeText], ', ')}.`,
     ...layout,
-    entries: listClassEntries(sessions, periods, context.localizer),
+    entries: listClassEntries(sessions, periods, localizer),
   };
 }

@@ -1,8 +1,7 @@
 // The reference for the Swift and Kotlin lookups. All three follow test/fixtures/widget-cases.generated.json.
 
-import { MINUTES_PER_DAY } from '@/domain/time';
+import { MILLISECONDS_PER_MINUTE, MINUTES_PER_DAY } from '@/domain/time';
 
-import { MS_PER_MINUTE } from './epoch';
 import {
   WIDGET_SCHEMA_VERSION,
   type WidgetDayTemplate,
@@ -65,7 +64,7 @@ export function findWidgetState(
   const { labels, timetables, activeTimetableId } = snapshot;
   const timetable =
     timetables.find(({ id }) => id === timetableId) ?? timetables.find(({ id }) => id === activeTimetableId);
-  const epochMinute = Math.floor((instantMs + getOffsetMs(instantMs)) / MS_PER_MINUTE);
+  const epochMinute = Math.floor((instantMs + getOffsetMs(instantMs)) / MILLISECONDS_PER_MINUTE);
   const dayIndex = Math.floor(epochMinute / MINUTES_PER_DAY) - snapshot.firstEpochDay;
   const day = timetable?.days[dayIndex];
   if (!timetable || !day) return null;
@@ -96,10 +95,10 @@ export function findWidgetState(
 export function findNextChangeMs(snapshot: WidgetSnapshot, query: WidgetQuery): number | null {
   const current = findWidgetState(snapshot, query);
   if (!current) return null;
-  let instantMs = query.instantMs - (query.instantMs % MS_PER_MINUTE);
+  let instantMs = query.instantMs - (query.instantMs % MILLISECONDS_PER_MINUTE);
   let state: WidgetState | null;
   do {
-    instantMs += MS_PER_MINUTE;
+    instantMs += MILLISECONDS_PER_MINUTE;
     state = findWidgetState(snapshot, { ...query, instantMs });
   } while (state?.dayIndex === current.dayIndex && state.entry.startMin === current.entry.startMin);
   return instantMs;

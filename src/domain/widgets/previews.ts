@@ -1,7 +1,6 @@
-import { getLocalDate } from '@/domain/date';
-import { getMinuteOfDay, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/domain/time';
+import { getLocalDate, convertDateToDay } from '@/domain/date';
+import { getMinuteOfDay, MINUTES_PER_DAY, MINUTES_PER_HOUR, MILLISECONDS_PER_MINUTE } from '@/domain/time';
 
-import { getEpochDay, MS_PER_MINUTE } from './epoch';
 import { findWidgetState, type WidgetState } from './lookup';
 import type { WidgetCountdown, WidgetEntry, WidgetSnapshot } from './snapshot-format';
 
@@ -29,7 +28,7 @@ function createPreview(
   dayIndex: number,
   minute: number,
 ): WidgetPreview | null {
-  const instantMs = ((snapshot.firstEpochDay + dayIndex) * MINUTES_PER_DAY + minute) * MS_PER_MINUTE;
+  const instantMs = ((snapshot.firstEpochDay + dayIndex) * MINUTES_PER_DAY + minute) * MILLISECONDS_PER_MINUTE;
   // `instantMs` is already on the wall clock.
   const state = findWidgetState(snapshot, { timetableId: null, instantMs, getOffsetMs: () => 0 });
   return (
@@ -54,7 +53,7 @@ function findPhasePreview(snapshot: WidgetSnapshot, phase: PreviewName, current:
 
 /** Returns the active timetable's state at `now`, then one for each phase that it reaches from today on. */
 export function listWidgetPreviews(snapshot: WidgetSnapshot, now: Date): WidgetPreview[] {
-  const dayIndex = getEpochDay(getLocalDate(now)) - snapshot.firstEpochDay;
+  const dayIndex = convertDateToDay(getLocalDate(now)) - snapshot.firstEpochDay;
   const current = createPreview(snapshot, 'now', dayIndex, getMinuteOfDay(now));
   if (!current) return [];
   return [current, ...PREVIEW_PHASES.flatMap((phase) => findPhasePreview(snapshot, phase, current) ?? [])];

@@ -1,10 +1,9 @@
 import type { AppData } from '@/domain/app-data';
-import { addDays, getLocalDate } from '@/domain/date';
+import { addDays, convertDateToDay, getLocalDate } from '@/domain/date';
 import type { Localizer } from '@/domain/localizer';
 import { buildSchedule } from '@/domain/schedule';
 import type { ClassSession } from '@/domain/schemas';
 
-import { getEpochDay } from './epoch';
 import { findCachedTimetable, getBuildContext, type SnapshotCache } from './snapshot-cache';
 import { WIDGET_SCHEMA_VERSION, type WidgetLabels, type WidgetSession, type WidgetSnapshot } from './snapshot-format';
 import { buildWidgetTimetable } from './widget-timetable';
@@ -68,7 +67,7 @@ export async function buildWidgetSnapshot(
     sessions: activeSchedule.sessions.map(pickWidgetFields),
     vacationResumeDate: activeSchedule.vacation?.resumeDate ?? null,
     activeTimetableId,
-    firstEpochDay: getEpochDay(firstDate),
+    firstEpochDay: convertDateToDay(firstDate),
     dateTexts: context.dateTexts,
     labels: buildLabels(context.localizer),
     timetables: builds.map(({ timetable }) => timetable),

@@ -1,4 +1,5 @@
-import { addDays, DAYS_PER_WEEK, getMonday, type IsoDate, WEEKDAYS } from '@/domain/date';
+import { getBlockTextColor } from '@/domain/color';
+import { addDays, DAYS_PER_WEEK, getMonday, getWeekday, type IsoDate, WEEKDAYS } from '@/domain/date';
 import { computeWeekLayout } from '@/domain/layout/week-layout';
 import { filterByRotationWeek, getRotationWeek } from '@/domain/rotation';
 import type { Schedule } from '@/domain/schedule';
@@ -7,7 +8,7 @@ import { joinText } from '@/domain/session-text';
 
 import type { BuildContext } from './build-context';
 import { roundFraction } from './fraction';
-import { createInternTable } from './memoize';
+import { createInternTable } from './intern-table';
 import type { WidgetGrid, WidgetWeek } from './snapshot-format';
 
 const FRIDAY = 5;
@@ -25,13 +26,19 @@ function buildGrid(schedule: Schedule, rotationWeek: RotationWeek | null, contex
       sessionId: session.id,
       subject: session.subject,
       color: session.color,
-      textColor: context.getTextColor(session.color),
+      textColor: getBlockTextColor(session.color),
       left: roundFraction(left),
       top: roundFraction(top),
       width: roundFraction(width),
       height: roundFraction(height),
     })),
   };
+}
+
+function listCancelledBlockIndexes({ blocks }: WidgetGrid, occurrencesByDay: ClassSession[][]): number[] {
+  if (occurrencesByDay.reduce((count, sessions) => count + sessions.length, 0) === blocks.length) return [];
+  const occurringIds = new Set(occurrencesByDay.flat().map(({ id }) => id));
+  return blocks.flatMap(({ sessionId }, index) => (occurringIds.has(sessionId) ? [] : index));
 }
 
 /** `weekIndexes` has one element per day of `context`. A weekend day after the last class day shows the next week. */
@@ -47,23 +54,26 @@ export function buildWeeks(
   function internWeek(monday: IsoDate, title: string): number {
     const letter = getRotationWeek(schedule, monday);
     const gridIndex = grids.intern(String(letter), () => buildGrid(schedule, letter, context));
-    const sessionIds = WEEKDAYS.flatMap((weekday) => getOccurrences(addDays(monday, weekday - 1))).map(({ id }) => id);
-    return weeks.intern([title, gridIndex, sessionIds].join(), () => {
+    const cancelledBlockIndexes = listCancelledBlockIndexes(
+      grids.values[gridIndex]!,
+      WEEKDAYS.map((weekday) => getOccurrences(addDays(monday, weekday - 1))),
+    );
+    return weeks.intern(`${title},${gridIndex},${cancelledBlockIndexes.join()}`, () => {
       const heading = joinText([title, letter && translate('common.rotationWeek', { letter })]);
-      const occurringIds = new Set(sessionIds);
-      const { blocks } = grids.values[gridIndex]!;
+      const count = grids.values[gridIndex]!.blocks.length - cancelledBlockIndexes.length;
       return {
         gridIndex,
         heading,
-        spokenText: `${heading}, ${translate('common.classCount', { count: sessionIds.length })}.`,
-        cancelledBlockIndexes: blocks.flatMap(({ sessionId }, index) => (occurringIds.has(sessionId) ? [] : index)),
+        spokenText: `${heading}, ${translate('common.classCount', { count })}.`,
+        cancelledBlockIndexes,
       };
     });
   }
 
   const lastWeekday = Math.max(FRIDAY, ...schedule.sessions.map(({ weekday }) => weekday));
   let weekIndex = 0;
-  const weekIndexes = context.days.map(({ date, weekday }, dayIndex) => {
+  const weekIndexes = context.dates.map((date, dayIndex) => {
+    const weekday = getWeekday(date);
     const isWeekChanging = dayIndex === 0 || weekday === 1 || weekday === lastWeekday + 1;
     if (isWeekChanging) {
       weekIndex =

@@ -1,4 +1,5 @@
-import { countDaysBetween, isDateInRanges, type IsoDate, type Weekday } from '@/domain/date';
+import { countDaysBetween, isDateInRanges, type IsoDate, getWeekday } from '@/domain/date';
+import { memoize } from '@/domain/memoize';
 import { findNextOccurrence, listOccurrences } from '@/domain/occurrences';
 import { getVacationRange, type Schedule } from '@/domain/schedule';
 import type { ClassSession } from '@/domain/schemas';
@@ -9,22 +10,21 @@ import { MINUTES_PER_DAY } from '@/domain/time';
 import type { BuildContext } from './build-context';
 import { buildEmptyEntry, buildIdleEntry, buildVacationEntry, type NextSchoolDay } from './closing-entries';
 import { buildDayTemplate } from './day-template';
-import { getEpochDay } from './epoch';
-import { createInternTable } from './memoize';
+import { createInternTable } from './intern-table';
 import type { WidgetDayTemplate, WidgetEntry, WidgetTimetable } from './snapshot-format';
 import { buildWeeks } from './weeks';
 
-/** Returns, for each key of `occurrencesByDate` in order, the first later date that has a class. */
+/** Returns, for each of `dates`, the first later date that has a class. */
 function listNextSchoolDates(
   schedule: Schedule,
-  occurrencesByDate: Map<IsoDate, ClassSession[]>,
+  getOccurrences: (date: IsoDate) => ClassSession[],
+  dates: IsoDate[],
 ): (IsoDate | undefined)[] {
-  const descendingDates = [...occurrencesByDate.keys()].reverse();
-  let nextDate = findNextOccurrence(schedule, descendingDates[0]!, MINUTES_PER_DAY)?.date;
+  let nextDate = findNextOccurrence(schedule, dates.at(-1)!, MINUTES_PER_DAY)?.date;
   const nextDates = [];
-  for (const date of descendingDates) {
+  for (const date of [...dates].reverse()) {
     nextDates.push(nextDate);
-    if (occurrencesByDate.get(date)?.length) nextDate = date;
+    if (getOccurrences(date).length > 0) nextDate = date;
   }
   return nextDates.reverse();
 }
@@ -32,25 +32,21 @@ function listNextSchoolDates(
 export function buildWidgetTimetable(schedule: Schedule, context: BuildContext): WidgetTimetable {
   const { timetable, vacation } = schedule;
   const { localizer } = context;
-  const occurrencesByDate = new Map(context.days.map(({ date }) => [date, listOccurrences(schedule, date)]));
   const vacationRanges = vacation ? [getVacationRange(vacation)] : [];
   const templates = createInternTable<WidgetDayTemplate>();
   const closingEntries = createInternTable<WidgetEntry>();
+  const getOccurrences = memoize((date: IsoDate) => listOccurrences(schedule, date));
 
-  function getOccurrences(date: IsoDate): ClassSession[] {
-    return occurrencesByDate.get(date) ?? listOccurrences(schedule, date);
-  }
-
-  function internTemplate(weekday: Weekday, sessions: ClassSession[]): number {
-    const key = [weekday, sessions.map(({ id }) => id)].join();
-    return templates.intern(key, () => buildDayTemplate(weekday, sessions, timetable.periods, context));
-  }
+  const internTemplate = memoize((date: IsoDate): number => {
+    const weekday = getWeekday(date);
+    const sessions = getOccurrences(date);
+    const key = `${weekday},${sessions.map(({ id }) => id).join()}`;
+    return templates.intern(key, () => buildDayTemplate(weekday, sessions, timetable.periods, localizer));
+  });
 
   function getNextSchoolDay(date: IsoDate, nextDate: IsoDate): NextSchoolDay {
-    const sessions = getOccurrences(nextDate);
-    const session = sessions[0]!;
-    const day = describeUpcomingDay(nextDate, getEpochDay(nextDate) - getEpochDay(date), localizer);
-    return { session, day, templateIndex: internTemplate(session.weekday, sessions) };
+    const day = describeUpcomingDay(nextDate, countDaysBetween(date, nextDate), localizer);
+    return { session: getOccurrences(nextDate)[0]!, day, templateIndex: internTemplate(nextDate) };
   }
 
   function internClosingEntry(date: IsoDate, templateIndex: number, nextDate: IsoDate | undefined): number {
@@ -64,14 +60,14 @@ export function buildWidgetTimetable(schedule: Schedule, context: BuildContext):
     const sessions = getOccurrences(date);
     const heading = describeIdleDay(schedule, date, sessions.length > 0 ? 'done' : 'noClasses', localizer);
     const next = nextDate ? getNextSchoolDay(date, nextDate) : null;
-    const key = [templateIndex, heading, next?.templateIndex, next?.day].join();
+    const key = `${templateIndex},${heading},${next?.templateIndex},${next?.day}`;
     return closingEntries.intern(key, () => buildIdleEntry(sessions, heading, next, localizer));
   }
 
-  const nextDates = listNextSchoolDates(schedule, occurrencesByDate);
+  const nextDates = listNextSchoolDates(schedule, getOccurrences, context.dates);
   const { weekIndexes, weeks, grids } = buildWeeks(schedule, getOccurrences, context);
-  const days = context.days.map(({ date, weekday }, dayIndex) => {
-    const templateIndex = internTemplate(weekday, getOccurrences(date));
+  const days = context.dates.map((date, dayIndex) => {
+    const templateIndex = internTemplate(date);
     const closingIndex = internClosingEntry(date, templateIndex, nextDates[dayIndex]);
     return { templateIndex, closingIndex, weekIndex: weekIndexes[dayIndex]! };
   });

@@ -1,15 +1,3 @@
-/** Caches `computeValue` by the JSON of its arguments. */
-export function memoize<Args extends unknown[], Value>(
-  computeValue: (...args: Args) => Value,
-): (...args: Args) => Value {
-  const values = new Map<string, Value>();
-  return (...args) => {
-    const key = JSON.stringify(args);
-    if (!values.has(key)) values.set(key, computeValue(...args));
-    return values.get(key)!;
-  };
-}
-
 type InternTable<Value> = {
   values: Value[];
   /** Returns the index in `values` for `key`, calling `createValue` only for a new key. */
