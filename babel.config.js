@@ -1,5 +1,8 @@
+const { version: runtimeVersion } = require('@babel/runtime/package.json');
+
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  // Without the version, Babel copies each helper that is newer than 7.0 into every module that needs it.
+  presets: [['module:@react-native/babel-preset', { enableBabelRuntime: runtimeVersion }]],
   plugins: [
     ['module-resolver', { alias: { '@': './src' } }],
     // zod uses `export * as`, which the preset does not transform.
