@@ -26,16 +26,19 @@ export function listPausedMondays({ weekRotation, excludedDateRanges, sessions }
   const ranges = excludedDateRanges.map(convertToDayRange).sort((first, second) => first.startDay - second.startDay);
   let rangeIndex = 0;
 
-  /** Successive calls pass ascending days, so a range that has ended is never examined again. */
-  function isDayOff(day: number): boolean {
+  /** `startDay` never decreases between calls, so a range that has ended is never examined again. */
+  function isInOneRange(startDay: number, endDay = startDay): boolean {
     let range = ranges[rangeIndex];
-    while (range && range.endDay < day) range = ranges[++rangeIndex];
-    return range !== undefined && range.startDay <= day;
+    while (range && range.endDay < startDay) range = ranges[++rangeIndex];
+    return range !== undefined && range.startDay <= startDay && endDay <= range.endDay;
   }
 
-  return listIntersectedMondays(ranges)
-    .filter((monday) => classWeekdays.every((weekday) => isDayOff(monday + weekday - 1)))
-    .map(convertDayToDate);
+  function isWeekPaused(monday: number): boolean {
+    const isWholeWeekOff = isInOneRange(monday, monday + DAYS_PER_WEEK - 1);
+    return isWholeWeekOff || classWeekdays.every((weekday) => isInOneRange(monday + weekday - 1));
+  }
+
+  return listIntersectedMondays(ranges).filter(isWeekPaused).map(convertDayToDate);
 }
 
 function convertToDayRange({ startDate, endDate }: DateRange): DayRange {

@@ -50,6 +50,26 @@ test('counts a week once when two ranges cover it', () => {
   expect(getRotationWeek(buildRotation({ excludedDateRanges: [HOLIDAY_WEEK, HOLIDAY_WEEK] }), '2027-03-22')).toBe('A');
 });
 
+test('pauses when ranges that are out of order cover the class days between them', () => {
+  const excludedDateRanges = [
+    { startDate: '2027-03-17', endDate: '2027-03-18' },
+    { startDate: '2027-03-13', endDate: '2027-03-13' },
+    { startDate: '2027-03-11', endDate: '2027-03-15' },
+  ];
+
+  expect(buildRotation({ excludedDateRanges }).pausedMondays).toEqual(['2027-03-15']);
+});
+
+test('a paused week before the anchor does not advance the rotation', () => {
+  expect(getRotationWeek(buildRotation({ anchorDate: '2027-03-22' }), '2027-03-08')).toBe('B');
+});
+
+test('resumes with the next letter after decades of days off', () => {
+  const excludedDateRanges = [{ startDate: '2027-03-08', endDate: '2099-12-27' }, HOLIDAY_WEEK];
+
+  expect(getRotationWeek(buildRotation({ excludedDateRanges }), '2099-12-28')).toBe('B');
+});
+
 test.each(['A', 'B'].flatMap((letter) => ['2027-03-10', '2027-03-17', '2027-03-24'].map((date) => [date, letter])))(
   'findAnchorDate makes the week of %s %s',
   (date, letter) => {
