@@ -1,5 +1,7 @@
 // Adds the React Native APIs that the app and its libraries call and that react-native-web does not implement.
-import { BackHandler, TextInput } from 'react-native';
+import { AccessibilityInfo, BackHandler, TextInput } from 'react-native';
+
+Object.assign(AccessibilityInfo, { sendAccessibilityEvent: (element: HTMLElement) => element.focus() });
 
 Object.assign(TextInput.State, { currentlyFocusedInput: () => document.querySelector('input:focus, textarea:focus') });
 

@@ -1,7 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { Portal } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { BackupScreen } from '@/features/backup/BackupScreen';
@@ -26,7 +25,8 @@ import { DaysOffScreen } from '@/features/vacation/DaysOffScreen';
 import { VacationScreen } from '@/features/vacation/VacationScreen';
 import { WallpaperScreen } from '@/features/wallpaper/WallpaperScreen';
 import { WidgetHelpScreen } from '@/features/widgets/WidgetHelpScreen';
-import type { RouteParams } from '@/navigation/routes';
+import type { RouteParams, ScreenProps } from '@/navigation/routes';
+import { OverlayHost } from '@/ui/screen/OverlayHost';
 import { useColors } from '@/ui/theme/use-colors';
 
 const Stack = createNativeStackNavigator<RouteParams>();
@@ -34,9 +34,14 @@ const Stack = createNativeStackNavigator<RouteParams>();
 /** A sheet animates itself over the previous screen. */
 const SHEET_OPTIONS: NativeStackNavigationOptions = { presentation: 'containedTransparentModal', animation: 'none' };
 
-/** Each route hosts its own dialogs, because a native modal covers those of the app's root view. */
+/** A link can arrive over a sheet route. iOS would then present a page sheet, whose insets and keyboard offset differ. */
+function getLinkImportOptions({ navigation }: ScreenProps<'LinkImport'>): NativeStackNavigationOptions {
+  const isAboveSheet = navigation.getState().routes.some(({ name }) => name === 'ClassEditor' || name === 'Timetables');
+  return isAboveSheet ? { presentation: 'fullScreenModal' } : {};
+}
+
 function renderScreenLayout({ children }: PropsWithChildren): ReactElement {
-  return <Portal.Host>{children}</Portal.Host>;
+  return <OverlayHost>{children}</OverlayHost>;
 }
 
 /** Home is always mounted, so it also hosts the listener for incoming links. */
@@ -74,7 +79,7 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="ShareImage" getComponent={() => ShareImageScreen} />
         <Stack.Screen name="Import" getComponent={() => ImportScreen} />
         <Stack.Screen name="Scanner" getComponent={() => ScannerScreen} />
-        <Stack.Screen name="LinkImport" getComponent={() => LinkImportScreen} />
+        <Stack.Screen name="LinkImport" getComponent={() => LinkImportScreen} options={getLinkImportOptions} />
         <Stack.Screen name="ImportPreview" getComponent={() => ImportPreviewScreen} />
         <Stack.Screen name="FileImport" getComponent={() => FileImportScreen} />
         <Stack.Screen name="Vacation" getComponent={() => VacationScreen} />

@@ -2,12 +2,16 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { MAX_CONTENT_WIDTH, PAGE_MARGIN } from '@/ui/theme/tokens';
+import { useRevealFocusedInput } from '@/ui/use-reveal-focused-input';
 
 /** The scrolling body of a form or list screen, with page margins and the tablet width limit. */
 export function ScreenBody({ children }: PropsWithChildren): ReactElement {
+  const { scrollViewRef, contentRef, handleViewportLayout } = useRevealFocusedInput();
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.column, styles.body]}>
-      {children}
+    <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" onLayout={handleViewportLayout}>
+      <View ref={contentRef} style={[styles.column, styles.body]}>
+        {children}
+      </View>
     </ScrollView>
   );
 }

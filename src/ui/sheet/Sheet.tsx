@@ -1,13 +1,15 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, type Ref, useImperativeHandle, useRef, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, TextInput, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DiscardDialog } from '@/ui/DiscardDialog';
+import { useOverlay } from '@/ui/screen/OverlayHost';
 import { MAX_CONTENT_WIDTH } from '@/ui/theme/tokens';
 import { ToastHost } from '@/ui/toast/ToastHost';
+import { useLatestCallback } from '@/ui/use-latest-callback';
 
 import { BackdropPressContext, SheetBackdrop, SheetBackground, SheetHandle } from './SheetChrome';
 import { SheetContent, type SheetContentProps } from './SheetContent';
@@ -25,22 +27,18 @@ type SheetProps = SheetContentProps & {
   onClose: () => void;
   /** When true, a drag, a backdrop tap or Android's back button asks before closing. */
   hasUnsavedChanges?: boolean;
-  /** Hides the sheet from screen readers while another sheet is above it. */
+  /** Ignored: `useOverlay` determines this. */
   isCovered?: boolean;
 };
 
 /** A drag-to-dismiss sheet that is open while it is mounted. It fills its parent, so render it last in the route. */
-export function Sheet({
-  ref,
-  onClose,
-  hasUnsavedChanges = false,
-  isCovered = false,
-  ...contentProps
-}: SheetProps): ReactElement {
+export function Sheet({ ref, onClose, hasUnsavedChanges = false, ...contentProps }: SheetProps): ReactElement {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const { width } = useSafeAreaFrame();
+  const { isCovered } = useOverlay();
   const bottomSheetRef = useRef<BottomSheet>(null);
+  const contentRef = useRef<View>(null);
   const phaseRef = useRef<'open' | 'closing' | 'closed'>('open');
   const [isDiscardDialogOpen, setIsDiscardDialogOpen] = useState(false);
 
@@ -57,7 +55,14 @@ export function Sheet({
     setIsDiscardDialogOpen(true);
   }
 
-  function handleSlideOut(): void {
+  // A screen reader stays on the control that opened the sheet, unless a field has taken the focus.
+  const focusContent = useLatestCallback(() => {
+    if (phaseRef.current !== 'open' || !contentRef.current || TextInput.State.currentlyFocusedInput()) return;
+    AccessibilityInfo.sendAccessibilityEvent(contentRef.current, 'focus');
+  });
+
+  // The library rebuilds its worklets and gesture handlers whenever the identity of a callback changes.
+  const handleSlideOut = useLatestCallback(() => {
     if (phaseRef.current === 'open' && hasUnsavedChanges) {
       // The library ignores a snap request until it has reset its animation state, which follows this callback.
       requestAnimationFrame(() => bottomSheetRef.current?.snapToIndex(0));
@@ -66,7 +71,7 @@ export function Sheet({
       phaseRef.current = 'closed';
       onClose();
     }
-  }
+  });
 
   useImperativeHandle(ref, () => ({ close }));
   useBackPress(requestClose);
@@ -98,10 +103,11 @@ export function Sheet({
           backdropComponent={SheetBackdrop}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
+          onChange={focusContent}
           onClose={handleSlideOut}
           style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
         >
-          <SheetContent {...contentProps} />
+          <SheetContent ref={contentRef} {...contentProps} />
         </BottomSheet>
       </BackdropPressContext>
       <ToastHost edge="top" />

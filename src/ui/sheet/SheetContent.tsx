@@ -1,5 +1,5 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +7,7 @@ import { Text } from '@/ui/Text';
 import { MIN_TOUCH_SIZE, PAGE_MARGIN } from '@/ui/theme/tokens';
 import { useColors } from '@/ui/theme/use-colors';
 import { useLayoutSize } from '@/ui/use-layout-size';
+import { useRevealFocusedInput } from '@/ui/use-reveal-focused-input';
 
 import { InsideSheetContext } from './inside-sheet-context';
 
@@ -22,17 +23,25 @@ export type SheetContentProps = PropsWithChildren<{
   footer?: ReactNode;
 }>;
 
-export function SheetContent({ title, header, action, footer, children }: SheetContentProps): ReactElement {
+export function SheetContent({
+  ref,
+  title,
+  header,
+  action,
+  footer,
+  children,
+}: SheetContentProps & { ref: Ref<View> }): ReactElement {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
   const [footerSize, handleFooterLayout] = useLayoutSize();
+  const { scrollViewRef, contentRef, handleViewportLayout } = useRevealFocusedInput(footerSize?.height);
 
   // The sheet takes the height of its scroll content, so that content reserves the space of the overlaid footer.
   return (
     <InsideSheetContext value>
-      <View role="dialog" aria-label={title} style={styles.container}>
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View style={[styles.content, { paddingBottom: footerSize?.height }]}>
+      <View ref={ref} role="dialog" aria-label={title} onLayout={handleViewportLayout} style={styles.container}>
+        <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
+          <View ref={contentRef} style={[styles.content, { paddingBottom: footerSize?.height }]}>
             {header ?? (
               <View style={styles.header}>
                 <Text role="heading" variant="heading" style={styles.title}>

@@ -1,22 +1,21 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback } from 'react';
 import { BackHandler } from 'react-native';
+
+import { useLatestCallback } from '@/ui/use-latest-callback';
 
 /** Consumes Android's back button while the route is focused. The component that mounted last receives the press. */
 export function useBackPress(onBackPress: () => void): void {
   // Subscribing again on each render would move this listener ahead of those that mounted later.
-  const handlerRef = useRef(onBackPress);
-  useEffect(() => {
-    handlerRef.current = onBackPress;
-  });
+  const handleBackPress = useLatestCallback(onBackPress);
 
   useFocusEffect(
     useCallback(() => {
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        handlerRef.current();
+        handleBackPress();
         return true;
       });
       return () => subscription.remove();
-    }, []),
+    }, [handleBackPress]),
   );
 }
