@@ -36,6 +36,8 @@ export function Stepper({
   const colors = useColors();
   const isLargeText = useIsLargeText();
 
+  // Yoga widens a content-sized row to all available space when a child has `flexGrow`, which would hide the label.
+  const valueStyle = [styles.value, isLargeText && styles.stackedValue];
   const renderButton = (direction: 'decrease' | 'increase', nextValue: number): ReactElement => (
     <IconButton
       icon={direction === 'decrease' ? Minus : Plus}
@@ -57,11 +59,11 @@ export function Stepper({
       <View style={[styles.control, { backgroundColor: colors.surface }]}>
         {renderButton('decrease', value - step)}
         {onPressValue ? (
-          <Touchable aria-label={`${label}, ${valueText}`} onPress={onPressValue} style={styles.value}>
+          <Touchable aria-label={`${label}, ${valueText}`} onPress={onPressValue} style={valueStyle}>
             {text}
           </Touchable>
         ) : (
-          <View aria-live="polite" style={styles.value}>
+          <View aria-live="polite" style={valueStyle}>
             {text}
           </View>
         )}
@@ -76,5 +78,6 @@ const styles = StyleSheet.create({
   stack: { gap: 4, paddingVertical: 6 },
   label: { flex: 1 },
   control: { flexDirection: 'row', borderRadius: RADII.button },
-  value: { flexGrow: 1, minWidth: 82, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', borderRadius: RADII.button },
+  value: { minWidth: 82, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', borderRadius: RADII.button },
+  stackedValue: { flexGrow: 1 },
 });
