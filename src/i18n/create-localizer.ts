@@ -20,6 +20,7 @@ function padNumber(value: number | string): string {
 export function createLocalizer(i18n: I18n, { languageTag, uses24HourClock }: Locale): Localizer {
   const t = i18n.getFixedT(languageTag);
   const translate = createTranslate(t);
+  const weekdays = t('calendar.weekdays', { returnObjects: true });
   const months = t('calendar.months', { returnObjects: true });
 
   function formatHour(minute: number): string {
@@ -37,8 +38,7 @@ export function createLocalizer(i18n: I18n, { languageTag, uses24HourClock }: Lo
     return translate(getHour(minute) % HOURS_PER_DAY < NOON_HOUR ? 'calendar.timeAm' : 'calendar.timePm', { time });
   });
 
-  const formatWeekday: Localizer['formatWeekday'] = (weekday, style) =>
-    translate(`calendar.weekdays.${style}.${weekday}`);
+  const formatWeekday: Localizer['formatWeekday'] = (weekday, style) => weekdays[style][weekday];
 
   return {
     uses24HourClock,
