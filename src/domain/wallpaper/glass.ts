@@ -2,7 +2,6 @@ import { getContrastRatio, mixColors } from '@/domain/color';
 
 import type { MaterialConfig } from './config';
 import { getGrainOpacity } from './grain';
-import { TRANSLUCENT_BLOCK } from './grid-style';
 import type { Theme } from './themes';
 
 export type Glass = {
@@ -31,8 +30,9 @@ function interpolate({ min, max }: { min: number; max: number }, percent: number
 }
 
 /** Returns the least opacity of `tintColor` over `cardColor` at which the text of a translucent block is legible. */
-function findScrimOpacity(cardColor: string, tintColor: string): number {
-  const { fill, fillOpacity, textColor } = TRANSLUCENT_BLOCK;
+function findScrimOpacity(theme: Theme, cardColor: string, tintColor: string): number {
+  // The class colour affects only the marker of a translucent block.
+  const { fill, fillOpacity, textColor } = theme.getBlockStyle(WHITE);
   for (let opacity = 0; opacity < 1; opacity += SCRIM_OPACITY_STEP) {
     const blockColor = mixColors(mixColors(cardColor, tintColor, opacity), fill, fillOpacity);
     if (getContrastRatio(blockColor, textColor) >= TARGET_CONTRAST) return opacity;
@@ -51,7 +51,7 @@ export function getGlass(theme: Theme, { glassType, strength, detail }: Material
   if (theme.lightestColor) {
     const tintedColor = mixColors(hasPhoto ? WHITE : theme.lightestColor, tintColor, tintOpacity);
     const lightestCardColor = mixColors(tintedColor, WHITE, reflectionOpacity + getGrainOpacity(detail));
-    scrimOpacity = findScrimOpacity(lightestCardColor, tintColor);
+    scrimOpacity = findScrimOpacity(theme, lightestCardColor, tintColor);
   }
   const blurRadius = glassType === 'frosted' ? interpolate(BLUR_RADIUS_RANGE, strength) : 0;
   return { blurRadius, tintColor, tintOpacity, scrimOpacity, reflectionOpacity };

@@ -20,8 +20,6 @@ export type GridStyle = {
 
 const WHITE = '#FFFFFF';
 
-export const TRANSLUCENT_BLOCK = { fill: WHITE, fillOpacity: 0.1, textColor: WHITE };
-
 export function getSolidBlockStyle(fill: string): BlockStyle {
   return { fill, fillOpacity: 1, textColor: getBlockTextColor(fill) };
 }
@@ -31,7 +29,18 @@ export function getPastelBlockStyle(classColor: string): BlockStyle {
 }
 
 export function getTranslucentBlockStyle(classColor: string): BlockStyle {
-  return { ...TRANSLUCENT_BLOCK, borderColor: 'rgba(255, 255, 255, 0.2)', markerColor: classColor };
+  return {
+    fill: WHITE,
+    fillOpacity: 0.1,
+    textColor: WHITE,
+    borderColor: 'rgba(255, 255, 255, 0.2)',
+    markerColor: classColor,
+  };
+}
+
+/** Without a fill, which would reduce the contrast of big text behind the block. */
+export function getOutlinedBlockStyle(classColor: string): BlockStyle {
+  return { ...getTranslucentBlockStyle(classColor), fillOpacity: 0 };
 }
 
 /** A small block gets smaller corners, so that they stay circular and clear of its text. */

@@ -1,5 +1,6 @@
 import type { ThemeName } from './config';
 import {
+  getOutlinedBlockStyle,
   getPastelBlockStyle,
   getSolidBlockStyle,
   getTranslucentBlockStyle,
@@ -24,7 +25,7 @@ export type Theme = GridStyle & {
 };
 
 const DARK_TINT = '#0C0B22';
-const BIG_TEXT_COLOR = '#7DB2FF';
+const BIG_TEXT_COLOR = '#6EA8FF';
 
 export function getBigTextColor(hasPhoto: boolean): string {
   return hasPhoto ? '#FFFFFF' : BIG_TEXT_COLOR;
@@ -95,12 +96,12 @@ export const THEMES: Record<ThemeName, Theme> = {
       { x: 1, y: 1, radius: 0.45, color: '#5F2FDB' },
     ],
     discs: [],
-    tint: { color: '#10115C', maxOpacity: 0.88 },
+    tint: { color: '#0B1078', maxOpacity: 0.74 },
     photoTintColor: DARK_TINT,
     lightestColor: BIG_TEXT_COLOR,
     cardColor: '#10115C',
     labelColor: '#FFFFFF',
     blockRadius: 9,
-    getBlockStyle: getTranslucentBlockStyle,
+    getBlockStyle: getOutlinedBlockStyle,
   },
 };

@@ -1,14 +1,18 @@
 import { getContrastRatio, mixColors } from '@/domain/color';
-import { GLASS_TYPES, THEME_NAMES } from '@/domain/wallpaper/config';
+import { applyTheme, DEFAULT_WALLPAPER_CONFIG, GLASS_TYPES, THEME_NAMES } from '@/domain/wallpaper/config';
 import { getGlass } from '@/domain/wallpaper/glass';
 import { buildGrainPath } from '@/domain/wallpaper/grain';
-import { THEMES } from '@/domain/wallpaper/themes';
+import { getBigTextColor, THEMES } from '@/domain/wallpaper/themes';
 
-function getTextContrast(theme, glass, photoColor) {
-  const { fill, fillOpacity, textColor } = theme.getBlockStyle('#FFDA66');
-  const cardColor = mixColors(photoColor, glass.tintColor, glass.tintOpacity);
+function getBlockColor(theme, glass, backdropColor) {
+  const { fill, fillOpacity } = theme.getBlockStyle('#FFDA66');
+  const cardColor = mixColors(backdropColor, glass.tintColor, glass.tintOpacity);
   const scrimColor = mixColors(cardColor, glass.tintColor, glass.scrimOpacity);
-  return getContrastRatio(mixColors(scrimColor, fill, fillOpacity), textColor);
+  return mixColors(scrimColor, fill, fillOpacity);
+}
+
+function getTextContrast(theme, glass, backdropColor) {
+  return getContrastRatio(getBlockColor(theme, glass, backdropColor), theme.getBlockStyle('#FFDA66').textColor);
 }
 
 describe.each(GLASS_TYPES)('%s glass', (glassType) => {
@@ -24,6 +28,21 @@ describe.each(GLASS_TYPES)('%s glass', (glassType) => {
     const stronger = getGlass(THEMES.glass, { glassType, strength: strength + 25, detail: 0 }, false);
 
     expect(stronger.tintOpacity - weaker.tintOpacity).toBeGreaterThan(0.08);
+  });
+});
+
+describe('Big text without a photo', () => {
+  const theme = THEMES.bigText;
+  const glass = getGlass(theme, applyTheme(DEFAULT_WALLPAPER_CONFIG, 'bigText'), false);
+
+  test('shows through a block with a contrast above 2.3', () => {
+    const letterColor = getBlockColor(theme, glass, getBigTextColor(false));
+
+    expect(getContrastRatio(letterColor, getBlockColor(theme, glass, theme.backgroundColor))).toBeGreaterThan(2.3);
+  });
+
+  test('keeps the class text above it legible', () => {
+    expect(getTextContrast(theme, glass, getBigTextColor(false))).toBeGreaterThanOrEqual(4.5);
   });
 });
 
