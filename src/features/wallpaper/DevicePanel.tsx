@@ -1,18 +1,13 @@
-import RectangleHorizontal from 'lucide-react-native/icons/rectangle-horizontal';
-import RectangleVertical from 'lucide-react-native/icons/rectangle-vertical';
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { DEVICES, type WallpaperDevice } from '@/domain/wallpaper/config';
 import { useAdapters } from '@/platform/adapters-context';
-import { Chip } from '@/ui/Chip';
-import { ChipGroup } from '@/ui/ChipGroup';
 
 import { ConfigSlider } from './ConfigSlider';
+import { DeviceOption } from './DeviceOption';
 import type { ConfigEditor } from './use-wallpaper-config';
-
-const DEVICE_ICONS = { phone: Smartphone, tabletPortrait: RectangleVertical, tabletLandscape: RectangleHorizontal };
 
 type DevicePanelProps = { editor: ConfigEditor; selectedDevice: WallpaperDevice };
 
@@ -22,19 +17,16 @@ export function DevicePanel({ editor, selectedDevice }: DevicePanelProps): React
   const devices = DEVICES.filter((device) => !isTablet || device !== 'phone');
   return (
     <>
-      <ChipGroup layout="scroll">
+      <View role="radiogroup" aria-label={t('wallpaper.tabs.device')} style={styles.devices}>
         {devices.map((device) => (
-          <Chip
+          <DeviceOption
             key={device}
-            icon={DEVICE_ICONS[device]}
-            // Three full names do not fit a phone, where the icon shows the orientation.
-            label={t(`wallpaper.device.${isTablet || device === 'phone' ? device : 'tablet'}`)}
-            accessibleName={t(`wallpaper.device.${device}`)}
+            device={device}
             isSelected={device === selectedDevice}
             onPress={() => editor.commitChanges({ device })}
           />
         ))}
-      </ChipGroup>
+      </View>
       {(['cardTopPercent', 'cardBottomPercent'] as const).map((field) => (
         <ConfigSlider
           key={field}
@@ -48,3 +40,7 @@ export function DevicePanel({ editor, selectedDevice }: DevicePanelProps): React
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  devices: { flexDirection: 'row', gap: 6 },
+});

@@ -18,6 +18,7 @@ import { Text } from '@/ui/Text';
 import { RADII } from '@/ui/theme/tokens';
 import { useColors } from '@/ui/theme/use-colors';
 import { useAnnouncement } from '@/ui/use-announcement';
+import { useIsLargeText } from '@/ui/use-font-scale';
 
 const STEPS = ['first', 'second', 'third'] as const;
 const STEP_ICONS = {
@@ -31,6 +32,7 @@ const ANDROID_GUIDES = ['galaxy', 'pixel'] as const;
 export function GuideSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const sheetRef = useRef<SheetRef>(null);
   const isIos = useAdapters().deviceInfo.platform === 'ios';
   const [guide, setGuide] = useState<keyof typeof STEP_ICONS>(isIos ? 'ios' : 'galaxy');
@@ -39,7 +41,7 @@ export function GuideSheet({ onClose }: { onClose: () => void }): ReactElement {
 
   const header = (
     <View style={styles.header}>
-      <IconBadge icon={Check} size={52} />
+      {!isLargeText && <IconBadge icon={Check} size={52} />}
       <Text role="heading" variant="heading" align="center">
         {title}
       </Text>
@@ -62,9 +64,11 @@ export function GuideSheet({ onClose }: { onClose: () => void }): ReactElement {
       )}
       {STEPS.map((step, index) => (
         <View key={step} accessible style={styles.step}>
-          <View style={[styles.illustration, { backgroundColor: colors.accentSurface }]}>
-            <Icon icon={STEP_ICONS[guide][step]} color="accent" size={24} />
-          </View>
+          {!isLargeText && (
+            <View style={[styles.illustration, { backgroundColor: colors.accentSurface }]}>
+              <Icon icon={STEP_ICONS[guide][step]} color="accent" size={24} />
+            </View>
+          )}
           <View style={styles.stepText}>
             <Text variant="bodyBold">{`${index + 1}. ${t(`wallpaper.guide.${guide}.${step}.title`)}`}</Text>
             <Text variant="caption" color="textSecondary">

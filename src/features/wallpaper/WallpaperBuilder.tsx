@@ -13,13 +13,12 @@ import { ExportBanner, SaveImageButton } from '@/ui/scene/ExportControls';
 import { ScenePreview } from '@/ui/scene/ScenePreview';
 import { useChosenWeek } from '@/ui/scene/use-chosen-week';
 import { useSceneExport } from '@/ui/scene/use-scene-export';
-import { WeekSelector } from '@/ui/scene/WeekSelector';
 import { Screen } from '@/ui/screen/Screen';
-import { ScreenFooter } from '@/ui/screen/ScreenContent';
 import { ScreenHeader } from '@/ui/screen/ScreenHeader';
 
 import { BuilderControls } from './BuilderControls';
 import { CardOutline } from './CardOutline';
+import { FloatingWeekSelector } from './FloatingWeekSelector';
 import { GuideSheet } from './GuideSheet';
 import { LockScreenOverlay } from './LockScreenOverlay';
 import { WallpaperScene } from './scene/WallpaperScene';
@@ -64,44 +63,38 @@ export function WallpaperBuilder({ schedule }: { schedule: Schedule }): ReactEle
     setIsGuideOpen(true);
   }
 
-  const weekSelector = rotationWeek && (
-    <View style={styles.weekSelector}>
-      <WeekSelector isCompact value={rotationWeek} onChange={setRotationWeek} />
-    </View>
-  );
   const controls = (
-    <ScreenFooter>
-      <BuilderControls editor={editor} layouts={layouts} photo={photo} device={target.device} />
+    <BuilderControls isSidebar={isLandscape} editor={editor} layouts={layouts} photo={photo} device={target.device}>
       <SaveImageButton status={status} onPress={saveWallpaper} />
-    </ScreenFooter>
+    </BuilderControls>
   );
   const previewName = t('wallpaper.preview', { theme: t(`wallpaper.themes.${config.theme}`) });
 
   return (
     <>
       {captureView}
-      <View aria-hidden={isGuideOpen} style={styles.screen}>
-        <Screen
-          header={<ScreenHeader title={t('home.makeLockScreen')} action={weekSelector} />}
-          footer={!isLandscape && controls}
-        >
+      <View aria-hidden={isGuideOpen} style={styles.fill}>
+        <Screen header={<ScreenHeader title={t('home.makeLockScreen')} />} footer={!isLandscape && controls}>
           <View style={styles.body}>
-            <ScenePreview
-              accessibleName={joinText([previewName, layout.badge?.line.text], ', ')}
-              size={target.size}
-              cornerRadius={SCREEN_CORNER_RADIUS}
-              renderScene={renderPreview}
-            >
-              <ExportBanner status={status} onDismiss={clearError} />
-              {photo.isMissing && (
-                <Banner
-                  message={t('wallpaper.photo.missing')}
-                  action={{ label: t('wallpaper.photo.chooseAgain'), onPress: photo.pickPhoto }}
-                  onDismiss={photo.removePhoto}
-                />
-              )}
-            </ScenePreview>
-            {isLandscape && <View style={styles.sidebar}>{controls}</View>}
+            <View style={styles.fill}>
+              <ScenePreview
+                accessibleName={joinText([previewName, layout.badge?.line.text], ', ')}
+                size={target.size}
+                cornerRadius={SCREEN_CORNER_RADIUS}
+                renderScene={renderPreview}
+              >
+                <ExportBanner status={status} onDismiss={clearError} />
+                {photo.isMissing && (
+                  <Banner
+                    message={t('wallpaper.photo.missing')}
+                    action={{ label: t('wallpaper.photo.chooseAgain'), onPress: photo.pickPhoto }}
+                    onDismiss={photo.removePhoto}
+                  />
+                )}
+              </ScenePreview>
+              {rotationWeek && <FloatingWeekSelector value={rotationWeek} onChange={setRotationWeek} />}
+            </View>
+            {isLandscape && controls}
           </View>
         </Screen>
       </View>
@@ -111,8 +104,6 @@ export function WallpaperBuilder({ schedule }: { schedule: Schedule }): ReactEle
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
+  fill: { flex: 1 },
   body: { flex: 1, flexDirection: 'row' },
-  sidebar: { width: 393, maxWidth: '60%', justifyContent: 'center' },
-  weekSelector: { marginHorizontal: 8 },
 });

@@ -25,10 +25,9 @@ export const wallpaper = {
     chooseAgain: 'Choose again',
   },
   device: {
-    phone: 'This phone',
-    tablet: 'Tablet',
-    tabletPortrait: 'Tablet portrait',
-    tabletLandscape: 'Tablet landscape',
+    phone: 'This\nphone',
+    tabletPortrait: 'Tablet\nportrait',
+    tabletLandscape: 'Tablet\nlandscape',
     cardTopPercent: { label: 'Top', accessibleName: 'Top edge of the timetable' },
     cardBottomPercent: { label: 'Bottom', accessibleName: 'Bottom edge of the timetable' },
   },

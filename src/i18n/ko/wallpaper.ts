@@ -15,7 +15,7 @@ export const wallpaper = {
   },
   photo: {
     choose: '사진 선택',
-    hint: '시간표 배경으로 쓰이고, 이 기기에만 저장돼요.',
+    hint: '내 사진을 배경으로 써요. 사진은 기기에만 저장돼요.',
     replace: '바꾸기',
     crop: '자르기',
     remove: '삭제',
@@ -26,14 +26,13 @@ export const wallpaper = {
   },
   device: {
     phone: '내 휴대폰',
-    tablet: '태블릿',
-    tabletPortrait: '태블릿 세로',
-    tabletLandscape: '태블릿 가로',
+    tabletPortrait: '태블릿\n세로',
+    tabletLandscape: '태블릿\n가로',
     cardTopPercent: { label: '위쪽', accessibleName: '시간표 위쪽 위치' },
     cardBottomPercent: { label: '아래쪽', accessibleName: '시간표 아래쪽 위치' },
   },
   guide: {
-    intro: '세 단계면 잠금화면에 적용할 수 있어요.',
+    intro: '아래 순서대로 잠금화면에 적용해 보세요.',
     brand: '사용 중인 기기',
     ios: {
       first: { title: '사진 앱 열기', hint: '가장 최근 사진이 방금 만든 배경화면이에요.' },
