@@ -111,7 +111,7 @@ test('one of two children with the same term name is updated without a change to
   await pressControl(sender, 'Delete');
   await page.goto(`/#${(await shareLink(sender)).fragment}`);
   await pressControl(page, 'Save as separate timetable');
-  await pressControl(page, 'Replace Younger');
+  await pressControl(page, 'Replace “Younger”');
 
   expect(await listBlockNames(page)).toEqual(remainingBlocks);
   await switchTimetable(page, 'Older');

@@ -1,6 +1,6 @@
+import { describeTimeAndLocation } from '@/domain/import/draft-summary';
 import type { Localizer } from '@/domain/localizer';
 import type { SessionDraft } from '@/domain/schemas';
-import { joinText } from '@/domain/session-text';
 
 import { createColorBar, createElement } from './dom';
 
@@ -17,16 +17,10 @@ function groupSessions(sessions: SessionDraft[], getKey: (session: SessionDraft)
   return [...groups.values()];
 }
 
-/** `09:00–09:50 · Week A · Room 3`. */
-function describeSlot(session: SessionDraft, { translate, formatTimeRange }: Localizer): string {
-  const week = session.rotationWeek && translate('common.rotationWeek', { letter: session.rotationWeek });
-  return joinText([formatTimeRange(session), week, session.location]);
-}
-
 function createSubjectItem(sessions: SessionGroup, localizer: Localizer): HTMLElement {
-  const lines = groupSessions(sessions, (session) => describeSlot(session, localizer)).map((group) => {
+  const lines = groupSessions(sessions, (session) => describeTimeAndLocation(session, localizer)).map((group) => {
     const weekdays = group.map(({ weekday }) => localizer.formatWeekday(weekday, 'short')).join(', ');
-    return createElement('p', { class: 'caption' }, `${weekdays} ${describeSlot(group[0], localizer)}`);
+    return createElement('p', { class: 'caption' }, `${weekdays} ${describeTimeAndLocation(group[0], localizer)}`);
   });
   const text = createElement('div', {}, createElement('h3', {}, sessions[0].subject), ...lines);
   return createElement('li', { class: 'class-details' }, createColorBar(sessions[0].color), text);

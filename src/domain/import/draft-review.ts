@@ -1,6 +1,4 @@
-import { MAX_SESSION_COUNT } from '@/domain/limits';
 import { compareSlots, findOverlappingSession } from '@/domain/overlap';
-import type { Result } from '@/domain/result';
 import type { SessionDraft } from '@/domain/schemas';
 import type { ImportNotice, TimetableDraft } from '@/domain/timetable-draft';
 
@@ -23,15 +21,10 @@ export function listSelectedSessions(candidates: readonly Candidate[]): SessionD
 }
 
 /** Selecting `target` deselects each candidate that overlaps it. Unchanged candidates keep their identity. */
-export function toggleCandidate(
-  candidates: readonly Candidate[],
-  target: Candidate,
-): Result<Candidate[], { code: 'tooManySessions' }> {
-  const value = candidates.map((candidate) => {
+export function toggleCandidate(candidates: readonly Candidate[], target: Candidate): Candidate[] {
+  return candidates.map((candidate) => {
     if (candidate.index === target.index) return { ...candidate, isSelected: !candidate.isSelected };
     const isDisplaced = candidate.isSelected && findOverlappingSession(candidate.session, [target.session]);
     return isDisplaced ? { ...candidate, isSelected: false } : candidate;
   });
-  if (listSelectedSessions(value).length > MAX_SESSION_COUNT) return { ok: false, error: { code: 'tooManySessions' } };
-  return { ok: true, value };
 }

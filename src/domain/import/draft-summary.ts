@@ -12,12 +12,13 @@ export function summarizeSessions(sessions: readonly SessionDraft[], { translate
   return joinText([translate('common.classCount', { count: sessions.length }), weekdayText]);
 }
 
-/** Returns `Mon 09:00–09:50 · Week A · Room 3`. */
-export function describeSlot(session: SessionDraft, { translate, formatWeekday, formatTimeRange }: Localizer): string {
+/** Returns `09:00–09:50 · Week A · Room 3`. */
+export function describeTimeAndLocation(session: SessionDraft, { translate, formatTimeRange }: Localizer): string {
   const weekText = session.rotationWeek && translate('common.rotationWeek', { letter: session.rotationWeek });
-  return joinText([
-    `${formatWeekday(session.weekday, 'short')} ${formatTimeRange(session)}`,
-    weekText,
-    session.location,
-  ]);
+  return joinText([formatTimeRange(session), weekText, session.location]);
+}
+
+/** Returns `Mon 09:00–09:50 · Week A · Room 3`. */
+export function describeSlot(session: SessionDraft, localizer: Localizer): string {
+  return `${localizer.formatWeekday(session.weekday, 'short')} ${describeTimeAndLocation(session, localizer)}`;
 }

@@ -10,12 +10,14 @@ import { addTimetable, getTimetableTitle, type TimetableError } from '@/domain/t
 
 type SaveResult = Result<AppData, TimetableError>;
 
+/** Ignores letter case and the Unicode normalization form. */
+export function isSameName(first: string, second: string): boolean {
+  return first.normalize().toLowerCase() === second.normalize().toLowerCase();
+}
+
 /** Returns the imported timetables that an import named `name` can replace. An own timetable is never replaced. */
 export function listReplaceableTimetables(data: AppData, name: string): Timetable[] {
-  const normalizeName = (text: string): string => text.normalize().toLowerCase();
-  return data.timetables.filter(
-    (timetable) => timetable.kind === 'imported' && normalizeName(timetable.name) === normalizeName(name),
-  );
+  return data.timetables.filter((timetable) => timetable.kind === 'imported' && isSameName(timetable.name, name));
 }
 
 /** Without own classes, moving reminders to a new timetable turns no reminder off. */

@@ -13,9 +13,8 @@ import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/screen/Screen';
 import { ScreenBody, ScreenFooter } from '@/ui/screen/ScreenContent';
 import { ScreenHeader } from '@/ui/screen/ScreenHeader';
-import { Text } from '@/ui/Text';
-import { TextButton } from '@/ui/TextButton';
 import { TextField } from '@/ui/TextField';
+import { useShowToast } from '@/ui/toast/ToastProvider';
 import { usePickTextFile } from '@/ui/use-pick-text-file';
 
 import { SourceCard } from './SourceCard';
@@ -23,9 +22,9 @@ import { SourceCard } from './SourceCard';
 export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElement {
   const { t } = useTranslation();
   const { clipboard } = useAdapters();
+  const showToast = useShowToast();
   const filePicker = usePickTextFile();
   const [fieldText, setFieldText] = useState('');
-  const [pasteError, setPasteError] = useState<'emptyClipboard' | 'clipboardFailed' | null>(null);
 
   function importText(text: string): void {
     if (isSpreadsheetText(text)) navigation.navigate('FileImport', { fileName: null, text });
@@ -34,20 +33,14 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
 
   async function importClipboard(): Promise<void> {
     const text = await clipboard.readText().catch(() => null);
-    if (text === null) return setPasteError('clipboardFailed');
-    if (text.trim() === '') return setPasteError('emptyClipboard');
-    setPasteError(null);
+    if (text === null) return showToast({ message: t('linkImport.paste.clipboardFailed') });
+    if (text.trim() === '') return showToast({ message: t('linkImport.paste.emptyClipboard') });
     importText(text);
   }
 
   async function importFile(): Promise<void> {
     const file = await filePicker.pickFile();
     if (file) navigation.navigate('FileImport', file);
-  }
-
-  function changeFieldText(text: string): void {
-    setFieldText(text);
-    setPasteError(null);
   }
 
   const footer = fieldText.trim() !== '' && (
@@ -63,27 +56,22 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
         {filePicker.errorMessage !== null && (
           <Banner message={filePicker.errorMessage} onDismiss={filePicker.clearError} />
         )}
-        <View style={styles.pasteHeader}>
-          <Text role="heading" variant="bodyBold" style={styles.pasteTitle}>
-            {t('linkImport.paste.title')}
-          </Text>
-          <TextButton icon={ClipboardPaste} label={t('linkImport.paste.action')} onPress={importClipboard} />
+        <SourceCard source="paste" icon={ClipboardPaste} onPress={importClipboard} />
+        <View style={styles.field}>
+          <TextField
+            multiline
+            autoCapitalize="none"
+            label={t('linkImport.paste.label')}
+            placeholder={t('linkImport.paste.placeholder')}
+            value={fieldText}
+            onChangeText={setFieldText}
+          />
         </View>
-        <TextField
-          multiline
-          autoCapitalize="none"
-          label={t('linkImport.paste.label')}
-          placeholder={t('linkImport.paste.placeholder')}
-          value={fieldText}
-          onChangeText={changeFieldText}
-          error={pasteError && t(`linkImport.paste.${pasteError}`)}
-        />
       </ScreenBody>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  pasteHeader: { flexDirection: 'row', alignItems: 'center', gap: 16, marginTop: 8, marginBottom: -6 },
-  pasteTitle: { flex: 1 },
+  field: { marginTop: 12 },
 });

@@ -25,9 +25,15 @@ export function IncomingLinkHandler(): null {
       pendingTimetableId = null;
     }
 
+    function openPreview(url: string): void {
+      const topRoute = navigation.getState().routes.at(-1);
+      const isOpen = topRoute?.params && 'text' in topRoute.params && topRoute.params.text === url;
+      if (!isOpen) navigation.push('LinkImport', { text: url });
+    }
+
     function openLink(url: string): void {
       const link = classifyIncomingLink(url);
-      if (link.kind === 'import') return navigation.push('LinkImport', { text: url });
+      if (link.kind === 'import') return openPreview(url);
       pendingTimetableId = link.timetableId;
       if (navigation.isFocused()) activatePendingTimetable();
       // A form with unsaved changes intercepts this and asks first.

@@ -14,7 +14,7 @@ export function LinkPreview({ draft }: { draft: TimetableDraft }): ReactElement 
   const localizer = useLocalizer();
   const today = useToday();
   return (
-    <PreviewFrame defaultKind="imported" validateDraft={() => draft}>
+    <PreviewFrame draft={draft} defaultKind="imported">
       <View style={styles.heading}>
         <CompactText role="heading" variant="title" numberOfLines={2}>
           {draft.name}

@@ -33,7 +33,7 @@ function NoticeItem({ row, onSelect }: SelectProps & { row: NoticeRow }): ReactE
       </Text>
     );
   }
-  if (row.kind === 'title') return <ListRow title={row.title || t('linkImport.review.untitled')} />;
+  if (row.kind === 'title') return <Text style={styles.title}>{row.title || t('linkImport.review.untitled')}</Text>;
 
   const { candidate, conflict } = row;
   const label = t(conflict ? 'linkImport.review.useInstead' : 'linkImport.review.include');
@@ -74,6 +74,7 @@ export function NoticeList({ notices, candidates, onSelect }: NoticeListProps): 
 }
 
 const styles = StyleSheet.create({
-  heading: { marginTop: 14, marginBottom: -4 },
+  heading: { marginTop: 16 },
+  title: { paddingVertical: 6 },
   action: { flexDirection: 'row', marginHorizontal: -CHIP_INSET },
 });

@@ -10,42 +10,47 @@ import { Screen } from '@/ui/screen/Screen';
 import { ScreenHeader } from '@/ui/screen/ScreenHeader';
 import { ScrollingFooter, useCanFitTallFooter } from '@/ui/screen/ScrollingFooter';
 import { Sheet } from '@/ui/sheet/Sheet';
+import { useColors } from '@/ui/theme/use-colors';
 
+import { MoveRemindersDialog } from './MoveRemindersDialog';
+import { SameNameDialog } from './SameNameDialog';
 import { SaveControls } from './SaveControls';
-import { SaveDialog } from './SaveDialog';
 import { useSaveDraft } from './use-save-draft';
 
 type PreviewFrameProps = PropsWithChildren<{
+  draft: TimetableDraft;
   /** The kind of timetable that the primary button saves. */
   defaultKind: Timetable['kind'];
-  /** Returns the draft to save, or shows why it cannot be saved and returns null. */
-  validateDraft: () => TimetableDraft | null;
+  /** Returns true when `draft` can be saved. Otherwise it shows the reason. */
+  validateDraft?: () => boolean;
   isDraftEdited?: boolean;
 }>;
 
 /** The screen around a previewed draft, with the label field and both ways to save it. */
 export function PreviewFrame({
+  draft,
   defaultKind,
-  validateDraft,
+  validateDraft = () => true,
   isDraftEdited = false,
   children,
 }: PreviewFrameProps): ReactElement {
   const { t } = useTranslation();
-  const { saveAsOwn, saveAsImported, question, dismissQuestion, isSaved } = useSaveDraft();
+  const colors = useColors();
   const canFitFooter = useCanFitTallFooter();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const [label, setLabel] = useState('');
+  const [labelText, setLabelText] = useState('');
+  const label = nameSchema.safeParse(labelText).data ?? null;
+  const saver = useSaveDraft(draft, label);
 
   function saveDraft(kind: Timetable['kind']): void {
     Keyboard.dismiss();
     setIsSheetOpen(false);
-    const draft = validateDraft();
-    if (!draft) return;
-    if (kind === 'own') saveAsOwn(draft);
-    else saveAsImported(draft, nameSchema.safeParse(label).data ?? null);
+    if (validateDraft()) saver.requestSave(kind);
   }
 
-  const controls = <SaveControls defaultKind={defaultKind} label={label} onChangeLabel={setLabel} onSave={saveDraft} />;
+  const controls = (
+    <SaveControls defaultKind={defaultKind} label={labelText} onChangeLabel={setLabelText} onSave={saveDraft} />
+  );
   const footer = (
     <ScrollingFooter>
       {canFitFooter ? controls : <Button label={t('linkImport.continue')} onPress={() => setIsSheetOpen(true)} />}
@@ -54,20 +59,31 @@ export function PreviewFrame({
   return (
     <>
       <Screen header={<ScreenHeader title={t('linkImport.preview.title')} />} footer={footer}>
-        <View style={styles.content}>{children}</View>
+        <View style={[styles.content, { borderColor: colors.line }]}>{children}</View>
       </Screen>
       {isSheetOpen && (
         <Sheet title={t('common.save')} onClose={() => setIsSheetOpen(false)}>
           {controls}
         </Sheet>
       )}
-      {question && <SaveDialog question={question} onDismiss={dismissQuestion} />}
-      <DiscardGuard hasUnsavedChanges={!isSaved && (isDraftEdited || label !== '')} />
+      {saver.dialogName === 'moveReminders' && (
+        <MoveRemindersDialog onSave={saver.saveAsOwn} onDismiss={saver.closeDialog} />
+      )}
+      {saver.dialogName === 'sameName' && (
+        <SameNameDialog
+          name={draft.name}
+          label={label}
+          onReplace={saver.saveAsReplacement}
+          onKeepBoth={saver.saveAsImported}
+          onDismiss={saver.closeDialog}
+        />
+      )}
+      <DiscardGuard hasUnsavedChanges={!saver.isSaved && (isDraftEdited || label !== null)} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   // An open keyboard can leave less height than the headings need.
-  content: { flex: 1, overflow: 'hidden' },
+  content: { flex: 1, borderBottomWidth: StyleSheet.hairlineWidth, overflow: 'hidden' },
 });

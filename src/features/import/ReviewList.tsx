@@ -2,17 +2,15 @@ import type { ReactElement } from 'react';
 import { FlatList, type FlatListProps, StyleSheet } from 'react-native';
 
 import { MAX_CONTENT_WIDTH, PAGE_MARGIN } from '@/ui/theme/tokens';
-import { useColors } from '@/ui/theme/use-colors';
 
 /** A virtualized list with the page margins, because a file can have thousands of entries. */
 export function ReviewList<Item>(props: FlatListProps<Item>): ReactElement {
-  const colors = useColors();
   return (
     <FlatList
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
       windowSize={5}
-      style={[styles.list, { borderColor: colors.line }]}
+      style={styles.list}
       contentContainerStyle={styles.content}
       {...props}
     />
@@ -20,7 +18,7 @@ export function ReviewList<Item>(props: FlatListProps<Item>): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1, borderBottomWidth: StyleSheet.hairlineWidth },
+  list: { flex: 1 },
   content: {
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,

@@ -13,7 +13,7 @@ import { useColors } from '@/ui/theme/use-colors';
 import { Touchable } from '@/ui/Touchable';
 import { useIsLargeText } from '@/ui/use-font-scale';
 
-type SourceCardProps = { source: 'scan' | 'file'; icon: LucideIcon; isBusy?: boolean; onPress: () => void };
+type SourceCardProps = { source: 'scan' | 'file' | 'paste'; icon: LucideIcon; isBusy?: boolean; onPress: () => void };
 
 export function SourceCard({ source, icon, isBusy, onPress }: SourceCardProps): ReactElement {
   const { t } = useTranslation();

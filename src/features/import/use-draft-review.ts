@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
-import { createStore, useStore } from 'zustand';
 
 import { type Candidate, listCandidates, listSelectedSessions, toggleCandidate } from '@/domain/import/draft-review';
+import { MAX_SESSION_COUNT } from '@/domain/limits';
 import { nameSchema } from '@/domain/schemas';
 import { describeSessionError } from '@/domain/session-text';
 import type { ImportNotice, TimetableDraft } from '@/domain/timetable-draft';
@@ -15,11 +15,13 @@ type DraftReview = {
   candidates: Candidate[];
   /** Its identity is stable, so that a toggle re-renders only the rows that changed. */
   toggleSelection: (candidate: Candidate) => void;
-  /** The original draft with the selected sessions. */
+  /** The original draft with the selected sessions. Typing a name does not change it. */
   selectedDraft: TimetableDraft;
+  /** `selectedDraft` with the typed name. */
+  editedDraft: TimetableDraft;
   isEdited: boolean;
-  /** Returns the draft to save, or shows why it cannot be saved and returns null. */
-  validateDraft: () => TimetableDraft | null;
+  /** Returns true when `editedDraft` can be saved. Otherwise it shows the reason. */
+  validateDraft: () => boolean;
 };
 
 export function useDraftReview(draft: TimetableDraft, notices: ImportNotice[]): DraftReview {
@@ -27,27 +29,26 @@ export function useDraftReview(draft: TimetableDraft, notices: ImportNotice[]): 
   const showToast = useShowToast();
   const [name, setName] = useState(draft.name);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const [selection] = useState(() => createStore(() => ({ candidates: listCandidates(draft, notices) })));
-  const { candidates } = useStore(selection);
+  const [initialCandidates] = useState(() => listCandidates(draft, notices));
+  const [candidates, setCandidates] = useState(initialCandidates);
+  const toggleSelection = useCallback(
+    (target: Candidate) => setCandidates((current) => toggleCandidate(current, target)),
+    [],
+  );
   const selectedDraft = useMemo(() => ({ ...draft, sessions: listSelectedSessions(candidates) }), [draft, candidates]);
   const parsedName = nameSchema.safeParse(name);
 
-  const toggleSelection = useCallback(
-    (candidate: Candidate) => {
-      const result = toggleCandidate(selection.getState().candidates, candidate);
-      if (result.ok) selection.setState({ candidates: result.value });
-      else showToast({ message: describeSessionError(result.error, localizer) });
-    },
-    [selection, showToast, localizer],
-  );
+  function getSelectionError(): string | null {
+    const selectedCount = selectedDraft.sessions.length;
+    if (selectedCount === 0) return localizer.translate('linkImport.preview.noneSelected');
+    return selectedCount > MAX_SESSION_COUNT ? describeSessionError({ code: 'tooManySessions' }, localizer) : null;
+  }
 
-  function validateDraft(): TimetableDraft | null {
+  function validateDraft(): boolean {
     setIsSubmitted(true);
-    if (selectedDraft.sessions.length === 0) {
-      showToast({ message: localizer.translate('linkImport.preview.noneSelected') });
-      return null;
-    }
-    return parsedName.success ? { ...selectedDraft, name: parsedName.data } : null;
+    const message = getSelectionError();
+    if (message !== null) showToast({ message });
+    return message === null && parsedName.success;
   }
 
   return {
@@ -57,7 +58,8 @@ export function useDraftReview(draft: TimetableDraft, notices: ImportNotice[]): 
     candidates,
     toggleSelection,
     selectedDraft,
-    isEdited: name !== draft.name || candidates !== selection.getInitialState().candidates,
+    editedDraft: { ...selectedDraft, name: parsedName.data ?? draft.name },
+    isEdited: name !== draft.name || candidates !== initialCandidates,
     validateDraft,
   };
 }

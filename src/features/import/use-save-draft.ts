@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { replaceTimetable, undoReplacement } from '@/domain/import/replace-timetable';
 import {
@@ -8,68 +7,63 @@ import {
   hasOwnSessions,
   listReplaceableTimetables,
 } from '@/domain/import/save-draft';
+import type { Timetable } from '@/domain/schemas';
 import type { TimetableDraft } from '@/domain/timetable-draft';
-import { getTimetableTitle } from '@/domain/timetable-edits';
 import { useAdapters } from '@/platform/adapters-context';
 import { useAppStore } from '@/store/hooks';
 
-import type { SaveQuestion } from './SaveDialog';
 import { useCommitImport } from './use-commit-import';
 
 type DraftSaver = {
-  saveAsOwn: (draft: TimetableDraft) => void;
-  saveAsImported: (draft: TimetableDraft, label: string | null) => void;
-  /** Set when a save waits for the user's choice. */
-  question: SaveQuestion | null;
-  dismissQuestion: () => void;
+  /** Saves the draft, or opens the dialog whose answer the save needs. */
+  requestSave: (kind: Timetable['kind']) => void;
+  dialogName: 'moveReminders' | 'sameName' | null;
+  closeDialog: () => void;
+  saveAsOwn: (movesReminders: boolean) => void;
+  saveAsImported: () => void;
+  saveAsReplacement: (timetableId: string) => void;
   isSaved: boolean;
 };
 
-export function useSaveDraft(): DraftSaver {
-  const { t } = useTranslation();
+export function useSaveDraft(draft: TimetableDraft, label: string | null): DraftSaver {
   const { clock } = useAdapters();
   const { state } = useAppStore();
   const { commitImport, isSaved } = useCommitImport();
-  const [question, setQuestion] = useState<SaveQuestion | null>(null);
+  const [dialogName, setDialogName] = useState<DraftSaver['dialogName']>(null);
+  const closeDialog = (): void => setDialogName(null);
 
-  function saveAsOwn(draft: TimetableDraft): void {
-    const addDraft = (movesReminders: boolean): void =>
-      commitImport((data) => addOwnTimetable(data, draft, movesReminders, clock.getNow()));
-    if (!hasOwnSessions(state.getState().data)) return addDraft(true);
-    setQuestion({
-      title: t('linkImport.moveReminders.title'),
-      message: t('linkImport.moveReminders.message'),
-      answers: [
-        { label: t('timetables.moveReminders'), variant: 'primary', onPress: () => addDraft(true) },
-        { label: t('linkImport.moveReminders.decline'), onPress: () => addDraft(false) },
-      ],
-    });
+  function saveAsOwn(movesReminders: boolean): void {
+    closeDialog();
+    commitImport((data) => addOwnTimetable(data, draft, movesReminders, clock.getNow()));
   }
 
-  function saveAsImported(draft: TimetableDraft, label: string | null): void {
-    const addDraft = (): void => commitImport((data) => addImportedTimetable(data, draft, label, clock.getNow()));
-    const replaceWithDraft = (timetableId: string): void =>
-      commitImport(
-        (data) => ({ ok: true, value: replaceTimetable(data, timetableId, draft) }),
-        (data, previousData) => undoReplacement(data, previousData, timetableId),
-      );
-    const replaceAnswers = listReplaceableTimetables(state.getState().data, draft.name).map((timetable) => ({
-      label: t('linkImport.sameName.replace', { title: getTimetableTitle(timetable) }),
-      onPress: () => replaceWithDraft(timetable.id),
-    }));
-    if (replaceAnswers.length === 0) return addDraft();
-    setQuestion({
-      title: t('linkImport.sameName.title', { name: draft.name }),
-      message: t('linkImport.sameName.message'),
-      answers: [...replaceAnswers, { label: t('linkImport.sameName.keepBoth'), variant: 'primary', onPress: addDraft }],
-    });
+  function saveAsImported(): void {
+    closeDialog();
+    commitImport((data) => addImportedTimetable(data, draft, label, clock.getNow()));
+  }
+
+  function saveAsReplacement(timetableId: string): void {
+    closeDialog();
+    commitImport(
+      (data) => ({ ok: true, value: replaceTimetable(data, timetableId, draft) }),
+      (data, previousData) => undoReplacement(data, previousData, timetableId),
+    );
+  }
+
+  function requestSave(kind: Timetable['kind']): void {
+    const { data } = state.getState();
+    if (kind === 'own') return hasOwnSessions(data) ? setDialogName('moveReminders') : saveAsOwn(true);
+    return listReplaceableTimetables(data, draft.name).length > 0 ? setDialogName('sameName') : saveAsImported();
   }
 
   return {
+    requestSave,
+    // The second press of a double tap finds the timetable that the first one saved.
+    dialogName: isSaved ? null : dialogName,
+    closeDialog,
     saveAsOwn,
     saveAsImported,
-    question: isSaved ? null : question,
-    dismissQuestion: () => setQuestion(null),
+    saveAsReplacement,
     isSaved,
   };
 }

@@ -4,14 +4,13 @@ export const linkImport = {
   sources: {
     scan: { title: 'Scan a QR code', description: "From another phone's Send screen" },
     file: { title: 'Choose a file', description: 'Calendar (.ics) or grid (.csv, .tsv)' },
+    paste: { title: 'Paste what you copied', description: 'A link, or cells from a spreadsheet' },
   },
   paste: {
-    title: 'Paste a link or cells',
-    action: 'Paste',
-    label: 'Link or spreadsheet cells',
+    label: 'Or enter a link or cells here',
     placeholder: 'A whole message with a link in it works too',
     emptyClipboard: 'Nothing to paste. Copy a link or some cells first.',
-    clipboardFailed: "Couldn't read the clipboard. Press and hold the field to paste.",
+    clipboardFailed: "Couldn't read the clipboard. Touch and hold the field to paste.",
   },
   scanner: {
     hint: 'Point the camera at the QR code on the other phone.',
@@ -34,9 +33,9 @@ export const linkImport = {
   badLink: {
     title: "This link can't be read.",
     noFragment: 'There is no timetable in it. Check that you copied the whole link.',
-    corrupt: 'Part of it may be missing. Ask for it to be sent again.',
+    corrupt: 'Part of it may be missing. Ask the sender to share it again.',
     newerVersion: 'It comes from a newer version of Weekglass. Update the app and open it again.',
-    tooLarge: 'It holds more than a timetable can. Ask for it to be sent again.',
+    tooLarge: 'It holds more than a timetable can. Ask the sender to share it again.',
     action: 'Go back',
   },
   preview: {
@@ -50,13 +49,13 @@ export const linkImport = {
   },
   sameName: {
     title: 'You already have “{{name}}”',
-    message: 'Replace its classes and keep its label and reminders, or keep both timetables.',
-    replace: 'Replace {{title}}',
+    message: 'Replace it if this is an update. Its reminders stay as they are.',
+    replace: 'Replace “{{title}}”',
     keepBoth: 'Keep both',
   },
   moveReminders: {
     title: 'Move your reminders?',
-    message: 'This timetable will remind you instead of your others.',
+    message: 'You keep your other timetables. This one can remind you instead.',
     decline: 'Leave reminders as they are',
   },
   review: {

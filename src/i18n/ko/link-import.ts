@@ -3,12 +3,11 @@ export const linkImport = {
   continue: '계속',
   sources: {
     scan: { title: 'QR 코드 스캔', description: '상대방의 보내기 화면에 있어요' },
-    file: { title: '파일 선택', description: '캘린더(.ics) 또는 표(.csv, .tsv)' },
+    file: { title: '파일 선택', description: '캘린더(ics), 표(csv, tsv)' },
+    paste: { title: '복사한 내용 붙여넣기', description: '받은 링크나 엑셀 표' },
   },
   paste: {
-    title: '링크나 표로 가져오기',
-    action: '붙여넣기',
-    label: '링크 또는 스프레드시트 표',
+    label: '링크나 표 직접 입력',
     placeholder: '링크가 담긴 메시지를 통째로 넣어도 돼요',
     emptyClipboard: '붙여넣을 내용이 없어요. 링크나 표를 먼저 복사해 주세요.',
     clipboardFailed: '클립보드를 읽지 못했어요. 입력란을 길게 눌러 붙여넣어 주세요.',
@@ -20,11 +19,11 @@ export const linkImport = {
     useLink: '링크로 가져오기',
     denied: {
       title: '카메라 권한이 꺼져 있어요',
-      message: '설정에서 카메라를 허용하거나, 링크를 보내 달라고 해 주세요.',
+      message: '설정에서 카메라 권한을 허용하거나 링크로 받아 주세요.',
     },
     unavailable: {
       title: '카메라를 찾을 수 없어요',
-      message: '이 기기에서는 스캔할 수 없어요. 링크를 보내 달라고 해 주세요.',
+      message: '이 기기에서는 스캔할 수 없어요. 링크로 받아 주세요.',
     },
     failed: {
       title: '카메라를 켜지 못했어요',
@@ -34,9 +33,9 @@ export const linkImport = {
   badLink: {
     title: '링크를 읽을 수 없어요.',
     noFragment: '시간표가 들어 있지 않아요. 링크를 끝까지 복사했는지 확인해 주세요.',
-    corrupt: '링크 일부가 빠진 것 같아요. 다시 보내 달라고 해 주세요.',
+    corrupt: '링크 일부가 빠진 것 같아요. 보낸 사람에게 다시 요청해 주세요.',
     newerVersion: '새 버전에서 만든 링크예요. 앱을 업데이트한 뒤 다시 열어 주세요.',
-    tooLarge: '시간표에 담을 수 있는 크기를 넘었어요. 다시 보내 달라고 해 주세요.',
+    tooLarge: '시간표에 담을 수 있는 크기를 넘었어요. 보낸 사람에게 다시 요청해 주세요.',
     action: '돌아가기',
   },
   preview: {
@@ -45,18 +44,18 @@ export const linkImport = {
     saveSeparate: '별도 시간표로 저장',
     useAsOwn: '내 시간표로 사용',
     saved: '{{title}} 저장됨',
-    replaced: '{{title}} 교체됨',
+    replaced: '{{title}} 업데이트됨',
     noneSelected: '수업을 하나 이상 선택해 주세요.',
   },
   sameName: {
     title: '‘{{name}}’ 시간표가 이미 있어요',
-    message: '누구의 시간표인지와 알림 설정은 그대로 두고 수업을 교체하거나, 둘 다 보관할 수 있어요.',
-    replace: '{{title}} 교체',
-    keepBoth: '둘 다 보관',
+    message: '바뀐 시간표를 받았다면 덮어써 주세요. 알림 설정은 그대로 유지돼요.',
+    replace: '‘{{title}}’ 덮어쓰기',
+    keepBoth: '따로 저장하기',
   },
   moveReminders: {
     title: '이 시간표로 알림을 받을까요?',
-    message: '내 다른 시간표는 그대로 남고, 알림만 꺼져요.',
+    message: '기존 시간표는 그대로 두고 알림만 옮겨요.',
     decline: '알림은 그대로 두기',
   },
   review: {
@@ -65,7 +64,7 @@ export const linkImport = {
     classes: '수업',
     classesWithCount: '수업 ({{total}})',
     leftOut: '제외됨 ({{total}})',
-    shortened: '줄임 ({{total}})',
+    shortened: '줄인 내용 ({{total}})',
     complete: { title: '제외된 항목이 없어요', message: '파일의 모든 내용이 포함됐어요.' },
     useInstead: '대신 넣기',
     include: '넣기',
@@ -78,11 +77,11 @@ export const linkImport = {
       cancelled: '취소된 일정이에요',
       tooLong: '{{max}}분보다 길어요',
       tooShort: '{{min}}분보다 짧아요',
-      pastMidnight: '자정을 넘겨요',
+      pastMidnight: '자정을 넘겨서 끝나요',
       notWeekly: '매주 또는 격주 일정이 아니에요',
       otherTerm: '다른 학기 일정이에요',
       unreadable: '읽을 수 없어요',
-      textShortened: '긴 글자를 줄여서 넣었어요',
+      textShortened: '내용이 길어 줄여서 넣었어요',
     },
   },
 };

@@ -16,13 +16,13 @@ describe('pasting', () => {
   test('previews the link in a copied message', async () => {
     adapters.clipboard.text = `Hello,\nmy week: ${buildLink()}`;
 
-    await pressControl('Paste');
+    await pressControl(/^Paste/);
 
     expect(screen.getByText(PREVIEW_SUMMARY)).toBeOnTheScreen();
   });
 
   test('keeps the text of the field after an unreadable link', async () => {
-    enterText('Link or spreadsheet cells', 'not a link');
+    enterText('Or enter a link or cells here', 'not a link');
 
     await pressControl('Continue');
     await pressControl('Go back');
@@ -31,7 +31,7 @@ describe('pasting', () => {
   });
 
   test('reports an empty clipboard', async () => {
-    await pressControl('Paste');
+    await pressControl(/^Paste/);
 
     expect(screen.getByText(/Nothing to paste/)).toBeOnTheScreen();
   });
@@ -39,7 +39,7 @@ describe('pasting', () => {
   test('reports a clipboard failure', async () => {
     adapters.clipboard.readText.mockRejectedValue(new Error('denied'));
 
-    await pressControl('Paste');
+    await pressControl(/^Paste/);
 
     expect(screen.getByText(/Couldn't read the clipboard/)).toBeOnTheScreen();
   });

@@ -75,7 +75,7 @@ describe('a shared link', () => {
   test('replaces a timetable of the same name until Undo is pressed', async () => {
     const { getData } = await openLink(ART_LINK, PARENT_DATA);
     await pressControl(SAVE_SEPARATE);
-    await pressControl('Replace Child');
+    await pressControl('Replace “Child”');
     expect(getData().sessions).toMatchObject([{ subject: 'Art' }]);
 
     await pressControl('Undo');
@@ -91,6 +91,24 @@ describe('a shared link', () => {
 
     expect(screen.getByText(/up to 20 timetables/)).toBeOnTheScreen();
     expect(getData().timetables).toEqual(timetables);
+  });
+
+  test('closes its dialog when the save is refused, so that the message is visible', async () => {
+    const timetables = Array.from({ length: 20 }, (_, index) => buildTimetable({ id: `timetable-${index}` }));
+    await openLink(ART_LINK, buildData({ timetables, sessions: [buildSession({ timetableId: 'timetable-0' })] }));
+
+    await pressControl('Use as my own');
+    await pressControl('Move reminders here');
+
+    expect(screen.queryByText('Move your reminders?')).toBeNull();
+  });
+
+  test('opens one preview when it arrives twice', async () => {
+    await emitLink(await openLink(ART_LINK), ART_LINK);
+
+    await pressControl('Back');
+
+    expect(screen.queryByText(SAVE_SEPARATE)).toBeNull();
   });
 
   test('previews either week of a rotation', async () => {

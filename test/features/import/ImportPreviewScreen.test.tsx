@@ -11,12 +11,12 @@ jest.mock('@/features/file-import/FileImportScreen', () => ({ FileImportScreen: 
 
 const DRAFT = buildDraft({ sessions: [buildSessionDraft(), buildSessionDraft({ subject: 'Art', weekday: 2 })] });
 
-async function openPreview(notices = []) {
-  FileImportScreen.mockReturnValue(<ImportPreviewScreen route={{ params: { draft: DRAFT, notices } }} />);
+async function openPreview(notices = [], draft = DRAFT) {
+  FileImportScreen.mockReturnValue(<ImportPreviewScreen route={{ params: { draft, notices } }} />);
   const app = await renderApp();
   app.adapters.clipboard.text = 'Mon\tTue';
   await pressControl('Import a timetable');
-  await pressControl('Paste');
+  await pressControl(/^Paste/);
   return app;
 }
 
@@ -68,6 +68,23 @@ test('requires one ticked class', async () => {
   await pressControl('Use as my own');
 
   expect(screen.getByText('Tick at least one class.')).toBeOnTheScreen();
+});
+
+test('refuses to save more than 300 ticked classes', async () => {
+  const sessions = Array.from({ length: 300 }, (_, index) =>
+    buildSessionDraft({ weekday: 2 + (index % 2), startMin: Math.floor(index / 2) * 5, durationMin: 5 }),
+  );
+  const { getData } = await openPreview(
+    [{ reason: 'overlap', session: buildSessionDraft() }],
+    buildDraft({ sessions }),
+  );
+
+  await pressControl(/^Left out/, 'radio');
+  await pressControl(/^Include/);
+  await pressControl('Use as my own');
+
+  expect(screen.getByText(/300 classes/)).toBeOnTheScreen();
+  expect(getData().sessions).toEqual([]);
 });
 
 test('saves the other class of an overlap', async () => {
