@@ -35,33 +35,42 @@ export function encodeBackup(currentData: AppData, now: Date): Result<string, Co
   return { ok: true, value: JSON.stringify(file).replace(/\uFFFD/g, '\\ufffd') };
 }
 
-/** Reads only the array's length, so that an oversized file is refused before its records are validated. */
-function countRecords(data: unknown, section: keyof AppData): number {
-  const records = z.looseObject({}).safeParse(data).data?.[section];
-  return Array.isArray(records) ? records.length : 0;
+/** Reads only the lengths of arrays, so that an oversized file is refused before its records are validated. */
+function findLimitError(data: unknown): BackupError | null {
+  const { timetables, sessions, vacations } = z.looseObject({}).catch({}).parse(data);
+  const exceedsLength = (records: unknown, maxLength: number): boolean =>
+    Array.isArray(records) && records.length > maxLength;
+  if (exceedsLength(timetables, MAX_TIMETABLE_COUNT)) return { code: 'tooManyTimetables' };
+  if (exceedsLength(sessions, MAX_TIMETABLE_COUNT * MAX_SESSION_COUNT)) return { code: 'tooManyTotalSessions' };
+  if (exceedsLength(vacations, MAX_TIMETABLE_COUNT)) return { code: 'invalidSection', section: 'vacations' };
+  return null;
+}
+
+/** Distinguishes a backup that was cut off from any other file. */
+function getHeaderError(json: string): BackupError {
+  const hasFormatName = json.startsWith('{') && json.includes(`"${FORMAT_NAME}"`);
+  return { code: hasFormatName ? 'incomplete' : 'notBackup' };
+}
+
+/** The path of an issue inside `data` starts with `['data', section]`. */
+function getSchemaError({ issues }: z.ZodError): BackupError {
+  const section = sectionSchema.safeParse(issues[0]?.path[1]).data;
+  return section ? { code: 'invalidSection', section } : { code: 'incomplete' };
 }
 
 export function decodeBackup(text: string): Result<Backup, BackupError> {
   // `trim` also removes a byte-order mark.
   const json = text.trim();
   const file = parseJson(json, headerSchema);
-  if (!file) {
-    const hasFormatName = json.startsWith('{') && json.includes(`"${FORMAT_NAME}"`);
-    return { ok: false, error: { code: hasFormatName ? 'incomplete' : 'notBackup' } };
-  }
+  if (!file) return { ok: false, error: getHeaderError(json) };
   if (file.version > FORMAT_VERSION) return { ok: false, error: { code: 'newerVersion' } };
-  if (countRecords(file.data, 'timetables') > MAX_TIMETABLE_COUNT)
-    return { ok: false, error: { code: 'tooManyTimetables' } };
-  if (countRecords(file.data, 'sessions') > MAX_TIMETABLE_COUNT * MAX_SESSION_COUNT)
-    return { ok: false, error: { code: 'tooManyTotalSessions' } };
-  if (countRecords(file.data, 'vacations') > MAX_TIMETABLE_COUNT)
-    return { ok: false, error: { code: 'invalidSection', section: 'vacations' } };
 
-  const parsed = backupSchema.safeParse(file);
-  if (!parsed.success) {
-    const section = sectionSchema.safeParse(parsed.error.issues[0]?.path[1]).data;
-    return { ok: false, error: section ? { code: 'invalidSection', section } : { code: 'incomplete' } };
-  }
-  const error = findConsistencyError(parsed.data.data);
-  return error ? { ok: false, error } : { ok: true, value: parsed.data };
+  const limitError = findLimitError(file.data);
+  if (limitError) return { ok: false, error: limitError };
+
+  const { data: backup, error: schemaError } = backupSchema.safeParse(file);
+  if (schemaError) return { ok: false, error: getSchemaError(schemaError) };
+
+  const consistencyError = findConsistencyError(backup.data);
+  return consistencyError ? { ok: false, error: consistencyError } : { ok: true, value: backup };
 }

@@ -43,24 +43,33 @@ export function isDataEmpty({ timetables, sessions }: AppData): boolean {
   return timetables.length === 1 && sessions.length === 0 && !hasSetup;
 }
 
-/** Adds each timetable of `salvagedData` that `data` does not already hold, and makes the first of them active. */
-export function addSalvagedData(data: AppData, salvagedData: AppData, today: IsoDate): Result<AppData, RecoveryError> {
+/** Returns `salvagedData` without the timetables that `data` already holds unchanged. */
+function omitExistingTimetables(salvagedData: AppData, data: AppData): AppData {
   const existingContents = new Set(data.timetables.map((timetable) => serializeContent(data, timetable)));
   const timetables = salvagedData.timetables.filter(
     (timetable) => !existingContents.has(serializeContent(salvagedData, timetable)),
   );
-  const stored = assignNewIds(removeUnreachableRecords({ ...salvagedData, timetables }));
-  const activeTimetableId = stored.timetables[0]?.id;
-  if (activeTimetableId === undefined) return { ok: false, error: 'alreadyPresent' };
+  return removeUnreachableRecords({ ...salvagedData, timetables });
+}
 
-  // Against this base, the merge drops an empty placeholder timetable and keeps the settings changed since.
-  const base = {
-    ...data,
+/** Returns what `data` was on a fresh install. A merge keeps only the timetables and settings that differ from it. */
+function getMergeBase(data: AppData): AppData {
+  return {
     timetables: isDataEmpty(data) ? data.timetables : [],
+    sessions: [],
+    vacations: [],
     settings: createDefaultSettings(data.timetables),
     wallpaper: DEFAULT_WALLPAPER_CONFIG,
   };
-  const mergedData = mergeData({ base, edited: data, stored });
+}
+
+/** Adds each timetable of `salvagedData` that `data` does not already hold, and makes the first of them active. */
+export function addSalvagedData(data: AppData, salvagedData: AppData, today: IsoDate): Result<AppData, RecoveryError> {
+  const addedData = assignNewIds(omitExistingTimetables(salvagedData, data));
+  const activeTimetableId = addedData.timetables[0]?.id;
+  if (activeTimetableId === undefined) return { ok: false, error: 'alreadyPresent' };
+
+  const mergedData = mergeData({ base: getMergeBase(data), edited: data, stored: addedData });
   if (mergedData.timetables.length > MAX_TIMETABLE_COUNT) return { ok: false, error: 'tooManyTimetables' };
   return { ok: true, value: endExpiredVacations(updateSettings(mergedData, { activeTimetableId }), today) };
 }

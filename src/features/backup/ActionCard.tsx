@@ -7,28 +7,32 @@ import { IconBadge } from '@/ui/IconBadge';
 import { Text } from '@/ui/Text';
 import { RADII } from '@/ui/theme/tokens';
 import { useColors } from '@/ui/theme/use-colors';
+import { useIsLargeText } from '@/ui/use-font-scale';
 
 type ActionCardProps = PropsWithChildren<{
   icon: LucideIcon;
   title: string;
-  detail: string;
+  detail: string | null;
   message: string;
   errorMessage?: string | null;
 }>;
 
 export function ActionCard({ icon, title, detail, message, errorMessage, children }: ActionCardProps): ReactElement {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   return (
     <View style={[styles.card, { borderColor: colors.line }]}>
       <View style={styles.header}>
-        <IconBadge icon={icon} size={46} />
+        {!isLargeText && <IconBadge icon={icon} size={48} />}
         <View style={styles.title}>
           <Text role="heading" variant="heading">
             {title}
           </Text>
-          <Text variant="caption" color="textSecondary">
-            {detail}
-          </Text>
+          {detail !== null && (
+            <Text variant="caption" color="textSecondary">
+              {detail}
+            </Text>
+          )}
         </View>
       </View>
       <Text variant="label" color="textSecondary">

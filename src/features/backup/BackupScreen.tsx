@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeContents } from '@/domain/backup/backup-text';
+import { isDataEmpty } from '@/domain/backup/restore';
 import { useAppState } from '@/store/hooks';
 import type { RecoveryCopy } from '@/store/recovery-copies';
 import { Button } from '@/ui/Button';
@@ -29,6 +30,7 @@ export function BackupScreen(): ReactElement {
   const picker = useBackupPicker();
   const recovery = useRecoveryCopies();
   const [openCopy, setOpenCopy] = useState<RecoveryCopy | null>(null);
+  const isRestorePrimary = isDataEmpty(data);
 
   return (
     <>
@@ -37,11 +39,12 @@ export function BackupScreen(): ReactElement {
           <ActionCard
             icon={Share}
             title={t('backup.create.title')}
-            detail={describeContents(data, localizer)}
+            detail={sharer.isAvailable ? describeContents(data, localizer) : null}
             message={t('backup.create.message')}
             errorMessage={sharer.errorMessage}
           >
             <Button
+              variant={isRestorePrimary ? 'secondary' : 'primary'}
               label={t('backup.create.action')}
               isDisabled={!sharer.isAvailable}
               isBusy={sharer.isBusy}
@@ -55,7 +58,7 @@ export function BackupScreen(): ReactElement {
             message={t('backup.restore.message')}
           >
             <Button
-              variant="secondary"
+              variant={isRestorePrimary ? 'primary' : 'secondary'}
               label={t('backup.restore.action')}
               isBusy={picker.isBusy}
               onPress={picker.pickBackup}

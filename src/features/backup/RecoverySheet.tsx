@@ -62,12 +62,12 @@ export function RecoverySheet({ copy, onDelete, onClose }: RecoverySheetProps): 
       title={t('backup.recovery.title')}
       action={createdAt !== null && <DeleteCopyButton onConfirm={() => deleteCopy(createdAt)} />}
       footer={
-        <>
-          {errorMessage !== null && <Banner message={errorMessage} />}
-          {salvagedData && (
+        salvagedData && (
+          <>
+            {errorMessage !== null && <Banner message={errorMessage} />}
             <Button label={t('backup.restore.confirm')} onPress={() => submitOnce(() => restoreCopy(salvagedData))} />
-          )}
-        </>
+          </>
+        )
       }
       onClose={onClose}
     >
