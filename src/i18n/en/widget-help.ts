@@ -31,7 +31,7 @@ export const widgetHelp = {
       step1: 'Open your phone’s Settings and search for “lock screen widgets”.',
       step2: 'If the option is there, turn it on.',
       step3: 'Open the widgets on your lock screen and add one from Weekglass.',
-      note: 'Only some Android phones and tablets take widgets on the lock screen. If yours doesn’t, Make lock screen puts your week in the wallpaper.',
+      note: 'Only some Android phones and tablets have widgets on the lock screen. If yours doesn’t, “Make lock screen” puts your week in the wallpaper.',
     },
   },
   choose: {

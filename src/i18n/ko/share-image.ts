@@ -3,9 +3,9 @@ export const shareImage = {
   preview: '시간표 이미지',
   empty: '수업을 추가하면 시간표를 이미지로 저장하거나 보낼 수 있어요.',
   week: '이미지에 담을 주',
-  save: '사진에 저장',
+  save: '앨범에 저장',
   saving: '저장 중…',
-  saved: '사진에 저장했어요',
+  saved: '앨범에 저장했어요',
   share: '공유하기',
   errors: {
     denied: '사진 추가 권한을 허용한 뒤 다시 저장해 주세요.',

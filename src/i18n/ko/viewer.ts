@@ -4,7 +4,7 @@ export const viewer = {
   rotation: 'A/B 격주',
   print: '인쇄',
   openInApp: '앱에서 열기',
-  getApp: '앱 받기',
+  getApp: '앱 다운로드',
   appDescription: 'Weekglass로 시간표를 잠금화면, 위젯, 알림에서 볼 수 있어요. 회원가입도 광고도 없어요.',
   appStore: 'App Store에서 다운로드',
   playStore: 'Google Play에서 다운로드',
@@ -14,8 +14,8 @@ export const viewer = {
   unreadableTitle: '링크를 읽을 수 없어요.',
   errors: {
     noFragment: '받은 링크 전체를 열거나, 앱에서 내 시간표를 만들어 보세요.',
-    corrupt: '링크 일부가 빠졌을 수 있어요. 보낸 사람에게 다시 요청해 주세요.',
-    newerVersion: '더 새로운 버전에서 만든 링크예요. 최신 앱에서 열어 주세요.',
+    corrupt: '링크 일부가 빠진 것 같아요. 보낸 사람에게 다시 요청해 주세요.',
+    newerVersion: '새 버전에서 만든 링크예요. 최신 앱에서 열어 주세요.',
     tooLarge: '시간표 링크에 담을 수 있는 크기를 넘었어요. 보낸 사람에게 다시 요청해 주세요.',
   },
 };

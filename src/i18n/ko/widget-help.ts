@@ -40,7 +40,7 @@ export const widgetHelp = {
     android:
       '위젯은 앱에서 보고 있는 시간표를 따라가요. 자녀 시간표처럼 하나로 고정하려면 위젯을 길게 눌러 설정을 열어요. Android 11 이하에서는 추가할 때 골라요.',
   },
-  galleryTitle: '일곱 가지 위젯',
+  galleryTitle: '7가지 위젯',
   gallerySubtitle: '앱을 열지 않아도 수업에 맞춰 바뀌어요.',
   emptyBanner: '수업을 추가하면 미리보기에 나타나요.',
   catalog: {
