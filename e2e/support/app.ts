@@ -9,13 +9,18 @@ export const test = baseTest.extend({
       if (['warning', 'error'].includes(message.type())) messages.push(message.text());
     });
     await runTest(page);
-    expect(messages.filter((message) => !LIBRARY_WARNING_PATTERN.test(message))).toEqual([]);
+    expect(messages.filter((message) => !LIBRARY_WARNING_PATTERNS.some((pattern) => pattern.test(message)))).toEqual(
+      [],
+    );
   },
 });
 
-/** react-native-web logs these for props that Paper and React Navigation pass. */
-const LIBRARY_WARNING_PATTERN =
-  /props\.pointerEvents is deprecated|"shadow\*" style props|`useNativeDriver` is not supported/;
+const LIBRARY_WARNING_PATTERNS = [
+  // react-native-web logs these for props that Paper and React Navigation pass.
+  /props\.pointerEvents is deprecated|"shadow\*" style props|`useNativeDriver` is not supported/,
+  // Reanimated logs this in development when a test turns on Reduce Motion.
+  /Reduced motion setting is enabled/,
+];
 
 /** Opens the preview. `time` is local, and `device` holds fields of dev/device-state.ts. Both survive a reload. */
 export async function openApp(page, { sample, time = '2027-03-10T11:32', device = {}, fragment } = {}) {

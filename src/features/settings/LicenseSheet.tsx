@@ -1,5 +1,6 @@
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '@/ui/Button';
 import { Sheet, type SheetRef } from '@/ui/sheet/Sheet';
@@ -26,9 +27,12 @@ export function LicenseSheet({ notice, onClose }: { notice: LicenseNotice; onClo
         {t('settings.privacy.source', { address: notice.source })}
       </Text>
       {notice.licenseIds.map((licenseId) => (
-        <Text key={licenseId} variant="caption" color="textSecondary">
-          {termsByLicenseId[licenseId]}
-        </Text>
+        // Without focusable content, a keyboard could not scroll the sheet.
+        <View key={licenseId} tabIndex={0}>
+          <Text variant="caption" color="textSecondary">
+            {termsByLicenseId[licenseId]}
+          </Text>
+        </View>
       ))}
     </Sheet>
   );
