@@ -1,7 +1,13 @@
 // Adds the React Native APIs that the app and its libraries call and that react-native-web does not implement.
-import { AccessibilityInfo, BackHandler, TextInput } from 'react-native';
+import { AccessibilityInfo, Animated, BackHandler, TextInput } from 'react-native';
 
-Object.assign(AccessibilityInfo, { sendAccessibilityEvent: (element: HTMLElement) => element.focus() });
+Object.assign(AccessibilityInfo, { sendAccessibilityEvent: () => {} });
+
+// A browser has no native animation driver, and logs a warning when Paper's spinner requests it.
+const { timing: createTiming } = Animated;
+const createJavaScriptTiming: typeof createTiming = (value, config) =>
+  createTiming(value, { ...config, useNativeDriver: false });
+Object.assign(Animated, { timing: createJavaScriptTiming });
 
 Object.assign(TextInput.State, { currentlyFocusedInput: () => document.querySelector('input:focus, textarea:focus') });
 
