@@ -21,6 +21,8 @@ const importText = (text) => async (page) => {
   await page.getByRole('textbox').fill(text);
   await pressControl(page, 'Continue');
 };
+const storeRecoveryCopy = (page) =>
+  page.evaluate(() => localStorage.setItem('storage.recovery.2027-03-01T09:00:00.000Z', '{"sessions":"[{"}'));
 const openBackupFile = async (page) => {
   const [download] = await Promise.all([page.waitForEvent('download'), pressControl(page, 'Create backup file')]);
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), pressControl(page, 'Choose backup file')]);
@@ -68,8 +70,9 @@ const VIEW_GROUPS = {
       ['Repeat classes until', 'Back', 'Export to calendar'],
       ['Open-source licences', 'Back', /^Privacy/],
       [/^Source code/, /^Pretendard/],
-      ['Create backup file', closeSheet, 'Back', 'Back up and restore'],
+      ['Create backup file', closeSheet, 'Back', storeRecoveryCopy, 'Back up and restore'],
       ['Restore this backup?', openBackupFile],
+      ['Recovery copy', closeSheet, /^1 March 2027/],
     ],
   },
   'wallpaper and sending': {

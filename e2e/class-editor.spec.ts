@@ -63,6 +63,21 @@ test('a class is still there after a reload', async ({ page }) => {
   await expect(getControl(page, 'Math, Monday 13:47–15:02, Room 3')).toBeVisible();
 });
 
+test('an end time before the start is reported before Save is pressed', async ({ page }) => {
+  const editor = await fillClass(page, { ...MATH, end: '08:00' });
+
+  await expect(editor.getByRole('alert')).toHaveText('The end time has to be after the start.');
+});
+
+test('a tap just below a 15-minute class opens that class', async ({ page }) => {
+  await addClass(page, { ...MATH, end: '09:15' });
+  const { x, y, width, height } = await getControl(page, /^Math, Monday/).boundingBox();
+
+  await page.mouse.click(x + width / 2, y + height + 5);
+
+  await waitForSheet(page, 'Edit class');
+});
+
 test('dragging an untouched editor down closes it', async ({ page }) => {
   const editor = await openEditor(page);
 

@@ -16,7 +16,7 @@ const VARIANT_COLORS = {
   text: { fill: null, content: 'accent' },
 } as const;
 
-export type ButtonProps = {
+type ButtonProps = {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANT_COLORS;

@@ -10,6 +10,7 @@ import { useActiveSchedule } from '@/store/hooks';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { ColorDot } from '@/ui/ColorDot';
+import { DoubleTapGuard } from '@/ui/DoubleTapGuard';
 import { ListRow } from '@/ui/ListRow';
 import { Sheet, type SheetRef } from '@/ui/sheet/Sheet';
 import { TextButton } from '@/ui/TextButton';
@@ -35,17 +36,20 @@ export function ClassEditorSheet({ navigation, route }: ScreenProps<'ClassEditor
   const { saveClass, deleteClass } = useClassActions(session?.id);
   const submitOnce = useSubmitOnce();
   const sheetRef = useRef<SheetRef>(null);
-  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const [saveError, setSaveError] = useState<string | null>(null);
   const [pickerName, setPickerName] = useState<PickerName | null>(null);
+  const timeError = values.durationMin > 0 ? null : t('classEditor.endBeforeStart');
+  const errorMessage = timeError ?? saveError;
 
   function handleChange(changes: Partial<ClassFormValues>): void {
     setValues(changes);
-    setErrorMessage(null);
+    setSaveError(null);
   }
 
   function handleSave(): boolean {
+    if (timeError !== null) return false;
     const message = saveClass(values, subjectScope?.isOn ?? false);
-    setErrorMessage(message);
+    setSaveError(message);
     if (message === null) sheetRef.current?.close();
     return message === null;
   }
@@ -83,7 +87,6 @@ export function ClassEditorSheet({ navigation, route }: ScreenProps<'ClassEditor
           </>
         }
         hasUnsavedChanges={hasChanges}
-        isCovered={pickerName !== null}
         onClose={navigation.goBack}
       >
         <SubjectFields values={values} onChange={handleChange} isNewClass={!session} sessions={schedule.sessions} />
@@ -111,7 +114,8 @@ export function ClassEditorSheet({ navigation, route }: ScreenProps<'ClassEditor
           {session && <SkipSwitches schedule={schedule} session={session} values={values} onChange={handleChange} />}
         </View>
       </Sheet>
-      {pickerName && (
+      <DoubleTapGuard after="sheetOpen" />
+      {pickerName ? (
         <PickerSheet
           name={pickerName}
           values={values}
@@ -119,6 +123,8 @@ export function ClassEditorSheet({ navigation, route }: ScreenProps<'ClassEditor
           onChange={handleChange}
           onClose={() => setPickerName(null)}
         />
+      ) : (
+        <DoubleTapGuard after="sheetClose" />
       )}
     </>
   );

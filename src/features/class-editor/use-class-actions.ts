@@ -27,7 +27,6 @@ export function useClassActions(editedSessionId: string | undefined): ClassActio
     const drafts = weekdays.map((weekday) => ({ ...fields, weekday }));
     const [firstDraft] = drafts;
     if (!firstDraft) return t(fields.subject.trim() ? 'errors.weekdayRequired' : 'errors.subjectRequired');
-    if (fields.durationMin <= 0) return t('classEditor.endBeforeStart');
     const error = tryEdit((data) =>
       editedSessionId
         ? updateSession(data, editedSessionId, firstDraft, appliesToSubject ? 'subject' : 'session')

@@ -69,7 +69,6 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
     columnGap: 10,
     paddingLeft: 12,
     paddingRight: 16,

@@ -56,7 +56,6 @@ export function TimetablesSheet({ navigation }: ScreenProps<'Timetables'>): Reac
         action={
           <TextButton label={t(isEditing ? 'common.done' : 'common.edit')} onPress={() => setIsEditing(!isEditing)} />
         }
-        isCovered={openForm !== null}
         onClose={navigation.goBack}
       >
         {sections.map(({ kind, items }) => (

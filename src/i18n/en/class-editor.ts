@@ -15,5 +15,5 @@ export const classEditor = {
   notePlaceholder: 'What to bring, where to meet…',
   applyToSubject: 'Use for every {{subject}} class',
   skip: 'Skip {{date}}',
-  undoFailed: "Couldn't bring {{subject}} back. {{reason}}",
+  undoFailed: "Couldn't restore {{subject}}. {{reason}}",
 } as const;

@@ -79,7 +79,6 @@ export function PeriodSheet({ setup, index, onChange, onClose }: PeriodSheetProp
             <Button label={t('common.done')} onPress={() => sheetRef.current?.close()} />
           </>
         }
-        isCovered={pickedField !== null}
         onClose={onClose}
       >
         <View>

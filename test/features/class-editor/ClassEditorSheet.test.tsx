@@ -31,7 +31,7 @@ describe('adding', () => {
     expect(getData().sessions.slice(2)).toMatchObject([{ weekday: 2 }, { weekday: 4 }]);
   });
 
-  test('a known subject fills in its room, teacher and colour', async () => {
+  test('a known subject fills in its location, teacher and colour', async () => {
     const { getData } = await openEditor('Free, Tuesday 11:00');
 
     await pressControl('Math', 'radio');
@@ -40,7 +40,7 @@ describe('adding', () => {
     expect(getData().sessions[2]).toMatchObject({ location: 'Room 3', teacher: 'Head of maths', color: '#C3ABFF' });
   });
 
-  test('typing past a known subject drops its room again', async () => {
+  test('typing past a known subject clears its location', async () => {
     await openEditor('Add class');
 
     enterText('Subject', 'Math');
@@ -102,7 +102,7 @@ describe('adding', () => {
 });
 
 describe('editing', () => {
-  test('a new room applies to one class by default', async () => {
+  test('a new location applies to one class by default', async () => {
     const { getData } = await openEditor(/^Math, Monday/);
 
     enterText('Location', 'Lab');
@@ -111,7 +111,7 @@ describe('editing', () => {
     expect(getData().sessions).toMatchObject([{ location: 'Lab' }, { location: 'Room 3' }]);
   });
 
-  test('a new room can apply to every class of the subject', async () => {
+  test('a new location can apply to every class of the subject', async () => {
     const { getData } = await openEditor(/^Math, Monday/);
 
     enterText('Location', 'Lab');
@@ -175,6 +175,6 @@ describe('deleting', () => {
 
     await pressControl('Undo');
 
-    expect(screen.getByText("Couldn't bring Math back. Overlaps Art 09:00–09:50.")).toBeOnTheScreen();
+    expect(screen.getByText("Couldn't restore Math. Overlaps Art 09:00–09:50.")).toBeOnTheScreen();
   });
 });

@@ -48,7 +48,7 @@ test('undo restores a cleared class with all its fields', async () => {
   expect(getData().sessions).toEqual([session]);
 });
 
-test('undo restores a class with the room and colour that its subject has now', async () => {
+test('undo restores a class with the location and colour that its subject has now', async () => {
   const { getData } = await openQuickFill();
   await pressControl(/^Monday/, 'checkbox');
 
