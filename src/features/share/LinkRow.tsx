@@ -12,6 +12,7 @@ import { CHIP_INSET, PAGE_MARGIN } from '@/ui/theme/tokens';
 import { useShowToast } from '@/ui/toast/ToastProvider';
 import { Touchable } from '@/ui/Touchable';
 import { useIsLargeText } from '@/ui/use-font-scale';
+import { usePressThrottle } from '@/ui/use-press-throttle';
 
 /** The row opens the share sheet. Copy is its sibling, because screen readers cannot reach a nested button. */
 export function LinkRow({ link }: { link: string }): ReactElement {
@@ -19,6 +20,7 @@ export function LinkRow({ link }: { link: string }): ReactElement {
   const { clipboard, shareSheet } = useAdapters();
   const showToast = useShowToast();
   const isLargeText = useIsLargeText();
+  const throttlePress = usePressThrottle();
 
   function shareLink(): void {
     shareSheet.shareText(link).catch(() => showToast({ message: t('share.link.shareFailed') }));
@@ -33,7 +35,7 @@ export function LinkRow({ link }: { link: string }): ReactElement {
 
   return (
     <View style={!isLargeText && styles.row}>
-      <Touchable onPress={shareLink} style={[styles.shareButton, !isLargeText && styles.fill]}>
+      <Touchable onPress={() => throttlePress(shareLink)} style={[styles.shareButton, !isLargeText && styles.fill]}>
         <ListRow
           isEmphasized
           icon={Link}

@@ -2,7 +2,7 @@ import { createFakeAdapters } from '@test/fakes/adapters';
 import { buildData, buildSession } from '@test/support/builders';
 import { buildIncompressibleSessions, buildLink } from '@test/support/links';
 import { pressControl, renderApp } from '@test/support/render-app';
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 async function openSend({ sessions = [{}], adapters } = {}) {
   const app = await renderApp({ data: buildData({ sessions: sessions.map(buildSession) }), adapters });
@@ -16,6 +16,15 @@ test('passes the link to the share sheet', async () => {
   await pressControl(/^Share link/);
 
   expect(adapters.shareSheet.shareText).toHaveBeenCalledWith(buildLink());
+});
+
+test('opens one share sheet after a double tap', async () => {
+  const { adapters } = await openSend();
+  const button = screen.getByRole('button', { name: /^Share link/ });
+
+  await act(async () => [button, button].forEach((element) => fireEvent.press(element)));
+
+  expect(adapters.shareSheet.shareText).toHaveBeenCalledTimes(1);
 });
 
 test('copies the link and confirms it', async () => {
