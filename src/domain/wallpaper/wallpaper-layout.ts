@@ -21,7 +21,7 @@ export type WallpaperLayout = {
   badge: WeekBadge | null;
 };
 
-export type WallpaperInput = CardEdges & {
+type WallpaperInput = CardEdges & {
   schedule: Schedule;
   rotationWeek: RotationWeek | null;
   target: WallpaperTarget;

@@ -50,7 +50,7 @@ export function ImportPreviewScreen({ route }: ScreenProps<'ImportPreview'>): Re
     >
       <View style={styles.heading}>
         <TextField
-          size={isTextEnlarged ? 'regular' : 'large'}
+          size="large"
           label={t('timetables.name')}
           placeholder={t('timetables.namePlaceholder')}
           returnKeyType="done"

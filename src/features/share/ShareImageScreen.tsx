@@ -2,6 +2,8 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getRotationWeek } from '@/domain/rotation';
+import { ROTATION_WEEKS } from '@/domain/schemas';
 import { joinText } from '@/domain/session-text';
 import { layOutImage } from '@/domain/wallpaper/image-layout';
 import { useAppNavigation } from '@/navigation/routes';
@@ -13,12 +15,12 @@ import { ScenePreview } from '@/ui/scene/ScenePreview';
 import { TimetableImage } from '@/ui/scene/TimetableImage';
 import { useChosenWeek } from '@/ui/scene/use-chosen-week';
 import { useSceneExport } from '@/ui/scene/use-scene-export';
-import { WeekSelector } from '@/ui/scene/WeekSelector';
 import { Screen } from '@/ui/screen/Screen';
 import { ScreenFooter } from '@/ui/screen/ScreenContent';
 import { ScreenHeader } from '@/ui/screen/ScreenHeader';
 import { useShowToast } from '@/ui/toast/ToastProvider';
 import { useLocalizer } from '@/ui/use-localizer';
+import { WeekSelector } from '@/ui/WeekSelector';
 
 const FILE_NAME = 'timetable.png';
 const PREVIEW_CORNER_RADIUS = 20;
@@ -29,7 +31,8 @@ export function ShareImageScreen(): ReactElement {
   const localizer = useLocalizer();
   const showToast = useShowToast();
   const schedule = useActiveSchedule();
-  const [rotationWeek, setRotationWeek] = useChosenWeek(schedule, useToday());
+  const today = useToday();
+  const [rotationWeek, setRotationWeek] = useChosenWeek(schedule, today);
   const { status, captureView, saveScene, shareScene, clearError } = useSceneExport();
   const layout = useMemo(() => layOutImage(schedule, rotationWeek, localizer), [schedule, rotationWeek, localizer]);
   const scene = { pixelSize: layout.pixelSize, renderScene: () => <TimetableImage layout={layout} /> };
@@ -50,7 +53,15 @@ export function ShareImageScreen(): ReactElement {
 
   const footer = (
     <ScreenFooter>
-      {rotationWeek && <WeekSelector value={rotationWeek} onChange={setRotationWeek} />}
+      {rotationWeek && (
+        <WeekSelector
+          accessibleName={t('shareImage.week')}
+          weeks={ROTATION_WEEKS}
+          currentWeek={getRotationWeek(schedule, today)}
+          value={rotationWeek}
+          onChange={setRotationWeek}
+        />
+      )}
       <SaveImageButton status={status} onPress={saveImage} />
       <Button
         label={t('shareImage.share')}

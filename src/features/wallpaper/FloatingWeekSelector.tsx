@@ -1,19 +1,21 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { RotationWeek } from '@/domain/schemas';
-import { WeekSelector } from '@/ui/scene/WeekSelector';
+import { ROTATION_WEEKS, type RotationWeek } from '@/domain/schemas';
 import { RADII } from '@/ui/theme/tokens';
 import { useColors } from '@/ui/theme/use-colors';
+import { WeekSelector } from '@/ui/WeekSelector';
 
 type FloatingWeekSelectorProps = { value: RotationWeek; onChange: (rotationWeek: RotationWeek) => void };
 
-/** Sits in the corner of the preview, so that it takes no height from it. */
+/** Overlays a corner of the preview, so that it takes no height from it. */
 export function FloatingWeekSelector(selectorProps: FloatingWeekSelectorProps): ReactElement {
+  const { t } = useTranslation();
   const colors = useColors();
   return (
     <View style={[styles.frame, { borderColor: colors.line }]}>
-      <WeekSelector isCompact {...selectorProps} />
+      <WeekSelector isCompact accessibleName={t('shareImage.week')} weeks={ROTATION_WEEKS} {...selectorProps} />
     </View>
   );
 }

@@ -73,31 +73,29 @@ export function WallpaperBuilder({ schedule }: { schedule: Schedule }): ReactEle
   return (
     <>
       {captureView}
-      <View aria-hidden={isGuideOpen} style={styles.fill}>
-        <Screen header={<ScreenHeader title={t('home.makeLockScreen')} />} footer={!isLandscape && controls}>
-          <View style={styles.body}>
-            <View style={styles.fill}>
-              <ScenePreview
-                accessibleName={joinText([previewName, layout.badge?.line.text], ', ')}
-                size={target.size}
-                cornerRadius={SCREEN_CORNER_RADIUS}
-                renderScene={renderPreview}
-              >
-                <ExportBanner status={status} onDismiss={clearError} />
-                {photo.isMissing && (
-                  <Banner
-                    message={t('wallpaper.photo.missing')}
-                    action={{ label: t('wallpaper.photo.chooseAgain'), onPress: photo.pickPhoto }}
-                    onDismiss={photo.removePhoto}
-                  />
-                )}
-              </ScenePreview>
-              {rotationWeek && <FloatingWeekSelector value={rotationWeek} onChange={setRotationWeek} />}
-            </View>
-            {isLandscape && controls}
+      <Screen header={<ScreenHeader title={t('home.makeLockScreen')} />} footer={!isLandscape && controls}>
+        <View style={styles.body}>
+          <View style={styles.fill}>
+            <ScenePreview
+              accessibleName={joinText([previewName, layout.badge?.line.text], ', ')}
+              size={target.size}
+              cornerRadius={SCREEN_CORNER_RADIUS}
+              renderScene={renderPreview}
+            >
+              <ExportBanner status={status} onDismiss={clearError} />
+              {photo.isMissing && (
+                <Banner
+                  message={t('wallpaper.photo.missing')}
+                  action={{ label: t('wallpaper.photo.chooseAgain'), onPress: photo.pickPhoto }}
+                  onDismiss={photo.removePhoto}
+                />
+              )}
+            </ScenePreview>
+            {rotationWeek && <FloatingWeekSelector value={rotationWeek} onChange={setRotationWeek} />}
           </View>
-        </Screen>
-      </View>
+          {isLandscape && controls}
+        </View>
+      </Screen>
       {isGuideOpen && <GuideSheet onClose={() => setIsGuideOpen(false)} />}
     </>
   );
