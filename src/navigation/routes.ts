@@ -31,7 +31,8 @@ export type RouteParams = {
   Privacy: undefined;
   WidgetHelp: undefined;
   CalendarExport: undefined;
-  Backup: undefined;
+  /** `text` is the content of a backup file that the user has already chosen. */
+  Backup: { text: string } | undefined;
 };
 
 export type ScreenProps<Route extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Route>;

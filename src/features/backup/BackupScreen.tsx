@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { describeContents } from '@/domain/backup/backup-text';
 import { isDataEmpty } from '@/domain/backup/restore';
+import type { ScreenProps } from '@/navigation/routes';
 import { useAppState } from '@/store/hooks';
 import type { RecoveryCopy } from '@/store/recovery-copies';
 import { Button } from '@/ui/Button';
@@ -22,12 +23,12 @@ import { useBackupPicker } from './use-backup-picker';
 import { useRecoveryCopies } from './use-recovery-copies';
 import { useShareBackup } from './use-share-backup';
 
-export function BackupScreen(): ReactElement {
+export function BackupScreen({ route }: ScreenProps<'Backup'>): ReactElement {
   const { t } = useTranslation();
   const localizer = useLocalizer();
   const data = useAppState((state) => state.data);
   const sharer = useShareBackup();
-  const picker = useBackupPicker();
+  const picker = useBackupPicker(route.params?.text);
   const recovery = useRecoveryCopies();
   const [openCopy, setOpenCopy] = useState<RecoveryCopy | null>(null);
   const isRestorePrimary = isDataEmpty(data);

@@ -14,10 +14,13 @@ type BackupPicker = {
   errorMessage: string | null;
 };
 
-export function useBackupPicker(): BackupPicker {
+/** `initialText` is the content of a file that was picked on another screen. */
+export function useBackupPicker(initialText: string | undefined): BackupPicker {
   const localizer = useLocalizer();
   const { pickFile, isBusy, errorCode, clearError } = usePickTextFile(MAX_BACKUP_FILE_BYTES);
-  const [result, setResult] = useState<Result<Backup, BackupError> | null>(null);
+  const [result, setResult] = useState<Result<Backup, BackupError> | null>(() =>
+    initialText === undefined ? null : decodeBackup(initialText),
+  );
 
   function clearResult(): void {
     clearError();

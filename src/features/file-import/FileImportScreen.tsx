@@ -24,7 +24,7 @@ export function FileImportScreen({ route, navigation }: ScreenProps<'FileImport'
         <CalendarImport fileName={fileName} text={text} />
       ) : (
         <EmptyState icon={ArchiveRestore} title={t('fileImport.backup.title')} message={t('fileImport.backup.message')}>
-          <Button label={t('fileImport.backup.action')} onPress={() => navigation.replace('Backup')} />
+          <Button label={t('fileImport.backup.action')} onPress={() => navigation.replace('Backup', { text })} />
         </EmptyState>
       )}
     </Screen>

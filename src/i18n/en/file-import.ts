@@ -49,7 +49,7 @@ export const fileImport = {
   },
   backup: {
     title: 'This is a Weekglass backup',
-    message: 'It holds all your timetables and settings. Choose it under Restore to see what is in it.',
-    action: 'Go to Back up and restore',
+    message: "It holds all your timetables and settings. You'll see them before anything is restored.",
+    action: 'Open backup',
   },
 } as const;

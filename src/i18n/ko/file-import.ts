@@ -49,7 +49,7 @@ export const fileImport = {
   },
   backup: {
     title: 'Weekglass 백업 파일이에요',
-    message: '모든 시간표와 설정이 들어 있어요. 복원 메뉴에서 이 파일을 고르면 내용을 확인할 수 있어요.',
-    action: '백업 및 복원으로 이동',
+    message: '모든 시간표와 설정이 들어 있어요. 복원하기 전에 내용을 먼저 보여 드려요.',
+    action: '백업 열기',
   },
 };

@@ -49,10 +49,10 @@ test('imports another file from the error state', async () => {
   expect(screen.getByRole('img', { name: /^Math, Monday/ })).toBeOnTheScreen();
 });
 
-test('leads from a backup file to the backup screen', async () => {
+test('offers to restore a backup file without a second pick', async () => {
   await chooseFile(await openImport(), encodeBackup(buildData(), NOW).value);
-  await pressControl('Go to Back up and restore');
-  expect(screen.getByRole('heading', { name: 'Back up and restore' })).toBeOnTheScreen();
+  await pressControl('Open backup');
+  expect(screen.getByText('Restore this backup?')).toBeOnTheScreen();
 });
 
 test.each([
