@@ -1,10 +1,23 @@
-// Builds the release bundle of each platform, compiles it to Hermes bytecode and enforces the size budget.
+// Builds the release bundle of each platform, and checks its modules, its launch and its Hermes bytecode size.
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, statSync } from 'node:fs';
+import { mkdirSync, readFileSync, statSync } from 'node:fs';
+import { relative } from 'node:path';
+
+import { simulateLaunch } from './simulate-launch.mjs';
 
 const OUTPUT_DIRECTORY = 'build/bundles';
 const MAX_BYTECODE_BYTES = 5_500_000;
 const HERMES_COMPILERS = { 'darwin-arm64': 'osx-bin', 'darwin-x64': 'osx-bin', 'linux-x64': 'linux64-bin' };
+
+const ANDROID_ONLY_PACKAGE = 'react-native-vision-camera-barcode-scanner';
+const HOME_GRID_PATH = 'src/ui/week-grid/WeekGrid.tsx';
+/** Camera, calendar and image code, which must not be evaluated at launch. */
+const DEFERRED_PATTERNS = [
+  /^node_modules\/(react-native-(vision-camera|nitro|qrcode|image|view-shot)|@react-native-camera-roll)/,
+  /^node_modules\/(ical\.js|papaparse|qrcode|pako)\//,
+  /^src\/domain\/(calendar-import|calendar-export|grid-import|wallpaper\/scene)/,
+  /^src\/features\/(calendar-export|file-import|share|wallpaper)\//,
+];
 
 function buildBundle(platform) {
   const bundlePath = `${OUTPUT_DIRECTORY}/${platform}.js`;
@@ -15,6 +28,20 @@ function buildBundle(platform) {
     { stdio: 'inherit' },
   );
   return bundlePath;
+}
+
+function listSourcePaths(bundlePath) {
+  return JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')).sources.map((path) => relative('.', path));
+}
+
+async function checkLaunch(bundlePath, sourcePaths) {
+  const importers = await simulateLaunch(bundlePath, sourcePaths);
+  for (const [path, importerPath] of importers) {
+    if (DEFERRED_PATTERNS.some((pattern) => pattern.test(path)))
+      throw new Error(`${path} must not be evaluated at launch, but ${importerPath ?? 'a render'} requires it`);
+  }
+  if (!importers.has(HOME_GRID_PATH)) throw new Error(`${bundlePath} must render ${HOME_GRID_PATH} at launch`);
+  console.log(`${bundlePath}: the launch evaluates ${importers.size} of ${sourcePaths.length} source files`);
 }
 
 function checkBytecodeSize(bundlePath, compilerDirectory) {
@@ -39,6 +66,10 @@ mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 const host = `${process.platform}-${process.arch}`;
 for (const platform of ['ios', 'android']) {
   const bundlePath = buildBundle(platform);
+  const sourcePaths = listSourcePaths(bundlePath);
+  if (platform === 'ios' && sourcePaths.some((path) => path.includes(ANDROID_ONLY_PACKAGE)))
+    throw new Error(`${bundlePath} must not contain ${ANDROID_ONLY_PACKAGE}, which iOS does not link`);
+  await checkLaunch(bundlePath, sourcePaths);
   if (host in HERMES_COMPILERS) checkBytecodeSize(bundlePath, HERMES_COMPILERS[host]);
   else console.log(`${bundlePath}: size not checked, because hermes-compiler has no binary for ${host}`);
 }
