@@ -35,11 +35,12 @@ function listSourcePaths(bundlePath) {
 }
 
 async function checkLaunch(bundlePath, sourcePaths) {
-  const importers = await simulateLaunch(bundlePath, sourcePaths);
+  const { importers, errors } = await simulateLaunch(bundlePath, sourcePaths);
   for (const [path, importerPath] of importers) {
     if (DEFERRED_PATTERNS.some((pattern) => pattern.test(path)))
       throw new Error(`${path} must not be evaluated at launch, but ${importerPath ?? 'a render'} requires it`);
   }
+  if (errors.length > 0) throw new Error(`${bundlePath} must launch without an error`, { cause: errors[0] });
   if (!importers.has(HOME_GRID_PATH)) throw new Error(`${bundlePath} must render ${HOME_GRID_PATH} at launch`);
   console.log(`${bundlePath}: the launch evaluates ${importers.size} of ${sourcePaths.length} source files`);
 }

@@ -15,7 +15,7 @@ const APIS_MISSING_FROM_HERMES = [
   'Intl.ListFormat',
 ];
 
-/** Returns a map from the path of each evaluated module to that of its importer. Throws if the app does. */
+/** Returns the app's errors, and a map from the path of each evaluated module to that of its importer. */
 export async function simulateLaunch(bundlePath, sourcePaths) {
   // The sources before the entry point are scripts, and those from it are modules in the order of their definitions.
   const modulePaths = sourcePaths.slice(sourcePaths.indexOf('index.js'));
@@ -50,6 +50,5 @@ export async function simulateLaunch(bundlePath, sourcePaths) {
   runInContext(readFileSync(bundlePath, 'utf8'), context, { filename: bundlePath });
   if (errors.length === 0) context.RN$AppRegistry.runApplication('Weekglass', { rootTag: 1, fabric: true });
   await waitForMicrotasks();
-  if (errors.length > 0) throw errors[0];
-  return importers;
+  return { importers, errors };
 }
