@@ -6,7 +6,7 @@ import type { TimeRange } from './time';
 export type Locale = { languageTag: string; uses24HourClock: boolean };
 
 /** The examples are English. */
-export type DateStyle =
+type DateStyle =
   | 'full' // Monday 22 March
   | 'short' // Mon 22 March
   | 'dayMonth' // 22 March

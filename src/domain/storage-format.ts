@@ -14,7 +14,7 @@ export const RECOVERY_KEY_PREFIX = 'recovery.';
 /** JSON text by storage key. A missing key is null. */
 export type StorageEntries = Record<string, string | null>;
 
-export type DecodedStorage = {
+type DecodedStorage = {
   /** Null when storage is empty or its timetables and sessions cannot be decoded. */
   data: AppData | null;
   /** True when a stored value is not represented in `data`, so overwriting it would lose information. */

@@ -1,4 +1,4 @@
-import { MILLISECONDS_PER_MINUTE } from './epoch';
+import { MILLISECONDS_PER_MINUTE } from '@/domain/time';
 
 export const UTC_ZONE_ID = 'UTC';
 

@@ -1,23 +1,12 @@
-import { DAYS_PER_WEEK, type IsoDate, type Weekday } from '@/domain/date';
+import { DAYS_PER_WEEK, type Weekday } from '@/domain/date';
 import { MINUTES_PER_DAY } from '@/domain/time';
 
 // A file can hold hundreds of thousands of occurrences, so the import counts wall-clock minutes, days and weeks as
 // integers from 1970-01-01. Weeks start on Monday.
 
 export const SECONDS_PER_MINUTE = 60;
-export const MILLISECONDS_PER_MINUTE = 60_000;
-const MILLISECONDS_PER_UTC_DAY = MINUTES_PER_DAY * MILLISECONDS_PER_MINUTE;
 /** 1970-01-01 was a Thursday. */
 const FIRST_MONDAY = -3;
-
-export function convertDateToDay(date: IsoDate): number {
-  // A date-only string parses as UTC, which has no clock changes.
-  return Date.parse(date) / MILLISECONDS_PER_UTC_DAY;
-}
-
-export function convertDayToDate(day: number): IsoDate {
-  return new Date(day * MILLISECONDS_PER_UTC_DAY).toISOString().slice(0, 10);
-}
 
 export function getDayOfMinute(minute: number): number {
   return Math.floor(minute / MINUTES_PER_DAY);

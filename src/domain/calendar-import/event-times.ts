@@ -1,7 +1,8 @@
+import { convertDateToDay } from '@/domain/date';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/domain/time';
 
 import { type CalendarTime, UTC_ZONE_ID } from './calendar-time';
-import { convertDateToDay, getDayOfMinute, getWeekdayOfDay } from './epoch';
+import { getDayOfMinute, getWeekdayOfDay } from './epoch';
 import type { CalendarEvent } from './events';
 import { listRuleDays, type RecurrenceRule } from './recurrence';
 import type { ConvertMinute } from './zone-converter';

@@ -1,4 +1,4 @@
-import { getLocalDate } from '@/domain/date';
+import { convertDateToDay, getLocalDate } from '@/domain/date';
 import {
   createImportedTimetable,
   type ImportedTimetable,
@@ -12,7 +12,6 @@ import type { Result } from '@/domain/result';
 import { findClasses } from './cadence';
 import { isCalendarComplete, isCalendarText } from './calendar-markers';
 import { collectSeries } from './collect-series';
-import { convertDateToDay } from './epoch';
 import { readCalendar } from './read-calendar';
 import { isSample } from './sample-weeks';
 import type { Series } from './series';

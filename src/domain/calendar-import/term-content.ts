@@ -1,8 +1,9 @@
+import { convertDayToDate } from '@/domain/date';
 import type { ClassCandidate } from '@/domain/file-import/class-candidate';
 import type { AddNotice } from '@/domain/file-import/notice-list';
 import type { TimetableDraft } from '@/domain/timetable-draft';
 
-import { convertDayToDate, getDayInWeek, getWeekOfDay } from './epoch';
+import { getDayInWeek, getWeekOfDay } from './epoch';
 import { type ClassSeries, getFirstDay, getFirstWeek, getLastDay, getLastWeek, groupWeeksByField } from './series';
 import type { Steps } from './steps';
 import { computeTermDates } from './term-dates';

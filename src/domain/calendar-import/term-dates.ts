@@ -1,8 +1,8 @@
-import type { DateRange, IsoDate } from '@/domain/date';
+import { convertDayToDate, type DateRange, type IsoDate } from '@/domain/date';
 import { findAnchorDate, getRotationWeek, listPausedMondays } from '@/domain/rotation';
 import type { RotationWeek, WeekRotation } from '@/domain/schemas';
 
-import { convertDayToDate, getDayInWeek } from './epoch';
+import { getDayInWeek } from './epoch';
 import { getWeekLetter, type WeekBlock } from './week-letters';
 
 type TermDates = {

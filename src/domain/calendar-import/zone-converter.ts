@@ -1,6 +1,5 @@
-import { MINUTES_PER_DAY } from '@/domain/time';
+import { MILLISECONDS_PER_MINUTE, MINUTES_PER_DAY } from '@/domain/time';
 
-import { MILLISECONDS_PER_MINUTE } from './epoch';
 import { findZoneOffsets } from './zone-offsets';
 
 /**

@@ -1,10 +1,10 @@
 import ICAL from 'ical.js';
 
-import { HOURS_PER_DAY } from '@/domain/time';
+import { HOURS_PER_DAY, MILLISECONDS_PER_MINUTE } from '@/domain/time';
 
 import { UTC_ZONE_ID } from './calendar-time';
 import { unfoldLines } from './components';
-import { MILLISECONDS_PER_MINUTE, SECONDS_PER_MINUTE } from './epoch';
+import { SECONDS_PER_MINUTE } from './epoch';
 
 /** Returns the minutes by which a zone is ahead of UTC when its clocks show `minute`. */
 type GetUtcOffset = (minute: number) => number;

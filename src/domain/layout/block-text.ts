@@ -4,7 +4,7 @@ import { type FittedText, fitText, LINE_HEIGHT_RATIO, type Size, truncateText } 
 import { measureText } from './measure-text';
 
 /** The subject is bold and the location is medium. Text that has no space has no lines. */
-export type BlockText = { subject: FittedText; location: FittedText };
+type BlockText = { subject: FittedText; location: FittedText };
 
 const SUBJECT_FONT_SIZE = 12;
 const LOCATION_FONT_SIZE = 11;

@@ -5,7 +5,7 @@ import { getEndMin } from '@/domain/time';
 import type { GridRect, WeekLayout } from './week-layout';
 
 /** `slot.durationMin` is set only when the cell is a whole free period. */
-export type FreeCell = GridRect & { slot: { weekday: Weekday; startMin: number; durationMin?: number } };
+type FreeCell = GridRect & { slot: { weekday: Weekday; startMin: number; durationMin?: number } };
 
 /** The remainder of a row that is shorter than this is too small to tap. */
 const MIN_FREE_DURATION_MIN = 20;

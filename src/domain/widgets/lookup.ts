@@ -14,7 +14,7 @@ import {
   type WidgetWeek,
 } from './snapshot-format';
 
-export type WidgetQuery = {
+type WidgetQuery = {
   /** Null, or the id of a deleted timetable, selects the active timetable. */
   timetableId: string | null;
   instantMs: number;

@@ -54,7 +54,7 @@ export type WidgetTimetable = {
   grids: WidgetGrid[];
 };
 
-export type WidgetDay = { templateIndex: number; closingIndex: number; weekIndex: number };
+type WidgetDay = { templateIndex: number; closingIndex: number; weekIndex: number };
 
 /** What all dates with the same weekday and the same classes have in common. */
 export type WidgetDayTemplate = {
@@ -89,7 +89,7 @@ export type WidgetRow = {
 
 export type WidgetTick = { text: string; left: number };
 
-export type WidgetPhase = 'beforeSchool' | 'inClass' | 'betweenClasses' | 'done' | 'noClasses' | 'vacation' | 'empty';
+type WidgetPhase = 'beforeSchool' | 'inClass' | 'betweenClasses' | 'done' | 'noClasses' | 'vacation' | 'empty';
 
 /** What the widgets show from `startMin` until the following entry. A text that does not apply is empty. */
 export type WidgetEntry = {
@@ -126,7 +126,7 @@ export type WidgetWeek = {
 
 export type WidgetGrid = { columns: WidgetColumn[]; blocks: WidgetBlock[] };
 
-export type WidgetColumn = { weekday: number; text: string; left: number; width: number };
+type WidgetColumn = { weekday: number; text: string; left: number; width: number };
 
 /** The rectangle is in fractions of the grid's body. */
 export type WidgetBlock = {
