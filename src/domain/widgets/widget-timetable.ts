@@ -1,4 +1,4 @@
-import { countDaysBetween, getWeekday,isDateInRanges, type IsoDate } from '@/domain/date';
+import { countDaysBetween, getWeekday, isDateInRanges, type IsoDate } from '@/domain/date';
 import { memoize } from '@/domain/memoize';
 import { findNextOccurrence, listOccurrences } from '@/domain/occurrences';
 import { getVacationRange, type Schedule } from '@/domain/schedule';
