@@ -1,4 +1,7 @@
 export type DeepLinkListener = {
-  /** Calls `listener` with each URL that opens the app. The launch URL is delivered once. Returns an unsubscribe function. */
-  subscribeToLinks: (listener: (url: string) => void) => () => void;
+  /**
+   * Calls `listener` with each URL that opens the app, and `onError` when the launch URL cannot be read. The launch URL
+   * is delivered once. Returns an unsubscribe function.
+   */
+  subscribeToLinks: (listener: (url: string) => void, onError: () => void) => () => void;
 };

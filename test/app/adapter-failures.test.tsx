@@ -69,6 +69,16 @@ test('shows a message when a recovery copy cannot be deleted', async () => {
   expect(screen.getByText("Couldn't delete the recovery copy.")).toBeOnTheScreen();
 });
 
+test('shows a message when the launch URL cannot be read', async () => {
+  jest.spyOn(adapters.deepLinkListener, 'subscribeToLinks');
+  await launchAndPress();
+  const [, reportError] = adapters.deepLinkListener.subscribeToLinks.mock.lastCall;
+
+  act(() => reportError());
+
+  expect(screen.getByText(/^Couldn't check for a link/)).toBeOnTheScreen();
+});
+
 describe('in the wallpaper builder', () => {
   test('shows a message when the capture fails at both sizes', async () => {
     rejectCalls('imageExporter', 'captureImage');

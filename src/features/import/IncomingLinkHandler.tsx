@@ -1,16 +1,22 @@
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { classifyIncomingLink } from '@/domain/link/incoming-link';
 import { updateSettings } from '@/domain/settings-edits';
 import { useAppNavigation } from '@/navigation/routes';
 import { useAdapters } from '@/platform/adapters-context';
 import { useAppStore } from '@/store/hooks';
+import { useShowToast } from '@/ui/toast/ToastProvider';
+import { useLatestCallback } from '@/ui/use-latest-callback';
 
 /** Opens the URLs that the system hands to the app. It must be mounted inside the Home route. */
 export function IncomingLinkHandler(): null {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { deepLinkListener } = useAdapters();
   const { applyEdit } = useAppStore();
+  const showToast = useShowToast();
+  const showLinkError = useLatestCallback(() => showToast({ message: t('errors.launchLink') }));
 
   useEffect(() => {
     // An open form saves into the active timetable, so a widget's timetable becomes active only once Home has focus.
@@ -41,12 +47,12 @@ export function IncomingLinkHandler(): null {
     }
 
     const unsubscribeFromFocus = navigation.addListener('focus', activatePendingTimetable);
-    const unsubscribeFromLinks = deepLinkListener.subscribeToLinks(openLink);
+    const unsubscribeFromLinks = deepLinkListener.subscribeToLinks(openLink, showLinkError);
     return () => {
       unsubscribeFromFocus();
       unsubscribeFromLinks();
     };
-  }, [navigation, deepLinkListener, applyEdit]);
+  }, [navigation, deepLinkListener, applyEdit, showLinkError]);
 
   return null;
 }

@@ -11,6 +11,7 @@ export const errors = {
   tooManyTimetables: 'You can keep up to {{max}} timetables. Delete one first.',
   lastTimetable: "Your only timetable can't be deleted.",
   openSettings: "Couldn't open Settings. Open it from your home screen.",
+  launchLink: "Couldn't check for a link. If you tapped one, tap it again.",
   jobs: {
     storage: "Couldn't save your changes. Free up some space and keep the app open.",
     reminders: "Couldn't schedule your reminders.",

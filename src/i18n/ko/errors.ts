@@ -11,6 +11,7 @@ export const errors = {
   tooManyTimetables: '시간표는 {{max}}개까지 저장할 수 있어요. 먼저 하나를 삭제해 주세요.',
   lastTimetable: '마지막 시간표는 삭제할 수 없어요.',
   openSettings: '설정을 열지 못했어요. 홈 화면에서 직접 열어 주세요.',
+  launchLink: '링크를 확인하지 못했어요. 링크로 들어왔다면 다시 눌러 주세요.',
   jobs: {
     storage: '변경 사항을 저장하지 못했어요. 앱을 종료하지 말고 저장 공간을 확보해 주세요.',
     reminders: '수업 알림을 예약하지 못했어요.',

@@ -7,7 +7,7 @@ export function createDeepLinkListener(): DeepLinkListener {
   let isLaunchUrlDelivered = false;
 
   return {
-    subscribeToLinks(listener) {
+    subscribeToLinks(listener, onError) {
       let isSubscribed = true;
       const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
 
@@ -16,8 +16,7 @@ export function createDeepLinkListener(): DeepLinkListener {
         isLaunchUrlDelivered = true;
         listener(url);
       }
-      // After a rejection it is unknown whether there was a link, so the launch continues as a plain one.
-      Linking.getInitialURL().then(deliverLaunchUrl, () => {});
+      Linking.getInitialURL().then(deliverLaunchUrl, onError);
 
       return () => {
         isSubscribed = false;

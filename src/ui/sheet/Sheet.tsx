@@ -27,8 +27,6 @@ type SheetProps = SheetContentProps & {
   onClose: () => void;
   /** When true, a drag, a backdrop tap or Android's back button asks before closing. */
   hasUnsavedChanges?: boolean;
-  /** Ignored: `useOverlay` determines this. */
-  isCovered?: boolean;
 };
 
 /** A drag-to-dismiss sheet that is open while it is mounted. It fills its parent, so render it last in the route. */

@@ -45,3 +45,13 @@ test('delivers the launch URL of a new Android activity', async () => {
 
   expect((await subscribeListener(adapter)).listener).toHaveBeenCalledWith(LAUNCH_URL);
 });
+
+test('reports a launch URL that cannot be read', async () => {
+  Linking.getInitialURL.mockRejectedValue(new Error('Could not get the initial URL'));
+  const onError = jest.fn();
+
+  createDeepLinkListener().subscribeToLinks(jest.fn(), onError);
+  await new Promise(setImmediate);
+
+  expect(onError).toHaveBeenCalled();
+});
