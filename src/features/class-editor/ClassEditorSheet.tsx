@@ -10,7 +10,6 @@ import { useActiveSchedule } from '@/store/hooks';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { ColorDot } from '@/ui/ColorDot';
-import { DoubleTapGuard } from '@/ui/DoubleTapGuard';
 import { ListRow } from '@/ui/ListRow';
 import { Sheet, type SheetRef } from '@/ui/sheet/Sheet';
 import { TextButton } from '@/ui/TextButton';
@@ -114,8 +113,7 @@ export function ClassEditorSheet({ navigation, route }: ScreenProps<'ClassEditor
           {session && <SkipSwitches schedule={schedule} session={session} values={values} onChange={handleChange} />}
         </View>
       </Sheet>
-      <DoubleTapGuard after="sheetOpen" />
-      {pickerName ? (
+      {pickerName && (
         <PickerSheet
           name={pickerName}
           values={values}
@@ -123,8 +121,6 @@ export function ClassEditorSheet({ navigation, route }: ScreenProps<'ClassEditor
           onChange={handleChange}
           onClose={() => setPickerName(null)}
         />
-      ) : (
-        <DoubleTapGuard after="sheetClose" />
       )}
     </>
   );

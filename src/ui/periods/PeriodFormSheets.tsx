@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { changePattern } from '@/domain/periods/period-setup';
 import { Button } from '@/ui/Button';
-import { DoubleTapGuard } from '@/ui/DoubleTapGuard';
 import { TimeSheet } from '@/ui/pickers/TimeSheet';
 import { Sheet, type SheetRef } from '@/ui/sheet/Sheet';
 import { useShowToast } from '@/ui/toast/ToastProvider';
@@ -13,7 +12,7 @@ import { PeriodSheet } from './PeriodSheet';
 import type { PeriodFormState } from './use-period-form';
 
 /** The sheet that `PeriodForm` has opened, if any. */
-export function PeriodFormSheets({ form }: { form: PeriodFormState }): ReactElement {
+export function PeriodFormSheets({ form }: { form: PeriodFormState }): ReactElement | null {
   const { setup, setSetup, openSheet, setOpenSheet } = form;
   const { t } = useTranslation();
   const showToast = useShowToast();
@@ -27,7 +26,7 @@ export function PeriodFormSheets({ form }: { form: PeriodFormState }): ReactElem
     handleClose();
   }
 
-  if (!openSheet) return <DoubleTapGuard after="sheetClose" />;
+  if (!openSheet) return null;
   if (openSheet.kind === 'period') {
     return <PeriodSheet setup={setup} index={openSheet.index} onChange={setSetup} onClose={handleClose} />;
   }

@@ -11,8 +11,14 @@ import {
 import { Portal } from 'react-native-paper';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
-/** `overlayIds` identifies the open sheets and dialogs of one route, from the bottom to the top. */
-type OverlayStore = StoreApi<{ overlayIds: string[] }>;
+import { DoubleTapGuard } from './DoubleTapGuard';
+
+type OverlayState = {
+  /** The open sheets and dialogs of one route, from the bottom to the top. */
+  overlayIds: string[];
+  lastEvent: 'open' | 'close' | null;
+};
+type OverlayStore = StoreApi<OverlayState>;
 
 const OverlayContext = createContext<OverlayStore | null>(null);
 
@@ -25,8 +31,9 @@ function useOverlayStore(): OverlayStore {
 /** Each route hosts its own sheets and dialogs, because a native modal covers those of the app's root view. */
 export function OverlayHost({ children }: PropsWithChildren): ReactElement {
   const navigation = useNavigation();
-  const [store] = useState<OverlayStore>(() => createStore(() => ({ overlayIds: [] as string[] })));
-  const hasOverlay = useStore(store, ({ overlayIds }) => overlayIds.length > 0);
+  const [store] = useState(() => createStore<OverlayState>(() => ({ overlayIds: [], lastEvent: null })));
+  const { overlayIds, lastEvent } = useStore(store);
+  const hasOverlay = overlayIds.length > 0;
 
   // On iOS a back swipe across a sheet or dialog would remove the whole route.
   useEffect(() => {
@@ -38,6 +45,7 @@ export function OverlayHost({ children }: PropsWithChildren): ReactElement {
   return (
     <OverlayContext value={store}>
       <Portal.Host>{children}</Portal.Host>
+      {lastEvent && <DoubleTapGuard key={overlayIds.join()} after={lastEvent} />}
     </OverlayContext>
   );
 }
@@ -53,8 +61,12 @@ export function useOverlay(): { isCovered: boolean } {
   const overlayId = useId();
 
   useEffect(() => {
-    store.setState(({ overlayIds }) => ({ overlayIds: [...overlayIds, overlayId] }));
-    return () => store.setState(({ overlayIds }) => ({ overlayIds: overlayIds.filter((id) => id !== overlayId) }));
+    store.setState(({ overlayIds }) => ({ overlayIds: [...overlayIds, overlayId], lastEvent: 'open' }));
+    return () =>
+      store.setState(({ overlayIds }) => ({
+        overlayIds: overlayIds.filter((id) => id !== overlayId),
+        lastEvent: 'close',
+      }));
   }, [store, overlayId]);
 
   return { isCovered: useStore(store, ({ overlayIds }) => overlayIds.slice(0, -1).includes(overlayId)) };

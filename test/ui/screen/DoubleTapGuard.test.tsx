@@ -1,10 +1,10 @@
 import { act, render, screen } from '@testing-library/react-native';
 
-import { DoubleTapGuard } from '@/ui/DoubleTapGuard';
+import { DoubleTapGuard } from '@/ui/screen/DoubleTapGuard';
 
 function renderGuard(elapsedMs) {
   jest.useFakeTimers();
-  render(<DoubleTapGuard after="sheetOpen" />);
+  render(<DoubleTapGuard after="open" />);
   act(() => jest.advanceTimersByTime(elapsedMs));
 }
 

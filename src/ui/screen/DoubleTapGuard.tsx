@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 /** A sheet takes 220 ms to slide out, so less of the double tap interval remains after it has closed. */
-const TIMEOUTS_MS = { sheetOpen: 350, sheetClose: 130 };
+const TIMEOUTS_MS = { open: 350, close: 130 };
 
 /** Covers its parent briefly after it mounts, so that a second tap cannot press the control that is now under it. */
 export function DoubleTapGuard({ after }: { after: keyof typeof TIMEOUTS_MS }): ReactElement | null {
