@@ -1,5 +1,4 @@
-import { readFileSync } from 'node:fs';
-
+import backupV1 from '@test/fixtures/backup-v1.json';
 import { buildData, buildSession, buildTimetable, NOW, TIMETABLE_ID } from '@test/support/builders';
 
 import { decodeBackup, encodeBackup, MAX_BACKUP_FILE_BYTES } from '@/domain/backup/backup-file';
@@ -67,10 +66,8 @@ test('writes a replacement character in a form that the file picker accepts', ()
   expect(decodeBackup(createPickResult('backup.json', text).text).value.data.sessions[0].note).toBe('\uFFFD');
 });
 
-test('restores the documented version 1 example whole', () => {
-  const [, text] = /```json\n([^`]+)```/.exec(readFileSync('docs/formats/backup.md', 'utf8'));
-
-  expect(decodeBackup(text).value.data).toMatchObject(JSON.parse(text).data);
+test('restores a version 1 file whole', () => {
+  expect(decodeBackup(JSON.stringify(backupV1)).value.data).toMatchObject(backupV1.data);
 });
 
 test('refuses to write a file that it could not restore', () => {
