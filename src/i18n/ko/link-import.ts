@@ -1,6 +1,6 @@
 export const linkImport = {
   title: '시간표 가져오기',
-  continue: '계속',
+  continue: '다음',
   sources: {
     scan: { title: 'QR 코드 스캔', description: '상대방의 보내기 화면에 있어요' },
     file: { title: '파일 선택', description: '캘린더(ics), 표(csv, tsv)' },

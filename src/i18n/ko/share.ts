@@ -19,8 +19,8 @@ export const share = {
     title: 'QR 코드',
     description: '옆에 있는 친구에게 보여 주세요',
     accessibleName: '{{name}} QR 코드',
-    webHint: 'Weekglass 앱이나 카메라로 스캔하세요.',
-    appHint: 'Weekglass 앱의 ‘시간표 가져오기’에서 스캔하세요.',
+    webHint: 'Weekglass 앱이나 카메라로 스캔해 주세요.',
+    appHint: 'Weekglass 앱의 ‘시간표 가져오기’에서 스캔해 주세요.',
     tooLarge: {
       title: 'QR 코드에 담기엔 너무 커요',
       message: '코드가 너무 촘촘해서 스캔하기 어려워요. 링크나 이미지로 보내 주세요.',
