@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { getControl, pressControl, waitForSheet } from './app';
 
 /** Sets `time`, as `09:35`, in the open time sheet named `title`. */
-export async function pickTime(page, title, time) {
+async function pickTime(page, title, time) {
   const sheet = await waitForSheet(page, title);
   const minute = Number(time.slice(3));
   await pressControl(sheet, `${time.slice(0, 2)}:00`, 'radio');

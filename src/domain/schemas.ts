@@ -20,7 +20,7 @@ const idSchema = z.string().min(1);
 const timestampSchema = z.iso.datetime();
 
 /** The century bound keeps every loop over a date range short. */
-export const dateSchema = z.iso.date().startsWith('20');
+const dateSchema = z.iso.date().startsWith('20');
 export const nameSchema = z.string().trim().min(1).max(MAX_NAME_LENGTH);
 
 export const timeRangeSchema = z.object({

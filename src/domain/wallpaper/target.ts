@@ -3,7 +3,7 @@ import type { Size } from '@/domain/layout/fit-text';
 import type { WallpaperDevice } from './config';
 
 /** `pixelSize` is in portrait orientation. */
-export type Display = { pixelSize: Size; pixelRatio: number; isTablet: boolean };
+type Display = { pixelSize: Size; pixelRatio: number; isTablet: boolean };
 
 /** The screen that a wallpaper is made for. `size` is in that screen's points, which are the scene's units. */
 export type WallpaperTarget = { device: WallpaperDevice; pixelSize: Size; size: Size };

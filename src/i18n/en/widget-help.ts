@@ -49,7 +49,7 @@ export const widgetHelp = {
     classClock: { name: 'Class clock', description: 'Your day around a clock face.' },
     timeline: { name: 'Today timeline', description: 'Classes and breaks along one line.' },
     board: { name: 'Departure board', description: 'Your next classes, like flights.' },
-    daySchedule: { name: 'Day schedule', description: 'The day’s classes with times and locations.' },
+    daySchedule: { name: 'Day schedule', description: 'The day’s classes with times and rooms.' },
     week: { name: 'This week', description: 'Your whole timetable at a glance.' },
   },
   previewSelector: 'Time shown in the previews',
