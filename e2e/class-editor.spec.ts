@@ -116,3 +116,12 @@ test('the back button closes only the top sheet', async ({ page }) => {
   await expect(colorSheet).toBeHidden();
   await waitForSheet(page, 'Add class');
 });
+
+test('Save stays in view when a tablet rotates under the open editor', async ({ page }) => {
+  await page.setViewportSize({ width: 600, height: 960 });
+  const editor = await openEditor(page);
+
+  await page.setViewportSize({ width: 960, height: 520 });
+
+  await expect(getControl(editor, 'Save')).toBeInViewport({ ratio: 0.99 });
+});

@@ -33,7 +33,7 @@ type SheetProps = SheetContentProps & {
 export function Sheet({ ref, onClose, hasUnsavedChanges = false, ...contentProps }: SheetProps): ReactElement {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
-  const { width } = useSafeAreaFrame();
+  const { width, height } = useSafeAreaFrame();
   const { isCovered } = useOverlay();
   const bottomSheetRef = useRef<BottomSheet>(null);
   const contentRef = useRef<View>(null);
@@ -97,7 +97,9 @@ export function Sheet({ ref, onClose, hasUnsavedChanges = false, ...contentProps
           enableBlurKeyboardOnGesture
           keyboardBlurBehavior="restore"
           animationConfigs={ANIMATION_CONFIG}
-          topInset={top + TOP_GAP}
+          topInset={top}
+          // The gap also keeps the position above 0, a target that the library ignores after a rotation.
+          maxDynamicContentSize={height - top - TOP_GAP}
           backdropComponent={SheetBackdrop}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
