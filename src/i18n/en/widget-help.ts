@@ -25,7 +25,7 @@ export const widgetHelp = {
       step1: 'Touch and hold an empty spot on your home screen.',
       step2: 'Tap Widgets and find Weekglass.',
       step3: 'Drag a widget into place. Touch and hold it to resize it.',
-      note: 'For a running countdown, allow Alarms & reminders for Weekglass. Without it, widgets show the end time and can change a little late.',
+      note: 'For a running countdown, allow Alarms & reminders for Weekglass. Without it, widgets show the end time and can change a little late. On Android 11 and earlier, Battery Saver can pause them.',
     },
     androidLock: {
       step1: 'Open your phone’s Settings and search for “lock screen widgets”.',
