@@ -21,10 +21,14 @@ export type WeekLayout<Session = SessionDraft> = {
   totalWeight: number;
 };
 
+/** With fewer rows than this, the rest of the body stays empty instead of stretching them. */
+const MIN_TOTAL_WEIGHT = 4;
+
 /** Returns the vertical fraction of `minute`. Minutes between two rows map to their shared edge. */
 function getMinuteOffset(rows: readonly GridRow[], minute: number): number {
-  const row = rows.find((candidate) => minute < getEndMin(candidate));
-  return row ? row.top + (row.height * Math.max(0, minute - row.startMin)) / row.durationMin : 1;
+  const row = rows.find((candidate) => minute < getEndMin(candidate)) ?? rows.at(-1)!;
+  const elapsedMin = Math.min(Math.max(0, minute - row.startMin), row.durationMin);
+  return row.top + (row.height * elapsedMin) / row.durationMin;
 }
 
 /** Lays out one week of `sessions`. A weekday outside `baseWeekdays` has a column only while it holds a session. */
@@ -40,7 +44,8 @@ export function computeWeekLayout<Session extends WeeklySlot>(
   const columns = weekdays.map((weekday, index) => ({ weekday, left: index * width, width }));
 
   const rowSpecs = listGridRows(sessions, periods);
-  const totalWeight = rowSpecs.reduce((sum, row) => sum + row.weight, 0);
+  const rowWeight = rowSpecs.reduce((sum, row) => sum + row.weight, 0);
+  const totalWeight = Math.max(rowWeight, MIN_TOTAL_WEIGHT);
   const rows: GridRow[] = [];
   let precedingWeight = 0;
   for (const row of rowSpecs) {

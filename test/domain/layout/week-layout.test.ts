@@ -71,6 +71,10 @@ describe('period rows', () => {
     expect(computeWeekLayout([buildClass('10:00', 110)], PERIODS).blocks[0]).toMatchObject({ top: 0.25, height: 0.5 });
   });
 
+  test('a single period does not stretch over the whole grid', () => {
+    expect(computeWeekLayout([buildClass('09:00')], PERIODS.slice(0, 1)).blocks[0].height).toBe(0.25);
+  });
+
   test('a club at lunch gets its own row', () => {
     expect(listRowKinds([buildClass('12:10', 30)], PERIODS)).toEqual(['period', 'period', 'period', 'extra', 'period']);
   });
