@@ -21,7 +21,18 @@ const DEFERRED_PATTERNS = [
 
 function buildBundle(platform) {
   const bundlePath = `${OUTPUT_DIRECTORY}/${platform}.js`;
-  const options = ['--platform', platform, '--dev', 'false', '--minify', 'false', '--entry-file', 'index.js'];
+  const options = [
+    '--platform',
+    platform,
+    '--dev',
+    'false',
+    '--minify',
+    'false',
+    '--entry-file',
+    'index.js',
+    '--assets-dest',
+    `${OUTPUT_DIRECTORY}/${platform}-assets`,
+  ];
   execFileSync(
     'npx',
     ['react-native', 'bundle', ...options, '--bundle-output', bundlePath, '--sourcemap-output', `${bundlePath}.map`],

@@ -2,6 +2,7 @@
 import { runWithPreview } from './preview-session.mjs';
 
 const RESOURCE_DIRECTORY = 'android/app/src/main/res';
+const SAMPLE_NAMES = { en: 'school', ko: 'korean-school' };
 
 /** The resource name of each key of `widgetHelp.catalog`. */
 const RESOURCE_NAMES = {
@@ -35,7 +36,7 @@ async function openWidgetHelp(page, translations) {
 
 async function writePreviews({ server, openSample }, { directoryName, language, colorScheme }) {
   const { [language]: translations } = await server.ssrLoadModule(`/src/i18n/${language}/index.ts`);
-  const page = await openSample('school', { platform: 'android', locale: language, colorScheme });
+  const page = await openSample(SAMPLE_NAMES[language], { platform: 'android', locale: language, colorScheme });
   await openWidgetHelp(page, translations);
   for (const [kind, resourceName] of Object.entries(RESOURCE_NAMES)) {
     const picture = page.locator(`[aria-label^="${translations.widgetHelp.catalog[kind].name}:"]`).last();

@@ -4,6 +4,8 @@ import { pickNextColor } from '@/domain/subjects';
 import { getEndMin } from '@/domain/time';
 import { createEmptyDraft, type TimetableDraft } from '@/domain/timetable-draft';
 
+import { KOREAN_SUBJECTS } from './korean-subjects';
+
 type SampleSession = Pick<SessionDraft, 'subject' | 'weekday' | 'startMin' | 'durationMin' | 'rotationWeek'>;
 
 const PERIODS = [540, 600, 660, 720, 820, 880, 940].map((startMin) => ({ startMin, durationMin: 50 }));
@@ -107,9 +109,16 @@ const university = createDraft(
   ),
 );
 
+const koreanSchool = {
+  ...school,
+  name: '2027 1학기',
+  sessions: school.sessions.map((session) => ({ ...session, ...KOREAN_SUBJECTS[session.subject] })),
+};
+
 /** A timetable with a label is an imported one. */
 export const SAMPLES: Record<string, { draft: TimetableDraft; label: string | null }[]> = {
   school: [{ draft: school, label: null }],
+  'korean-school': [{ draft: koreanSchool, label: null }],
   university: [{ draft: university, label: null }],
   'two-week': [{ draft: twoWeek, label: null }],
   parent: [
