@@ -2,6 +2,7 @@ import { addDays, DAYS_PER_WEEK, getLocalDate, getLocalInstant, type IsoDate } f
 import type { ClassSession } from '@/domain/schemas';
 import { getMinuteOfDay } from '@/domain/time';
 
+import { compareTimestamps } from './reminder';
 import { listDaySlots, listSlots, type ReminderSlot, type SlotQuery } from './slots';
 
 /** A slot repeats when it is the same in both weeks of this window. */
@@ -33,11 +34,10 @@ function filterWeeklySlots(query: SlotQuery, slots: ReminderSlot[]): ReminderSlo
   return slots.filter(({ date, sessions }) => laterKeys.has(getSlotKey(addDays(date, DAYS_PER_WEEK), sessions)));
 }
 
-/** Returns `query` without the sessions that `weeklySlots` already remind of. */
-function excludeWeeklySessions(query: SlotQuery, weeklySlots: ReminderSlot[]): SlotQuery {
-  const weeklyKeys = new Set(weeklySlots.flatMap(({ sessions }) => sessions.map(getSessionKey)));
+/** Returns `query` without the weekly sessions and, for `firstClass`, without the later sessions of their weekdays. */
+function excludeWeeklySessions(query: SlotQuery, isWeekly: (session: ClassSession) => boolean): SlotQuery {
   const schedules = query.schedules.map((schedule) => {
-    const weeklySessions = schedule.sessions.filter((session) => weeklyKeys.has(getSessionKey(session)));
+    const weeklySessions = schedule.sessions.filter(isWeekly);
     const isCovered = (session: ClassSession): boolean =>
       query.settings.reminderScope === 'firstClass'
         ? weeklySessions.some(({ weekday, startMin }) => weekday === session.weekday && startMin <= session.startMin)
@@ -48,8 +48,21 @@ function excludeWeeklySessions(query: SlotQuery, weeklySlots: ReminderSlot[]): S
 }
 
 /** Returns one slot more than `capacity` when there are more, so that the caller can detect the overflow. */
-function listOneShotSlots(query: SlotQuery, capacity: number): ReminderSlot[] {
-  return listSlots(query, (_date, slotCount) => slotCount <= capacity).slice(0, capacity + 1);
+function listOneShotSlots(query: SlotQuery, weeklySlots: ReminderSlot[], capacity: number): ReminderSlot[] {
+  const weeklyKeys = new Set(weeklySlots.flatMap(({ sessions }) => sessions.map(getSessionKey)));
+  const isWeekly = (session: ClassSession): boolean => weeklyKeys.size > 0 && weeklyKeys.has(getSessionKey(session));
+  const slots = listSlots(excludeWeeklySessions(query, isWeekly), (_date, slotCount) => slotCount <= capacity);
+  if (query.settings.reminderScope === 'everyClass') return slots.slice(0, capacity + 1);
+
+  // On a date that skips a weekly first class, a later session is first, and `slots` lacks it.
+  const weeklySessions = query.schedules.flatMap(({ sessions }) => sessions.filter(isWeekly));
+  const skippedDates = new Set(weeklySessions.flatMap(({ excludedDates }) => excludedDates));
+  const skippedDateSlots = [...skippedDates]
+    .flatMap((date) => listDaySlots(query, date))
+    .map((slot) => ({ ...slot, sessions: slot.sessions.filter((session) => !isWeekly(session)) }))
+    .filter(({ sessions }) => sessions.length > 0);
+  const otherSlots = slots.filter(({ date }) => !skippedDates.has(date));
+  return [...otherSlots, ...skippedDateSlots].sort(compareTimestamps).slice(0, capacity + 1);
 }
 
 /** Divides the slots into weekly triggers and one-shots. It uses one-shots only when both do not fit in `capacity`. */
@@ -61,8 +74,8 @@ export function splitSlots(
   if (firstWeekSlots.length <= capacity) {
     const weeklySlots = filterWeeklySlots(query, firstWeekSlots);
     const oneShotCapacity = capacity - weeklySlots.length;
-    const oneShotSlots = listOneShotSlots(excludeWeeklySessions(query, weeklySlots), oneShotCapacity);
+    const oneShotSlots = listOneShotSlots(query, weeklySlots, oneShotCapacity);
     if (oneShotCapacity > 0 || oneShotSlots.length === 0) return { weeklySlots, oneShotSlots };
   }
-  return { weeklySlots: [], oneShotSlots: listOneShotSlots(query, capacity) };
+  return { weeklySlots: [], oneShotSlots: listOneShotSlots(query, [], capacity) };
 }

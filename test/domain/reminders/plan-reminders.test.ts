@@ -180,3 +180,15 @@ describe('notice before a distant day off', () => {
     expect(createPlan(data).oneShots).toMatchObject([{ title: 'No school tomorrow', time: '2027-05-02T19:00' }]);
   });
 });
+
+test.each([
+  ['today, after its reminder', '2027-03-15'],
+  ['more than two weeks ahead', '2027-04-12'],
+])('with firstClass, reminds of the second class when the first is skipped %s', (_condition, date) => {
+  const sessions = [buildSession({ excludedDates: [date] }), buildSession({ subject: 'Art', startMin: 780 })];
+  const data = buildData({ sessions, settings: { reminderScope: 'firstClass' } });
+
+  const { oneShots } = createPlan(data, { now: new Date('2027-03-15T08:55') });
+
+  expect(oneShots).toMatchObject([{ title: 'Art', time: `${date}T12:50` }]);
+});
