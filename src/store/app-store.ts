@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { type AppData, createInitialData } from '@/domain/app-data';
 import { getLocalDate } from '@/domain/date';
+import { preserveRotationWeeks } from '@/domain/periods/rotation-edits';
 import type { Result } from '@/domain/result';
 import { endExpiredVacations } from '@/domain/vacation';
 import { createI18n } from '@/i18n/create-i18n';
@@ -58,6 +59,10 @@ export function createAppStore(adapters: Adapters): AppStore {
     if (hasLoaded || current.data !== previous.data) void syncAll();
   });
 
+  function commitEdit(editedData: AppData): void {
+    state.setState(({ data, now }) => ({ data: preserveRotationWeeks(editedData, data, getLocalDate(now)) }));
+  }
+
   function updateNow(): void {
     const now = clock.getNow();
     state.setState(({ data }) => ({ now, data: endExpiredVacations(data, getLocalDate(now)) }));
@@ -78,11 +83,11 @@ export function createAppStore(adapters: Adapters): AppStore {
     loadState: syncStorage,
     syncAll,
     clearFailures: () => state.setState({ failedJobs: [] }),
-    applyEdit: (edit) => state.setState(({ data }) => ({ data: edit(data) })),
+    applyEdit: (edit) => commitEdit(edit(state.getState().data)),
     tryEdit(edit) {
       const result = edit(state.getState().data);
       if (!result.ok) return result.error;
-      state.setState({ data: result.value });
+      commitEdit(result.value);
       return null;
     },
     watchDevice() {

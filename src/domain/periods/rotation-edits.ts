@@ -44,3 +44,21 @@ export function saveRotation(data: AppData, timetableId: string, setup: Rotation
   const isAnchorCorrect = getRotationWeek(buildSchedule(editedData, timetableId), today) === currentWeek;
   return isAnchorCorrect ? editedData : setRotationWeek(editedData, timetableId, today, currentWeek);
 }
+
+/**
+ * Returns `data` with the letter that the week of `today` has in `previousData`, for each timetable of which only the
+ * sessions changed. A change of the class weekdays would otherwise recount which past weeks were paused.
+ */
+export function preserveRotationWeeks(data: AppData, previousData: AppData, today: IsoDate): AppData {
+  if (data.sessions === previousData.sessions) return data;
+  let preservedData = data;
+  for (const timetable of data.timetables) {
+    const { id, weekRotation, excludedDateRanges } = timetable;
+    const canPause = weekRotation?.pausesOverBreaks && excludedDateRanges.some(({ startDate }) => startDate < today);
+    if (!canPause || !previousData.timetables.includes(timetable)) continue;
+    const rotationWeek = getRotationWeek(buildSchedule(previousData, id), today);
+    if (rotationWeek && rotationWeek !== getRotationWeek(buildSchedule(data, id), today))
+      preservedData = setRotationWeek(preservedData, id, today, rotationWeek);
+  }
+  return preservedData;
+}
