@@ -1,4 +1,6 @@
 import type { AppData } from './app-data';
+import type { Timetable } from './schemas';
+import { serializeContent } from './timetable-draft';
 
 type MergeInput = {
   /** The empty data that was shown while storage was unreadable. */
@@ -13,12 +15,15 @@ type MergeInput = {
 export function mergeData({ base, edited, stored }: MergeInput): AppData {
   if (edited === base) return stored;
 
-  const changedTimetables = edited.timetables.filter(
-    (timetable) =>
-      !base.timetables.includes(timetable) || edited.sessions.some(({ timetableId }) => timetableId === timetable.id),
-  );
+  // A backup that was restored into `edited` can repeat the timetables of `stored`, or only their identifiers.
+  const isStored = (timetable: Timetable): boolean =>
+    stored.timetables.some(
+      (other) => other.id === timetable.id && serializeContent(stored, other) === serializeContent(edited, timetable),
+    );
+  const isEdited = (timetable: Timetable): boolean =>
+    !base.timetables.includes(timetable) || edited.sessions.some(({ timetableId }) => timetableId === timetable.id);
+  const changedTimetables = edited.timetables.filter((timetable) => isEdited(timetable) && !isStored(timetable));
   const isChanged = (timetableId: string): boolean => changedTimetables.some(({ id }) => id === timetableId);
-  // A backup that was restored into `edited` can contain the identifiers of `stored`.
   const storedIds = new Set([...stored.timetables, ...stored.sessions].map(({ id }) => id));
   const getUniqueId = (id: string): string => (storedIds.has(id) ? `${id}-${base.settings.activeTimetableId}` : id);
   const pickValue = <Value>(select: (data: AppData) => Value): Value =>
@@ -26,17 +31,21 @@ export function mergeData({ base, edited, stored }: MergeInput): AppData {
 
   const { activeTimetableId, remindTimetableIds } = edited.settings;
   const timetables = changedTimetables.map((timetable) => ({ ...timetable, id: getUniqueId(timetable.id) }));
-  const sessions = edited.sessions.map((session) => ({
-    ...session,
-    id: getUniqueId(session.id),
-    timetableId: getUniqueId(session.timetableId),
-  }));
-  const vacations = edited.vacations.map((entry) => ({ ...entry, timetableId: getUniqueId(entry.timetableId) }));
+  const sessions = edited.sessions
+    .filter(({ timetableId }) => isChanged(timetableId))
+    .map((session) => ({
+      ...session,
+      id: getUniqueId(session.id),
+      timetableId: getUniqueId(session.timetableId),
+    }));
+  const vacations = edited.vacations
+    .filter(({ timetableId }) => isChanged(timetableId))
+    .map((entry) => ({ ...entry, timetableId: getUniqueId(entry.timetableId) }));
   return {
     timetables: [...stored.timetables, ...timetables],
     sessions: [...stored.sessions, ...sessions],
     vacations: [...stored.vacations, ...vacations],
-    wallpaper: pickValue((data) => data.wallpaper),
+    wallpaper: { ...pickValue((data) => data.wallpaper), photoUri: pickValue((data) => data.wallpaper.photoUri) },
     settings: {
       leadMin: pickValue((data) => data.settings.leadMin),
       reminderScope: pickValue((data) => data.settings.reminderScope),

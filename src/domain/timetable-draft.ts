@@ -4,7 +4,7 @@ import type { AppData } from './app-data';
 import { MAX_SESSION_COUNT } from './limits';
 import { hasOverlap } from './overlap';
 import { getTimetable, listSessions } from './schedule';
-import { type SessionDraft, sessionDraftSchema, timetableSchema } from './schemas';
+import { type SessionDraft, sessionDraftSchema, type Timetable, timetableSchema } from './schemas';
 
 export const timetableDraftSchema = timetableSchema
   .pick({ name: true, periods: true, weekRotation: true, excludedDateRanges: true })
@@ -43,4 +43,9 @@ export function createEmptyDraft(name: string): TimetableDraft {
 export function createDuplicateDraft(data: AppData, timetableId: string, name: string): TimetableDraft {
   const { periods, weekRotation, excludedDateRanges } = getTimetable(data, timetableId);
   return { name, periods, weekRotation, excludedDateRanges, sessions: listSessions(data, timetableId) };
+}
+
+/** The schema removes the identifiers and fixes the key order, so equal timetables give equal text. */
+export function serializeContent(data: AppData, { id, name, label }: Timetable): string {
+  return JSON.stringify([label, timetableDraftSchema.safeParse(createDuplicateDraft(data, id, name)).data]);
 }

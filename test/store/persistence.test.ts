@@ -2,6 +2,7 @@ import { createFakeAdapters } from '@test/fakes/adapters';
 import { buildData, buildSession, buildSessionDraft, NOW } from '@test/support/builders';
 import { launchStore } from '@test/support/launch-store';
 
+import { restoreBackup } from '@/domain/backup/restore';
 import { addSessions, deleteSession } from '@/domain/session-edits';
 import { encodeStorage } from '@/domain/storage-format';
 
@@ -20,6 +21,11 @@ async function addArtClass(store) {
   store.tryEdit((data) =>
     addSessions(data, data.settings.activeTimetableId, [buildSessionDraft({ subject: 'Art', weekday: 2 })]),
   );
+  await store.syncAll();
+}
+
+async function restoreStoredData(store) {
+  store.applyEdit((data) => restoreBackup(data, DATA, '2027-03-10'));
   await store.syncAll();
 }
 
@@ -114,6 +120,25 @@ describe('after a failed read', () => {
     await addArtClass(store);
 
     expect(await listSubjectsAfterRestart(adapters)).toEqual(['Math', 'Art']);
+  });
+
+  test('restoring a backup of the stored data adds no second copy', async () => {
+    const { store, adapters, getData } = await launchWithStorage({ isReadFailing: true });
+
+    adapters.storage.isReadFailing = false;
+    await restoreStoredData(store);
+
+    expect(getData()).toEqual(DATA);
+  });
+
+  test('restoring a backup keeps the stored wallpaper photo', async () => {
+    const entries = { wallpaper: JSON.stringify({ ...DATA.wallpaper, photoUri: 'photo.jpg' }) };
+    const { store, adapters, getData } = await launchWithStorage({ entries, isReadFailing: true });
+
+    adapters.storage.isReadFailing = false;
+    await restoreStoredData(store);
+
+    expect(getData().wallpaper.photoUri).toBe('photo.jpg');
   });
 
   test('another failed read fails the write of the first edit', async () => {

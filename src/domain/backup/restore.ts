@@ -4,10 +4,9 @@ import { createId } from '@/domain/id';
 import { MAX_TIMETABLE_COUNT } from '@/domain/limits';
 import { mergeData } from '@/domain/merge-data';
 import type { Result } from '@/domain/result';
-import type { Timetable } from '@/domain/schemas';
 import { createSession } from '@/domain/session-edits';
 import { updateSettings } from '@/domain/settings-edits';
-import { createDuplicateDraft, timetableDraftSchema } from '@/domain/timetable-draft';
+import { serializeContent } from '@/domain/timetable-draft';
 import { endExpiredVacations } from '@/domain/vacation';
 import { DEFAULT_WALLPAPER_CONFIG } from '@/domain/wallpaper/config';
 
@@ -19,11 +18,6 @@ type RecoveryError = 'alreadyPresent' | 'tooManyTimetables';
 export function restoreBackup(data: AppData, backupData: AppData, today: IsoDate): AppData {
   const wallpaper = { ...backupData.wallpaper, photoUri: data.wallpaper.photoUri };
   return endExpiredVacations(removeUnreachableRecords({ ...backupData, wallpaper }), today);
-}
-
-/** The schema removes the identifiers and fixes the key order, so equal timetables give equal text. */
-function serializeContent(data: AppData, { id, name, label }: Timetable): string {
-  return JSON.stringify([label, timetableDraftSchema.safeParse(createDuplicateDraft(data, id, name)).data]);
 }
 
 function assignNewIds(data: AppData): AppData {
