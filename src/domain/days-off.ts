@@ -33,7 +33,12 @@ export function listUpcomingDaysOff(schedule: Schedule, today: IsoDate): DateRan
     .sort((first, second) => (first.startDate < second.startDate ? -1 : 1));
 }
 
-function updateDaysOff(data: AppData, timetableId: string, update: (ranges: DateRange[]) => DateRange[]): AppData {
+/** Replaces the days off with the result of `update`, and keeps the entry of the current vacation. */
+export function updateDaysOff(
+  data: AppData,
+  timetableId: string,
+  update: (ranges: DateRange[]) => DateRange[],
+): AppData {
   // An undo can follow the deletion of the timetable.
   if (!data.timetables.some(({ id }) => id === timetableId)) return data;
   const schedule = buildSchedule(data, timetableId);

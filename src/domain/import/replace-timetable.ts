@@ -1,5 +1,6 @@
 import type { AppData } from '@/domain/app-data';
-import { getTimetable, getVacationRange, listSessions } from '@/domain/schedule';
+import { listDaysOff, updateDaysOff } from '@/domain/days-off';
+import { buildSchedule, listSessions } from '@/domain/schedule';
 import type { ClassSession } from '@/domain/schemas';
 import { createSession } from '@/domain/session-edits';
 import { updateSettings } from '@/domain/settings-edits';
@@ -19,21 +20,16 @@ export function replaceTimetable(data: AppData, timetableId: string, draft: Time
 export function undoReplacement(data: AppData, previousData: AppData, timetableId: string): AppData {
   if (!data.timetables.some(({ id }) => id === timetableId)) return data;
   const sessions = listSessions(previousData, timetableId);
-  return setTimetableContent(data, timetableId, { ...getTimetable(previousData, timetableId), sessions });
+  const schedule = buildSchedule(previousData, timetableId);
+  const content = { ...schedule.timetable, excludedDateRanges: listDaysOff(schedule), sessions };
+  return setTimetableContent(data, timetableId, content);
 }
 
 function setTimetableContent(data: AppData, timetableId: string, content: TimetableContent): AppData {
   const { name, periods, weekRotation } = content;
-  const vacation = data.vacations.find((entry) => entry.timetableId === timetableId && entry.enabled);
-  const excludedDateRanges = [...content.excludedDateRanges];
-  if (vacation) {
-    // An enabled vacation always has its own entry in `excludedDateRanges`.
-    const { startDate, endDate } = getVacationRange(vacation);
-    const hasEntry = excludedDateRanges.some((range) => range.startDate === startDate && range.endDate === endDate);
-    if (!hasEntry) excludedDateRanges.push({ startDate, endDate });
-  }
+  const editedData = updateTimetable(data, timetableId, { name, periods, weekRotation });
   return {
-    ...updateTimetable(data, timetableId, { name, periods, weekRotation, excludedDateRanges }),
+    ...updateDaysOff(editedData, timetableId, () => content.excludedDateRanges),
     sessions: [...data.sessions.filter((session) => session.timetableId !== timetableId), ...content.sessions],
   };
 }

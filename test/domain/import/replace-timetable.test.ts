@@ -4,6 +4,7 @@ import { buildDraft } from '@test/support/links';
 import { replaceTimetable, undoReplacement } from '@/domain/import/replace-timetable';
 import { updateSettings } from '@/domain/settings-edits';
 import { deleteTimetable } from '@/domain/timetable-edits';
+import { endVacation, setVacation } from '@/domain/vacation';
 
 const CHILD = buildTimetable({ id: 'child', kind: 'imported', label: 'Child' });
 const DATA = buildData({
@@ -44,4 +45,23 @@ test('an undo changes nothing after the timetable was deleted', () => {
   const { value } = deleteTimetable(REPLACED, 'child');
 
   expect(undoReplacement(value, DATA, 'child')).toBe(value);
+});
+
+describe('during a vacation', () => {
+  const TODAY = '2027-03-10';
+  const ON_VACATION = setVacation(DATA, 'child', TODAY, '2027-03-22');
+
+  test('days off of the draft with the same dates outlast the vacation', () => {
+    const excludedDateRanges = [{ startDate: TODAY, endDate: '2027-03-21' }];
+
+    const replaced = replaceTimetable(ON_VACATION, 'child', { ...DRAFT, excludedDateRanges });
+
+    expect(endVacation(replaced, 'child', TODAY).timetables[1].excludedDateRanges).toEqual(excludedDateRanges);
+  });
+
+  test('an undo does not restore the dates of a vacation that has since ended', () => {
+    const ended = endVacation(replaceTimetable(ON_VACATION, 'child', DRAFT), 'child', TODAY);
+
+    expect(undoReplacement(ended, ON_VACATION, 'child').timetables[1].excludedDateRanges).toEqual([]);
+  });
 });
