@@ -21,7 +21,15 @@ const timestampSchema = z.iso.datetime();
 
 /** The century bound keeps every loop over a date range short. */
 const dateSchema = z.iso.date().startsWith('20');
-export const nameSchema = z.string().trim().min(1).max(MAX_NAME_LENGTH);
+
+const SURROGATE_PATTERN = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\uD800-\uDFFF]/g;
+
+/** Text that widgets show. It has no unpaired surrogate, for which Swift's decoder would reject the whole snapshot. */
+const displayTextSchema = z
+  .string()
+  .overwrite((text) => text.trim().replace(SURROGATE_PATTERN, (_match, pair?: string) => pair ?? '\uFFFD'));
+
+export const nameSchema = displayTextSchema.min(1).max(MAX_NAME_LENGTH);
 
 export const timeRangeSchema = z.object({
   startMin: z
@@ -53,8 +61,8 @@ const weekRotationSchema = z.object({
 /** The fields of a class that do not depend on where it is stored. */
 export const sessionDraftSchema = timeRangeSchema
   .extend({
-    subject: z.string().trim().min(1).max(MAX_SUBJECT_LENGTH),
-    location: z.string().trim().max(MAX_LOCATION_LENGTH),
+    subject: displayTextSchema.min(1).max(MAX_SUBJECT_LENGTH),
+    location: displayTextSchema.max(MAX_LOCATION_LENGTH),
     teacher: z.string().trim().max(MAX_TEACHER_LENGTH),
     weekday: z.literal(WEEKDAYS),
     color: z.string().regex(/^#[0-9a-f]{6}$/i),
