@@ -45,12 +45,12 @@ test('acceptance check 10: a computer shows the classes of a link copied in the 
   await expect(page.getByText('Link copied').last()).toBeVisible();
   const link = await page.evaluate(() => navigator.clipboard.readText());
 
-  const computer = await browser.newPage({ viewport: { width: 1280, height: 800 }, hasTouch: false });
-  await computer.goto(link);
+  const desktopPage = await browser.newPage({ viewport: { width: 1280, height: 800 }, hasTouch: false });
+  await desktopPage.goto(link);
 
-  await expect(getBlocks(computer).first()).toBeVisible();
-  expect(await listBlockNames(computer)).toEqual(expectedNames);
-  await computer.close();
+  await expect(getBlocks(desktopPage).first()).toBeVisible();
+  expect(await listBlockNames(desktopPage)).toEqual(expectedNames);
+  await desktopPage.close();
 });
 
 test('ships under 100 kB of gzipped script', ({ builtViewer: { outputDirectory } }) => {
@@ -133,12 +133,19 @@ test('opens on the current A/B week and can show the other', async ({ page, buil
   await expect(getBlocks(page)).toHaveText([/^Math/]);
 });
 
-test('prints both A/B weeks in light colours', async ({ page, builtViewer }) => {
+test('prints both A/B weeks', async ({ page, builtViewer }) => {
+  await openViewer(page, builtViewer, ROTATION_PAYLOAD);
+
+  await page.emulateMedia({ media: 'print' });
+
+  await expect(getBlocks(page)).toHaveText([/^Math/, 'Art']);
+});
+
+test('prints in light colours in dark mode', async ({ page, builtViewer }) => {
   await openViewer(page, builtViewer, ROTATION_PAYLOAD);
 
   await page.emulateMedia({ media: 'print', colorScheme: 'dark' });
 
-  await expect(getBlocks(page)).toHaveText([/^Math/, 'Art']);
   await expect(page.locator('body')).toHaveCSS('background-color', 'rgb(255, 255, 255)');
 });
 
@@ -150,7 +157,7 @@ test('counts down the class in progress', async ({ page, builtViewer }) => {
   await expect(page.getByText('20 min left')).toBeVisible();
 });
 
-test('hands the same fragment to the app', async ({ page, builtViewer }) => {
+test('passes the same fragment to the app', async ({ page, builtViewer }) => {
   await openViewer(page, builtViewer);
 
   const expectedUrl = `weekglass://import#${encodeFragment(PAYLOAD)}`;

@@ -39,8 +39,8 @@ async function writePreviews({ server, openSample }, { directoryName, language, 
   const page = await openSample(SAMPLE_NAMES[language], { platform: 'android', locale: language, colorScheme });
   await openWidgetHelp(page, translations);
   for (const [kind, resourceName] of Object.entries(RESOURCE_NAMES)) {
-    const picture = page.locator(`[aria-label^="${translations.widgetHelp.catalog[kind].name}:"]`).last();
-    const widget = picture.locator('> * > *');
+    const previewImage = page.locator(`[aria-label^="${translations.widgetHelp.catalog[kind].name}:"]`).last();
+    const widget = previewImage.locator('> * > *');
     await widget.evaluate((element) => element.toggleAttribute('data-capture'));
     const path = `${RESOURCE_DIRECTORY}/${directoryName}/widget_${resourceName}_preview.png`;
     await widget.screenshot({ path, omitBackground: true, style: CAPTURE_STYLE });

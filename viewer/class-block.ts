@@ -9,7 +9,7 @@ import { describeSession, joinText } from '@/domain/session-text';
 import { showDialog } from './dialog';
 import { createColorBar, createElement, positionElement } from './dom';
 
-/** The inset of `.block-face` and the space beside its text, on both sides. */
+/** The inset of `.block-content` and the space beside its text, on both sides. */
 const TEXT_INSET = 7;
 const WIDE_COLUMN_WIDTH = 130;
 const WIDE_COLUMN_FONT_SCALE = 1.2;
@@ -45,13 +45,13 @@ function showClassDialog(session: SessionDraft, localizer: Localizer): void {
 
 /** A block opens its class's full text, which the block itself may have to truncate. */
 export function createClassBlock({ session, ...rect }: GridBlock, localizer: Localizer): ClassBlock {
-  const face = createElement('span', { class: 'block-face' });
-  face.style.background = session.color;
-  face.style.color = getBlockTextColor(session.color);
+  const blockContent = createElement('span', { class: 'block-content' });
+  blockContent.style.background = session.color;
+  blockContent.style.color = getBlockTextColor(session.color);
   const element = createElement(
     'button',
     { type: 'button', class: 'block', 'aria-label': describeSession(session, localizer) },
-    face,
+    blockContent,
   );
   element.addEventListener('click', () => showClassDialog(session, localizer));
 
@@ -62,7 +62,7 @@ export function createClassBlock({ session, ...rect }: GridBlock, localizer: Loc
       box,
       box.width >= WIDE_COLUMN_WIDTH ? WIDE_COLUMN_FONT_SCALE : 1,
     );
-    face.replaceChildren(createLines('b', subject), createLines('span', location));
+    blockContent.replaceChildren(createLines('b', subject), createLines('span', location));
   }
 
   return { session, element: positionElement(element, rect), fitText };

@@ -14,7 +14,7 @@ const MAX_WIDTH = 340;
 
 type DialogProps = PropsWithChildren<{ title: string; message: string; onDismiss: () => void }>;
 
-/** A question that is open while it is mounted. `children` are its buttons. */
+/** A modal dialog that is open while it is mounted. `children` are its buttons. */
 export function Dialog({ title, message, onDismiss, children }: DialogProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();

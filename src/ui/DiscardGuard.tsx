@@ -6,7 +6,7 @@ import { DiscardDialog } from './DiscardDialog';
 
 type DiscardGuardProps = {
   hasUnsavedChanges: boolean;
-  /** Replaces the standard question. */
+  /** Replaces the default `DiscardDialog`. */
   renderDialog?: (handlers: { onDiscard: () => void; onCancel: () => void }) => ReactElement;
 };
 

@@ -26,14 +26,14 @@ export function EmptyState({
   tone = 'accent',
   children,
 }: EmptyStateProps): ReactElement {
-  // With large text, a picture would push the message and the buttons out of view.
-  const showsPicture = !useIsLargeText();
+  // With large text, `illustration` or `icon` would push the message and the buttons out of view.
+  const showsImage = !useIsLargeText();
   useAnnouncement(tone === 'danger' ? title : null);
   return (
     <ScrollView nestedScrollEnabled contentContainerStyle={styles.content}>
-      {showsPicture && illustration}
-      {showsPicture && icon && <IconBadge icon={icon} tone={tone} size={72} />}
-      <Text role="heading" variant="heading" align="center" style={showsPicture && styles.title}>
+      {showsImage && illustration}
+      {showsImage && icon && <IconBadge icon={icon} tone={tone} size={72} />}
+      <Text role="heading" variant="heading" align="center" style={showsImage && styles.title}>
         {title}
       </Text>
       <Text color="textSecondary" align="center" style={styles.message}>

@@ -4,7 +4,7 @@ import { type LayoutChangeEvent, type ScrollView, TextInput, type View } from 'r
 /** Leaves space for a field's label above it and its error below it. */
 const FIELD_MARGIN = 24;
 
-type InputRevealer = {
+type ScrollViewBindings = {
   scrollViewRef: RefObject<ScrollView | null>;
   /** For the scroll view's only child. */
   contentRef: RefObject<View | null>;
@@ -15,7 +15,7 @@ type InputRevealer = {
  * Scrolls to the focused input when the keyboard resizes a scroll view. iOS does not do this for a multiline input, and
  * neither platform accounts for a footer that covers the last `footerHeight` points.
  */
-export function useRevealFocusedInput(footerHeight = 0): InputRevealer {
+export function useRevealFocusedInput(footerHeight = 0): ScrollViewBindings {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
 

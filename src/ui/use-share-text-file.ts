@@ -3,15 +3,15 @@ import { useRef, useState } from 'react';
 import { useAdapters } from '@/platform/adapters-context';
 import type { SharedFile } from '@/platform/share-sheet';
 
-type TextFileSharer = {
+type TextFileExport = {
   /** `buildText` runs after the busy state has been drawn. It returns null to share nothing. */
   shareFile: (file: SharedFile, buildText: () => string | null) => Promise<void>;
   status: 'idle' | 'busy' | 'failed';
 };
 
-export function useShareTextFile(): TextFileSharer {
+export function useShareTextFile(): TextFileExport {
   const { shareSheet } = useAdapters();
-  const [status, setStatus] = useState<TextFileSharer['status']>('idle');
+  const [status, setStatus] = useState<TextFileExport['status']>('idle');
   const isSharingRef = useRef(false);
 
   async function shareFile(file: SharedFile, buildText: () => string | null): Promise<void> {

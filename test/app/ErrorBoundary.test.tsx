@@ -8,7 +8,7 @@ jest.mock('@/features/share/SendScreen', () => ({
   },
 }));
 
-test('a screen that throws shows a message with a way back to the timetable', async () => {
+test('a screen that throws shows a message with a button that returns to the timetable', async () => {
   // React logs each error that a boundary catches.
   jest.spyOn(console, 'error').mockImplementation(() => {});
   await renderApp({ data: buildData({ sessions: [buildSession()] }) });

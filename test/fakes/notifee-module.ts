@@ -21,10 +21,10 @@ export function createFakeNotifeeModule(platform) {
 
   function getDueTime({ timestamp, repeatFrequency, alarmManager }) {
     if (isIos) return repeatFrequency === REPEAT_WEEKLY ? findNextWeekdayMatch(timestamp) : timestamp;
-    return alarmManager.type >= FIRST_EXACT_ALARM_TYPE && !fake.canScheduleExactAlarms ? null : timestamp;
+    return alarmManager.type >= FIRST_EXACT_ALARM_TYPE && !fakeModule.canScheduleExactAlarms ? null : timestamp;
   }
 
-  const fake = {
+  const fakeModule = {
     ANDROID_API_LEVEL: 34,
     triggers,
     permission: 'undetermined',
@@ -33,30 +33,30 @@ export function createFakeNotifeeModule(platform) {
     hasBlockedChannel: false,
 
     async getNotificationSettings() {
-      const permission = !isIos && fake.permission === 'undetermined' ? 'denied' : fake.permission;
+      const permission = !isIos && fakeModule.permission === 'undetermined' ? 'denied' : fakeModule.permission;
       return {
         authorizationStatus: AUTHORIZATION_STATUSES[permission],
-        android: { alarm: Number(fake.canScheduleExactAlarms) },
+        android: { alarm: Number(fakeModule.canScheduleExactAlarms) },
       };
     },
     requestPermission: jest.fn(() => {
-      fake.permission = fake.promptResult;
-      return fake.getNotificationSettings();
+      fakeModule.permission = fakeModule.promptResult;
+      return fakeModule.getNotificationSettings();
     }),
-    isChannelBlocked: async () => fake.hasBlockedChannel,
+    isChannelBlocked: async () => fakeModule.hasBlockedChannel,
     createChannel: async ({ id }) => void channelIds.add(id),
     openAlarmPermissionSettings: jest.fn(async () => {}),
     getTriggerNotificationIds: async () => [...triggers.keys()],
     cancelTriggerNotificationsWithIds: async (ids) => ids.forEach((id) => triggers.delete(id)),
-    cancelAllNotificationsWithIds: (ids) => fake.cancelTriggerNotificationsWithIds(ids),
+    cancelAllNotificationsWithIds: (ids) => fakeModule.cancelTriggerNotificationsWithIds(ids),
 
     createdCount: 0,
     maxPendingCount: 0,
     async createTriggerNotification(notification, trigger) {
       if (isIos && triggers.size >= IOS_PENDING_LIMIT) return;
       triggers.set(notification.id, { notification, trigger, dueAt: getDueTime(trigger) });
-      fake.createdCount++;
-      fake.maxPendingCount = Math.max(fake.maxPendingCount, triggers.size);
+      fakeModule.createdCount++;
+      fakeModule.maxPendingCount = Math.max(fakeModule.maxPendingCount, triggers.size);
     },
 
     findNextTrigger: () =>
@@ -65,10 +65,10 @@ export function createFakeNotifeeModule(platform) {
     fireTrigger(entry) {
       if (entry.trigger.repeatFrequency !== REPEAT_WEEKLY) triggers.delete(entry.notification.id);
       else entry.dueAt = isIos ? findNextWeekdayMatch(entry.trigger.timestamp) : entry.dueAt + WEEK_MS;
-      return fake.permission === 'granted' && (isIos || channelIds.has(entry.notification.android.channelId));
+      return fakeModule.permission === 'granted' && (isIos || channelIds.has(entry.notification.android.channelId));
     },
     /** A force stop on Android: the alarms are removed and their ids are still listed. */
     removeAlarms: () => triggers.forEach((entry) => (entry.dueAt = null)),
   };
-  return fake;
+  return fakeModule;
 }

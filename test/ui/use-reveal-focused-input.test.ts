@@ -8,11 +8,11 @@ const INPUT_AT_300_TO_400 = { measureLayout: (_, onSuccess) => onSuccess(0, 300,
 /** Returns the scroll offset that a layout of the viewport requests. */
 function layOutViewport({ height, footerHeight, input = INPUT_AT_300_TO_400 }) {
   jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue(input);
-  const revealer = renderHook(() => useRevealFocusedInput(footerHeight)).result.current;
+  const bindings = renderHook(() => useRevealFocusedInput(footerHeight)).result.current;
   const scrollTo = jest.fn();
-  revealer.scrollViewRef.current = { scrollTo };
-  revealer.contentRef.current = {};
-  revealer.handleViewportLayout({ nativeEvent: { layout: { height } } });
+  bindings.scrollViewRef.current = { scrollTo };
+  bindings.contentRef.current = {};
+  bindings.handleViewportLayout({ nativeEvent: { layout: { height } } });
   return scrollTo.mock.lastCall?.[0].y;
 }
 

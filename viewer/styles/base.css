@@ -1,4 +1,4 @@
-/* Each font is 1.5 MB, so `swap` shows the text in the system font until it has loaded. */
+/* The font files are large, so `swap` shows the text in the system font until they have loaded. */
 @font-face {
   font-family: Pretendard;
   font-weight: 500;

@@ -86,7 +86,7 @@
   outline-offset: 0;
 }
 
-.block-face {
+.block-content {
   position: absolute;
   inset: 2px 1px 1px 2px;
   display: flex;
@@ -110,7 +110,7 @@
     z-index: 1;
   }
 
-  .block.current .block-face {
+  .block.current .block-content {
     box-shadow:
       0 0 0 2px var(--text),
       inset 0 0 0 1px var(--background);

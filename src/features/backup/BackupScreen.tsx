@@ -27,8 +27,8 @@ export function BackupScreen({ route }: ScreenProps<'Backup'>): ReactElement {
   const { t } = useTranslation();
   const localizer = useLocalizer();
   const data = useAppState((state) => state.data);
-  const sharer = useShareBackup();
-  const picker = useBackupPicker(route.params?.text);
+  const backupExport = useShareBackup();
+  const backupPicker = useBackupPicker(route.params?.text);
   const recovery = useRecoveryCopies();
   const [openCopy, setOpenCopy] = useState<RecoveryCopy | null>(null);
   const isRestorePrimary = isDataEmpty(data);
@@ -40,16 +40,16 @@ export function BackupScreen({ route }: ScreenProps<'Backup'>): ReactElement {
           <ActionCard
             icon={Share}
             title={t('backup.create.title')}
-            detail={sharer.isAvailable ? describeContents(data, localizer) : null}
+            detail={backupExport.isAvailable ? describeContents(data, localizer) : null}
             message={t('backup.create.message')}
-            errorMessage={sharer.errorMessage}
+            errorMessage={backupExport.errorMessage}
           >
             <Button
               variant={isRestorePrimary ? 'secondary' : 'primary'}
               label={t('backup.create.action')}
-              isDisabled={!sharer.isAvailable}
-              isBusy={sharer.isBusy}
-              onPress={sharer.shareBackup}
+              isDisabled={!backupExport.isAvailable}
+              isBusy={backupExport.isBusy}
+              onPress={backupExport.shareBackup}
             />
           </ActionCard>
           <ActionCard
@@ -61,19 +61,23 @@ export function BackupScreen({ route }: ScreenProps<'Backup'>): ReactElement {
             <Button
               variant={isRestorePrimary ? 'primary' : 'secondary'}
               label={t('backup.restore.action')}
-              isBusy={picker.isBusy}
-              onPress={picker.pickBackup}
+              isBusy={backupPicker.isBusy}
+              onPress={backupPicker.pickBackup}
             />
           </ActionCard>
           <RecoveryList copies={recovery.copies} onRetry={recovery.loadCopies} onOpenCopy={setOpenCopy} />
         </ScreenBody>
       </Screen>
-      {picker.backup && <RestoreSheet backup={picker.backup} onClose={picker.clearResult} />}
+      {backupPicker.backup && <RestoreSheet backup={backupPicker.backup} onClose={backupPicker.clearResult} />}
       {openCopy && <RecoverySheet copy={openCopy} onDelete={recovery.deleteCopy} onClose={() => setOpenCopy(null)} />}
-      {picker.errorMessage !== null && (
-        <Dialog title={t('backup.restore.failed')} message={picker.errorMessage} onDismiss={picker.clearResult}>
-          <Button label={t('backup.restore.chooseAnother')} onPress={picker.pickBackup} />
-          <Button variant="text" label={t('common.cancel')} onPress={picker.clearResult} />
+      {backupPicker.errorMessage !== null && (
+        <Dialog
+          title={t('backup.restore.failed')}
+          message={backupPicker.errorMessage}
+          onDismiss={backupPicker.clearResult}
+        >
+          <Button label={t('backup.restore.chooseAnother')} onPress={backupPicker.pickBackup} />
+          <Button variant="text" label={t('common.cancel')} onPress={backupPicker.clearResult} />
         </Dialog>
       )}
     </>

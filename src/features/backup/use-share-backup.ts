@@ -8,7 +8,7 @@ import { useAppState, useToday } from '@/store/hooks';
 import { useLocalizer } from '@/ui/use-localizer';
 import { useShareTextFile } from '@/ui/use-share-text-file';
 
-type BackupSharer = {
+type BackupExport = {
   shareBackup: () => Promise<void>;
   /** False while storage is unreadable, when the file would hold only the empty placeholder. */
   isAvailable: boolean;
@@ -16,7 +16,7 @@ type BackupSharer = {
   errorMessage: string | null;
 };
 
-export function useShareBackup(): BackupSharer {
+export function useShareBackup(): BackupExport {
   const localizer = useLocalizer();
   const { clock } = useAdapters();
   const { shareFile, status } = useShareTextFile();

@@ -7,7 +7,7 @@ import { RADII } from '@/ui/theme/tokens';
 import { useColors } from '@/ui/theme/use-colors';
 import { useLocalizer } from '@/ui/use-localizer';
 
-/** A picture of the layout that the import expects. */
+/** An example of the layout that the import expects. */
 export function GridExample(): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();

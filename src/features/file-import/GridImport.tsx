@@ -33,7 +33,7 @@ function GridFailure({ error }: { error: GridError }): ReactElement {
   );
 }
 
-/** Hands a grid whose rows all have times to the import preview. */
+/** Passes a grid whose rows all have times to the import preview. */
 function GridResult({ grid, fileName }: { grid: ParsedGrid; fileName: string | null }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();

@@ -6,7 +6,7 @@ type Listeners<Value> = {
   onError: () => void;
 };
 
-/** Shorter than a frame, so that a tap waits for at most one frame. */
+/** Shorter than a frame, so that a slice does not delay touch handling. */
 const SLICE_DURATION_MS = 12;
 
 /** Runs `steps` in timer callbacks, and returns a function that cancels the remaining steps. */

@@ -8,7 +8,7 @@ import { useAppNavigation } from '@/navigation/routes';
 import { useAppState, useAppStore } from '@/store/hooks';
 import { Banner } from '@/ui/Banner';
 
-/** Offers to update the lock screen. After a dismissal it stays away until another wallpaper has been saved. */
+/** Offers to update the lock screen. After a dismissal it is hidden until another wallpaper has been saved. */
 export function WallpaperBanner({ schedule }: { schedule: Schedule }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();

@@ -9,7 +9,7 @@ import { useAppStore } from '@/store/hooks';
 import { useShowToast } from '@/ui/toast/ToastProvider';
 import { useLatestCallback } from '@/ui/use-latest-callback';
 
-/** Opens the URLs that the system hands to the app. It must be mounted inside the Home route. */
+/** Opens the URLs that the system passes to the app. It must be mounted inside the Home route. */
 export function IncomingLinkHandler(): null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();

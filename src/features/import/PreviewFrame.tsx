@@ -40,12 +40,12 @@ export function PreviewFrame({
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [labelText, setLabelText] = useState('');
   const label = nameSchema.safeParse(labelText).data ?? null;
-  const saver = useSaveDraft(draft, label);
+  const draftSaver = useSaveDraft(draft, label);
 
   function saveDraft(kind: Timetable['kind']): void {
     Keyboard.dismiss();
     setIsSheetOpen(false);
-    if (validateDraft()) saver.requestSave(kind);
+    if (validateDraft()) draftSaver.requestSave(kind);
   }
 
   const controls = (
@@ -66,19 +66,19 @@ export function PreviewFrame({
           {controls}
         </Sheet>
       )}
-      {saver.dialogName === 'moveReminders' && (
-        <MoveRemindersDialog onSave={saver.saveAsOwn} onDismiss={saver.closeDialog} />
+      {draftSaver.dialogName === 'moveReminders' && (
+        <MoveRemindersDialog onSave={draftSaver.saveAsOwn} onDismiss={draftSaver.closeDialog} />
       )}
-      {saver.dialogName === 'sameName' && (
+      {draftSaver.dialogName === 'sameName' && (
         <SameNameDialog
           name={draft.name}
           label={label}
-          onReplace={saver.saveAsReplacement}
-          onKeepBoth={saver.saveAsImported}
-          onDismiss={saver.closeDialog}
+          onReplace={draftSaver.saveAsReplacement}
+          onKeepBoth={draftSaver.saveAsImported}
+          onDismiss={draftSaver.closeDialog}
         />
       )}
-      <DiscardGuard hasUnsavedChanges={!saver.isSaved && (isDraftEdited || label !== null)} />
+      <DiscardGuard hasUnsavedChanges={!draftSaver.isSaved && (isDraftEdited || label !== null)} />
     </>
   );
 }

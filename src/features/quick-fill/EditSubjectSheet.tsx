@@ -17,11 +17,11 @@ export function EditSubjectSheet({ preset, onSave, onClose }: EditSubjectSheetPr
   const [subject, setSubject] = useState(preset.subject);
   const [location, setLocation] = useState(preset.location);
   const [color, setColor] = useState(preset.color);
-  const edited = { ...preset, subject: subject.trim(), location: location.trim(), color };
+  const editedPreset = { ...preset, subject: subject.trim(), location: location.trim(), color };
 
   function saveSubject(): void {
-    if (edited.subject === '') return;
-    onSave({ original: preset, edited });
+    if (editedPreset.subject === '') return;
+    onSave({ original: preset, edited: editedPreset });
     sheetRef.current?.close();
   }
 
@@ -30,13 +30,13 @@ export function EditSubjectSheet({ preset, onSave, onClose }: EditSubjectSheetPr
       ref={sheetRef}
       title={t('quickFill.edit.title')}
       footer={<Button label={t('common.save')} onPress={saveSubject} />}
-      hasUnsavedChanges={Object.keys(getSubjectChanges(preset, edited)).length > 0}
+      hasUnsavedChanges={Object.keys(getSubjectChanges(preset, editedPreset)).length > 0}
       onClose={onClose}
     >
       <SubjectField
         value={subject}
         onChangeText={setSubject}
-        error={edited.subject === '' ? t('errors.subjectRequired') : null}
+        error={editedPreset.subject === '' ? t('errors.subjectRequired') : null}
       />
       <LocationField value={location} onChangeText={setLocation} onSubmitEditing={saveSubject} />
       <Text aria-hidden variant="caption" color="textSecondary">

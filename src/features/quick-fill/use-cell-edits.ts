@@ -83,9 +83,10 @@ export function useCellEdits(timetableId: string, presets: SubjectPreset[]): Cel
 
   /** The history is edited too, so that an undo does not restore a subject's previous name, room or colour. */
   function editSessions(edit: PresetEdit): void {
-    const editAll = (sessions: ClassSession[]): ClassSession[] => sessions.map((item) => applyPresetEdit(item, edit));
+    const applyEditToSessions = (sessions: ClassSession[]): ClassSession[] =>
+      sessions.map((item) => applyPresetEdit(item, edit));
     applyEdit((data) => savePresetEdit(data, timetableId, edit));
-    setHistory(history.map((change) => ({ ...change, removed: editAll(change.removed) })));
+    setHistory(history.map((change) => ({ ...change, removed: applyEditToSessions(change.removed) })));
   }
 
   return {

@@ -31,14 +31,16 @@ export function useSubjectPresets(sessions: SessionDraft[]): SubjectPresets {
   }
 
   function editPreset(edit: PresetEdit): void {
-    const editAll = (items: SubjectPreset[]): SubjectPreset[] =>
+    const applyEditToPresets = (items: SubjectPreset[]): SubjectPreset[] =>
       listPresets(items.map((item) => applyPresetEdit(item, edit)));
-    setPresets(editAll);
-    setAddedPresets(editAll);
+    setPresets(applyEditToPresets);
+    setAddedPresets(applyEditToPresets);
     selectPreset(edit.edited);
   }
 
   const usedPresets = listPresets(sessions);
-  const unusedPresets = addedPresets.filter((preset) => !usedPresets.some((used) => isSamePreset(used, preset)));
+  const unusedPresets = addedPresets.filter(
+    (preset) => !usedPresets.some((usedPreset) => isSamePreset(usedPreset, preset)),
+  );
   return { presets, unusedPresets, selectedPreset, selectPreset, addPreset, editPreset };
 }

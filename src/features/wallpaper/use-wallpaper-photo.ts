@@ -25,15 +25,15 @@ export function useWallpaperPhoto(
   const { photoPicker } = useAdapters();
   const showToast = useShowToast();
   const isPickerOpenRef = useRef(false);
-  const [resolved, setResolved] = useState<{ photoUri: string; source: string | null } | null>(null);
+  const [resolvedPhoto, setResolvedPhoto] = useState<{ photoUri: string; source: string | null } | null>(null);
 
   useEffect(() => {
-    if (photoUri === null) return setResolved(null);
+    if (photoUri === null) return setResolvedPhoto(null);
     let isCurrent = true;
     void photoPicker
       .resolvePhoto(photoUri)
       .catch(() => null)
-      .then((source) => isCurrent && setResolved({ photoUri, source }));
+      .then((source) => isCurrent && setResolvedPhoto({ photoUri, source }));
     return () => void (isCurrent = false);
   }, [photoPicker, photoUri]);
 
@@ -57,11 +57,11 @@ export function useWallpaperPhoto(
   }
 
   const labels = { title: t('wallpaper.photo.cropTitle'), confirm: t('common.done'), cancel: t('common.cancel') };
-  const isLoading = photoUri !== null && resolved?.photoUri !== photoUri;
+  const isLoading = photoUri !== null && resolvedPhoto?.photoUri !== photoUri;
   return {
-    source: resolved?.source ?? null,
+    source: resolvedPhoto?.source ?? null,
     isLoading,
-    isMissing: !isLoading && resolved?.source === null,
+    isMissing: !isLoading && resolvedPhoto?.source === null,
     pickPhoto: () => requestPhoto(() => photoPicker.pickPhoto({ pixelSize, labels })),
     recropPhoto: () => photoUri && requestPhoto(() => photoPicker.recropPhoto(photoUri, { pixelSize, labels })),
     removePhoto: () => storePhoto(null),

@@ -15,7 +15,7 @@ import { SCENE_SIZE } from './previews/appearance';
 import { IosLockScene } from './previews/IosLockScene';
 import type { PreviewProps } from './previews/preview-props';
 import { AndroidLockScene, HomeScene, StandByScene } from './previews/Scenes';
-import { ScaledPicture } from './ScaledPicture';
+import { ScaledPreview } from './ScaledPreview';
 
 const GUIDES = [
   { key: 'iosHome', platform: 'ios', placement: 'home', Scene: HomeScene },
@@ -27,7 +27,7 @@ const GUIDES = [
 
 const STEP_KEYS = ['step1', 'step2', 'step3'] as const;
 
-/** The steps for each place that takes widgets on this device, under a picture of the result. */
+/** The steps for each widget placement that this device supports, below a preview of the result. */
 export function PlacementGuide({ preview }: Partial<PreviewProps>): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
@@ -58,9 +58,9 @@ export function PlacementGuide({ preview }: Partial<PreviewProps>): ReactElement
           onChange={setGuideIndex}
         />
       )}
-      <ScaledPicture size={SCENE_SIZE} accessibleName={preview?.entry.spokenText ?? t('widgetHelp.previewLabel')}>
+      <ScaledPreview size={SCENE_SIZE} accessibleName={preview?.entry.spokenText ?? t('widgetHelp.previewLabel')}>
         {preview && <Scene preview={preview} />}
-      </ScaledPicture>
+      </ScaledPreview>
       <View style={styles.steps}>
         {STEP_KEYS.map((stepKey, index) => (
           <View key={stepKey} accessible style={styles.step}>

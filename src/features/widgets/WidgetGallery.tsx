@@ -10,7 +10,7 @@ import { WIDGET_SIZES } from './previews/appearance';
 import { getSpokenText, WIDGET_KINDS, WIDGETS } from './previews/catalog';
 import type { PreviewProps } from './previews/preview-props';
 import { Widget } from './previews/Widget';
-import { ScaledPicture } from './ScaledPicture';
+import { ScaledPreview } from './ScaledPreview';
 
 export function WidgetGallery({ preview }: PreviewProps): ReactElement {
   const { t } = useTranslation();
@@ -34,9 +34,9 @@ export function WidgetGallery({ preview }: PreviewProps): ReactElement {
         return (
           <View key={kind} style={[styles.card, isRow && styles.row, { backgroundColor: colors.surface }]}>
             <View style={isRow && styles.rowPicture}>
-              <ScaledPicture size={size} accessibleName={`${name}: ${getSpokenText(kind, preview)}`}>
+              <ScaledPreview size={size} accessibleName={`${name}: ${getSpokenText(kind, preview)}`}>
                 <Widget kind={kind} preview={preview} />
-              </ScaledPicture>
+              </ScaledPreview>
             </View>
             <View style={[styles.caption, isRow && styles.rowCaption]}>
               <Text variant="bodyBold">{name}</Text>

@@ -1,4 +1,4 @@
 // Hermes has no Intl.PluralRules, without which i18next applies English plural forms to Korean.
 import 'intl-pluralrules';
-// Hermes has no TextDecoder, which pako needs to inflate to text.
+// Hermes has no TextDecoder, which `decodeShareLink` needs to read the inflated payload.
 import 'fast-text-encoding';

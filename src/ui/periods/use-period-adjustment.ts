@@ -16,7 +16,7 @@ type PeriodAdjustment = {
   setValues: (changes: Partial<Adjustment>) => void;
 };
 
-/** Applies each change to the periods as they were on mount, so that a pushed period returns when there is room. */
+/** Applies each change to the periods as they were on mount, so that reverting it also restores the shifted periods. */
 export function usePeriodAdjustment(
   setup: PeriodSetup,
   index: number,

@@ -4,7 +4,7 @@ import Svg from 'react-native-svg';
 
 import type { Size } from '@/domain/layout/fit-text';
 
-/** One SVG that fills its parent. A phone redraws a whole SVG on any change, so parts that change apart are layers. */
+/** One SVG that fills its parent. A phone redraws a whole SVG on any change, so each independent part is a layer. */
 export function SceneLayer({ size, children }: PropsWithChildren<{ size: Size }>): ReactElement {
   // `Svg` truncates a numeric width and height to whole points, which would leave a gap at fractional pixel ratios.
   return (

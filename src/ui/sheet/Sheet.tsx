@@ -18,7 +18,7 @@ import { useBackPress } from './use-back-press';
 const ANIMATION_CONFIG = { duration: 220, easing: Easing.out(Easing.cubic) };
 const TOP_GAP = 12;
 
-/** `close` slides the sheet out without a question, then calls `onClose`. */
+/** `close` slides the sheet out without confirmation, then calls `onClose`. */
 export type SheetRef = { close: () => void };
 
 type SheetProps = SheetContentProps & {

@@ -24,7 +24,7 @@ const TYPICAL_WORD_WIDTH = 42;
 
 type ClassBlockProps<Session> = GridBlock<Session> & { isCancelled: boolean; onPress?: (session: Session) => void };
 
-/** Stops growing once a typical word fills the column, so that short subjects do not dwarf the others. */
+/** Stops growing once a typical word fills the column, so that short subjects stay close to the others in font size. */
 function getBlockFontScale(userFontScale: number, textWidth: number): number {
   const fontScale = userFontScale * (textWidth >= WIDE_COLUMN_WIDTH ? WIDE_COLUMN_FONT_SCALE : 1);
   return Math.min(fontScale, Math.max(1, textWidth / TYPICAL_WORD_WIDTH));

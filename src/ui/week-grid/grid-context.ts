@@ -13,7 +13,7 @@ export function useGridSize(): Size {
   return size;
 }
 
-/** Positions a view at `rect` within a layer. */
+/** Returns the style that positions a view at a `GridRect` within a layer. */
 export function getRectStyle({ left, top, width, height }: GridRect): ViewStyle {
   return {
     position: 'absolute',

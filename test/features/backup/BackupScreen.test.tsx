@@ -114,7 +114,7 @@ describe('recovery copy', () => {
     expect(shareSheet.shareTextFile).toHaveBeenCalledWith(expect.objectContaining({ text: '{"sess' }));
   });
 
-  test('is deleted only after a question', async () => {
+  test('is deleted only after confirmation', async () => {
     const { storage } = await openRecoveryCopy();
     await pressControl('Delete');
     expect(storage.entries[RECOVERY_KEY]).toBeDefined();

@@ -49,7 +49,7 @@ test('requires a name', async () => {
   expect(screen.getByText('Enter a name.')).toBeOnTheScreen();
 });
 
-test('omits an unticked class', async () => {
+test('omits a deselected class', async () => {
   const { getData } = await openPreview();
 
   await pressControl(/^Classes/, 'radio');
@@ -59,7 +59,7 @@ test('omits an unticked class', async () => {
   expect(getData().sessions).toMatchObject([{ subject: 'Art' }]);
 });
 
-test('requires one ticked class', async () => {
+test('requires one selected class', async () => {
   await openPreview();
 
   await pressControl(/^Classes/, 'radio');
@@ -70,7 +70,7 @@ test('requires one ticked class', async () => {
   expect(screen.getByText('Tick at least one class.')).toBeOnTheScreen();
 });
 
-test('refuses to save more than 300 ticked classes', async () => {
+test('refuses to save more than 300 selected classes', async () => {
   const sessions = Array.from({ length: 300 }, (_, index) =>
     buildSessionDraft({ weekday: 2 + (index % 2), startMin: Math.floor(index / 2) * 5, durationMin: 5 }),
   );

@@ -59,12 +59,19 @@ describe('scanning', () => {
     await pressControl(/^Scan a QR code/);
   }
 
-  test('previews a scanned link and releases the camera', async () => {
+  test('previews a scanned link', async () => {
     await openScanner();
 
     await act(async () => adapters.qrScanner.viewfinder.onScan(buildLink()));
 
     expect(screen.getByText(PREVIEW_SUMMARY)).toBeOnTheScreen();
+  });
+
+  test('releases the camera after a scanned link', async () => {
+    await openScanner();
+
+    await act(async () => adapters.qrScanner.viewfinder.onScan(buildLink()));
+
     expect(adapters.qrScanner.viewfinder).toBeNull();
   });
 

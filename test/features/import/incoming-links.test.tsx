@@ -64,7 +64,7 @@ describe('a shared link', () => {
     expect(getData().settings.remindTimetableIds).toEqual([getData().timetables[index].id]);
   });
 
-  test('takes the reminders without a question when there is no own class', async () => {
+  test('takes the reminders without a dialog when there is no own class', async () => {
     const { getData } = await openLink(ART_LINK, buildData());
 
     await pressControl('Use as my own');

@@ -6,9 +6,9 @@ import { act, screen } from '@testing-library/react-native';
 
 import { setVacation } from '@/domain/vacation';
 
-const SCHOOL = buildData({ sessions: buildSchoolWeek() });
+const SCHOOL_DATA = buildData({ sessions: buildSchoolWeek() });
 
-async function renderHome({ data = SCHOOL, ...schedulerFields } = {}) {
+async function renderHome({ data = SCHOOL_DATA, ...schedulerFields } = {}) {
   const adapters = createFakeAdapters();
   Object.assign(adapters.scheduler, schedulerFields);
   await renderApp({ data, adapters });
@@ -50,7 +50,7 @@ test('limits reminders to the first class of each day', async () => {
 });
 
 test('shows the date that a finite plan reaches', async () => {
-  await openSettings({ data: setVacation(SCHOOL, TIMETABLE_ID, '2027-03-10', '2027-04-05') });
+  await openSettings({ data: setVacation(SCHOOL_DATA, TIMETABLE_ID, '2027-03-10', '2027-04-05') });
 
   expect(screen.getByText(/^Scheduled until Thu 15 April/)).toBeOnTheScreen();
 });
@@ -66,10 +66,15 @@ test('retries after a failure of the scheduler', async () => {
   expect(screen.getByText('On')).toBeOnTheScreen();
 });
 
-test('shows the version and the terms of a licence on the privacy screen', async () => {
+test('shows the version on the privacy screen', async () => {
   await openSettings();
   await pressControl(/^Privacy and licences/);
   expect(screen.getByText('Weekglass 1.2.3')).toBeOnTheScreen();
+});
+
+test('opens the terms of a licence from the privacy screen', async () => {
+  await openSettings();
+  await pressControl(/^Privacy and licences/);
 
   await pressControl(/^Pretendard/);
 
@@ -109,7 +114,7 @@ describe('permissions', () => {
 });
 
 describe('offer on home for an imported timetable', () => {
-  const OFFER = 'Get class reminders?';
+  const OFFER_TEXT = 'Get class reminders?';
   const data = buildData({
     timetables: [buildTimetable({ kind: 'imported', label: 'Child' })],
     sessions: [buildSession()],
@@ -127,13 +132,13 @@ describe('offer on home for an imported timetable', () => {
 
   test('stays dismissed after a restart', async () => {
     const adapters = await renderHome({ data });
-    expect(screen.getByText(OFFER)).toBeOnTheScreen();
+    expect(screen.getByText(OFFER_TEXT)).toBeOnTheScreen();
 
     await pressControl('Dismiss');
     screen.unmount();
     await renderApp({ adapters });
 
-    expect(screen.queryByText(OFFER)).toBeNull();
+    expect(screen.queryByText(OFFER_TEXT)).toBeNull();
   });
 
   test('does not return after the reminders are turned off in Settings', async () => {
@@ -143,6 +148,6 @@ describe('offer on home for an imported timetable', () => {
     await pressControl(/^Child/, 'switch');
     await pressControl('Back');
 
-    expect(screen.queryByText(OFFER)).toBeNull();
+    expect(screen.queryByText(OFFER_TEXT)).toBeNull();
   });
 });

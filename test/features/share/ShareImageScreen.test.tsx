@@ -31,12 +31,19 @@ test('confirms a save', async () => {
   expect(screen.getByText('Saved to Photos')).toBeOnTheScreen();
 });
 
-test('shares a PNG and deletes the temporary file', async () => {
+test('shares a PNG', async () => {
   const { adapters } = await openImage();
 
   await exportScene('Share');
 
   expect(adapters.shareSheet.shareFile).toHaveBeenCalledWith(expect.objectContaining({ mimeType: 'image/png' }));
+});
+
+test('deletes the temporary file after a share', async () => {
+  const { adapters } = await openImage();
+
+  await exportScene('Share');
+
   expect(adapters.imageExporter.temporaryUris.size).toBe(0);
 });
 

@@ -46,12 +46,19 @@ describe('saving', () => {
     expect([...listSceneTexts(getCaptureView()), 'Wednesday 10 March', '11:32']).toEqual(previewTexts);
   });
 
-  test('shows progress, and a double tap saves once', async () => {
+  test('marks the button as busy during a save', async () => {
+    await openBuilder();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Save to Photos' }));
+
+    expect(screen.getByRole('button', { name: 'Saving…' })).toBeBusy();
+  });
+
+  test('saves once after a double tap', async () => {
     const { adapters } = await openBuilder();
     const button = screen.getByRole('button', { name: 'Save to Photos' });
 
     act(() => [button, button].forEach((target) => fireEvent.press(target)));
-    expect(screen.getByRole('button', { name: 'Saving…' })).toBeBusy();
     await layOutCaptureView();
 
     expect(adapters.photoLibrary.saveImage.mock.calls).toEqual([['file:///cache/1179x2556.png']]);
@@ -89,13 +96,21 @@ describe('saving', () => {
     expect(adapters.deviceInfo.openAppSettings).toHaveBeenCalled();
   });
 
-  test('reports a failed save and deletes its temporary file', async () => {
+  test('reports a failed save', async () => {
     const { adapters } = await openBuilder();
     adapters.photoLibrary.saveImage.mockRejectedValue(new Error('disk full'));
 
     await exportScene();
 
     expect(screen.getByText(/^Couldn't save image/)).toBeOnTheScreen();
+  });
+
+  test('deletes the temporary file of a failed save', async () => {
+    const { adapters } = await openBuilder();
+    adapters.photoLibrary.saveImage.mockRejectedValue(new Error('disk full'));
+
+    await exportScene();
+
     expect(adapters.imageExporter.temporaryUris.size).toBe(0);
   });
 });

@@ -13,7 +13,7 @@ function createExporter(platform) {
   return createImageExporter();
 }
 
-async function captureOn(platform, changes = {}) {
+async function captureImageOn(platform, changes = {}) {
   const request = {
     view: {},
     pixelSize: { width: 1179, height: 2556 },
@@ -34,30 +34,30 @@ beforeEach(() => {
 });
 
 test.each(['ios', 'android'])('returns a file URI on %s', async (platform) => {
-  expect(await captureOn(platform)).toBe('file:///cache/1.png');
+  expect(await captureImageOn(platform)).toBe('file:///cache/1.png');
 });
 
 test.each([
   ['ios', { format: 'png', width: 393, height: 852, useRenderInContext: true }],
   ['android', { format: 'png', width: 1179, height: 2556 }],
 ])('passes the size in the unit of %s', async (platform, expectedOptions) => {
-  await captureOn(platform);
+  await captureImageOn(platform);
 
   expect(captureRef.mock.lastCall[1]).toEqual(expectedOptions);
 });
 
 test('uses the iOS method that scales for a half-size view', async () => {
-  await captureOn('ios', { needsUpscaling: true });
+  await captureImageOn('ios', { needsUpscaling: true });
 
   expect(captureRef.mock.lastCall[1]).toMatchObject({ width: 393, useRenderInContext: false });
 });
 
 test('rejects on iOS when the photo does not load', async () => {
-  await expect(captureOn('ios', { imagesLoaded: PENDING_PROMISE })).rejects.toThrow('imagesLoaded');
+  await expect(captureImageOn('ios', { imagesLoaded: PENDING_PROMISE })).rejects.toThrow('imagesLoaded');
 });
 
 test('captures on Android when a cached photo fires no load event', async () => {
-  expect(await captureOn('android', { imagesLoaded: PENDING_PROMISE })).toBe('file:///cache/1.png');
+  expect(await captureImageOn('android', { imagesLoaded: PENDING_PROMISE })).toBe('file:///cache/1.png');
 });
 
 test('gives iOS the blur in points of the view', () => {

@@ -8,14 +8,14 @@ import type { Theme } from '@/domain/wallpaper/themes';
 import type { WallpaperLayout } from '@/domain/wallpaper/wallpaper-layout';
 
 /** Pairs of an offset along the card's diagonal and an opacity. */
-type Stops = [number, number][];
+type GradientStops = [number, number][];
 
-const BORDER_STOPS: Stops = [
+const BORDER_STOPS: GradientStops = [
   [0, 0.75],
   [0.45, 0.14],
   [1, 0.42],
 ];
-const REFLECTION_STOPS: Stops = [
+const REFLECTION_STOPS: GradientStops = [
   [0, 0.3],
   [0.34, 1],
   [0.345, 0],
@@ -24,7 +24,7 @@ const REFLECTION_STOPS: Stops = [
   [1, 0],
 ];
 
-function DiagonalGradient({ id, stops }: { id: string; stops: Stops }): ReactElement {
+function DiagonalGradient({ id, stops }: { id: string; stops: GradientStops }): ReactElement {
   return (
     <LinearGradient id={id} x1="0%" y1="0%" x2="100%" y2="100%">
       {stops.map(([offset, opacity]) => (
@@ -49,7 +49,10 @@ type GlassCardProps = { layout: WallpaperLayout; theme: Theme; glass: Glass; det
 export function GlassCard({ layout: { card, grid }, theme, glass, detail }: GlassCardProps): ReactElement {
   const id = useId();
   const { tintColor, tintOpacity, scrimOpacity, reflectionOpacity } = glass;
-  const reflectionStops: Stops = REFLECTION_STOPS.map(([offset, opacity]) => [offset, opacity * reflectionOpacity]);
+  const reflectionStops: GradientStops = REFLECTION_STOPS.map(([offset, opacity]) => [
+    offset,
+    opacity * reflectionOpacity,
+  ]);
   return (
     <>
       <Defs>

@@ -4,7 +4,7 @@ import { Path } from 'react-native-svg';
 import { measureText } from '@/domain/layout/measure-text';
 import type { TextLinesProps } from '@/ui/scene/TextLines';
 
-/** Draws each line as a bar. Phones build a path for every glyph, which text at thumbnail size is too small to repay. */
+/** Draws each line as a bar. Phones build a path for every glyph, and text is illegible at thumbnail size anyway. */
 export function TextBars({ lines, color }: TextLinesProps): ReactElement | null {
   if (lines.length === 0) return null;
   const bars = lines.map(({ text, x, y, fontSize, weight }) => {

@@ -7,7 +7,7 @@ import type { ColorToken } from '@/ui/theme/tokens';
 
 type WidgetTextProps = TextProps & { size?: number; isBold?: boolean; color?: ColorToken };
 
-/** Text in a widget preview. A preview is a picture, so it ignores the user's text size. */
+/** Text in a widget preview. A preview has a fixed layout, so it ignores the user's text size. */
 export function WidgetText({ size = 12, isBold = false, color, style, ...props }: WidgetTextProps): ReactElement {
   return (
     <Text

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import type { Size } from '@/domain/layout/fit-text';
 import { useLayoutSize } from '@/ui/use-layout-size';
 
-type ScaledPictureProps = PropsWithChildren<{ size: Size; accessibleName: string }>;
+type ScaledPreviewProps = PropsWithChildren<{ size: Size; accessibleName: string }>;
 
 /** Lays out `children` at `size`, scales them to the available width, and presents them as one image. */
-export function ScaledPicture({ size, accessibleName, children }: ScaledPictureProps): ReactElement {
+export function ScaledPreview({ size, accessibleName, children }: ScaledPreviewProps): ReactElement {
   const [layoutSize, handleLayout] = useLayoutSize();
   const scale = (layoutSize?.width ?? size.width) / size.width;
   return (
