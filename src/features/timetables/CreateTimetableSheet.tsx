@@ -1,10 +1,11 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { duplicateTimetable } from '@/domain/duplicate-timetable';
 import { MAX_NAME_LENGTH } from '@/domain/limits';
 import { nameSchema, type Timetable } from '@/domain/schemas';
 import { moveRemindersToActiveTimetable } from '@/domain/settings-edits';
-import { createDuplicateDraft, createEmptyDraft } from '@/domain/timetable-draft';
+import { createEmptyDraft } from '@/domain/timetable-draft';
 import { addTimetable, describeTimetableError, type TimetableError } from '@/domain/timetable-edits';
 import { useAdapters } from '@/platform/adapters-context';
 import { useAppStore } from '@/store/hooks';
@@ -37,10 +38,11 @@ export function CreateTimetableSheet({ source, onCreate, onClose }: CreateTimeta
   function createTimetable(): boolean {
     setIsSubmitted(true);
     if (!parsedName.success) return false;
-    const addError = tryEdit((data) => {
-      const draft = source ? createDuplicateDraft(data, source.id, parsedName.data) : createEmptyDraft(parsedName.data);
-      return addTimetable(data, draft, { kind: 'own', label: null }, clock.getNow());
-    });
+    const addError = tryEdit((data) =>
+      source
+        ? duplicateTimetable(data, source.id, parsedName.data, clock.getNow())
+        : addTimetable(data, createEmptyDraft(parsedName.data), { kind: 'own', label: null }, clock.getNow()),
+    );
     setError(addError);
     if (addError) return false;
     if (movesReminders) applyEdit(moveRemindersToActiveTimetable);
