@@ -1,6 +1,7 @@
 import ICAL from 'ical.js';
 
-import { HOURS_PER_DAY, MILLISECONDS_PER_MINUTE } from '@/domain/time';
+import { MILLISECONDS_PER_MINUTE } from '@/domain/time';
+import { createTimeZone } from '@/domain/time-zone';
 
 import { UTC_ZONE_ID } from './calendar-time';
 import { unfoldLines } from './components';
@@ -8,29 +9,6 @@ import { SECONDS_PER_MINUTE } from './epoch';
 
 /** Returns the minutes by which a zone is ahead of UTC when its clocks show `minute`. */
 type GetUtcOffset = (minute: number) => number;
-
-/** Throws a RangeError when the device does not know `zoneId`. */
-function createIanaZone(zoneId: string): GetUtcOffset {
-  const formatter = new Intl.DateTimeFormat('en-US', {
-    // Thunderbird and libical put a vendor path before the name.
-    timeZone: zoneId.replace(/^\/(?:[^A-Z/][^/]*\/|Tzfile\/)*/, ''),
-    hour12: false,
-    year: 'numeric',
-    month: 'numeric',
-    day: 'numeric',
-    hour: 'numeric',
-    minute: 'numeric',
-  });
-
-  function getOffsetAtInstant(utcMinute: number): number {
-    const numbers = formatter.format(utcMinute * MILLISECONDS_PER_MINUTE).match(/\d+/g) ?? [];
-    const [month = 0, day = 0, year = 0, hour = 0, minute = 0] = numbers.map(Number);
-    // Some engines format midnight as hour 24.
-    return Date.UTC(year, month - 1, day, hour % HOURS_PER_DAY, minute) / MILLISECONDS_PER_MINUTE - utcMinute;
-  }
-
-  return (minute) => getOffsetAtInstant(minute - getOffsetAtInstant(minute));
-}
 
 /** Throws when `definition`, the content of a VTIMEZONE, is invalid. */
 function createDefinedZone(definition: string): GetUtcOffset {
@@ -55,7 +33,8 @@ function createDefinedZone(definition: string): GetUtcOffset {
 export function findZoneOffsets(zoneId: string, definition: string | undefined): GetUtcOffset | null {
   if (zoneId === UTC_ZONE_ID) return () => 0;
   try {
-    return createIanaZone(zoneId);
+    // Thunderbird and libical put a vendor path before the name.
+    return createTimeZone(zoneId.replace(/^\/(?:[^A-Z/][^/]*\/|Tzfile\/)*/, '')).getOffsetAtWallClock;
   } catch {
     if (!definition?.includes('TZOFFSETTO')) return null;
   }

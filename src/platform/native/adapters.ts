@@ -14,13 +14,14 @@ import { createQrScanner } from './qr-scanner';
 import { createScheduler } from './scheduler';
 import { createShareSheet } from './share-sheet';
 import { createStorage } from './storage';
+import { createZoneCorrectedClock, createZoneCorrectedScheduler } from './time-zone-correction';
 import { createWidgetBridge } from './widget-bridge';
 
 export function createNativeAdapters(): Adapters {
   return {
     appLifecycle: createAppLifecycle(),
     clipboard: createClipboard(),
-    clock: { getNow: () => new Date() },
+    clock: createZoneCorrectedClock(),
     deepLinkListener: createDeepLinkListener(),
     deviceInfo: createDeviceInfo(),
     filePicker: createFilePicker(),
@@ -29,7 +30,7 @@ export function createNativeAdapters(): Adapters {
     photoLibrary: createPhotoLibrary(),
     photoPicker: createPhotoPicker(),
     qrScanner: createQrScanner(),
-    scheduler: createScheduler(),
+    scheduler: createZoneCorrectedScheduler(createScheduler()),
     shareBaseUrl: config.shareBaseUrl,
     shareSheet: createShareSheet(),
     storage: createStorage(),
