@@ -41,6 +41,7 @@ export function buildCalendar(...components) {
 
 export function importText(text, today = TERM_START, zoneId = null) {
   const steps = importCalendar(text, {
+    deviceZoneId: 'Europe/Berlin',
     now: new Date(`${today}T07:00`),
     zoneId,
     fileName: 'term.ics',

@@ -1,35 +1,39 @@
-import { addDays, type DateRange, getLocalInstant } from '@/domain/date';
-import { MINUTES_PER_DAY } from '@/domain/time';
+import { convertDateToDay, type DateRange } from '@/domain/date';
+import { memoize } from '@/domain/memoize';
+import { MILLISECONDS_PER_MINUTE, MINUTES_PER_DAY } from '@/domain/time';
+import { createTimeZone } from '@/domain/time-zone';
 
 import { createTextProperty, formatMinutes, type JcalComponent, type JcalProperty } from './jcal';
 
-const MILLISECONDS_PER_MINUTE = 60_000;
+/** Every clock change is on a quarter of an hour. */
+const TRANSITION_STEP_MIN = 15;
 
-function getUtcOffset(epochMinute: number): number {
-  return -new Date(epochMinute * MILLISECONDS_PER_MINUTE).getTimezoneOffset();
-}
+type Transition = { utcMinute: number; offsetFrom: number; offsetTo: number };
 
 function createOffsetProperty(name: string, offsetMin: number): JcalProperty {
   return [name, {}, 'utc-offset', (offsetMin < 0 ? '-' : '+') + formatMinutes(Math.abs(offsetMin))];
 }
 
-/** Returns the first epoch minute of each new UTC offset. */
-function listTransitions(fromMinute: number, toMinute: number): number[] {
-  const transitions: number[] = [];
+/** Returns the offset at `fromMinute`, followed by each change of offset up to `toMinute`. */
+function listTransitions(timeZoneId: string, fromMinute: number, toMinute: number): Transition[] {
+  const getUtcOffset = memoize(createTimeZone(timeZoneId).getOffsetAtInstant);
+  const onsetMinutes = [fromMinute];
   for (let dayStartMinute = fromMinute; dayStartMinute < toMinute; dayStartMinute += MINUTES_PER_DAY) {
     const nextOffset = getUtcOffset(dayStartMinute + MINUTES_PER_DAY);
     let minute = dayStartMinute;
-    while (getUtcOffset(minute) !== nextOffset) minute++;
-    if (minute > dayStartMinute) transitions.push(minute);
+    while (getUtcOffset(minute) !== nextOffset) minute += TRANSITION_STEP_MIN;
+    if (minute > dayStartMinute) onsetMinutes.push(minute);
   }
-  return transitions;
+  return onsetMinutes.map((utcMinute) => ({
+    utcMinute,
+    offsetFrom: getUtcOffset(utcMinute - 1),
+    offsetTo: getUtcOffset(utcMinute),
+  }));
 }
 
-function createObservance(epochMinute: number, standardOffset: number): JcalComponent {
-  const offsetFrom = getUtcOffset(epochMinute - 1);
-  const offsetTo = getUtcOffset(epochMinute);
+function createObservance({ utcMinute, offsetFrom, offsetTo }: Transition, standardOffset: number): JcalComponent {
   // The onset is the wall-clock time in the offset that ends there.
-  const onset = new Date((epochMinute + offsetFrom) * MILLISECONDS_PER_MINUTE).toISOString().replace('.000Z', '');
+  const onset = new Date((utcMinute + offsetFrom) * MILLISECONDS_PER_MINUTE).toISOString().replace('.000Z', '');
   const properties: JcalProperty[] = [
     ['dtstart', {}, 'date-time', onset],
     createOffsetProperty('tzoffsetfrom', offsetFrom),
@@ -38,12 +42,12 @@ function createObservance(epochMinute: number, standardOffset: number): JcalComp
   return [offsetTo === standardOffset ? 'standard' : 'daylight', properties, []];
 }
 
-/** Describes the UTC offsets of the device's time zone during `range`, under the name `timeZoneId`. */
+/** Describes the UTC offsets of `timeZoneId` during `range`, with a margin of one day for the zone's own offset. */
 export function createTimeZoneComponent(timeZoneId: string, range: DateRange): JcalComponent {
-  const fromMinute = getLocalInstant(addDays(range.startDate, -1), 0).getTime() / MILLISECONDS_PER_MINUTE;
-  const toMinute = getLocalInstant(range.endDate, MINUTES_PER_DAY).getTime() / MILLISECONDS_PER_MINUTE;
-  const onsetMinutes = [fromMinute, ...listTransitions(fromMinute, toMinute)];
-  const standardOffset = Math.min(...onsetMinutes.map(getUtcOffset));
-  const observances = onsetMinutes.map((epochMinute) => createObservance(epochMinute, standardOffset));
+  const fromMinute = (convertDateToDay(range.startDate) - 1) * MINUTES_PER_DAY;
+  const toMinute = (convertDateToDay(range.endDate) + 2) * MINUTES_PER_DAY;
+  const transitions = listTransitions(timeZoneId, fromMinute, toMinute);
+  const standardOffset = Math.min(...transitions.map(({ offsetTo }) => offsetTo));
+  const observances = transitions.map((transition) => createObservance(transition, standardOffset));
   return ['vtimezone', [createTextProperty('tzid', timeZoneId)], observances];
 }

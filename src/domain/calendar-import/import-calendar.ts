@@ -29,6 +29,8 @@ type CalendarImportResult = Result<ImportedTimetable, CalendarImportError> & { z
 
 type ImportOptions = Omit<NameSources, 'title'> & {
   now: Date;
+  /** The IANA name of the device's time zone. */
+  deviceZoneId: string;
   /** The zone whose wall-clock times the classes get. Null, the default, is the device's zone. */
   zoneId?: string | null;
 };
@@ -62,7 +64,7 @@ function* buildTimetable(
 /** Converts the iCalendar file `text` to events, the events to series, and the series to a timetable. */
 export function* importCalendar(
   text: string,
-  { now, zoneId = null, ...names }: ImportOptions,
+  { now, deviceZoneId, zoneId = null, ...names }: ImportOptions,
 ): Steps<CalendarImportResult> {
   if (!isCalendarText(text)) return { ok: false, error: { code: 'notCalendar' } };
   if (!isCalendarComplete(text)) return { ok: false, error: { code: 'incomplete' } };
@@ -70,7 +72,7 @@ export function* importCalendar(
   const noticeList = createNoticeList();
   const { notices, addNotice } = noticeList;
 
-  const calendar = yield* scaleProgress(readCalendar(text, addNotice), 0, 0.6);
+  const calendar = yield* scaleProgress(readCalendar(text, deviceZoneId, addNotice), 0, 0.6);
   if (calendar.events.length === 0 && notices.length === 0) return { ok: false, error: { code: 'noEvents' } };
 
   const seriesList = yield* scaleProgress(collectSeries(calendar, { today, zoneId, addNotice }), 0.6, 0.9);

@@ -17,7 +17,7 @@ export type Calendar = {
 const MAX_COMPONENT_LENGTH = 128 * 1024;
 
 /** Reads every VCALENDAR in `fileText` as one calendar. */
-export function* readCalendar(fileText: string, addNotice: AddNotice): Steps<Calendar> {
+export function* readCalendar(fileText: string, deviceZoneId: string, addNotice: AddNotice): Steps<Calendar> {
   let title = '';
   let defaultZoneId = '';
   const events: CalendarEvent[] = [];
@@ -36,5 +36,5 @@ export function* readCalendar(fileText: string, addNotice: AddNotice): Steps<Cal
     }
     yield component.endIndex / fileText.length;
   }
-  return { title, defaultZoneId, events, convertMinute: createZoneConverter(zoneDefinitions) };
+  return { title, defaultZoneId, events, convertMinute: createZoneConverter(zoneDefinitions, deviceZoneId) };
 }

@@ -8,7 +8,7 @@ import { unfoldLines } from './components';
 import { SECONDS_PER_MINUTE } from './epoch';
 
 /** Returns the minutes by which a zone is ahead of UTC when its clocks show `minute`. */
-type GetUtcOffset = (minute: number) => number;
+export type GetUtcOffset = (minute: number) => number;
 
 /** Throws when `definition`, the content of a VTIMEZONE, is invalid. */
 function createDefinedZone(definition: string): GetUtcOffset {

@@ -27,16 +27,17 @@ const INITIAL_STATE: ImportState = { status: 'reading', percent: 0 };
 /** Imports the calendar while its screen has the focus, and replaces the screen with the preview on success. */
 export function useCalendarImport(fileName: string | null, text: string): CalendarImport {
   const { t } = useTranslation();
-  const { clock } = useAdapters();
+  const { clock, deviceInfo } = useAdapters();
   const navigation = useAppNavigation();
   const [state, setState] = useState(INITIAL_STATE);
   const [zoneChoice, setZoneChoice] = useState<{ zoneId: string | null }>();
+  const deviceZoneId = deviceInfo.getTimeZoneId();
   const defaultName = t('fileImport.defaultName');
 
   useFocusEffect(
     useCallback(
       () =>
-        runInSlices(importCalendar(text, { fileName, defaultName, now: clock.getNow(), ...zoneChoice }), {
+        runInSlices(importCalendar(text, { fileName, defaultName, deviceZoneId, now: clock.getNow(), ...zoneChoice }), {
           onProgress: (progress) => setState({ status: 'reading', percent: Math.floor(progress * 100) }),
           onComplete(result) {
             const { zoneDifference } = result;
@@ -46,7 +47,7 @@ export function useCalendarImport(fileName: string | null, text: string): Calend
           },
           onError: () => setState({ status: 'failed', error: { code: 'failed' } }),
         }),
-      [text, fileName, defaultName, zoneChoice, clock, navigation],
+      [text, fileName, defaultName, deviceZoneId, zoneChoice, clock, navigation],
     ),
   );
 
