@@ -37,10 +37,10 @@ export function findNextOccurrence(schedule: Schedule, fromDate: IsoDate, afterM
 /** Returns the next date of `session`, whether or not it is skipped, followed by its later skipped dates. */
 export function listSkippableDates(schedule: Schedule, session: ClassSession, now: Date): IsoDate[] {
   const unskippedSchedule = { ...schedule, sessions: [{ ...session, excludedDates: [] }] };
-  const next = findNextOccurrence(unskippedSchedule, getLocalDate(now), getMinuteOfDay(now));
-  if (!next) return [];
+  const nextOccurrence = findNextOccurrence(unskippedSchedule, getLocalDate(now), getMinuteOfDay(now));
+  if (!nextOccurrence) return [];
   return [
-    next.date,
-    ...session.excludedDates.filter((date) => date > next.date && getWeekday(date) === session.weekday),
+    nextOccurrence.date,
+    ...session.excludedDates.filter((date) => date > nextOccurrence.date && getWeekday(date) === session.weekday),
   ];
 }

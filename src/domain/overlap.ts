@@ -29,7 +29,7 @@ export function hasOverlap(sessions: readonly WeeklySlot[]): boolean {
   for (const session of [...sessions].sort(compareSlots)) {
     if (findOverlappingSession(session, runningSessions)) return true;
     runningSessions = runningSessions.filter(
-      (running) => running.weekday === session.weekday && getEndMin(running) > session.startMin,
+      (runningSession) => runningSession.weekday === session.weekday && getEndMin(runningSession) > session.startMin,
     );
     runningSessions.push(session);
   }

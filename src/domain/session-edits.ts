@@ -36,19 +36,19 @@ export function updateSession(
   draft: SessionDraft,
   scope: 'session' | 'subject',
 ): EditResult {
-  const original = data.sessions.find(({ id }) => id === sessionId);
-  if (!original) return { ok: false, error: { code: 'notFound' } };
-  const otherSessions = listSessions(data, original.timetableId).filter(({ id }) => id !== sessionId);
+  const originalSession = data.sessions.find(({ id }) => id === sessionId);
+  if (!originalSession) return { ok: false, error: { code: 'notFound' } };
+  const otherSessions = listSessions(data, originalSession.timetableId).filter(({ id }) => id !== sessionId);
   const result = validateSession(draft, otherSessions);
   if (!result.ok) return result;
 
-  const subjectChanges = getSubjectChanges(original, result.value);
+  const subjectChanges = getSubjectChanges(originalSession, result.value);
   const sessions = data.sessions.map((session) => {
     if (session.id === sessionId) return { ...session, ...result.value };
     const isInScope =
       scope === 'subject' &&
-      session.timetableId === original.timetableId &&
-      isSameSubject(session.subject, original.subject);
+      session.timetableId === originalSession.timetableId &&
+      isSameSubject(session.subject, originalSession.subject);
     return isInScope ? { ...session, ...subjectChanges } : session;
   });
   return { ok: true, value: { ...data, sessions } };

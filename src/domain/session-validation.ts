@@ -10,9 +10,9 @@ export type SessionError =
   | { code: 'overlap'; session: SessionDraft };
 
 function parseDraft(draft: SessionDraft): Result<SessionDraft, SessionError> {
-  const parsed = sessionDraftSchema.safeParse(draft);
-  if (parsed.success) return { ok: true, value: parsed.data };
-  for (const issue of parsed.error.issues) {
+  const parseResult = sessionDraftSchema.safeParse(draft);
+  if (parseResult.success) return { ok: true, value: parseResult.data };
+  for (const issue of parseResult.error.issues) {
     const field = issue.path[0];
     if (field === 'durationMin') return { ok: false, error: { code: 'invalidDuration' } };
     if (field === 'subject' || field === 'location' || field === 'teacher' || field === 'note') {
@@ -22,7 +22,7 @@ function parseDraft(draft: SessionDraft): Result<SessionDraft, SessionError> {
   }
   if (!isEndingByMidnight(draft)) return { ok: false, error: { code: 'pastMidnight' } };
   // The remaining fields come from fixed choices, so an invalid value is a programming error.
-  throw parsed.error;
+  throw parseResult.error;
 }
 
 /** Returns `draft` with its text trimmed, or the reason why it cannot be added to `otherSessions`. */

@@ -7,8 +7,10 @@ import { updateTimetable } from './timetable-edits';
 
 /** Returns the last chosen `resumeDate` while it is in the future, or else the first Monday at least 4 days ahead. */
 export function suggestResumeDate(data: AppData, timetableId: string, today: IsoDate): IsoDate {
-  const previous = data.vacations.find((vacation) => vacation.timetableId === timetableId);
-  return previous && previous.resumeDate > today ? previous.resumeDate : getMonday(addDays(today, 10));
+  const previousVacation = data.vacations.find((vacation) => vacation.timetableId === timetableId);
+  return previousVacation && previousVacation.resumeDate > today
+    ? previousVacation.resumeDate
+    : getMonday(addDays(today, 10));
 }
 
 /** Stores `vacation`, and `vacationRanges` as its entry in `excludedDateRanges`. */

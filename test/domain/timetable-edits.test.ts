@@ -4,7 +4,7 @@ import { moveRemindersToActiveTimetable, updateSettings } from '@/domain/setting
 import { createDuplicateDraft, createEmptyDraft } from '@/domain/timetable-draft';
 import { addTimetable, deleteTimetable, restoreTimetable } from '@/domain/timetable-edits';
 
-const OWN = { kind: 'own', label: null };
+const OWN_TIMETABLE_FIELDS = { kind: 'own', label: null };
 const DATA = buildData({
   timetables: [buildTimetable(), buildTimetable({ id: 'child', kind: 'imported', label: 'Child' })],
   sessions: [buildSession()],
@@ -15,11 +15,18 @@ const DATA = buildData({
 test('addTimetable refuses the 21st timetable', () => {
   const timetables = Array.from({ length: 20 }, (_, index) => buildTimetable({ id: `timetable-${index}` }));
 
-  expect(addTimetable(buildData({ timetables }), createEmptyDraft('Fall'), OWN, NOW).error).toBe('tooManyTimetables');
+  expect(addTimetable(buildData({ timetables }), createEmptyDraft('Fall'), OWN_TIMETABLE_FIELDS, NOW).error).toBe(
+    'tooManyTimetables',
+  );
 });
 
 test('a duplicate has its own session ids', () => {
-  const { sessions, settings } = addTimetable(DATA, createDuplicateDraft(DATA, TIMETABLE_ID, 'Fall'), OWN, NOW).value;
+  const { sessions, settings } = addTimetable(
+    DATA,
+    createDuplicateDraft(DATA, TIMETABLE_ID, 'Fall'),
+    OWN_TIMETABLE_FIELDS,
+    NOW,
+  ).value;
 
   expect(sessions[1]).toEqual({
     ...sessions[0],
@@ -29,7 +36,9 @@ test('a duplicate has its own session ids', () => {
 });
 
 test('moving reminders keeps those of imported timetables', () => {
-  const { settings } = moveRemindersToActiveTimetable(addTimetable(DATA, createEmptyDraft('Fall'), OWN, NOW).value);
+  const { settings } = moveRemindersToActiveTimetable(
+    addTimetable(DATA, createEmptyDraft('Fall'), OWN_TIMETABLE_FIELDS, NOW).value,
+  );
 
   expect(settings.remindTimetableIds).toEqual(['child', settings.activeTimetableId]);
 });

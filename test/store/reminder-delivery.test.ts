@@ -7,8 +7,8 @@ import { setVacation } from '@/domain/vacation';
 
 const SUNDAY_NOON = '2027-09-05T12:00';
 const TAP_REQUEST = 'Tap to keep your reminders coming.';
-const WEEK = buildSchoolWeek();
-const SCHOOL = buildData({ sessions: WEEK });
+const WEEK_SESSIONS = buildSchoolWeek();
+const SCHOOL_DATA = buildData({ sessions: WEEK_SESSIONS });
 const TWO_CHILDREN = buildData({
   timetables: ['Older', 'Younger'].map((label) => buildTimetable({ id: label, kind: 'imported', label })),
   sessions: [
@@ -17,8 +17,8 @@ const TWO_CHILDREN = buildData({
   ],
   settings: { remindTimetableIds: ['Older', 'Younger'] },
 });
-const DAY_OFF = addDaysOff(SCHOOL, TIMETABLE_ID, { startDate: '2027-09-14', endDate: '2027-09-14' });
-const CHRISTMAS = addDaysOff(SCHOOL, TIMETABLE_ID, { startDate: '2027-12-18', endDate: '2028-01-02' });
+const DAY_OFF = addDaysOff(SCHOOL_DATA, TIMETABLE_ID, { startDate: '2027-09-14', endDate: '2027-09-14' });
+const CHRISTMAS = addDaysOff(SCHOOL_DATA, TIMETABLE_ID, { startDate: '2027-12-18', endDate: '2028-01-02' });
 
 async function launchDevice(platform, data, time = SUNDAY_NOON) {
   const device = createReminderDevice(platform, { data, time });
@@ -26,39 +26,41 @@ async function launchDevice(platform, data, time = SUNDAY_NOON) {
 }
 
 function listDeliveriesAroundDayOff(lastDate) {
-  return listExpectedDeliveries(WEEK, '2027-09-06', lastDate).filter(({ time }) => !time.startsWith('2027-09-14'));
+  return listExpectedDeliveries(WEEK_SESSIONS, '2027-09-06', lastDate).filter(
+    ({ time }) => !time.startsWith('2027-09-14'),
+  );
 }
 
 afterEach(() => jest.restoreAllMocks());
 
 describe.each(['ios', 'android'])('on %s, with the app closed', (platform) => {
   test('delivers all 560 reminders of 16 weeks at the right local minute across a clock change', async () => {
-    const device = await launchDevice(platform, SCHOOL);
+    const device = await launchDevice(platform, SCHOOL_DATA);
 
     const deliveries = await device.advanceTo('2027-12-26T12:00');
 
     expect(deliveries).toHaveLength(560);
-    expect(deliveries).toMatchObject(listExpectedDeliveries(WEEK, '2027-09-06', '2027-12-26'));
+    expect(deliveries).toMatchObject(listExpectedDeliveries(WEEK_SESSIONS, '2027-09-06', '2027-12-26'));
   });
 
   test('keeps the local minute when the clocks go forward', async () => {
-    const device = await launchDevice(platform, SCHOOL, '2027-03-21T12:00');
+    const device = await launchDevice(platform, SCHOOL_DATA, '2027-03-21T12:00');
 
     expect(await device.advanceTo('2027-04-04T12:00')).toMatchObject(
-      listExpectedDeliveries(WEEK, '2027-03-22', '2027-04-04'),
+      listExpectedDeliveries(WEEK_SESSIONS, '2027-03-22', '2027-04-04'),
     );
   });
 
   test('delivers only the 19:00 reminder during a vacation of 20 days, then reminds of the first school day', async () => {
     const device = await launchDevice(
       platform,
-      setVacation(SCHOOL, TIMETABLE_ID, '2027-09-07', '2027-09-27'),
+      setVacation(SCHOOL_DATA, TIMETABLE_ID, '2027-09-07', '2027-09-27'),
       '2027-09-07T08:00',
     );
 
     expect(await device.advanceTo('2027-09-27T23:00')).toMatchObject([
       { time: '2027-09-26T19:00', title: 'School starts tomorrow' },
-      ...listExpectedDeliveries(WEEK, '2027-09-27', '2027-09-27'),
+      ...listExpectedDeliveries(WEEK_SESSIONS, '2027-09-27', '2027-09-27'),
     ]);
   });
 
@@ -87,7 +89,7 @@ describe.each(['ios', 'android'])('on %s, with the app closed', (platform) => {
   });
 
   test('leaves exactly the last plan pending after twenty quick edits', async () => {
-    const { store, system, advanceTo } = await launchDevice(platform, SCHOOL);
+    const { store, system, advanceTo } = await launchDevice(platform, SCHOOL_DATA);
 
     for (let editIndex = 1; editIndex <= 20; editIndex++) {
       store.applyEdit((data) => ({ ...data, sessions: buildSchoolWeek({ firstStartMin: 540 + editIndex }) }));
@@ -132,13 +134,13 @@ describe('on android, with the app closed', () => {
     const device = await launchDevice('android', CHRISTMAS, '2027-11-28T12:00');
 
     expect(await device.advanceTo('2028-01-09T12:00')).toMatchObject([
-      ...listExpectedDeliveries(WEEK, '2027-11-29', '2027-12-17'),
-      ...listExpectedDeliveries(WEEK, '2028-01-03', '2028-01-09'),
+      ...listExpectedDeliveries(WEEK_SESSIONS, '2027-11-29', '2027-12-17'),
+      ...listExpectedDeliveries(WEEK_SESSIONS, '2028-01-03', '2028-01-09'),
     ]);
   });
 
   test('plans from the stored data when the handler starts in a cold process', async () => {
-    const device = createReminderDevice('android', { data: SCHOOL, time: SUNDAY_NOON });
+    const device = createReminderDevice('android', { data: SCHOOL_DATA, time: SUNDAY_NOON });
     device.system.permission = 'granted';
 
     await device.emitBackgroundEvent('DELIVERED');
@@ -147,7 +149,7 @@ describe('on android, with the app closed', () => {
   });
 
   test('keeps the triggers when the handler cannot read the stored data', async () => {
-    const device = await launchDevice('android', SCHOOL);
+    const device = await launchDevice('android', SCHOOL_DATA);
     device.storage.isReadFailing = true;
 
     await device.emitBackgroundEvent('DELIVERED');
@@ -182,7 +184,7 @@ describe('on ios, with the app closed', () => {
     const device = await launchDevice('ios', CHRISTMAS);
 
     expect(await device.advanceTo('2027-12-19T23:00')).toMatchObject([
-      ...listExpectedDeliveries(WEEK, '2027-09-06', '2027-12-17'),
+      ...listExpectedDeliveries(WEEK_SESSIONS, '2027-09-06', '2027-12-17'),
       { time: '2027-12-19T19:00', title: 'No school tomorrow', body: 'Tap to pause reminders.' },
     ]);
   });
@@ -194,7 +196,7 @@ describe('on ios, with the app closed', () => {
     await device.launchApp();
 
     expect(await device.advanceTo('2028-01-09T12:00')).toMatchObject(
-      listExpectedDeliveries(WEEK, '2028-01-03', '2028-01-09'),
+      listExpectedDeliveries(WEEK_SESSIONS, '2028-01-03', '2028-01-09'),
     );
   });
 });

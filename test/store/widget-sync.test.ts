@@ -17,7 +17,7 @@ test('writes the stored classes after loading', async () => {
   expect(bridge.snapshot.sessions).toMatchObject([{ subject: 'Math' }]);
 });
 
-test('leaves the widgets alone while storage is unreadable', async () => {
+test('writes no snapshot while storage is unreadable', async () => {
   const adapters = createFakeAdapters();
   jest.spyOn(adapters.storage, 'getMany').mockRejectedValue(new Error('I/O error'));
 

@@ -47,11 +47,11 @@ export function assignWeekLetters(classes: readonly ClassSeries[]): WeekLetters 
   const blocks = listBlocks(listActiveWeeks(classes));
   for (const [index, block] of blocks.entries()) {
     block.firstLetter = getWeekLetter(blocks[index - 1] ?? block, block.firstWeek);
-    const agreement = fortnightlyClasses.reduce(
+    const agreementScore = fortnightlyClasses.reduce(
       (sum, series) => sum + getSign(series) * computeBalance(series, block),
       0,
     );
-    if (agreement < 0) block.firstLetter = getOtherRotationWeek(block.firstLetter);
+    if (agreementScore < 0) block.firstLetter = getOtherRotationWeek(block.firstLetter);
     for (const series of fortnightlyClasses)
       balances.set(series, (balances.get(series) ?? 0) + computeBalance(series, block));
   }

@@ -48,8 +48,8 @@ function createClockTime(match: RegExpMatchArray): ClockTime | null {
 /** Beside a complete range, a number such as the one in `1A (09:00-09:30)` names the row and is not a time. */
 function selectTimeMatches(matches: RegExpMatchArray[]): RegExpMatchArray[] {
   const matchesWithMinutes = matches.filter(([, , separatedMinutes]) => separatedMinutes !== undefined);
-  const [start, end, third] = matchesWithMinutes;
-  const isRange = start && end && !third && matches.indexOf(end) === matches.indexOf(start) + 1;
+  const [start, end, thirdMatch] = matchesWithMinutes;
+  const isRange = start && end && !thirdMatch && matches.indexOf(end) === matches.indexOf(start) + 1;
   return isRange ? matchesWithMinutes : matches;
 }
 

@@ -41,7 +41,8 @@ function parseRows(rawText: string, delimiter: string): { rows: TableRow[]; erro
   const { data, errors, meta } = parse<string[]>(text, { delimiter, newline: '\n', preview: MAX_GRID_ROW_COUNT });
   // A spreadsheet also saves the empty rows and columns that are formatted, so only content counts towards the limits.
   const excessTexts = [text.slice(meta.cursor), ...data.map((cells) => cells.slice(MAX_GRID_COLUMN_COUNT).join(''))];
-  if (excessTexts.some((excess) => CONTENT_PATTERN.test(excess))) return { rows: [], error: { code: 'tooLarge' } };
+  if (excessTexts.some((excessText) => CONTENT_PATTERN.test(excessText)))
+    return { rows: [], error: { code: 'tooLarge' } };
 
   const rows = data
     .map((cells) => cells.slice(0, MAX_GRID_COLUMN_COUNT).map((cell) => cell.trim()))
@@ -85,12 +86,13 @@ export function readGridTable(text: string): Result<GridTable, GridError> {
     .replace(/\r\n?/g, '\n');
   const delimiters = DELIMITERS.filter((delimiter) => text.includes(delimiter));
   const results = delimiters.map((delimiter) => parseRows(normalizedText, delimiter));
-  const [best] = [
+  const [bestCandidate] = [
     ...results.flatMap(({ rows, error }) => findHeader(rows, false, error)),
     ...results.flatMap(({ rows, error }) => findHeader(transposeRows(rows), true, error)),
   ].sort((first, second) => second.weekdayCount - first.weekdayCount);
 
-  if (best) return best.error ? { ok: false, error: best.error } : { ok: true, value: best };
+  if (bestCandidate)
+    return bestCandidate.error ? { ok: false, error: bestCandidate.error } : { ok: true, value: bestCandidate };
   if (results.some(({ error }) => error?.code === 'tooLarge')) return { ok: false, error: { code: 'tooLarge' } };
   return { ok: false, error: { code: text.trim() === '' ? 'empty' : 'noWeekdays' } };
 }

@@ -23,7 +23,7 @@ function listPeriods(rows: readonly TimedRow[]): Period[] {
   const isNumbered = rows.some(({ span }) => span);
   const periodRows = rows
     .filter(({ span, isBreak }) => (isNumbered ? span && span.first > 0 && span.first === span.last : !isBreak))
-    .filter((row, index, others) => row.startMin !== others[index - 1]?.startMin);
+    .filter((row, index, sortedRows) => row.startMin !== sortedRows[index - 1]?.startMin);
   const periods = periodRows.map(({ startMin, durationMin }) => ({ startMin, durationMin }));
   const arePeriods = isNumbered
     ? periodRows.every(({ span }, index) => span?.first === index + 1)
@@ -44,18 +44,18 @@ function listCandidates(row: TimedRow): ClassCandidate[] {
 
 /** Joins a class that is repeated in consecutive rows. `candidates` must be in time order. */
 function mergeAdjacentCandidates(candidates: readonly ClassCandidate[]): ClassCandidate[] {
-  const merged: ClassCandidate[] = [];
+  const mergedCandidates: ClassCandidate[] = [];
   for (const candidate of candidates) {
-    const previous = merged.filter(({ weekday }) => weekday === candidate.weekday).at(-1);
+    const previousCandidate = mergedCandidates.filter(({ weekday }) => weekday === candidate.weekday).at(-1);
     const continuesPrevious =
-      previous &&
-      (['subject', 'location', 'teacher'] as const).every((field) => previous[field] === candidate[field]) &&
-      getEndMin(previous) === candidate.startMin &&
-      previous.durationMin + candidate.durationMin <= MAX_DURATION_MIN;
-    if (continuesPrevious) previous.durationMin += candidate.durationMin;
-    else merged.push({ ...candidate });
+      previousCandidate &&
+      (['subject', 'location', 'teacher'] as const).every((field) => previousCandidate[field] === candidate[field]) &&
+      getEndMin(previousCandidate) === candidate.startMin &&
+      previousCandidate.durationMin + candidate.durationMin <= MAX_DURATION_MIN;
+    if (continuesPrevious) previousCandidate.durationMin += candidate.durationMin;
+    else mergedCandidates.push({ ...candidate });
   }
-  return merged;
+  return mergedCandidates;
 }
 
 /** Converts a `grid` for which `findMissingInput` returns null. */

@@ -21,15 +21,15 @@ export function selectLabelledRows(bodyRows: readonly BodyRow[]): Result<RowSele
   const selection: RowSelection = { rows: [], omittedTexts: [] };
 
   for (const row of bodyRows) {
-    const previous = selection.rows.at(-1);
+    const previousRow = selection.rows.at(-1);
     if (isLabelled(row)) {
       const classTexts = row.classTexts.map((text, index) =>
-        isDittoText(text) ? (previous?.classTexts[index] ?? '') : text,
+        isDittoText(text) ? (previousRow?.classTexts[index] ?? '') : text,
       );
       selection.rows.push({ ...row, classTexts });
       continue;
     }
-    if (row.isLunch) selection.periodNumberBeforeLunch ??= previous?.label.span?.last;
+    if (row.isLunch) selection.periodNumberBeforeLunch ??= previousRow?.label.span?.last;
     if (!hasClasses(row)) continue;
 
     const isFooter = row.rowNumber > lastRowNumber && !/^\d/.test(row.labelText);

@@ -29,6 +29,6 @@ export function parseGrid(text: string): Result<ParsedGrid, GridError> {
   const table = readGridTable(text);
   if (!table.ok) return table;
   const result = parseTable(table.value);
-  // Weekdays down the side may as well be a list of classes, and the row numbers would be those of columns.
+  // Weekdays down the side may instead be a list of classes, and the row numbers would be those of columns.
   return !result.ok && table.value.isTransposed ? { ok: false, error: { code: 'weekdaysInColumn' } } : result;
 }

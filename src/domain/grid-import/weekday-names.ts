@@ -27,8 +27,8 @@ function extractName(cell: string): string {
   const text = cell.normalize('NFKC').toLowerCase().replace(' 요 일', '요일');
   const words = text.replace(DATE_PATTERN, ' ').replace(WEEK_PATTERN, ' ').match(WORD_PATTERN) ?? [];
   // A heading can name its weekday in both languages.
-  const meanings = new Set(words.map((word) => WEEKDAYS_BY_NAME.get(word) ?? word));
-  return meanings.size === 1 ? (words[0] ?? '') : '';
+  const distinctValues = new Set(words.map((word) => WEEKDAYS_BY_NAME.get(word) ?? word));
+  return distinctValues.size === 1 ? (words[0] ?? '') : '';
 }
 
 /** Returns the weekday that each of `cells` names, or undefined for a cell that names none. */

@@ -7,11 +7,11 @@ export type Candidate = { index: number; session: SessionDraft; isSelected: bool
 
 /** Returns the sessions of `draft`, selected, and those left out for an overlap, unselected, in time order. */
 export function listCandidates(draft: TimetableDraft, notices: readonly ImportNotice[]): Candidate[] {
-  const selected = draft.sessions.map((session) => ({ session, isSelected: true }));
-  const unselected = notices
+  const selectedCandidates = draft.sessions.map((session) => ({ session, isSelected: true }));
+  const unselectedCandidates = notices
     .filter((notice) => notice.reason === 'overlap')
     .map(({ session }) => ({ session, isSelected: false }));
-  return [...selected, ...unselected]
+  return [...selectedCandidates, ...unselectedCandidates]
     .sort((first, second) => compareSlots(first.session, second.session))
     .map((candidate, index) => ({ ...candidate, index }));
 }

@@ -4,7 +4,7 @@ import type { ImportNotice } from '@/domain/timetable-draft';
 
 import { type Candidate, listSelectedSessions } from './draft-review';
 
-type Reason = ImportNotice['reason'] | 'unticked';
+type Reason = ImportNotice['reason'] | 'deselected';
 
 type TitleRow = { kind: 'title'; key: string; title: string };
 /** An unselected class. `conflict` is a selected session that overlaps it. */
@@ -30,8 +30,8 @@ function listCandidateRows(candidates: readonly Candidate[]): NoticeRow[] {
       return { kind: 'candidate', key: String(candidate.index), candidate, conflict };
     });
   const overlapRows = rows.filter(({ conflict }) => conflict);
-  const untickedRows = rows.filter(({ conflict }) => !conflict);
-  return [...addHeading('overlap', overlapRows), ...addHeading('unticked', untickedRows)];
+  const deselectedRows = rows.filter(({ conflict }) => !conflict);
+  return [...addHeading('overlap', overlapRows), ...addHeading('deselected', deselectedRows)];
 }
 
 function listTitleRows(notices: readonly ImportNotice[]): NoticeRow[] {

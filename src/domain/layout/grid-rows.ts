@@ -57,9 +57,9 @@ function listPartsInGap(sessions: readonly TimeRange[], gap: TimeRange): TimeRan
 function mergeOverlappingRanges(ranges: TimeRange[]): TimeRange[] {
   const mergedRanges: TimeRange[] = [];
   for (const range of sortByStart(ranges)) {
-    const previous = mergedRanges.at(-1);
-    if (previous && areRangesOverlapping(previous, range)) {
-      previous.durationMin = Math.max(getEndMin(previous), getEndMin(range)) - previous.startMin;
+    const previousRange = mergedRanges.at(-1);
+    if (previousRange && areRangesOverlapping(previousRange, range)) {
+      previousRange.durationMin = Math.max(getEndMin(previousRange), getEndMin(range)) - previousRange.startMin;
     } else {
       mergedRanges.push({ ...range });
     }

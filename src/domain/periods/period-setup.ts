@@ -22,7 +22,7 @@ export type PeriodSetup = {
   firstNumber: number;
 };
 
-/** A shorter gap is a break, and has no room for another period. */
+/** A shorter gap is a break, and is too short for another period. */
 const MIN_INSERTION_GAP_MIN = 15;
 /** With this length the maximum period count ends by midnight. */
 const SHORT_DURATION_MIN = 40;
@@ -95,7 +95,7 @@ export function adjustPeriod(
   return replacePeriods(setup, periods);
 }
 
-/** Adds a period in the free time before the one at `index`. Returns null when there is no room. */
+/** Adds a period in the free time before the one at `index`. Returns null when that gap is too short. */
 export function insertPeriodBefore(setup: PeriodSetup, index: number): PeriodSetup | null {
   const { pattern, periods } = setup;
   const nextStartMin = periods[index]?.startMin ?? 0;

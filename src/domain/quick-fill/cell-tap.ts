@@ -68,11 +68,11 @@ export function planCellTap({ timetable, sessions }: Schedule, slot: WeeklySlot,
 
   const outcome = removed.length > 0 ? 'replaced' : 'filled';
   // A class that only changes its room or weeks keeps its own details.
-  const previous = removed.find(({ subject }) => isSameSubject(subject, preset.subject));
+  const previousSession = removed.find(({ subject }) => isSameSubject(subject, preset.subject));
   const details = {
-    teacher: previous?.teacher || preset.teacher,
-    note: previous?.note ?? '',
-    excludedDates: previous?.excludedDates ?? [],
+    teacher: previousSession?.teacher || preset.teacher,
+    note: previousSession?.note ?? '',
+    excludedDates: previousSession?.excludedDates ?? [],
   };
   const session = createSession({ ...preset, ...slot, ...details }, timetable.id);
   const duplicate = findOtherWeekDuplicate(session, sessions);

@@ -31,8 +31,8 @@ export function listPresets(sessions: readonly SubjectDetails[]): SubjectPreset[
 
 /** A new `subject` gets the next colour. A known one keeps its details, and its room unless `location` is given. */
 export function createPreset(presets: readonly SubjectPreset[], subject: string, location: string): SubjectPreset {
-  const known = presets.find((preset) => isSameSubject(preset.subject, subject));
-  if (known) return { ...known, location: location.trim() || known.location };
+  const existingPreset = presets.find((preset) => isSameSubject(preset.subject, subject));
+  if (existingPreset) return { ...existingPreset, location: location.trim() || existingPreset.location };
   return { subject: subject.trim(), location: location.trim(), teacher: '', color: pickNextColor(presets) };
 }
 

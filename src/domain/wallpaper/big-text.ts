@@ -27,19 +27,19 @@ function getVerticalExtent(text: string): { ascent: number; descent: number } {
 
 /** Sets `name` in capitals like a poster, from the top of `frame`: each line is as wide as the frame allows. */
 export function layOutBigText(name: string, frame: Rect): TextLine[] {
-  const fitted = fitText(name.toUpperCase().replace(/\S+/g, splitLongWord), {
+  const fittedText = fitText(name.toUpperCase().replace(/\S+/g, splitLongWord), {
     ...frame,
     weight: 'black',
     maxFontSize: Math.floor(frame.height),
     minFontSize: 1,
     lineHeightRatio: 1,
   });
-  const lines = fitted.lines.map((text) => ({
+  const lines = fittedText.lines.map((text) => ({
     text,
-    fontSize: Math.min(frame.width / measureText(text, 'black'), fitted.fontSize * MAX_LINE_GROWTH),
+    fontSize: Math.min(frame.width / measureText(text, 'black'), fittedText.fontSize * MAX_LINE_GROWTH),
     ...getVerticalExtent(text),
   }));
-  const gap = fitted.fontSize * LINE_GAP_EM;
+  const gap = fittedText.fontSize * LINE_GAP_EM;
   const totalHeight = lines.reduce((sum, line) => sum + (line.ascent + line.descent) * line.fontSize + gap, -gap);
   const scale = Math.min(1, frame.height / totalHeight);
 

@@ -75,11 +75,11 @@ function buildEntry(
   const { translate, formatTime } = localizer;
   const session = status.phase === 'inClass' ? status.current : status.next;
   const doneCount = sessions.indexOf(session);
-  const following = sessions[doneCount + 1];
+  const followingSession = sessions[doneCount + 1];
   const periodIndex = periods.findIndex((period) => period.startMin === session.startMin);
   const phaseFields =
     status.phase === 'inClass'
-      ? describeCurrentClass(session, following, localizer)
+      ? describeCurrentClass(session, followingSession, localizer)
       : describeUpcomingClass(sessions[doneCount - 1], session, localizer);
   const doneText = doneCount > 0 ? translate('widgets.doneCount', { doneCount }) : null;
   const dayEndText = translate('home.status.ends', { time: formatTime(getEndMin(sessions.at(-1)!)) });
@@ -92,8 +92,8 @@ function buildEntry(
     subtitle: session.location,
     headline: joinText([session.subject, session.location]),
     dayText: '',
-    footer: following
-      ? joinText([`${formatTime(following.startMin)} ${following.subject}`, following.location])
+    footer: followingSession
+      ? joinText([`${formatTime(followingSession.startMin)} ${followingSession.subject}`, followingSession.location])
       : translate('home.status.lastClass'),
     progressText: status.phase === 'beforeSchool' ? phaseFields.timeText : joinText([doneText, dayEndText]),
     nextTemplateIndex: null,

@@ -75,14 +75,14 @@ export function buildIdleEntry(
   next: NextSchoolDay | null,
   localizer: Localizer,
 ): WidgetEntry {
-  const last = sessions.at(-1);
+  const lastSession = sessions.at(-1);
   const entry = {
-    ...createMessageEntry(last ? 'done' : 'noClasses', localizer.translate('home.status.nothingAhead')),
+    ...createMessageEntry(lastSession ? 'done' : 'noClasses', localizer.translate('home.status.nothingAhead')),
     ...(next && describeNextSchoolDay(next, localizer)),
   };
   return {
     ...entry,
-    startMin: last ? getEndMin(last) : 0,
+    startMin: lastSession ? getEndMin(lastSession) : 0,
     doneCount: sessions.length,
     heading,
     progressText: heading,

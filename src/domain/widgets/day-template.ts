@@ -45,13 +45,16 @@ function layOutDay(
   sessions: ClassSession[],
   localizer: Localizer,
 ): Pick<WidgetDayTemplate, 'rangeText' | 'rows' | 'ticks'> {
-  const first = sessions[0];
-  const last = sessions.at(-1);
-  if (!first || !last) return { rangeText: '', rows: [], ticks: [] };
-  const createRangeFrom = (startMin: number): TimeRange => ({ startMin, durationMin: getEndMin(last) - startMin });
-  const axis = createRangeFrom(first.startMin - (first.startMin % MINUTES_PER_HOUR));
+  const firstSession = sessions[0];
+  const lastSession = sessions.at(-1);
+  if (!firstSession || !lastSession) return { rangeText: '', rows: [], ticks: [] };
+  const createRangeFrom = (startMin: number): TimeRange => ({
+    startMin,
+    durationMin: getEndMin(lastSession) - startMin,
+  });
+  const axis = createRangeFrom(firstSession.startMin - (firstSession.startMin % MINUTES_PER_HOUR));
   return {
-    rangeText: localizer.formatTimeRange(createRangeFrom(first.startMin)),
+    rangeText: localizer.formatTimeRange(createRangeFrom(firstSession.startMin)),
     rows: sessions.map((session) => buildRow(session, axis, localizer)),
     ticks: listTicks(axis, localizer),
   };

@@ -59,9 +59,9 @@ export function buildWidgetTimetable(schedule: Schedule, context: BuildContext):
     if (schedule.sessions.length === 0) return closingEntries.intern('empty', () => buildEmptyEntry(localizer));
     const sessions = getOccurrences(date);
     const heading = describeIdleDay(schedule, date, sessions.length > 0 ? 'done' : 'noClasses', localizer);
-    const next = nextDate ? getNextSchoolDay(date, nextDate) : null;
-    const key = `${templateIndex},${heading},${next?.templateIndex},${next?.day}`;
-    return closingEntries.intern(key, () => buildIdleEntry(sessions, heading, next, localizer));
+    const nextSchoolDay = nextDate ? getNextSchoolDay(date, nextDate) : null;
+    const key = `${templateIndex},${heading},${nextSchoolDay?.templateIndex},${nextSchoolDay?.day}`;
+    return closingEntries.intern(key, () => buildIdleEntry(sessions, heading, nextSchoolDay, localizer));
   }
 
   const nextDates = listNextSchoolDates(schedule, getOccurrences, context.dates);

@@ -71,7 +71,7 @@ export const linkImport = {
     untitled: 'Untitled',
     reasons: {
       overlap: 'Overlaps another class',
-      unticked: 'Not ticked',
+      deselected: 'Not ticked',
       happensOnce: 'Happens once',
       allDay: 'All day',
       cancelled: 'Cancelled',

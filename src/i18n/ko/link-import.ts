@@ -71,7 +71,7 @@ export const linkImport = {
     untitled: '제목 없음',
     reasons: {
       overlap: '다른 수업과 겹쳐요',
-      unticked: '선택하지 않았어요',
+      deselected: '선택하지 않았어요',
       happensOnce: '한 번만 있는 일정이에요',
       allDay: '종일 일정이에요',
       cancelled: '취소된 일정이에요',

@@ -8,9 +8,9 @@ const { formatTimeRange, formatWeekday } = buildLocalizer();
 
 /** Imports `lines`. `completeGrid` supplies the times that the grid lacks. A class reads `Mon 09:00–09:50 Math`. */
 export function importGrid(lines, completeGrid = (grid) => grid) {
-  const parsed = parseGrid(lines.join('\n'));
-  if (!parsed.ok) return { error: parsed.error };
-  const result = createGridTimetable(completeGrid(parsed.value), { fileName: null, defaultName: 'Imported' });
+  const parseResult = parseGrid(lines.join('\n'));
+  if (!parseResult.ok) return { error: parseResult.error };
+  const result = createGridTimetable(completeGrid(parseResult.value), { fileName: null, defaultName: 'Imported' });
   if (!result.ok) return { error: result.error };
   const { sessions, periods } = timetableDraftSchema.parse(result.value.draft);
   return {

@@ -25,11 +25,11 @@ test('selecting a class deselects every class that it overlaps', () => {
   expect(listSelectedSessions(toggleCandidate(CANDIDATES, CANDIDATES[1]))).toEqual([LAB]);
 });
 
-test('separates overlapping classes from unticked ones', () => {
+test('separates overlapping classes from deselected ones', () => {
   expect(listNoticeRows([], toggleCandidate(CANDIDATES, CANDIDATES[0]))).toMatchObject([
     { key: 'overlap' },
     { candidate: { session: LAB }, conflict: ART },
-    { key: 'unticked' },
+    { key: 'deselected' },
     { candidate: { session: MATH } },
   ]);
 });

@@ -6,9 +6,9 @@ import { updateSettings } from '@/domain/settings-edits';
 import { deleteTimetable } from '@/domain/timetable-edits';
 import { endVacation, setVacation } from '@/domain/vacation';
 
-const CHILD = buildTimetable({ id: 'child', kind: 'imported', label: 'Child' });
+const CHILD_TIMETABLE = buildTimetable({ id: 'child', kind: 'imported', label: 'Child' });
 const DATA = buildData({
-  timetables: [buildTimetable(), CHILD],
+  timetables: [buildTimetable(), CHILD_TIMETABLE],
   sessions: [buildSession(), buildSession({ timetableId: 'child', note: 'Bring a ruler' })],
   settings: { activeTimetableId: 'child', remindTimetableIds: ['child'] },
 });
@@ -16,15 +16,18 @@ const DRAFT = buildDraft({
   sessions: [buildSessionDraft({ subject: 'Art' })],
   periods: [{ startMin: 540, durationMin: 50 }],
 });
-const REPLACED = replaceTimetable(DATA, 'child', DRAFT);
+const REPLACED_DATA = replaceTimetable(DATA, 'child', DRAFT);
 
 test('replaces the sessions of one timetable only', () => {
-  expect(REPLACED.sessions).toMatchObject([DATA.sessions[0], { subject: 'Art', timetableId: 'child' }]);
+  expect(REPLACED_DATA.sessions).toMatchObject([DATA.sessions[0], { subject: 'Art', timetableId: 'child' }]);
 });
 
-test('takes the periods of the draft and keeps the label and reminders', () => {
-  expect(REPLACED.timetables[1]).toEqual({ ...CHILD, periods: DRAFT.periods });
-  expect(REPLACED.settings.remindTimetableIds).toEqual(['child']);
+test('changes only the periods of the timetable record', () => {
+  expect(REPLACED_DATA.timetables[1]).toEqual({ ...CHILD_TIMETABLE, periods: DRAFT.periods });
+});
+
+test('keeps the reminders of the timetable', () => {
+  expect(REPLACED_DATA.settings.remindTimetableIds).toEqual(['child']);
 });
 
 test('keeps the date range of an enabled vacation', () => {
@@ -36,13 +39,13 @@ test('keeps the date range of an enabled vacation', () => {
 });
 
 test('an undo restores the previous content and keeps a later edit', () => {
-  const edited = updateSettings(REPLACED, { leadMin: 30 });
+  const editedData = updateSettings(REPLACED_DATA, { leadMin: 30 });
 
-  expect(undoReplacement(edited, DATA, 'child')).toEqual(updateSettings(DATA, { leadMin: 30 }));
+  expect(undoReplacement(editedData, DATA, 'child')).toEqual(updateSettings(DATA, { leadMin: 30 }));
 });
 
 test('an undo changes nothing after the timetable was deleted', () => {
-  const { value } = deleteTimetable(REPLACED, 'child');
+  const { value } = deleteTimetable(REPLACED_DATA, 'child');
 
   expect(undoReplacement(value, DATA, 'child')).toBe(value);
 });

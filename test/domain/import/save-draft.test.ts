@@ -4,8 +4,10 @@ import { buildDraft } from '@test/support/links';
 import { addImportedTimetable, listReplaceableTimetables } from '@/domain/import/save-draft';
 
 function buildParentData(labels) {
-  const imported = labels.map((label, index) => buildTimetable({ id: `child-${index}`, kind: 'imported', label }));
-  return buildData({ timetables: [buildTimetable(), ...imported] });
+  const importedTimetables = labels.map((label, index) =>
+    buildTimetable({ id: `child-${index}`, kind: 'imported', label }),
+  );
+  return buildData({ timetables: [buildTimetable(), ...importedTimetables] });
 }
 
 test('lists the imported timetables of a name in any letter case, and no own timetable', () => {

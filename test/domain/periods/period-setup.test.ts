@@ -14,7 +14,7 @@ const { formatTimeRange } = buildLocalizer();
 const formatPeriods = (setup) => setup.periods.map(formatTimeRange);
 const buildPeriod = (start, durationMin = 50) => ({ startMin: parseTime(start), durationMin });
 
-const REGULAR = createSetup([buildPeriod('09:00'), buildPeriod('10:00'), buildPeriod('11:00')]);
+const REGULAR_SETUP = createSetup([buildPeriod('09:00'), buildPeriod('10:00'), buildPeriod('11:00')]);
 
 describe('changePattern', () => {
   test('generates the periods from the start, length, break, lunch and count', () => {
@@ -28,9 +28,9 @@ describe('changePattern', () => {
   });
 
   test('keeps an adjusted length when the usual length changes', () => {
-    const adjusted = adjustPeriod(REGULAR, 2, buildPeriod('11:00', 25), false);
+    const adjustedSetup = adjustPeriod(REGULAR_SETUP, 2, buildPeriod('11:00', 25), false);
 
-    expect(formatPeriods(changePattern(adjusted, { durationMin: 45 }))).toEqual([
+    expect(formatPeriods(changePattern(adjustedSetup, { durationMin: 45 }))).toEqual([
       '09:00–09:45',
       '09:55–10:40',
       '10:50–11:15',
@@ -44,42 +44,42 @@ describe('changePattern', () => {
   });
 
   test('links a period to its stored one again after the count is lowered and raised', () => {
-    const setup = changePattern(changePattern(REGULAR, { periodCount: 2 }), { periodCount: 3 });
+    const setup = changePattern(changePattern(REGULAR_SETUP, { periodCount: 2 }), { periodCount: 3 });
 
     expect(setup.periods[2].original).toEqual(buildPeriod('11:00'));
   });
 
   test.each([{ startMin: 1380 }, { periodCount: 0 }, { periodCount: 17, durationMin: 10 }, { durationMin: 0 }])(
     'returns null for %j',
-    (changes) => expect(changePattern(REGULAR, changes)).toBeNull(),
+    (changes) => expect(changePattern(REGULAR_SETUP, changes)).toBeNull(),
   );
 });
 
 describe('adjustPeriod', () => {
   test.each([
-    ['changes one period when there is room', '10:05', false, ['09:00–09:50', '10:05–10:55', '11:00–11:50']],
+    ['changes one period when it overlaps no other', '10:05', false, ['09:00–09:50', '10:05–10:55', '11:00–11:50']],
     ['pushes a later period', '10:30', false, ['09:00–09:50', '10:30–11:20', '11:20–12:10']],
     ['pushes an earlier period', '09:30', false, ['08:40–09:30', '09:30–10:20', '11:00–11:50']],
     ['keeps the later gaps with shiftsLaterPeriods', '10:05', true, ['09:00–09:50', '10:05–10:55', '11:05–11:55']],
   ])('%s', (_, start, shiftsLaterPeriods, expected) => {
-    expect(formatPeriods(adjustPeriod(REGULAR, 1, buildPeriod(start), shiftsLaterPeriods))).toEqual(expected);
+    expect(formatPeriods(adjustPeriod(REGULAR_SETUP, 1, buildPeriod(start), shiftsLaterPeriods))).toEqual(expected);
   });
 
   test.each(['00:10', '23:00'])('returns null when a start of %s pushes a period out of the day', (start) => {
-    expect(adjustPeriod(REGULAR, 1, buildPeriod(start), false)).toBeNull();
+    expect(adjustPeriod(REGULAR_SETUP, 1, buildPeriod(start), false)).toBeNull();
   });
 });
 
 test('insertPeriodBefore moves no other period', () => {
-  expect(formatPeriods(insertPeriodBefore(REGULAR, 0))).toEqual(['08:00–08:50', ...formatPeriods(REGULAR)]);
+  expect(formatPeriods(insertPeriodBefore(REGULAR_SETUP, 0))).toEqual(['08:00–08:50', ...formatPeriods(REGULAR_SETUP)]);
 });
 
 test('insertPeriodBefore returns null for a short break', () => {
-  expect(insertPeriodBefore(REGULAR, 1)).toBeNull();
+  expect(insertPeriodBefore(REGULAR_SETUP, 1)).toBeNull();
 });
 
 test('removePeriod moves no other period', () => {
-  expect(formatPeriods(removePeriod(REGULAR, 1))).toEqual(['09:00–09:50', '11:00–11:50']);
+  expect(formatPeriods(removePeriod(REGULAR_SETUP, 1))).toEqual(['09:00–09:50', '11:00–11:50']);
 });
 
 test('createDefaultSetup fits the maximum period count before midnight', () => {

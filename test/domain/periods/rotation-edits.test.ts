@@ -18,9 +18,9 @@ test('the week after A week 2026-12-28 is B', () => {
 test('with pausing, the week after a B week and a holiday week is A', () => {
   const data = buildData({ timetables: [buildTimetable({ excludedDateRanges: [HOLIDAY_WEEK] })] });
 
-  const saved = saveRotation(data, TIMETABLE_ID, { ...SETUP, currentWeek: 'B' }, '2027-02-10');
+  const savedData = saveRotation(data, TIMETABLE_ID, { ...SETUP, currentWeek: 'B' }, '2027-02-10');
 
-  expect(getLetter(saved, '2027-02-22')).toBe('A');
+  expect(getLetter(savedData, '2027-02-22')).toBe('A');
 });
 
 test('enabling pausing after a holiday keeps the letter of the current week', () => {

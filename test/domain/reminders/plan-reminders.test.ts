@@ -14,7 +14,7 @@ function createPlan(data, options = {}) {
   return { ...plan, reminders, oneShots: reminders.filter(({ repeatsWeekly }) => !repeatsWeekly) };
 }
 
-function buildFamily(childSessions) {
+function buildTwoTimetableData(childSessions) {
   return buildData({
     timetables: [buildTimetable(), buildTimetable({ id: 'child', kind: 'imported', label: 'Child' })],
     sessions: [buildSession(), ...childSessions.map((fields) => buildSession({ timetableId: 'child', ...fields }))],
@@ -43,11 +43,11 @@ describe('text', () => {
   });
 
   test('gives the label of an imported timetable', () => {
-    expect(createPlan(buildFamily([{ weekday: 4 }])).reminders[0].body).toBe('Child · Room 3');
+    expect(createPlan(buildTwoTimetableData([{ weekday: 4 }])).reminders[0].body).toBe('Child · Room 3');
   });
 
   test('merges classes that start in the same minute', () => {
-    expect(createPlan(buildFamily([{ subject: 'Art', location: 'Studio' }])).reminders).toMatchObject([
+    expect(createPlan(buildTwoTimetableData([{ subject: 'Art', location: 'Studio' }])).reminders).toMatchObject([
       { title: 'Math · Art', body: 'Math · Room 3\nChild · Art · Studio' },
     ]);
   });
@@ -95,7 +95,7 @@ describe('weekly triggers', () => {
   });
 
   test('does not name a repeating class again in the one-shots of the same minute', () => {
-    const data = setVacation(buildFamily([{ subject: 'Art' }]), 'child', TODAY, '2027-04-05');
+    const data = setVacation(buildTwoTimetableData([{ subject: 'Art' }]), 'child', TODAY, '2027-04-05');
 
     expect(createPlan(data).oneShots[1]).toMatchObject({ title: 'Art', time: '2027-04-05T08:50' });
   });
@@ -126,8 +126,10 @@ describe('limit of 60', () => {
   });
 
   test('includes the vacation reminder when 60 earlier reminders are due', () => {
-    const family = buildFamily(buildMondaySessions(70).map((session) => ({ ...session, timetableId: 'child' })));
-    const { reminders } = createPlan(setVacation(family, TIMETABLE_ID, TODAY, '2027-06-01'));
+    const twoTimetableData = buildTwoTimetableData(
+      buildMondaySessions(70).map((session) => ({ ...session, timetableId: 'child' })),
+    );
+    const { reminders } = createPlan(setVacation(twoTimetableData, TIMETABLE_ID, TODAY, '2027-06-01'));
 
     expect(reminders).toHaveLength(60);
     expect(reminders.at(-1)).toMatchObject({ title: 'School starts tomorrow', time: '2027-05-31T19:00' });
@@ -149,7 +151,7 @@ describe('vacation', () => {
 
   test('merges the evening reminders of vacations that end on the same date', () => {
     const data = setVacation(
-      setVacation(buildFamily([]), 'child', TODAY, '2027-03-12'),
+      setVacation(buildTwoTimetableData([]), 'child', TODAY, '2027-03-12'),
       TIMETABLE_ID,
       TODAY,
       '2027-03-12',

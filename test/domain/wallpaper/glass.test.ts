@@ -24,10 +24,10 @@ describe.each(GLASS_TYPES)('%s glass', (glassType) => {
   });
 
   test.each([0, 25, 50, 75])('is more opaque 25 steps above strength %i', (strength) => {
-    const weaker = getGlass(THEMES.glass, { glassType, strength, detail: 0 }, false);
-    const stronger = getGlass(THEMES.glass, { glassType, strength: strength + 25, detail: 0 }, false);
+    const weakerGlass = getGlass(THEMES.glass, { glassType, strength, detail: 0 }, false);
+    const strongerGlass = getGlass(THEMES.glass, { glassType, strength: strength + 25, detail: 0 }, false);
 
-    expect(stronger.tintOpacity - weaker.tintOpacity).toBeGreaterThan(0.08);
+    expect(strongerGlass.tintOpacity - weakerGlass.tintOpacity).toBeGreaterThan(0.08);
   });
 });
 

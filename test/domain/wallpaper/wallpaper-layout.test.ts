@@ -25,7 +25,7 @@ function buildTarget(device, width, height, pixelRatio) {
   return getWallpaperTarget(device, { pixelSize: { width, height }, pixelRatio, isTablet: device !== 'phone' });
 }
 
-function layOut(schedule, target = buildTarget('phone', 1179, 2556, 3)) {
+function layOutSchedule(schedule, target = buildTarget('phone', 1179, 2556, 3)) {
   return layOutWallpaper(
     { schedule, target, localizer, rotationWeek: 'A', cardTopPercent: 30, cardBottomPercent: 88 },
     true,
@@ -42,14 +42,14 @@ describe.each([
   const target = buildTarget(device, width, height, pixelRatio);
 
   test('keeps big text and the week badge inside the safe area', () => {
-    const { bigText, badge } = layOut(SCHEDULES['one class'], target);
+    const { bigText, badge } = layOutSchedule(SCHEDULES['one class'], target);
 
     expect(bigText[0].y - 0.71 * bigText[0].fontSize).toBeGreaterThanOrEqual(0.3 * target.size.height);
     expect(badge.rect.y + badge.rect.height).toBeLessThanOrEqual(0.88 * target.size.height);
   });
 
   test.each(Object.keys(SCHEDULES))('fits text of 10 pt or more into each block of %s', (name) => {
-    const { blocks } = layOut(SCHEDULES[name], target).grid;
+    const { blocks } = layOutSchedule(SCHEDULES[name], target).grid;
 
     expect(blocks.filter(({ lines }) => lines.length > 0)).toHaveLength(SCHEDULES[name].sessions.length);
     for (const { rect, lines } of blocks) {
@@ -64,13 +64,15 @@ describe.each([
 });
 
 test('numbers period rows', () => {
-  const { labels } = layOut(buildTestSchedule({ periods: PERIODS.slice(0, 3), sessions: [buildSession()] })).grid;
+  const { labels } = layOutSchedule(
+    buildTestSchedule({ periods: PERIODS.slice(0, 3), sessions: [buildSession()] }),
+  ).grid;
 
   expect(labels.map(({ text }) => text)).toEqual(['Mon', 'Tue', 'Wed', 'Thu', 'Fri', '1', '2', '3']);
 });
 
 test('gives a five-minute class a visible block', () => {
-  const { blocks } = layOut(buildTestSchedule({ sessions: [buildSession({ durationMin: 5 })] })).grid;
+  const { blocks } = layOutSchedule(buildTestSchedule({ sessions: [buildSession({ durationMin: 5 })] })).grid;
 
   expect(blocks[0].rect.height).toBeGreaterThan(2);
 });

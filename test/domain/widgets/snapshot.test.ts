@@ -129,11 +129,13 @@ describe('cache', () => {
 
   test('reuses the timetable that an edit did not change', async () => {
     const cache = {};
-    const previous = await buildWidgetSnapshot(FAMILY_DATA, NOW, ENGLISH, { cache });
+    const previousSnapshot = await buildWidgetSnapshot(FAMILY_DATA, NOW, ENGLISH, { cache });
 
-    const current = await buildWidgetSnapshot({ ...FAMILY_DATA, sessions: otherSessions }, NOW, ENGLISH, { cache });
+    const currentSnapshot = await buildWidgetSnapshot({ ...FAMILY_DATA, sessions: otherSessions }, NOW, ENGLISH, {
+      cache,
+    });
 
-    expect(current.timetables[1]).toBe(previous.timetables[1]);
+    expect(currentSnapshot.timetables[1]).toBe(previousSnapshot.timetables[1]);
   });
 
   test.each([

@@ -9,7 +9,7 @@ import { buildWidgetSnapshot } from '@/domain/widgets/snapshot';
 import { launchDevice, listRecordIds } from './simulated-device';
 import { USER_EDITS } from './user-edits';
 
-function repairStorage(device) {
+function clearStorageFailures(device) {
   Object.assign(device.adapters.storage, { isReadFailing: false, isWriteFailing: false });
 }
 
@@ -20,7 +20,7 @@ const DEVICE_EVENTS = {
   restart: (device) => device.restart(false),
   restartWithFailingReads: (device) => device.restart(true),
   failWrites: (device) => void (device.adapters.storage.isWriteFailing = true),
-  repairStorage,
+  repairStorage: clearStorageFailures,
 };
 
 const stepArbitrary = fc.record({
@@ -41,7 +41,7 @@ async function runSequence(steps) {
     consistencyErrors.push(findConsistencyError(device.getData()));
   }
   expect(consistencyErrors).toEqual(steps.map(() => null));
-  repairStorage(device);
+  clearStorageFailures(device);
   await device.store.loadState();
   await device.finishJobs();
   return device;

@@ -13,15 +13,15 @@ export function listRecordIds({ timetables, sessions }) {
 /** Starts the app on a busy interface: the widget job waits for idle time, which only `finishJobs` provides. */
 async function startProcess(adapters) {
   const idleCallbacks = [];
-  const waitForFinishJobs = () => new Promise((resolve) => idleCallbacks.push(resolve));
-  adapters.widgetBridge.waitForIdle.mockImplementation(waitForFinishJobs);
+  const queueIdleCallback = () => new Promise((resolve) => idleCallbacks.push(resolve));
+  adapters.widgetBridge.waitForIdle.mockImplementation(queueIdleCallback);
   const store = createAppStore(adapters);
 
   async function finishJobs() {
     adapters.widgetBridge.waitForIdle.mockResolvedValue();
     idleCallbacks.splice(0).forEach((resolve) => resolve());
     await store.syncAll();
-    adapters.widgetBridge.waitForIdle.mockImplementation(waitForFinishJobs);
+    adapters.widgetBridge.waitForIdle.mockImplementation(queueIdleCallback);
   }
 
   await store.loadState();
