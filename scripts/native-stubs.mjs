@@ -17,7 +17,7 @@ const NATIVE_MODULES = {
   NotifeeApiModule: { getNotificationSettings: async () => ({ authorizationStatus: 1, android: {}, ios: {} }) },
   RNAsyncStorage: { getValues: async () => storageEntries },
   RNCSafeAreaContext: { getConstants: () => ({ initialWindowMetrics: { frame: SCREEN, insets: INSETS } }) },
-  RNLocalize: { getLocales: () => [] },
+  RNLocalize: { getLocales: () => [], getTimeZone: () => 'UTC' },
 };
 
 /** Returns a function whose results, and whose properties other than `members`, are stubs too. */
