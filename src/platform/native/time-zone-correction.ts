@@ -11,10 +11,14 @@ import type { Scheduler } from '@/platform/scheduler';
 const launchZoneId = getTimeZone();
 const getZoneById = memoize(createTimeZone);
 
-/** Returns null while the device is in the zone of the launch. */
+/** Returns null while the device is in the zone of the launch, or in one whose name `Intl` rejects. */
 function findChangedZone(): TimeZone | null {
   const zoneId = getTimeZone();
-  return zoneId === launchZoneId ? null : getZoneById(zoneId);
+  try {
+    return zoneId === launchZoneId ? null : getZoneById(zoneId);
+  } catch {
+    return null;
+  }
 }
 
 export function createZoneCorrectedClock(): Clock {
