@@ -1,9 +1,11 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_IMPORT_FILE_BYTES } from '@/domain/limits';
 import { useAdapters } from '@/platform/adapters-context';
 import type { PickedFile } from '@/platform/file-picker';
+
+import { useExclusiveTask } from './use-exclusive-task';
 
 const BYTES_PER_MEBIBYTE = 2 ** 20;
 
@@ -23,21 +25,18 @@ export function usePickTextFile(maxByteCount = MAX_IMPORT_FILE_BYTES): TextFileP
   const { t } = useTranslation();
   const { filePicker } = useAdapters();
   const [status, setStatus] = useState<'idle' | 'busy' | PickErrorCode>('idle');
-  const isPickingRef = useRef(false);
+  const runExclusively = useExclusiveTask();
 
   async function pickFile(): Promise<PickedFile | null> {
-    if (isPickingRef.current) return null;
-    isPickingRef.current = true;
     setStatus('busy');
     const result = await filePicker.pickTextFile(maxByteCount).catch(() => ({ status: 'cannotOpen' }) as const);
-    isPickingRef.current = false;
     setStatus(result.status === 'picked' || result.status === 'cancelled' ? 'idle' : result.status);
     return result.status === 'picked' ? { fileName: result.fileName, text: result.text } : null;
   }
 
   const errorCode = status === 'idle' || status === 'busy' ? null : status;
   return {
-    pickFile,
+    pickFile: () => runExclusively(pickFile),
     isBusy: status === 'busy',
     errorCode,
     errorMessage: errorCode

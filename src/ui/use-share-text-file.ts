@@ -1,7 +1,9 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
 import { useAdapters } from '@/platform/adapters-context';
 import type { SharedFile } from '@/platform/share-sheet';
+
+import { useExclusiveTask } from './use-exclusive-task';
 
 type TextFileExport = {
   /** `buildText` runs after the busy state has been drawn. It returns null to share nothing. */
@@ -12,11 +14,9 @@ type TextFileExport = {
 export function useShareTextFile(): TextFileExport {
   const { shareSheet } = useAdapters();
   const [status, setStatus] = useState<TextFileExport['status']>('idle');
-  const isSharingRef = useRef(false);
+  const runExclusively = useExclusiveTask();
 
   async function shareFile(file: SharedFile, buildText: () => string | null): Promise<void> {
-    if (isSharingRef.current) return;
-    isSharingRef.current = true;
     setStatus('busy');
     try {
       await new Promise(requestAnimationFrame);
@@ -26,8 +26,12 @@ export function useShareTextFile(): TextFileExport {
     } catch {
       setStatus('failed');
     }
-    isSharingRef.current = false;
   }
 
-  return { shareFile, status };
+  return {
+    shareFile: async (file, buildText) => {
+      await runExclusively(() => shareFile(file, buildText));
+    },
+    status,
+  };
 }

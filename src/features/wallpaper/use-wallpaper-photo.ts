@@ -1,9 +1,10 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Size } from '@/domain/layout/fit-text';
 import { useAdapters } from '@/platform/adapters-context';
 import { useShowToast } from '@/ui/toast/ToastProvider';
+import { useExclusiveTask } from '@/ui/use-exclusive-task';
 
 import type { ConfigEditor } from './use-wallpaper-config';
 
@@ -24,7 +25,7 @@ export function useWallpaperPhoto(
   const { t } = useTranslation();
   const { photoPicker } = useAdapters();
   const showToast = useShowToast();
-  const isPickerOpenRef = useRef(false);
+  const runExclusively = useExclusiveTask();
   const [resolvedPhoto, setResolvedPhoto] = useState<{ photoUri: string; source: string | null } | null>(null);
 
   useEffect(() => {
@@ -44,16 +45,14 @@ export function useWallpaperPhoto(
   }
 
   async function requestPhoto(openPicker: () => Promise<string | null>): Promise<void> {
-    if (isPickerOpenRef.current) return;
-    isPickerOpenRef.current = true;
-    try {
-      const nextPhotoUri = await openPicker();
-      if (nextPhotoUri !== null) storePhoto(nextPhotoUri);
-    } catch {
-      showToast({ message: t('wallpaper.photo.pickFailed') });
-    } finally {
-      isPickerOpenRef.current = false;
-    }
+    await runExclusively(async () => {
+      try {
+        const nextPhotoUri = await openPicker();
+        if (nextPhotoUri !== null) storePhoto(nextPhotoUri);
+      } catch {
+        showToast({ message: t('wallpaper.photo.pickFailed') });
+      }
+    });
   }
 
   const labels = { title: t('wallpaper.photo.cropTitle'), confirm: t('common.done'), cancel: t('common.cancel') };

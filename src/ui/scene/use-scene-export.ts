@@ -1,6 +1,7 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { useAdapters } from '@/platform/adapters-context';
+import { useExclusiveTask } from '@/ui/use-exclusive-task';
 
 import { type Scene, useSceneCapture } from './use-scene-capture';
 
@@ -21,15 +22,13 @@ export function useSceneExport(): SceneExport {
   const { imageExporter, photoLibrary, shareSheet } = useAdapters();
   const { captureScene, captureView } = useSceneCapture();
   const [status, setStatus] = useState<ExportStatus>('idle');
-  const isExportingRef = useRef(false);
+  const runExclusively = useExclusiveTask();
 
   async function exportScene(
     scene: Scene,
     activity: 'saving' | 'sharing',
     deliverImage: (uri: string) => Promise<unknown>,
   ): Promise<boolean> {
-    if (isExportingRef.current) return false;
-    isExportingRef.current = true;
     setStatus(activity);
     let uri: string | undefined;
     try {
@@ -41,18 +40,21 @@ export function useSceneExport(): SceneExport {
       setStatus(activity === 'saving' ? 'saveFailed' : 'shareFailed');
       return false;
     } finally {
-      isExportingRef.current = false;
       // The system clears temporary files eventually, so a failed deletion does not fail the export.
       if (uri) imageExporter.deleteImage(uri).catch(() => {});
     }
   }
 
+  async function requestExport(...parameters: Parameters<typeof exportScene>): Promise<boolean> {
+    return (await runExclusively(() => exportScene(...parameters))) ?? false;
+  }
+
   return {
     status,
     captureView,
-    saveScene: (scene) => exportScene(scene, 'saving', photoLibrary.saveImage),
+    saveScene: (scene) => requestExport(scene, 'saving', photoLibrary.saveImage),
     shareScene: (scene, fileName) =>
-      exportScene(scene, 'sharing', (uri) => shareSheet.shareFile({ uri, fileName, mimeType: 'image/png' })),
+      requestExport(scene, 'sharing', (uri) => shareSheet.shareFile({ uri, fileName, mimeType: 'image/png' })),
     clearError: () => setStatus('idle'),
   };
 }
