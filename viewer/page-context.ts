@@ -1,9 +1,8 @@
 import type { Localizer } from '@/domain/localizer';
+import { MILLISECONDS_PER_MINUTE } from '@/domain/time';
 
 /** `signal` aborts when another link replaces the page. */
 export type PageContext = { localizer: Localizer; signal: AbortSignal };
-
-const MILLISECONDS_PER_MINUTE = 60_000;
 
 /** Calls `onMinute` at once, at the start of each minute and when the tab is shown again, until `signal` aborts. */
 export function watchClock(signal: AbortSignal, onMinute: (now: Date) => void): void {

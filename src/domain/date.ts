@@ -7,6 +7,8 @@ const MILLISECONDS_PER_UTC_DAY = MINUTES_PER_DAY * MILLISECONDS_PER_MINUTE;
 /** ISO weekday numbers: Monday is 1. */
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
 export type Weekday = (typeof WEEKDAYS)[number];
+/** The iCalendar code of each of `WEEKDAYS`. */
+export const WEEKDAY_CODES = ['MO', 'TU', 'WE', 'TH', 'FR', 'SA', 'SU'];
 export const MONDAY_TO_FRIDAY: readonly Weekday[] = [1, 2, 3, 4, 5];
 
 /** A calendar date as `YYYY-MM-DD`. String comparison orders these chronologically. */

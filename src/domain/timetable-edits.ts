@@ -8,6 +8,7 @@ import { findAnchorDate } from './rotation';
 import { buildSchedule, getTimetable, listSessions } from './schedule';
 import type { RotationWeek, Timetable } from './schemas';
 import { createSession } from './session-edits';
+import { joinText } from './session-text';
 import { setTimetableReminded, updateSettings } from './settings-edits';
 import type { TimetableDraft } from './timetable-draft';
 
@@ -19,6 +20,12 @@ export function describeTimetableError(error: TimetableError, translate: Localiz
 
 export function getTimetableTitle(timetable: Timetable): string {
   return timetable.label ?? timetable.name;
+}
+
+/** Returns the line below a timetable's title: `31 classes`, or `Spring 2027 · 31 classes` when it has a label. */
+export function describeTimetable(data: AppData, timetable: Timetable, translate: Localizer['translate']): string {
+  const classCount = translate('common.classCount', { count: listSessions(data, timetable.id).length });
+  return joinText([timetable.label && timetable.name, classCount]);
 }
 
 export function updateTimetable(data: AppData, timetableId: string, changes: Partial<Omit<Timetable, 'id'>>): AppData {

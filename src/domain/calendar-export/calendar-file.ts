@@ -1,6 +1,6 @@
 import ICAL from 'ical.js';
 
-import { getLocalDate, type IsoDate } from '@/domain/date';
+import { getLocalDate, type IsoDate, WEEKDAY_CODES } from '@/domain/date';
 import type { Schedule } from '@/domain/schedule';
 import { joinText } from '@/domain/session-text';
 import { getEndMin } from '@/domain/time';
@@ -12,12 +12,15 @@ import { createTimeZoneComponent } from './time-zone';
 /** `timeZoneId` is the IANA name of the device's time zone. */
 type ExportOptions = { endDate: IsoDate; now: Date; timeZoneId: string };
 
-const WEEKDAY_CODES = { 1: 'MO', 2: 'TU', 3: 'WE', 4: 'TH', 5: 'FR', 6: 'SA', 7: 'SU' } as const;
-
 function createEvent(series: ClassSeries, { now, timeZoneId }: ExportOptions): JcalComponent {
   const { session, dates } = series;
   const { weekInterval, instanceCount, excludedDates } = findWeeklyRule(series);
-  const rule = { freq: 'WEEKLY', interval: weekInterval, count: instanceCount, byday: WEEKDAY_CODES[session.weekday] };
+  const rule = {
+    freq: 'WEEKLY',
+    interval: weekInterval,
+    count: instanceCount,
+    byday: WEEKDAY_CODES[session.weekday - 1],
+  };
   const texts = {
     uid: `${session.id}@weekglass`,
     summary: session.subject,

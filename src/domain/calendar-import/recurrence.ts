@@ -1,4 +1,4 @@
-import { DAYS_PER_WEEK } from '@/domain/date';
+import { DAYS_PER_WEEK, WEEKDAY_CODES } from '@/domain/date';
 
 import { type CalendarTime, parseCalendarTime } from './calendar-time';
 import { getWeekdayOfDay } from './epoch';
@@ -21,7 +21,6 @@ type RuleParts = { freq?: string; interval?: number; count?: number; until?: str
   Record<'byday', string | string[]> & Record<'byhour' | 'byminute', number | number[]>
 >;
 
-const WEEKDAY_CODES = ['MO', 'TU', 'WE', 'TH', 'FR', 'SA', 'SU'];
 const IRREGULAR_PARTS = ['bymonth', 'bymonthday', 'byyearday', 'byweekno', 'bysetpos'];
 
 /** Returns null for an empty RRULE. */

@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { AppData } from '@/domain/app-data';
 import { listSessions } from '@/domain/schedule';
-import { joinText } from '@/domain/session-text';
-import { getTimetableTitle } from '@/domain/timetable-edits';
+import { describeTimetable, getTimetableTitle } from '@/domain/timetable-edits';
 import { ColorDot } from '@/ui/ColorDot';
 import { ListRow } from '@/ui/ListRow';
 import { RADII } from '@/ui/theme/tokens';
@@ -27,10 +26,7 @@ export function TimetableList({ data }: { data: AppData }): ReactElement {
             key={timetable.id}
             isEmphasized
             title={getTimetableTitle(timetable)}
-            description={joinText([
-              timetable.label && timetable.name,
-              t('common.classCount', { count: sessions.length }),
-            ])}
+            description={describeTimetable(data, timetable, t)}
             trailing={
               <View style={styles.dots}>
                 {classColors.map((color) => (

@@ -6,10 +6,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { listSessions } from '@/domain/schedule';
 import type { Timetable } from '@/domain/schemas';
-import { joinText } from '@/domain/session-text';
-import { getTimetableTitle } from '@/domain/timetable-edits';
+import { describeTimetable, getTimetableTitle } from '@/domain/timetable-edits';
 import { useAppState } from '@/store/hooks';
 import { Icon } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';
@@ -38,10 +36,9 @@ export function TimetableRow({
   const data = useAppState((state) => state.data);
   const isActive = data.settings.activeTimetableId === timetable.id;
   const title = getTimetableTitle(timetable);
-  const classCount = t('common.classCount', { count: listSessions(data, timetable.id).length });
   const rowProps = {
     title,
-    description: joinText([timetable.label && timetable.name, classCount]),
+    description: describeTimetable(data, timetable, t),
     isEmphasized: isActive,
   };
 
