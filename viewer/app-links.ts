@@ -1,5 +1,5 @@
 import { APP_IMPORT_URL, config } from '@/config';
-import type { Localizer } from '@/domain/localizer';
+import type { Localizer } from '@/domain/text/localizer';
 
 import { showDialog } from './dialog';
 import { createButton, createElement } from './dom';

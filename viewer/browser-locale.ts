@@ -1,4 +1,4 @@
-import type { Locale } from '@/domain/localizer';
+import type { Locale } from '@/domain/text/localizer';
 
 import { VIEWER_RESOURCES } from './translations';
 

@@ -1,10 +1,10 @@
-import { getBlockTextColor } from '@/domain/color';
 import { fitBlockText } from '@/domain/layout/block-text';
+import { getBlockTextColor } from '@/domain/layout/color';
 import type { FittedText, Size } from '@/domain/layout/fit-text';
 import type { GridBlock } from '@/domain/layout/week-layout';
-import type { Localizer } from '@/domain/localizer';
-import type { SessionDraft } from '@/domain/schemas';
-import { describeSession, joinText } from '@/domain/session-text';
+import type { Localizer } from '@/domain/text/localizer';
+import { describeSession, joinText } from '@/domain/text/session-text';
+import type { SessionDraft } from '@/domain/timetable/schemas';
 
 import { showDialog } from './dialog';
 import { createColorBar, createElement, positionElement } from './dom';

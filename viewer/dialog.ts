@@ -1,4 +1,4 @@
-import type { Localizer } from '@/domain/localizer';
+import type { Localizer } from '@/domain/text/localizer';
 
 import { createButton, createElement } from './dom';
 

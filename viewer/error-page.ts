@@ -1,6 +1,6 @@
-import { CLASS_PALETTE } from '@/domain/color';
-import type { LinkError } from '@/domain/link/decode-share-link';
-import type { Localizer } from '@/domain/localizer';
+import type { LinkError } from '@/domain/formats/link/decode-share-link';
+import { CLASS_PALETTE } from '@/domain/layout/color';
+import type { Localizer } from '@/domain/text/localizer';
 
 import { createBrand, createGetAppButton, createOpenInAppLink } from './app-links';
 import { createElement, positionElement } from './dom';

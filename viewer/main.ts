@@ -1,8 +1,8 @@
 // Evaluated before any module that builds a schema.
 import './zod-config';
 
-import { decodeShareLink } from '@/domain/link/decode-share-link';
-import { joinText } from '@/domain/session-text';
+import { decodeShareLink } from '@/domain/formats/link/decode-share-link';
+import { joinText } from '@/domain/text/session-text';
 import { createLocalizer } from '@/i18n/create-localizer';
 import { initializeI18n } from '@/i18n/initialize-i18n';
 

@@ -1,5 +1,5 @@
-import type { Localizer } from '@/domain/localizer';
-import { MILLISECONDS_PER_MINUTE } from '@/domain/time';
+import type { Localizer } from '@/domain/text/localizer';
+import { MILLISECONDS_PER_MINUTE } from '@/domain/time/minutes';
 
 /** `signal` aborts when another link replaces the page. */
 export type PageContext = { localizer: Localizer; signal: AbortSignal };

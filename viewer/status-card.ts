@@ -1,5 +1,5 @@
-import type { Schedule } from '@/domain/schedule';
-import { buildStatusCard, type StatusCardContent } from '@/domain/status-card';
+import type { Schedule } from '@/domain/schedule/schedule';
+import { buildStatusCard, type StatusCardContent } from '@/domain/text/status-card';
 
 import { createColorBar, createElement } from './dom';
 import { type PageContext, watchClock } from './page-context';

@@ -1,6 +1,6 @@
 import { describeTimeAndLocation } from '@/domain/import/draft-summary';
-import type { Localizer } from '@/domain/localizer';
-import type { SessionDraft } from '@/domain/schemas';
+import type { Localizer } from '@/domain/text/localizer';
+import type { SessionDraft } from '@/domain/timetable/schemas';
 
 import { createColorBar, createElement } from './dom';
 

@@ -1,7 +1,7 @@
-import { buildSchedule, type Schedule } from '@/domain/schedule';
-import { createSession } from '@/domain/session-edits';
-import { joinText } from '@/domain/session-text';
-import type { TimetableDraft } from '@/domain/timetable-draft';
+import { buildSchedule, type Schedule } from '@/domain/schedule/schedule';
+import { joinText } from '@/domain/text/session-text';
+import { createSession } from '@/domain/timetable/session-edits';
+import type { TimetableDraft } from '@/domain/timetable/timetable-draft';
 
 import { createBrand, createGetAppButton, createOpenInAppLink } from './app-links';
 import { createButton, createElement } from './dom';

@@ -1,12 +1,12 @@
-import { getLocalDate, getWeekday } from '@/domain/date';
-import { getDayStatus } from '@/domain/day-status';
 import { computeWeekLayout, getRowLabel, type GridRow } from '@/domain/layout/week-layout';
-import type { Localizer } from '@/domain/localizer';
-import { listOccurrences } from '@/domain/occurrences';
-import { filterByRotationWeek, getRotationWeek } from '@/domain/rotation';
-import type { Schedule } from '@/domain/schedule';
-import type { RotationWeek } from '@/domain/schemas';
-import { getMinuteOfDay } from '@/domain/time';
+import { getDayStatus } from '@/domain/schedule/day-status';
+import { listOccurrences } from '@/domain/schedule/occurrences';
+import { filterByRotationWeek, getRotationWeek } from '@/domain/schedule/rotation';
+import type { Schedule } from '@/domain/schedule/schedule';
+import type { Localizer } from '@/domain/text/localizer';
+import { getLocalDate, getWeekday } from '@/domain/time/date';
+import { getMinuteOfDay } from '@/domain/time/minutes';
+import type { RotationWeek } from '@/domain/timetable/schemas';
 
 import { createClassBlock } from './class-block';
 import { createElement, positionElement } from './dom';

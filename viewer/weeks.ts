@@ -1,7 +1,7 @@
-import { getLocalDate } from '@/domain/date';
-import { getRotationWeek } from '@/domain/rotation';
-import type { Schedule } from '@/domain/schedule';
-import { ROTATION_WEEKS, type RotationWeek } from '@/domain/schemas';
+import { getRotationWeek } from '@/domain/schedule/rotation';
+import type { Schedule } from '@/domain/schedule/schedule';
+import { getLocalDate } from '@/domain/time/date';
+import { ROTATION_WEEKS, type RotationWeek } from '@/domain/timetable/schemas';
 
 import { createElement } from './dom';
 import { type PageContext, watchClock } from './page-context';

@@ -1,6 +1,6 @@
-import { type AppData, createDefaultSettings, createInitialData } from '@/domain/app-data';
-import { encodeStorage } from '@/domain/storage-format';
-import { addTimetable } from '@/domain/timetable-edits';
+import { encodeStorage } from '@/domain/formats/storage/storage-format';
+import { type AppData, createDefaultSettings, createInitialData } from '@/domain/timetable/app-data';
+import { addTimetable } from '@/domain/timetable/timetable-edits';
 import type { Adapters } from '@/platform/adapters';
 
 import { SAMPLES } from './samples';

@@ -1,8 +1,8 @@
-import type { Weekday } from '@/domain/date';
-import type { RotationWeek, SessionDraft } from '@/domain/schemas';
-import { pickNextColor } from '@/domain/subjects';
-import { getEndMin } from '@/domain/time';
-import { createEmptyDraft, type TimetableDraft } from '@/domain/timetable-draft';
+import type { Weekday } from '@/domain/time/date';
+import { getEndMin } from '@/domain/time/minutes';
+import type { RotationWeek, SessionDraft } from '@/domain/timetable/schemas';
+import { pickNextColor } from '@/domain/timetable/subjects';
+import { createEmptyDraft, type TimetableDraft } from '@/domain/timetable/timetable-draft';
 
 import { KOREAN_SUBJECTS } from './korean-subjects';
 

@@ -1,4 +1,4 @@
-import { createId } from '@/domain/id';
+import { createId } from '@/domain/common/id';
 import type { Size } from '@/domain/layout/fit-text';
 import type { PhotoPicker } from '@/platform/photo-picker';
 

@@ -1,9 +1,9 @@
 import type { i18n as I18n } from 'i18next';
 
-import { getWeekday, splitDate } from '@/domain/date';
-import type { Locale, Localizer } from '@/domain/localizer';
-import { memoize } from '@/domain/memoize';
-import { getEndMin, HOURS_PER_DAY, MINUTES_PER_HOUR } from '@/domain/time';
+import { memoize } from '@/domain/common/memoize';
+import type { Locale, Localizer } from '@/domain/text/localizer';
+import { getWeekday, splitDate } from '@/domain/time/date';
+import { getEndMin, HOURS_PER_DAY, MINUTES_PER_HOUR } from '@/domain/time/minutes';
 
 import { createTranslate } from './create-translate';
 

@@ -1,6 +1,6 @@
 import type { ParseKeys, TFunction } from 'i18next';
 
-import { memoize } from '@/domain/memoize';
+import { memoize } from '@/domain/common/memoize';
 
 const PLACEHOLDER_PATTERN = /\{\{(\w+)\}\}/;
 

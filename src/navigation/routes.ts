@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { WeeklySlot } from '@/domain/overlap';
-import type { ImportNotice, TimetableDraft } from '@/domain/timetable-draft';
+import type { WeeklySlot } from '@/domain/schedule/overlap';
+import type { ImportNotice, TimetableDraft } from '@/domain/timetable/timetable-draft';
 
 /** A route without a timetable parameter works on the active timetable. */
 export type RouteParams = {

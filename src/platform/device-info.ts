@@ -1,5 +1,5 @@
 import type { Size } from '@/domain/layout/fit-text';
-import type { Locale } from '@/domain/localizer';
+import type { Locale } from '@/domain/text/localizer';
 
 export type DeviceInfo = {
   platform: 'ios' | 'android';

@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { AppData } from '@/domain/app-data';
-import type { Localizer } from '@/domain/localizer';
+import type { Localizer } from '@/domain/text/localizer';
+import type { AppData } from '@/domain/timetable/app-data';
 
 type BackgroundJob = 'storage' | 'reminders' | 'widgets';
 

@@ -2,11 +2,11 @@ import type { i18n as I18n } from 'i18next';
 import { shallow } from 'zustand/shallow';
 import { createStore } from 'zustand/vanilla';
 
-import { type AppData, createInitialData } from '@/domain/app-data';
-import { getLocalDate } from '@/domain/date';
-import { preserveRotationWeeks } from '@/domain/periods/rotation-edits';
-import type { Result } from '@/domain/result';
-import { endExpiredVacations } from '@/domain/vacation';
+import type { Result } from '@/domain/common/result';
+import { getLocalDate } from '@/domain/time/date';
+import { type AppData, createInitialData } from '@/domain/timetable/app-data';
+import { preserveRotationWeeks } from '@/domain/timetable/periods/rotation-edits';
+import { endExpiredVacations } from '@/domain/timetable/vacation';
 import { createI18n } from '@/i18n/create-i18n';
 import { createLocalizer } from '@/i18n/create-localizer';
 import type { Adapters } from '@/platform/adapters';

@@ -1,8 +1,8 @@
 import { createContext, useContext, useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { getLocalDate, type IsoDate } from '@/domain/date';
-import { buildSchedule, type Schedule } from '@/domain/schedule';
+import { buildSchedule, type Schedule } from '@/domain/schedule/schedule';
+import { getLocalDate, type IsoDate } from '@/domain/time/date';
 
 import type { AppState } from './app-state';
 import type { AppStore } from './app-store';

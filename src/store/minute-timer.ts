@@ -1,4 +1,4 @@
-import { MILLISECONDS_PER_MINUTE } from '@/domain/time';
+import { MILLISECONDS_PER_MINUTE } from '@/domain/time/minutes';
 import type { Clock } from '@/platform/clock';
 
 /** Calls `onMinute` at the start of each minute of `clock`. Returns a function that stops the timer. */

@@ -1,15 +1,15 @@
-import type { AppData } from '@/domain/app-data';
-import { getLocalDate } from '@/domain/date';
-import { mergeData } from '@/domain/merge-data';
-import { purgeDeletedSessions } from '@/domain/session-edits';
 import {
   decodeStorage,
   encodeStorage,
   RECOVERY_KEY_PREFIX,
   STORAGE_KEYS,
   type StorageEntries,
-} from '@/domain/storage-format';
-import { endExpiredVacations } from '@/domain/vacation';
+} from '@/domain/formats/storage/storage-format';
+import { getLocalDate } from '@/domain/time/date';
+import type { AppData } from '@/domain/timetable/app-data';
+import { mergeData } from '@/domain/timetable/merge-data';
+import { purgeDeletedSessions } from '@/domain/timetable/session-edits';
+import { endExpiredVacations } from '@/domain/timetable/vacation';
 import type { Adapters } from '@/platform/adapters';
 
 import { reportFailure, type StateStore } from './app-state';

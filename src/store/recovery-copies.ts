@@ -6,7 +6,7 @@ import {
   RECOVERY_KEY_PREFIX,
   STORAGE_KEYS,
   type StorageEntries,
-} from '@/domain/storage-format';
+} from '@/domain/formats/storage/storage-format';
 import type { KeyValueStorage } from '@/platform/key-value-storage';
 
 export type RecoveryCopy = {

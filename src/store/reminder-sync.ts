@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { IsoDate } from '@/domain/date';
 import { planReminders, type ReminderPlan } from '@/domain/reminders/plan-reminders';
+import type { IsoDate } from '@/domain/time/date';
 import type { Adapters } from '@/platform/adapters';
 import type { SchedulerPermissions } from '@/platform/scheduler';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
-import { CLASS_PALETTE } from '@/domain/color';
+import { CLASS_PALETTE } from '@/domain/layout/color';
 
 const BLOCKS = [
   { x: 18, y: 20, height: 36, fill: CLASS_PALETTE.mint },

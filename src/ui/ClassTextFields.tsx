@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MAX_LOCATION_LENGTH, MAX_SUBJECT_LENGTH } from '@/domain/limits';
+import { MAX_LOCATION_LENGTH, MAX_SUBJECT_LENGTH } from '@/domain/timetable/limits';
 
 import { TextField, type TextFieldProps } from './TextField';
 

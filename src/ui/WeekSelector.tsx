@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ROTATION_WEEKS, type RotationWeek } from '@/domain/schemas';
+import { ROTATION_WEEKS, type RotationWeek } from '@/domain/timetable/schemas';
 
 import { SegmentedControl } from './SegmentedControl';
 

@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 
-import type { Localizer } from '@/domain/localizer';
+import type { Localizer } from '@/domain/text/localizer';
 
 export const LocalizerContext = createContext<Localizer | null>(null);
 

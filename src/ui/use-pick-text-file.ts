@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MAX_IMPORT_FILE_BYTES } from '@/domain/limits';
+import { MAX_IMPORT_FILE_BYTES } from '@/domain/timetable/limits';
 import { useAdapters } from '@/platform/adapters-context';
 import type { PickedFile } from '@/platform/file-picker';
 

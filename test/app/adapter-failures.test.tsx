@@ -5,7 +5,7 @@ import { advanceTime, pressControl, renderApp } from '@test/support/render-app';
 import { exportScene, layOutCaptureView } from '@test/support/scene';
 import { act, screen } from '@testing-library/react-native';
 
-import { RECOVERY_KEY_PREFIX } from '@/domain/storage-format';
+import { RECOVERY_KEY_PREFIX } from '@/domain/formats/storage/storage-format';
 
 let adapters;
 

@@ -1,9 +1,9 @@
 import { buildData, buildSession, buildSessionDraft, buildTimetable, NOW, TIMETABLE_ID } from '@test/support/builders';
 import { launchStore } from '@test/support/launch-store';
 
-import { getRotationWeek } from '@/domain/rotation';
-import { buildSchedule } from '@/domain/schedule';
-import { addSessions, deleteSession } from '@/domain/session-edits';
+import { getRotationWeek } from '@/domain/schedule/rotation';
+import { buildSchedule } from '@/domain/schedule/schedule';
+import { addSessions, deleteSession } from '@/domain/timetable/session-edits';
 
 const FRIDAY_SESSION = buildSession({ weekday: 5 });
 

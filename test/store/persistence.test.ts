@@ -2,9 +2,9 @@ import { createFakeAdapters } from '@test/fakes/adapters';
 import { buildData, buildSession, buildSessionDraft, NOW } from '@test/support/builders';
 import { launchStore } from '@test/support/launch-store';
 
-import { restoreBackup } from '@/domain/backup/restore';
-import { addSessions, deleteSession } from '@/domain/session-edits';
-import { encodeStorage } from '@/domain/storage-format';
+import { restoreBackup } from '@/domain/formats/backup/restore';
+import { encodeStorage } from '@/domain/formats/storage/storage-format';
+import { addSessions, deleteSession } from '@/domain/timetable/session-edits';
 
 const MATH = buildSession();
 const DATA = buildData({ sessions: [MATH] });

@@ -2,8 +2,8 @@ import { buildData, buildSession, buildTimetable, TIMETABLE_ID } from '@test/sup
 import { buildSchoolWeek, listExpectedDeliveries } from '@test/support/reminder-builders';
 import { createReminderDevice } from '@test/support/reminder-device';
 
-import { addDaysOff } from '@/domain/days-off';
-import { setVacation } from '@/domain/vacation';
+import { addDaysOff } from '@/domain/timetable/days-off';
+import { setVacation } from '@/domain/timetable/vacation';
 
 const SUNDAY_NOON = '2027-09-05T12:00';
 const TAP_REQUEST = 'Tap to keep your reminders coming.';

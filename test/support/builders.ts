@@ -1,5 +1,5 @@
-import { createDefaultSettings, createInitialData } from '@/domain/app-data';
-import { buildSchedule } from '@/domain/schedule';
+import { buildSchedule } from '@/domain/schedule/schedule';
+import { createDefaultSettings, createInitialData } from '@/domain/timetable/app-data';
 import { createI18n } from '@/i18n/create-i18n';
 import { createLocalizer } from '@/i18n/create-localizer';
 

@@ -1,7 +1,7 @@
-import { importCalendar } from '@/domain/calendar-import/import-calendar';
-import { addDays } from '@/domain/date';
-import { listOccurrences } from '@/domain/occurrences';
-import { compareSlots } from '@/domain/overlap';
+import { importCalendar } from '@/domain/import/calendar/import-calendar';
+import { listOccurrences } from '@/domain/schedule/occurrences';
+import { compareSlots } from '@/domain/schedule/overlap';
+import { addDays } from '@/domain/time/date';
 
 import { buildSession, buildTestSchedule } from './builders';
 

@@ -1,6 +1,6 @@
 import { createFakeAdapters } from '@test/fakes/adapters';
 
-import { encodeStorage } from '@/domain/storage-format';
+import { encodeStorage } from '@/domain/formats/storage/storage-format';
 import { createAppStore } from '@/store/app-store';
 
 /** Creates and loads a store. Pass the `adapters` of an earlier launch to simulate a restart. */

@@ -2,8 +2,8 @@ import { deflateSync } from 'node:zlib';
 
 import fc from 'fast-check';
 
-import { encodeShareLink } from '@/domain/link/encode-share-link';
-import { createEmptyDraft } from '@/domain/timetable-draft';
+import { encodeShareLink } from '@/domain/formats/link/encode-share-link';
+import { createEmptyDraft } from '@/domain/timetable/timetable-draft';
 
 import { buildSessionDraft } from './builders';
 

@@ -1,7 +1,7 @@
 import { createFakeAdapters } from '@test/fakes/adapters';
 import { createFakeNotifeeModule } from '@test/fakes/notifee-module';
 
-import { encodeStorage } from '@/domain/storage-format';
+import { encodeStorage } from '@/domain/formats/storage/storage-format';
 import { createAppStore } from '@/store/app-store';
 import { registerReminderEventHandler } from '@/store/reminder-events';
 

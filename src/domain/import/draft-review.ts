@@ -1,6 +1,6 @@
-import { compareSlots, findOverlappingSession } from '@/domain/overlap';
-import type { SessionDraft } from '@/domain/schemas';
-import type { ImportNotice, TimetableDraft } from '@/domain/timetable-draft';
+import { compareSlots, findOverlappingSession } from '@/domain/schedule/overlap';
+import type { SessionDraft } from '@/domain/timetable/schemas';
+import type { ImportNotice, TimetableDraft } from '@/domain/timetable/timetable-draft';
 
 /** A class of an imported file. The selected candidates of one list never overlap. */
 export type Candidate = { index: number; session: SessionDraft; isSelected: boolean };

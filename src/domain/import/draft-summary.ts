@@ -1,7 +1,7 @@
-import { WEEKDAYS } from '@/domain/date';
-import type { Localizer } from '@/domain/localizer';
-import type { SessionDraft } from '@/domain/schemas';
-import { joinText } from '@/domain/session-text';
+import type { Localizer } from '@/domain/text/localizer';
+import { joinText } from '@/domain/text/session-text';
+import { WEEKDAYS } from '@/domain/time/date';
+import type { SessionDraft } from '@/domain/timetable/schemas';
 
 /** Returns `13 classes · Mon–Fri`. Weekdays form a range only when three or more are consecutive. */
 export function summarizeSessions(sessions: readonly SessionDraft[], { translate, formatWeekday }: Localizer): string {

@@ -1,6 +1,6 @@
-import { findOverlappingSession } from '@/domain/overlap';
-import type { SessionDraft } from '@/domain/schemas';
-import type { ImportNotice } from '@/domain/timetable-draft';
+import { findOverlappingSession } from '@/domain/schedule/overlap';
+import type { SessionDraft } from '@/domain/timetable/schemas';
+import type { ImportNotice } from '@/domain/timetable/timetable-draft';
 
 import { type Candidate, listSelectedSessions } from './draft-review';
 

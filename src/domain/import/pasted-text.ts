@@ -1,4 +1,4 @@
-import { listLinkFragments } from '@/domain/link/fragments';
+import { listLinkFragments } from '@/domain/formats/link/fragments';
 
 /** Returns true when `text` has no link, and has tabs or several lines with commas or semicolons. */
 export function isSpreadsheetText(text: string): boolean {

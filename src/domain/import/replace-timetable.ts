@@ -1,11 +1,11 @@
-import type { AppData } from '@/domain/app-data';
-import { listDaysOff, updateDaysOff } from '@/domain/days-off';
-import { buildSchedule, listSessions } from '@/domain/schedule';
-import type { ClassSession } from '@/domain/schemas';
-import { createSession } from '@/domain/session-edits';
-import { updateSettings } from '@/domain/settings-edits';
-import type { TimetableDraft } from '@/domain/timetable-draft';
-import { updateTimetable } from '@/domain/timetable-edits';
+import { buildSchedule, listSessions } from '@/domain/schedule/schedule';
+import type { AppData } from '@/domain/timetable/app-data';
+import { listDaysOff, updateDaysOff } from '@/domain/timetable/days-off';
+import type { ClassSession } from '@/domain/timetable/schemas';
+import { createSession } from '@/domain/timetable/session-edits';
+import { updateSettings } from '@/domain/timetable/settings-edits';
+import type { TimetableDraft } from '@/domain/timetable/timetable-draft';
+import { updateTimetable } from '@/domain/timetable/timetable-edits';
 
 type TimetableContent = Omit<TimetableDraft, 'sessions'> & { sessions: ClassSession[] };
 

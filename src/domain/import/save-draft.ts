@@ -1,12 +1,13 @@
-import type { AppData } from '@/domain/app-data';
-import { shortenText } from '@/domain/file-import/import-text';
-import { MAX_NAME_LENGTH } from '@/domain/limits';
-import type { Result } from '@/domain/result';
-import { listSessions } from '@/domain/schedule';
-import type { Timetable } from '@/domain/schemas';
-import { moveRemindersToActiveTimetable } from '@/domain/settings-edits';
-import type { TimetableDraft } from '@/domain/timetable-draft';
-import { addTimetable, getTimetableTitle, type TimetableError } from '@/domain/timetable-edits';
+import type { Result } from '@/domain/common/result';
+import { listSessions } from '@/domain/schedule/schedule';
+import type { AppData } from '@/domain/timetable/app-data';
+import { MAX_NAME_LENGTH } from '@/domain/timetable/limits';
+import type { Timetable } from '@/domain/timetable/schemas';
+import { moveRemindersToActiveTimetable } from '@/domain/timetable/settings-edits';
+import type { TimetableDraft } from '@/domain/timetable/timetable-draft';
+import { addTimetable, getTimetableTitle, type TimetableError } from '@/domain/timetable/timetable-edits';
+
+import { shortenText } from './import-text';
 
 type SaveResult = Result<AppData, TimetableError>;
 

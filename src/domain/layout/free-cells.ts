@@ -1,6 +1,6 @@
-import type { Weekday } from '@/domain/date';
-import type { WeeklySlot } from '@/domain/overlap';
-import { getEndMin } from '@/domain/time';
+import type { WeeklySlot } from '@/domain/schedule/overlap';
+import type { Weekday } from '@/domain/time/date';
+import { getEndMin } from '@/domain/time/minutes';
 
 import type { GridRect, WeekLayout } from './week-layout';
 

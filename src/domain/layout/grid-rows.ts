@@ -1,5 +1,11 @@
-import type { Period } from '@/domain/schemas';
-import { areRangesOverlapping, getEndMin, MINUTES_PER_DAY, MINUTES_PER_HOUR, type TimeRange } from '@/domain/time';
+import {
+  areRangesOverlapping,
+  getEndMin,
+  MINUTES_PER_DAY,
+  MINUTES_PER_HOUR,
+  type TimeRange,
+} from '@/domain/time/minutes';
+import type { Period } from '@/domain/timetable/schemas';
 
 /** `weight` is the row's height relative to one period or hour. An `extra` row holds classes outside the periods. */
 export type RowSpec = TimeRange & { weight: number } & (

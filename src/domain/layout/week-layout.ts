@@ -1,8 +1,8 @@
-import { MONDAY_TO_FRIDAY, type Weekday, WEEKDAYS } from '@/domain/date';
-import type { Localizer } from '@/domain/localizer';
-import { compareSlots, type WeeklySlot } from '@/domain/overlap';
-import type { Period, SessionDraft } from '@/domain/schemas';
-import { getEndMin } from '@/domain/time';
+import { compareSlots, type WeeklySlot } from '@/domain/schedule/overlap';
+import type { Localizer } from '@/domain/text/localizer';
+import { MONDAY_TO_FRIDAY, type Weekday, WEEKDAYS } from '@/domain/time/date';
+import { getEndMin } from '@/domain/time/minutes';
+import type { Period, SessionDraft } from '@/domain/timetable/schemas';
 
 import { listGridRows, type RowSpec } from './grid-rows';
 

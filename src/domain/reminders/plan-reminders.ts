@@ -1,7 +1,7 @@
-import type { AppData } from '@/domain/app-data';
-import { getLocalDate, type IsoDate } from '@/domain/date';
-import type { Localizer } from '@/domain/localizer';
-import { buildSchedule } from '@/domain/schedule';
+import { buildSchedule } from '@/domain/schedule/schedule';
+import type { Localizer } from '@/domain/text/localizer';
+import { getLocalDate, type IsoDate } from '@/domain/time/date';
+import type { AppData } from '@/domain/timetable/app-data';
 
 import { listDayOffNotices, listVacationReminders } from './evening-reminders';
 import { compareTimestamps, type Reminder } from './reminder';

@@ -1,6 +1,6 @@
-import type { AppData } from '@/domain/app-data';
-import type { Settings } from '@/domain/schemas';
-import { setTimetableReminded, updateSettings } from '@/domain/settings-edits';
+import type { AppData } from '@/domain/timetable/app-data';
+import type { Settings } from '@/domain/timetable/schemas';
+import { setTimetableReminded, updateSettings } from '@/domain/timetable/settings-edits';
 
 export function isTimetableReminded({ leadMin, remindTimetableIds }: Settings, timetableId: string): boolean {
   return leadMin > 0 && remindTimetableIds.includes(timetableId);

@@ -1,8 +1,8 @@
-import type { AppData } from '@/domain/app-data';
-import type { Localizer } from '@/domain/localizer';
-import { getTimetable } from '@/domain/schedule';
-import type { ClassSession } from '@/domain/schemas';
-import { joinText } from '@/domain/session-text';
+import { getTimetable } from '@/domain/schedule/schedule';
+import type { Localizer } from '@/domain/text/localizer';
+import { joinText } from '@/domain/text/session-text';
+import type { AppData } from '@/domain/timetable/app-data';
+import type { ClassSession } from '@/domain/timetable/schemas';
 
 import type { ReminderText } from './reminder';
 

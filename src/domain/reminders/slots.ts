@@ -1,8 +1,8 @@
-import { getLocalDate, getLocalInstant, type IsoDate } from '@/domain/date';
-import { findNextOccurrence, listOccurrences } from '@/domain/occurrences';
-import type { Schedule } from '@/domain/schedule';
-import type { ClassSession, Settings } from '@/domain/schemas';
-import { MINUTES_PER_DAY } from '@/domain/time';
+import { findNextOccurrence, listOccurrences } from '@/domain/schedule/occurrences';
+import type { Schedule } from '@/domain/schedule/schedule';
+import { getLocalDate, getLocalInstant, type IsoDate } from '@/domain/time/date';
+import { MINUTES_PER_DAY } from '@/domain/time/minutes';
+import type { ClassSession, Settings } from '@/domain/timetable/schemas';
 
 import { compareTimestamps } from './reminder';
 

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { ROTATION_WEEKS } from '@/domain/schemas';
+import { ROTATION_WEEKS } from '@/domain/timetable/schemas';
 
 export const THEME_NAMES = ['glass', 'flat', 'mono', 'pastel', 'bigText'] as const;
 export const MATERIALS = ['glass', 'flat'] as const;

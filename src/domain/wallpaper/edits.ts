@@ -1,7 +1,7 @@
-import type { AppData } from '@/domain/app-data';
-import { filterByRotationWeek } from '@/domain/rotation';
-import type { Schedule } from '@/domain/schedule';
-import type { RotationWeek } from '@/domain/schemas';
+import { filterByRotationWeek } from '@/domain/schedule/rotation';
+import type { Schedule } from '@/domain/schedule/schedule';
+import type { AppData } from '@/domain/timetable/app-data';
+import type { RotationWeek } from '@/domain/timetable/schemas';
 
 import type { ThemeName, WallpaperConfig } from './config';
 

@@ -1,4 +1,4 @@
-import { getContrastRatio, mixColors } from '@/domain/color';
+import { getContrastRatio, mixColors } from '@/domain/layout/color';
 
 import type { MaterialConfig } from './config';
 import { getGrainOpacity } from './grain';

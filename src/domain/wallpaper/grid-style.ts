@@ -1,4 +1,4 @@
-import { getBlockTextColor, mixColors } from '@/domain/color';
+import { getBlockTextColor, mixColors } from '@/domain/layout/color';
 import type { Size } from '@/domain/layout/fit-text';
 
 type BlockStyle = {

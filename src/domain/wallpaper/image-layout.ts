@@ -1,10 +1,10 @@
 import { fitText, type Size } from '@/domain/layout/fit-text';
 import { measureText } from '@/domain/layout/measure-text';
 import { computeWeekLayout } from '@/domain/layout/week-layout';
-import type { Localizer } from '@/domain/localizer';
-import { filterByRotationWeek } from '@/domain/rotation';
-import type { Schedule } from '@/domain/schedule';
-import type { RotationWeek } from '@/domain/schemas';
+import { filterByRotationWeek } from '@/domain/schedule/rotation';
+import type { Schedule } from '@/domain/schedule/schedule';
+import type { Localizer } from '@/domain/text/localizer';
+import type { RotationWeek } from '@/domain/timetable/schemas';
 
 import { centerText, type Rect, type TextLine } from './geometry';
 import { layOutGrid, type SceneGrid } from './scene-grid';

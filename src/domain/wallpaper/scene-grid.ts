@@ -1,6 +1,6 @@
 import { getRowLabel, type GridRow, type WeekLayout } from '@/domain/layout/week-layout';
-import type { Localizer } from '@/domain/localizer';
-import { getEndMin } from '@/domain/time';
+import type { Localizer } from '@/domain/text/localizer';
+import { getEndMin } from '@/domain/time/minutes';
 
 import { centerText, type Rect, type TextLine } from './geometry';
 import { layOutBlocks, type SceneBlock } from './scene-block';

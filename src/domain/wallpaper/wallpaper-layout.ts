@@ -1,9 +1,9 @@
 import type { Size } from '@/domain/layout/fit-text';
 import { computeWeekLayout } from '@/domain/layout/week-layout';
-import type { Localizer } from '@/domain/localizer';
-import { filterByRotationWeek } from '@/domain/rotation';
-import type { Schedule } from '@/domain/schedule';
-import type { RotationWeek } from '@/domain/schemas';
+import { filterByRotationWeek } from '@/domain/schedule/rotation';
+import type { Schedule } from '@/domain/schedule/schedule';
+import type { Localizer } from '@/domain/text/localizer';
+import type { RotationWeek } from '@/domain/timetable/schemas';
 
 import { layOutBigText } from './big-text';
 import type { CardEdges } from './config';

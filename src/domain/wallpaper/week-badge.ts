@@ -1,6 +1,6 @@
 import { measureText } from '@/domain/layout/measure-text';
-import type { Localizer } from '@/domain/localizer';
-import type { RotationWeek } from '@/domain/schemas';
+import type { Localizer } from '@/domain/text/localizer';
+import type { RotationWeek } from '@/domain/timetable/schemas';
 
 import { centerText, type Rect, type TextLine } from './geometry';
 

@@ -1,5 +1,5 @@
-import { addDays, type IsoDate } from '@/domain/date';
-import type { Localizer } from '@/domain/localizer';
+import type { Localizer } from '@/domain/text/localizer';
+import { addDays, type IsoDate } from '@/domain/time/date';
 
 const COVERED_DAY_COUNT = 400;
 

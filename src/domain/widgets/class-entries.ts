@@ -1,9 +1,9 @@
-import { type DayStatus, getDayStatus } from '@/domain/day-status';
-import type { Localizer } from '@/domain/localizer';
-import type { ClassSession, Period } from '@/domain/schemas';
-import { joinText } from '@/domain/session-text';
-import { getWaitStartMin } from '@/domain/status-card';
-import { getEndMin } from '@/domain/time';
+import { type DayStatus, getDayStatus } from '@/domain/schedule/day-status';
+import type { Localizer } from '@/domain/text/localizer';
+import { joinText } from '@/domain/text/session-text';
+import { getWaitStartMin } from '@/domain/text/status-card';
+import { getEndMin } from '@/domain/time/minutes';
+import type { ClassSession, Period } from '@/domain/timetable/schemas';
 
 import type { WidgetCountdown, WidgetEntry } from './snapshot-format';
 

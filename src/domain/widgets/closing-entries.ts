@@ -1,8 +1,8 @@
-import type { IsoDate } from '@/domain/date';
-import type { Localizer } from '@/domain/localizer';
-import type { ClassSession } from '@/domain/schemas';
-import { joinText } from '@/domain/session-text';
-import { getEndMin } from '@/domain/time';
+import type { Localizer } from '@/domain/text/localizer';
+import { joinText } from '@/domain/text/session-text';
+import type { IsoDate } from '@/domain/time/date';
+import { getEndMin } from '@/domain/time/minutes';
+import type { ClassSession } from '@/domain/timetable/schemas';
 
 import type { WidgetEntry } from './snapshot-format';
 

@@ -1,9 +1,9 @@
-import { getBlockTextColor } from '@/domain/color';
-import type { Weekday } from '@/domain/date';
-import type { Localizer } from '@/domain/localizer';
-import type { ClassSession, Period } from '@/domain/schemas';
-import { joinText } from '@/domain/session-text';
-import { getEndMin, MINUTES_PER_HOUR, type TimeRange } from '@/domain/time';
+import { getBlockTextColor } from '@/domain/layout/color';
+import type { Localizer } from '@/domain/text/localizer';
+import { joinText } from '@/domain/text/session-text';
+import type { Weekday } from '@/domain/time/date';
+import { getEndMin, MINUTES_PER_HOUR, type TimeRange } from '@/domain/time/minutes';
+import type { ClassSession, Period } from '@/domain/timetable/schemas';
 
 import { listClassEntries } from './class-entries';
 import { roundFraction } from './fraction';

@@ -1,6 +1,6 @@
 // The reference for the Swift and Kotlin lookups. All three follow test/fixtures/widget-cases.generated.json.
 
-import { MILLISECONDS_PER_MINUTE, MINUTES_PER_DAY } from '@/domain/time';
+import { MILLISECONDS_PER_MINUTE, MINUTES_PER_DAY } from '@/domain/time/minutes';
 
 import {
   WIDGET_SCHEMA_VERSION,

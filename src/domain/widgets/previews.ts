@@ -1,5 +1,5 @@
-import { convertDateToDay, getLocalDate } from '@/domain/date';
-import { getMinuteOfDay, MILLISECONDS_PER_MINUTE, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/domain/time';
+import { convertDateToDay, getLocalDate } from '@/domain/time/date';
+import { getMinuteOfDay, MILLISECONDS_PER_MINUTE, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/domain/time/minutes';
 
 import { findWidgetState, type WidgetState } from './lookup';
 import type { WidgetCountdown, WidgetEntry, WidgetSnapshot } from './snapshot-format';

@@ -1,6 +1,6 @@
-import type { IsoDate } from '@/domain/date';
-import type { Localizer } from '@/domain/localizer';
-import type { Schedule } from '@/domain/schedule';
+import type { Schedule } from '@/domain/schedule/schedule';
+import type { Localizer } from '@/domain/text/localizer';
+import type { IsoDate } from '@/domain/time/date';
 
 import { type BuildContext, createBuildContext } from './build-context';
 import type { WidgetTimetable } from './snapshot-format';

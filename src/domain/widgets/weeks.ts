@@ -1,10 +1,10 @@
-import { getBlockTextColor } from '@/domain/color';
-import { addDays, DAYS_PER_WEEK, getMonday, getWeekday, type IsoDate, WEEKDAYS } from '@/domain/date';
+import { getBlockTextColor } from '@/domain/layout/color';
 import { computeWeekLayout } from '@/domain/layout/week-layout';
-import { filterByRotationWeek, getRotationWeek } from '@/domain/rotation';
-import type { Schedule } from '@/domain/schedule';
-import type { ClassSession, RotationWeek } from '@/domain/schemas';
-import { joinText } from '@/domain/session-text';
+import { filterByRotationWeek, getRotationWeek } from '@/domain/schedule/rotation';
+import type { Schedule } from '@/domain/schedule/schedule';
+import { joinText } from '@/domain/text/session-text';
+import { addDays, DAYS_PER_WEEK, getMonday, getWeekday, type IsoDate, WEEKDAYS } from '@/domain/time/date';
+import type { ClassSession, RotationWeek } from '@/domain/timetable/schemas';
 
 import type { BuildContext } from './build-context';
 import { roundFraction } from './fraction';

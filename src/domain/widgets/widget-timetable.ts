@@ -1,11 +1,11 @@
-import { countDaysBetween, getWeekday, isDateInRanges, type IsoDate } from '@/domain/date';
-import { memoize } from '@/domain/memoize';
-import { findNextOccurrence, listOccurrences } from '@/domain/occurrences';
-import { getVacationRange, type Schedule } from '@/domain/schedule';
-import type { ClassSession } from '@/domain/schemas';
-import { joinText } from '@/domain/session-text';
-import { describeIdleDay, describeUpcomingDay } from '@/domain/status-card';
-import { MINUTES_PER_DAY } from '@/domain/time';
+import { memoize } from '@/domain/common/memoize';
+import { findNextOccurrence, listOccurrences } from '@/domain/schedule/occurrences';
+import { getVacationRange, type Schedule } from '@/domain/schedule/schedule';
+import { joinText } from '@/domain/text/session-text';
+import { describeIdleDay, describeUpcomingDay } from '@/domain/text/status-card';
+import { countDaysBetween, getWeekday, isDateInRanges, type IsoDate } from '@/domain/time/date';
+import { MINUTES_PER_DAY } from '@/domain/time/minutes';
+import type { ClassSession } from '@/domain/timetable/schemas';
 
 import type { BuildContext } from './build-context';
 import { buildEmptyEntry, buildIdleEntry, buildVacationEntry, type NextSchoolDay } from './closing-entries';

@@ -3,8 +3,8 @@ import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { describeContents } from '@/domain/backup/backup-text';
-import { isDataEmpty } from '@/domain/backup/restore';
+import { describeContents } from '@/domain/formats/backup/backup-text';
+import { isDataEmpty } from '@/domain/formats/backup/restore';
 import type { ScreenProps } from '@/navigation/routes';
 import { useAppState } from '@/store/hooks';
 import type { RecoveryCopy } from '@/store/recovery-copies';

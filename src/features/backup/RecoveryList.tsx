@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { formatTimestamp } from '@/domain/backup/backup-text';
+import { formatTimestamp } from '@/domain/formats/backup/backup-text';
 import type { RecoveryCopy } from '@/store/recovery-copies';
 import { Banner } from '@/ui/Banner';
 import { ListRow } from '@/ui/ListRow';

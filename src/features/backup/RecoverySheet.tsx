@@ -1,10 +1,10 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { AppData } from '@/domain/app-data';
-import { addSalvagedData } from '@/domain/backup/restore';
-import { salvageStorage } from '@/domain/backup/salvage';
-import { MAX_TIMETABLE_COUNT } from '@/domain/limits';
+import { addSalvagedData } from '@/domain/formats/backup/restore';
+import { salvageStorage } from '@/domain/formats/storage/salvage';
+import type { AppData } from '@/domain/timetable/app-data';
+import { MAX_TIMETABLE_COUNT } from '@/domain/timetable/limits';
 import { useAppNavigation } from '@/navigation/routes';
 import { useAdapters } from '@/platform/adapters-context';
 import { useAppStore, useToday } from '@/store/hooks';

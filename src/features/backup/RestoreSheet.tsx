@@ -1,9 +1,9 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Backup } from '@/domain/backup/backup-file';
-import { describeContents, formatTimestamp } from '@/domain/backup/backup-text';
-import { isDataEmpty, restoreBackup } from '@/domain/backup/restore';
+import type { Backup } from '@/domain/formats/backup/backup-file';
+import { describeContents, formatTimestamp } from '@/domain/formats/backup/backup-text';
+import { isDataEmpty, restoreBackup } from '@/domain/formats/backup/restore';
 import { useAppNavigation } from '@/navigation/routes';
 import { useAppStore, useToday } from '@/store/hooks';
 import { Banner } from '@/ui/Banner';

@@ -2,8 +2,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { describeLosses } from '@/domain/backup/backup-text';
-import type { Salvage } from '@/domain/backup/salvage';
+import { describeLosses } from '@/domain/formats/backup/backup-text';
+import type { Salvage } from '@/domain/formats/storage/salvage';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { useLocalizer } from '@/ui/use-localizer';

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { AppData } from '@/domain/app-data';
-import { listSessions } from '@/domain/schedule';
-import { describeTimetable, getTimetableTitle } from '@/domain/timetable-edits';
+import { listSessions } from '@/domain/schedule/schedule';
+import type { AppData } from '@/domain/timetable/app-data';
+import { describeTimetable, getTimetableTitle } from '@/domain/timetable/timetable-edits';
 import { ColorDot } from '@/ui/ColorDot';
 import { ListRow } from '@/ui/ListRow';
 import { RADII } from '@/ui/theme/tokens';

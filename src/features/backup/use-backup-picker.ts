@@ -1,8 +1,13 @@
 import { useState } from 'react';
 
-import { type Backup, type BackupError, decodeBackup, MAX_BACKUP_FILE_BYTES } from '@/domain/backup/backup-file';
-import { describeBackupError } from '@/domain/backup/backup-text';
-import type { Result } from '@/domain/result';
+import type { Result } from '@/domain/common/result';
+import {
+  type Backup,
+  type BackupError,
+  decodeBackup,
+  MAX_BACKUP_FILE_BYTES,
+} from '@/domain/formats/backup/backup-file';
+import { describeBackupError } from '@/domain/formats/backup/backup-text';
 import { useLocalizer } from '@/ui/use-localizer';
 import { usePickTextFile } from '@/ui/use-pick-text-file';
 

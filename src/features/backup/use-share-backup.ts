@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { encodeBackup } from '@/domain/backup/backup-file';
-import { describeBackupError } from '@/domain/backup/backup-text';
-import type { ConsistencyError } from '@/domain/backup/consistency';
+import { encodeBackup } from '@/domain/formats/backup/backup-file';
+import { describeBackupError } from '@/domain/formats/backup/backup-text';
+import type { ConsistencyError } from '@/domain/formats/backup/consistency';
 import { useAdapters } from '@/platform/adapters-context';
 import { useAppState, useToday } from '@/store/hooks';
 import { useLocalizer } from '@/ui/use-localizer';

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import { buildCalendarFile } from '@/domain/calendar-export/calendar-file';
-import { listClassSeries } from '@/domain/calendar-export/class-series';
-import { getEndDateBounds } from '@/domain/calendar-export/export-range';
-import type { Schedule } from '@/domain/schedule';
+import { buildCalendarFile } from '@/domain/formats/calendar-export/calendar-file';
+import { listClassSeries } from '@/domain/formats/calendar-export/class-series';
+import { getEndDateBounds } from '@/domain/formats/calendar-export/export-range';
+import type { Schedule } from '@/domain/schedule/schedule';
 import { useAdapters } from '@/platform/adapters-context';
 import { useToday } from '@/store/hooks';
 import { Banner } from '@/ui/Banner';

@@ -2,9 +2,9 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { IsoDate } from '@/domain/date';
-import type { Timetable } from '@/domain/schemas';
-import { getTimetableTitle } from '@/domain/timetable-edits';
+import type { IsoDate } from '@/domain/time/date';
+import type { Timetable } from '@/domain/timetable/schemas';
+import { getTimetableTitle } from '@/domain/timetable/timetable-edits';
 import { Icon } from '@/ui/Icon';
 import { CompactText } from '@/ui/Text';
 import { RADII } from '@/ui/theme/tokens';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DAYS_PER_WEEK, type Weekday, WEEKDAYS } from '@/domain/date';
+import { DAYS_PER_WEEK, type Weekday, WEEKDAYS } from '@/domain/time/date';
 import { Chip } from '@/ui/Chip';
 import { ChipGroup } from '@/ui/ChipGroup';
 import { MIN_TOUCH_SIZE } from '@/ui/theme/tokens';

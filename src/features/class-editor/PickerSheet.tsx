@@ -1,8 +1,8 @@
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MAX_NOTE_LENGTH } from '@/domain/limits';
-import { getEndMin } from '@/domain/time';
+import { getEndMin } from '@/domain/time/minutes';
+import { MAX_NOTE_LENGTH } from '@/domain/timetable/limits';
 import { Button } from '@/ui/Button';
 import { ColorGrid } from '@/ui/pickers/ColorGrid';
 import { TimeSheet } from '@/ui/pickers/TimeSheet';

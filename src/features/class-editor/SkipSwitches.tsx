@@ -2,10 +2,10 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { IsoDate } from '@/domain/date';
-import { listSkippableDates } from '@/domain/occurrences';
-import type { Schedule } from '@/domain/schedule';
-import type { ClassSession } from '@/domain/schemas';
+import { listSkippableDates } from '@/domain/schedule/occurrences';
+import type { Schedule } from '@/domain/schedule/schedule';
+import type { IsoDate } from '@/domain/time/date';
+import type { ClassSession } from '@/domain/timetable/schemas';
 import { useAppState } from '@/store/hooks';
 import { SwitchRow } from '@/ui/SwitchRow';
 import { useLocalizer } from '@/ui/use-localizer';

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { MAX_TEACHER_LENGTH } from '@/domain/limits';
-import type { ClassSession } from '@/domain/schemas';
-import { isSameSubject, listSubjects } from '@/domain/subjects';
+import { MAX_TEACHER_LENGTH } from '@/domain/timetable/limits';
+import type { ClassSession } from '@/domain/timetable/schemas';
+import { isSameSubject, listSubjects } from '@/domain/timetable/subjects';
 import { Chip } from '@/ui/Chip';
 import { ChipGroup } from '@/ui/ChipGroup';
 import { LocationField, SubjectField } from '@/ui/ClassTextFields';

@@ -2,10 +2,10 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Schedule } from '@/domain/schedule';
-import { joinText } from '@/domain/session-text';
-import { getEndMin, isEndingByMidnight, MINUTES_PER_DAY } from '@/domain/time';
-import { listDurationChoices, listStartChoices } from '@/domain/time-choices';
+import type { Schedule } from '@/domain/schedule/schedule';
+import { joinText } from '@/domain/text/session-text';
+import { getEndMin, isEndingByMidnight, MINUTES_PER_DAY } from '@/domain/time/minutes';
+import { listDurationChoices, listStartChoices } from '@/domain/timetable/time-choices';
 import { Chip } from '@/ui/Chip';
 import { ChipGroup } from '@/ui/ChipGroup';
 import { useLocalizer } from '@/ui/use-localizer';

@@ -1,8 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import type { ClassSession } from '@/domain/schemas';
-import { addSessions, deleteSession, purgeSession, restoreSession, updateSession } from '@/domain/session-edits';
-import { describeSessionError } from '@/domain/session-text';
+import { describeSessionError } from '@/domain/text/session-text';
+import type { ClassSession } from '@/domain/timetable/schemas';
+import {
+  addSessions,
+  deleteSession,
+  purgeSession,
+  restoreSession,
+  updateSession,
+} from '@/domain/timetable/session-edits';
 import { useAdapters } from '@/platform/adapters-context';
 import { useAppStore } from '@/store/hooks';
 import { useShowToast } from '@/ui/toast/ToastProvider';

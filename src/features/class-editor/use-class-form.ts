@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
-import type { Weekday } from '@/domain/date';
-import type { WeeklySlot } from '@/domain/overlap';
-import type { Schedule } from '@/domain/schedule';
-import type { ClassSession, SessionDraft } from '@/domain/schemas';
-import { isSameSubject, listSubjects, pickNextColor } from '@/domain/subjects';
+import type { WeeklySlot } from '@/domain/schedule/overlap';
+import type { Schedule } from '@/domain/schedule/schedule';
+import type { Weekday } from '@/domain/time/date';
+import type { ClassSession, SessionDraft } from '@/domain/timetable/schemas';
+import { isSameSubject, listSubjects, pickNextColor } from '@/domain/timetable/subjects';
 
 const DEFAULT_TIME_RANGE = { startMin: 9 * 60, durationMin: 50 };
 

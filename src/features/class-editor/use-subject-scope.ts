@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import type { ClassSession } from '@/domain/schemas';
-import { getSubjectChanges, isSameSubject, type SubjectDetails } from '@/domain/subjects';
+import type { ClassSession } from '@/domain/timetable/schemas';
+import { getSubjectChanges, isSameSubject, type SubjectDetails } from '@/domain/timetable/subjects';
 
 /** The choice to apply an edit to every class of `subject`. */
 export type SubjectScope = { subject: string; hasChanges: boolean; isOn: boolean; setIsOn: (isOn: boolean) => void };

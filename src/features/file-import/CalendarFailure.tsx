@@ -2,7 +2,7 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MAX_SESSION_COUNT } from '@/domain/limits';
+import { MAX_SESSION_COUNT } from '@/domain/timetable/limits';
 import { useAppNavigation } from '@/navigation/routes';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';

@@ -2,8 +2,8 @@ import Globe from 'lucide-react-native/icons/globe';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ZoneDifference } from '@/domain/calendar-import/zone-difference';
-import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/domain/time';
+import type { ZoneDifference } from '@/domain/import/calendar/zone-difference';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/domain/time/minutes';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { useAnnouncement } from '@/ui/use-announcement';

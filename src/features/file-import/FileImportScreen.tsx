@@ -2,7 +2,7 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { detectFileKind } from '@/domain/file-import/file-kind';
+import { detectFileKind } from '@/domain/import/file-kind';
 import type { ScreenProps } from '@/navigation/routes';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import type { ParsedGrid } from '@/domain/grid-import/parse-grid';
-import { applyDuration, listTimedRows, suggestDuration } from '@/domain/grid-import/row-times';
-import { MAX_DURATION_MIN, MIN_DURATION_MIN } from '@/domain/limits';
-import { MINUTE_STEP } from '@/domain/periods/period-pattern';
+import type { ParsedGrid } from '@/domain/import/spreadsheet/parse-grid';
+import { applyDuration, listTimedRows, suggestDuration } from '@/domain/import/spreadsheet/row-times';
+import { MAX_DURATION_MIN, MIN_DURATION_MIN } from '@/domain/timetable/limits';
+import { MINUTE_STEP } from '@/domain/timetable/periods/period-pattern';
 import { Button } from '@/ui/Button';
 import { ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/screen/Screen';

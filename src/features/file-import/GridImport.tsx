@@ -2,10 +2,10 @@ import Grid2x2X from 'lucide-react-native/icons/grid-2x2-x';
 import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { describeGridError, type GridError } from '@/domain/grid-import/grid-error';
-import { createGridTimetable } from '@/domain/grid-import/grid-timetable';
-import { type ParsedGrid, parseGrid } from '@/domain/grid-import/parse-grid';
-import { findMissingInput } from '@/domain/grid-import/row-times';
+import { describeGridError, type GridError } from '@/domain/import/spreadsheet/grid-error';
+import { createGridTimetable } from '@/domain/import/spreadsheet/grid-timetable';
+import { type ParsedGrid, parseGrid } from '@/domain/import/spreadsheet/parse-grid';
+import { findMissingInput } from '@/domain/import/spreadsheet/row-times';
 import { useAppNavigation } from '@/navigation/routes';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';

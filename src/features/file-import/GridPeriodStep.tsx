@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ParsedGrid } from '@/domain/grid-import/parse-grid';
-import { applyPeriodSetup, createGridSetup, getLastPeriodNumber } from '@/domain/grid-import/row-times';
+import type { ParsedGrid } from '@/domain/import/spreadsheet/parse-grid';
+import { applyPeriodSetup, createGridSetup, getLastPeriodNumber } from '@/domain/import/spreadsheet/row-times';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { DiscardGuard } from '@/ui/DiscardGuard';

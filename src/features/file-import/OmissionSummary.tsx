@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { groupByKey } from '@/domain/file-import/group-by-key';
-import { MAX_DURATION_MIN, MIN_DURATION_MIN } from '@/domain/limits';
-import type { ImportNotice } from '@/domain/timetable-draft';
+import { groupByKey } from '@/domain/common/group-by-key';
+import { MAX_DURATION_MIN, MIN_DURATION_MIN } from '@/domain/timetable/limits';
+import type { ImportNotice } from '@/domain/timetable/timetable-draft';
 import { Text } from '@/ui/Text';
 import { RADII } from '@/ui/theme/tokens';
 import { useColors } from '@/ui/theme/use-colors';

@@ -1,4 +1,4 @@
-import type { Steps } from '@/domain/calendar-import/steps';
+import type { Steps } from '@/domain/import/calendar/steps';
 
 type Listeners<Value> = {
   onProgress: (progress: number) => void;

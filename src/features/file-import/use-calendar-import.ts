@@ -2,8 +2,8 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type CalendarImportError, importCalendar } from '@/domain/calendar-import/import-calendar';
-import type { ZoneDifference } from '@/domain/calendar-import/zone-difference';
+import { type CalendarImportError, importCalendar } from '@/domain/import/calendar/import-calendar';
+import type { ZoneDifference } from '@/domain/import/calendar/zone-difference';
 import { useAppNavigation } from '@/navigation/routes';
 import { useAdapters } from '@/platform/adapters-context';
 

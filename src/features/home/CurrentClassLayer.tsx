@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { GridBlock } from '@/domain/layout/week-layout';
-import { getMinuteOfDay } from '@/domain/time';
+import { getMinuteOfDay } from '@/domain/time/minutes';
 import { useAppState } from '@/store/hooks';
 import { RADII } from '@/ui/theme/tokens';
 import { useColors } from '@/ui/theme/use-colors';

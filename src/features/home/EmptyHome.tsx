@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import Svg, { Path, Rect } from 'react-native-svg';
 
-import { CLASS_PALETTE } from '@/domain/color';
-import type { Timetable } from '@/domain/schemas';
+import { CLASS_PALETTE } from '@/domain/layout/color';
+import type { Timetable } from '@/domain/timetable/schemas';
 import { useAppNavigation } from '@/navigation/routes';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';

@@ -4,7 +4,7 @@ import { Pressable } from 'react-native';
 
 import { listFreeCells } from '@/domain/layout/free-cells';
 import type { WeekLayout } from '@/domain/layout/week-layout';
-import type { RotationWeek } from '@/domain/schemas';
+import type { RotationWeek } from '@/domain/timetable/schemas';
 import { useAppNavigation } from '@/navigation/routes';
 import { useColors } from '@/ui/theme/use-colors';
 import { useLocalizer } from '@/ui/use-localizer';

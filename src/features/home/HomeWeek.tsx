@@ -1,11 +1,11 @@
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 
-import { addDays, getMonday, getWeekday, isDateInRanges, WEEKDAYS } from '@/domain/date';
 import { computeWeekLayout } from '@/domain/layout/week-layout';
-import { listOccurrences } from '@/domain/occurrences';
-import { filterByRotationWeek, getRotationWeek } from '@/domain/rotation';
-import type { Schedule } from '@/domain/schedule';
-import type { ClassSession, RotationWeek } from '@/domain/schemas';
+import { listOccurrences } from '@/domain/schedule/occurrences';
+import { filterByRotationWeek, getRotationWeek } from '@/domain/schedule/rotation';
+import type { Schedule } from '@/domain/schedule/schedule';
+import { addDays, getMonday, getWeekday, isDateInRanges, WEEKDAYS } from '@/domain/time/date';
+import type { ClassSession, RotationWeek } from '@/domain/timetable/schemas';
 import { useAppNavigation } from '@/navigation/routes';
 import { useToday } from '@/store/hooks';
 import { ClassLayer } from '@/ui/week-grid/ClassLayer';

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getOtherRotationWeek } from '@/domain/rotation';
-import { ROTATION_WEEKS, type RotationWeek } from '@/domain/schemas';
-import { setRotationWeek } from '@/domain/timetable-edits';
+import { getOtherRotationWeek } from '@/domain/schedule/rotation';
+import { ROTATION_WEEKS, type RotationWeek } from '@/domain/timetable/schemas';
+import { setRotationWeek } from '@/domain/timetable/timetable-edits';
 import { useAppStore, useToday } from '@/store/hooks';
 import { TextButton } from '@/ui/TextButton';
 import { useShowToast } from '@/ui/toast/ToastProvider';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Schedule } from '@/domain/schedule';
-import { buildStatusCard } from '@/domain/status-card';
+import type { Schedule } from '@/domain/schedule/schedule';
+import { buildStatusCard } from '@/domain/text/status-card';
 import { useAppState } from '@/store/hooks';
 import { CompactText } from '@/ui/Text';
 import { RADII } from '@/ui/theme/tokens';

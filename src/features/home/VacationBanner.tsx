@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import type { Schedule } from '@/domain/schedule';
-import { describeVacation } from '@/domain/vacation-text';
+import type { Schedule } from '@/domain/schedule/schedule';
+import { describeVacation } from '@/domain/text/vacation-text';
 import { useAppNavigation } from '@/navigation/routes';
 import { useToday } from '@/store/hooks';
 import { useLocalizer } from '@/ui/use-localizer';

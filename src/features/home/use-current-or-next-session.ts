@@ -1,9 +1,9 @@
-import { getLocalDate } from '@/domain/date';
-import { getDayStatus } from '@/domain/day-status';
-import { listOccurrences } from '@/domain/occurrences';
-import type { Schedule } from '@/domain/schedule';
-import type { ClassSession } from '@/domain/schemas';
-import { getMinuteOfDay } from '@/domain/time';
+import { getDayStatus } from '@/domain/schedule/day-status';
+import { listOccurrences } from '@/domain/schedule/occurrences';
+import type { Schedule } from '@/domain/schedule/schedule';
+import { getLocalDate } from '@/domain/time/date';
+import { getMinuteOfDay } from '@/domain/time/minutes';
+import type { ClassSession } from '@/domain/timetable/schemas';
 import { useAppState } from '@/store/hooks';
 
 /** Returns today's first session that has not ended. The caller re-renders when that changes, not each minute. */

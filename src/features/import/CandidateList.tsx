@@ -2,9 +2,9 @@ import Check from 'lucide-react-native/icons/check';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getBlockTextColor } from '@/domain/color';
 import type { Candidate } from '@/domain/import/draft-review';
 import { describeSlot } from '@/domain/import/draft-summary';
+import { getBlockTextColor } from '@/domain/layout/color';
 import { ListRow } from '@/ui/ListRow';
 import { RADII } from '@/ui/theme/tokens';
 import { useColors } from '@/ui/theme/use-colors';

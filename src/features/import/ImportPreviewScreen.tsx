@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MAX_NAME_LENGTH } from '@/domain/limits';
+import { MAX_NAME_LENGTH } from '@/domain/timetable/limits';
 import type { ScreenProps } from '@/navigation/routes';
 import { useToday } from '@/store/hooks';
 import { SegmentedControl } from '@/ui/SegmentedControl';

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { classifyIncomingLink } from '@/domain/link/incoming-link';
-import { updateSettings } from '@/domain/settings-edits';
+import { classifyIncomingLink } from '@/domain/formats/link/incoming-link';
+import { updateSettings } from '@/domain/timetable/settings-edits';
 import { useAppNavigation } from '@/navigation/routes';
 import { useAdapters } from '@/platform/adapters-context';
 import { useAppStore } from '@/store/hooks';

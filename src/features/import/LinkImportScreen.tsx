@@ -2,7 +2,7 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { decodeShareLink } from '@/domain/link/decode-share-link';
+import { decodeShareLink } from '@/domain/formats/link/decode-share-link';
 import type { ScreenProps } from '@/navigation/routes';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';

@@ -2,8 +2,8 @@ import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { nameSchema, type Timetable } from '@/domain/schemas';
-import type { TimetableDraft } from '@/domain/timetable-draft';
+import { nameSchema, type Timetable } from '@/domain/timetable/schemas';
+import type { TimetableDraft } from '@/domain/timetable/timetable-draft';
 import { Button } from '@/ui/Button';
 import { DiscardGuard } from '@/ui/DiscardGuard';
 import { Screen } from '@/ui/screen/Screen';

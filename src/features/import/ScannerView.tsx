@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
-import { listLinkFragments } from '@/domain/link/fragments';
+import { listLinkFragments } from '@/domain/formats/link/fragments';
 import { useAdapters } from '@/platform/adapters-context';
 import { Banner } from '@/ui/Banner';
 import { ScreenFooter } from '@/ui/screen/ScreenContent';

@@ -2,11 +2,11 @@ import { usePreventRemoveContext, useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { AppData } from '@/domain/app-data';
-import type { Result } from '@/domain/result';
-import { getTimetable } from '@/domain/schedule';
-import { updateSettings } from '@/domain/settings-edits';
-import { describeTimetableError, getTimetableTitle, type TimetableError } from '@/domain/timetable-edits';
+import type { Result } from '@/domain/common/result';
+import { getTimetable } from '@/domain/schedule/schedule';
+import type { AppData } from '@/domain/timetable/app-data';
+import { updateSettings } from '@/domain/timetable/settings-edits';
+import { describeTimetableError, getTimetableTitle, type TimetableError } from '@/domain/timetable/timetable-edits';
 import { useAppNavigation } from '@/navigation/routes';
 import { useAppStore } from '@/store/hooks';
 import { useShowToast } from '@/ui/toast/ToastProvider';

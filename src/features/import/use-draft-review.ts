@@ -1,10 +1,10 @@
 import { useCallback, useMemo, useState } from 'react';
 
 import { type Candidate, listCandidates, listSelectedSessions, toggleCandidate } from '@/domain/import/draft-review';
-import { MAX_SESSION_COUNT } from '@/domain/limits';
-import { nameSchema } from '@/domain/schemas';
-import { describeSessionError } from '@/domain/session-text';
-import type { ImportNotice, TimetableDraft } from '@/domain/timetable-draft';
+import { describeSessionError } from '@/domain/text/session-text';
+import { MAX_SESSION_COUNT } from '@/domain/timetable/limits';
+import { nameSchema } from '@/domain/timetable/schemas';
+import type { ImportNotice, TimetableDraft } from '@/domain/timetable/timetable-draft';
 import { useShowToast } from '@/ui/toast/ToastProvider';
 import { useLocalizer } from '@/ui/use-localizer';
 

@@ -7,8 +7,8 @@ import {
   hasOwnSessions,
   listReplaceableTimetables,
 } from '@/domain/import/save-draft';
-import type { Timetable } from '@/domain/schemas';
-import type { TimetableDraft } from '@/domain/timetable-draft';
+import type { Timetable } from '@/domain/timetable/schemas';
+import type { TimetableDraft } from '@/domain/timetable/timetable-draft';
 import { useAdapters } from '@/platform/adapters-context';
 import { useAppStore } from '@/store/hooks';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { countRemovedSessions } from '@/domain/periods/rotation-edits';
-import { ROTATION_WEEKS, type RotationWeek, type SessionDraft } from '@/domain/schemas';
+import { countRemovedSessions } from '@/domain/timetable/periods/rotation-edits';
+import { ROTATION_WEEKS, type RotationWeek, type SessionDraft } from '@/domain/timetable/schemas';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
 

@@ -2,9 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { countRemovedSessions, type RotationSetup } from '@/domain/periods/rotation-edits';
-import { getOtherRotationWeek } from '@/domain/rotation';
-import { ROTATION_WEEKS, type RotationWeek, type SessionDraft } from '@/domain/schemas';
+import { getOtherRotationWeek } from '@/domain/schedule/rotation';
+import { countRemovedSessions, type RotationSetup } from '@/domain/timetable/periods/rotation-edits';
+import { ROTATION_WEEKS, type RotationWeek, type SessionDraft } from '@/domain/timetable/schemas';
 import { Banner } from '@/ui/Banner';
 import { SwitchRow } from '@/ui/SwitchRow';
 import { Text } from '@/ui/Text';

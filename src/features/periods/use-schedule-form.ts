@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { countMovedSessions, savePeriods } from '@/domain/periods/period-edits';
-import { createSetup } from '@/domain/periods/period-setup';
-import { createRotationSetup, type RotationSetup, saveRotation } from '@/domain/periods/rotation-edits';
-import type { ClassSession } from '@/domain/schemas';
-import { describeSessionError } from '@/domain/session-text';
+import { describeSessionError } from '@/domain/text/session-text';
+import { countMovedSessions, savePeriods } from '@/domain/timetable/periods/period-edits';
+import { createSetup } from '@/domain/timetable/periods/period-setup';
+import { createRotationSetup, type RotationSetup, saveRotation } from '@/domain/timetable/periods/rotation-edits';
+import type { ClassSession } from '@/domain/timetable/schemas';
 import { useActiveSchedule, useAppStore, useToday } from '@/store/hooks';
 import { type PeriodFormState, usePeriodForm } from '@/ui/periods/use-period-form';
 import { useLocalizer } from '@/ui/use-localizer';

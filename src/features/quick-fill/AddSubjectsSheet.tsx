@@ -2,8 +2,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createPreset, getPresetKey, listPresets, type SubjectPreset } from '@/domain/quick-fill/subject-presets';
-import { joinText } from '@/domain/session-text';
+import { joinText } from '@/domain/text/session-text';
+import {
+  createPreset,
+  getPresetKey,
+  listPresets,
+  type SubjectPreset,
+} from '@/domain/timetable/quick-fill/subject-presets';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
 import { ChipGroup } from '@/ui/ChipGroup';

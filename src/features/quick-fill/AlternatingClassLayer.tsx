@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { PeriodCell } from '@/domain/quick-fill/period-cells';
-import { ROTATION_WEEKS } from '@/domain/schemas';
+import type { PeriodCell } from '@/domain/timetable/quick-fill/period-cells';
+import { ROTATION_WEEKS } from '@/domain/timetable/schemas';
 import { ClassBlock } from '@/ui/week-grid/ClassBlock';
 
 /** Shows what a tap for both weeks would replace: week A in the upper half of a cell, and week B in the lower half. */

@@ -1,8 +1,8 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { PresetEdit, SubjectPreset } from '@/domain/quick-fill/subject-presets';
-import { getSubjectChanges } from '@/domain/subjects';
+import type { PresetEdit, SubjectPreset } from '@/domain/timetable/quick-fill/subject-presets';
+import { getSubjectChanges } from '@/domain/timetable/subjects';
 import { Button } from '@/ui/Button';
 import { LocationField, SubjectField } from '@/ui/ClassTextFields';
 import { ColorGrid } from '@/ui/pickers/ColorGrid';

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 
 import type { GridRect } from '@/domain/layout/week-layout';
-import type { WeeklySlot } from '@/domain/overlap';
-import { hasPresetInSlot } from '@/domain/quick-fill/cell-tap';
-import type { PeriodCell } from '@/domain/quick-fill/period-cells';
-import type { SubjectPreset } from '@/domain/quick-fill/subject-presets';
-import { joinText } from '@/domain/session-text';
+import type { WeeklySlot } from '@/domain/schedule/overlap';
+import { joinText } from '@/domain/text/session-text';
+import { hasPresetInSlot } from '@/domain/timetable/quick-fill/cell-tap';
+import type { PeriodCell } from '@/domain/timetable/quick-fill/period-cells';
+import type { SubjectPreset } from '@/domain/timetable/quick-fill/subject-presets';
 import { Icon } from '@/ui/Icon';
 import { RADII } from '@/ui/theme/tokens';
 import { useColors } from '@/ui/theme/use-colors';

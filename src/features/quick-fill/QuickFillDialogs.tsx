@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { SessionDraft } from '@/domain/schemas';
-import { joinText } from '@/domain/session-text';
+import { joinText } from '@/domain/text/session-text';
+import type { SessionDraft } from '@/domain/timetable/schemas';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
 

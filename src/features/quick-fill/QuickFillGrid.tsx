@@ -1,14 +1,14 @@
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MONDAY_TO_FRIDAY, WEEKDAYS } from '@/domain/date';
 import { computeWeekLayout } from '@/domain/layout/week-layout';
-import type { WeeklySlot } from '@/domain/overlap';
-import { listPeriodCells } from '@/domain/quick-fill/period-cells';
-import type { SubjectPreset } from '@/domain/quick-fill/subject-presets';
-import { filterByRotationWeek } from '@/domain/rotation';
-import type { Schedule } from '@/domain/schedule';
-import type { RotationWeek } from '@/domain/schemas';
+import type { WeeklySlot } from '@/domain/schedule/overlap';
+import { filterByRotationWeek } from '@/domain/schedule/rotation';
+import type { Schedule } from '@/domain/schedule/schedule';
+import { MONDAY_TO_FRIDAY, WEEKDAYS } from '@/domain/time/date';
+import { listPeriodCells } from '@/domain/timetable/quick-fill/period-cells';
+import type { SubjectPreset } from '@/domain/timetable/quick-fill/subject-presets';
+import type { RotationWeek } from '@/domain/timetable/schemas';
 import { ClassLayer } from '@/ui/week-grid/ClassLayer';
 import { WeekGrid } from '@/ui/week-grid/WeekGrid';
 

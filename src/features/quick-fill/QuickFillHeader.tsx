@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { CellChange } from '@/domain/quick-fill/cell-tap';
+import type { CellChange } from '@/domain/timetable/quick-fill/cell-tap';
 import { useAppNavigation } from '@/navigation/routes';
 import { IconButton } from '@/ui/IconButton';
 import { CompactText } from '@/ui/Text';

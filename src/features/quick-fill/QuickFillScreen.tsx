@@ -2,9 +2,9 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { WeeklySlot } from '@/domain/overlap';
-import { getPresetLabel, type PresetEdit } from '@/domain/quick-fill/subject-presets';
-import { getRotationWeek } from '@/domain/rotation';
+import type { WeeklySlot } from '@/domain/schedule/overlap';
+import { getRotationWeek } from '@/domain/schedule/rotation';
+import { getPresetLabel, type PresetEdit } from '@/domain/timetable/quick-fill/subject-presets';
 import { useActiveSchedule, useToday } from '@/store/hooks';
 import { DiscardGuard } from '@/ui/DiscardGuard';
 import { Screen } from '@/ui/screen/Screen';

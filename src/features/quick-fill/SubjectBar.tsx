@@ -6,7 +6,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getPresetKey, getPresetLabel, isSamePreset, type SubjectPreset } from '@/domain/quick-fill/subject-presets';
+import {
+  getPresetKey,
+  getPresetLabel,
+  isSamePreset,
+  type SubjectPreset,
+} from '@/domain/timetable/quick-fill/subject-presets';
 import { Chip } from '@/ui/Chip';
 import { ChipGroup } from '@/ui/ChipGroup';
 import { TextButton } from '@/ui/TextButton';

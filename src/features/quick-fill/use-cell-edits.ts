@@ -1,17 +1,17 @@
 import { useCallback, useEffect, useState } from 'react';
 
-import type { WeeklySlot } from '@/domain/overlap';
-import { type CellChange, planCellTap } from '@/domain/quick-fill/cell-tap';
-import { applyChange, findSessionLosingDetails, invertChange } from '@/domain/quick-fill/session-change';
+import type { WeeklySlot } from '@/domain/schedule/overlap';
+import { buildSchedule } from '@/domain/schedule/schedule';
+import { describeSessionError } from '@/domain/text/session-text';
+import { type CellChange, planCellTap } from '@/domain/timetable/quick-fill/cell-tap';
+import { applyChange, findSessionLosingDetails, invertChange } from '@/domain/timetable/quick-fill/session-change';
 import {
   applyPresetEdit,
   type PresetEdit,
   savePresetEdit,
   type SubjectPreset,
-} from '@/domain/quick-fill/subject-presets';
-import { buildSchedule } from '@/domain/schedule';
-import type { ClassSession } from '@/domain/schemas';
-import { describeSessionError } from '@/domain/session-text';
+} from '@/domain/timetable/quick-fill/subject-presets';
+import type { ClassSession } from '@/domain/timetable/schemas';
 import { useAdapters } from '@/platform/adapters-context';
 import { useAppStore } from '@/store/hooks';
 import { useShowToast } from '@/ui/toast/ToastProvider';

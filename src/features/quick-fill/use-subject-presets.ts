@@ -6,8 +6,8 @@ import {
   listPresets,
   type PresetEdit,
   type SubjectPreset,
-} from '@/domain/quick-fill/subject-presets';
-import type { SessionDraft } from '@/domain/schemas';
+} from '@/domain/timetable/quick-fill/subject-presets';
+import type { SessionDraft } from '@/domain/timetable/schemas';
 
 type SubjectPresets = {
   presets: SubjectPreset[];

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { LEAD_MINUTES, type Settings } from '@/domain/schemas';
-import { updateSettings } from '@/domain/settings-edits';
+import { LEAD_MINUTES, type Settings } from '@/domain/timetable/schemas';
+import { updateSettings } from '@/domain/timetable/settings-edits';
 import { useAppState, useAppStore } from '@/store/hooks';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { SwitchRow } from '@/ui/SwitchRow';

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { isWebLink } from '@/domain/link/encode-share-link';
+import { isWebLink } from '@/domain/formats/link/encode-share-link';
 import { useAdapters } from '@/platform/adapters-context';
 import { Chip } from '@/ui/Chip';
 import { ListRow } from '@/ui/ListRow';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { isWebLink } from '@/domain/link/encode-share-link';
+import { isWebLink } from '@/domain/formats/link/encode-share-link';
 import type { ScreenProps } from '@/navigation/routes';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';

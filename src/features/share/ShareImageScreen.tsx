@@ -2,9 +2,9 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getRotationWeek } from '@/domain/rotation';
-import { ROTATION_WEEKS } from '@/domain/schemas';
-import { joinText } from '@/domain/session-text';
+import { getRotationWeek } from '@/domain/schedule/rotation';
+import { joinText } from '@/domain/text/session-text';
+import { ROTATION_WEEKS } from '@/domain/timetable/schemas';
 import { layOutImage } from '@/domain/wallpaper/image-layout';
 import { useAppNavigation } from '@/navigation/routes';
 import { useActiveSchedule, useToday } from '@/store/hooks';

@@ -1,9 +1,9 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MAX_NAME_LENGTH } from '@/domain/limits';
-import { nameSchema, type Timetable } from '@/domain/schemas';
-import { updateTimetable } from '@/domain/timetable-edits';
+import { MAX_NAME_LENGTH } from '@/domain/timetable/limits';
+import { nameSchema, type Timetable } from '@/domain/timetable/schemas';
+import { updateTimetable } from '@/domain/timetable/timetable-edits';
 import { useAppStore } from '@/store/hooks';
 import { Button } from '@/ui/Button';
 import { Sheet, type SheetRef } from '@/ui/sheet/Sheet';

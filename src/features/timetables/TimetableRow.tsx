@@ -6,8 +6,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Timetable } from '@/domain/schemas';
-import { describeTimetable, getTimetableTitle } from '@/domain/timetable-edits';
+import type { Timetable } from '@/domain/timetable/schemas';
+import { describeTimetable, getTimetableTitle } from '@/domain/timetable/timetable-edits';
 import { useAppState } from '@/store/hooks';
 import { Icon } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';

@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import type { Timetable } from '@/domain/schemas';
-import { updateSettings } from '@/domain/settings-edits';
+import type { Timetable } from '@/domain/timetable/schemas';
+import { updateSettings } from '@/domain/timetable/settings-edits';
 import type { ScreenProps } from '@/navigation/routes';
 import { useActiveSchedule, useAppState, useAppStore } from '@/store/hooks';
 import { ListRow } from '@/ui/ListRow';

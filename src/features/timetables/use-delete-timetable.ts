@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Timetable } from '@/domain/schemas';
+import type { Timetable } from '@/domain/timetable/schemas';
 import {
   deleteTimetable,
   describeTimetableError,
   getTimetableTitle,
   restoreTimetable,
   type TimetableError,
-} from '@/domain/timetable-edits';
+} from '@/domain/timetable/timetable-edits';
 import { useAppStore } from '@/store/hooks';
 import { useShowToast } from '@/ui/toast/ToastProvider';
 

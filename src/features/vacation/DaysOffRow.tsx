@@ -5,9 +5,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { countDaysBetween, type DateRange } from '@/domain/date';
-import { countRangeDays } from '@/domain/days-off';
-import { joinText } from '@/domain/session-text';
+import { joinText } from '@/domain/text/session-text';
+import { countDaysBetween, type DateRange } from '@/domain/time/date';
+import { countRangeDays } from '@/domain/timetable/days-off';
 import { useToday } from '@/store/hooks';
 import { Icon } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';

@@ -3,11 +3,11 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getLocalDate } from '@/domain/date';
 import { getEveningBefore } from '@/domain/reminders/evening-reminders';
 import { isTimetableReminded } from '@/domain/reminders/reminder-settings';
-import type { Vacation } from '@/domain/schemas';
-import { getMinuteOfDay } from '@/domain/time';
+import { getLocalDate } from '@/domain/time/date';
+import { getMinuteOfDay } from '@/domain/time/minutes';
+import type { Vacation } from '@/domain/timetable/schemas';
 import { useAppNavigation } from '@/navigation/routes';
 import { useAppState } from '@/store/hooks';
 import { useReminderStatus } from '@/store/use-reminder-status';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ROTATION_WEEKS, type RotationWeek } from '@/domain/schemas';
+import { ROTATION_WEEKS, type RotationWeek } from '@/domain/timetable/schemas';
 import { RADII } from '@/ui/theme/tokens';
 import { useColors } from '@/ui/theme/use-colors';
 import { WeekSelector } from '@/ui/WeekSelector';

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Rect } from 'react-native-svg';
 
-import { getLocalDate } from '@/domain/date';
-import { getMinuteOfDay } from '@/domain/time';
+import { getLocalDate } from '@/domain/time/date';
+import { getMinuteOfDay } from '@/domain/time/minutes';
 import { centerText } from '@/domain/wallpaper/geometry';
 import type { WallpaperTarget } from '@/domain/wallpaper/target';
 import { useAdapters } from '@/platform/adapters-context';

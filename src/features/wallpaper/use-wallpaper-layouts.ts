@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
-import type { Schedule } from '@/domain/schedule';
-import type { RotationWeek } from '@/domain/schemas';
+import type { Schedule } from '@/domain/schedule/schedule';
+import type { RotationWeek } from '@/domain/timetable/schemas';
 import type { ThemeName, WallpaperConfig } from '@/domain/wallpaper/config';
 import { getWallpaperTarget, type WallpaperTarget } from '@/domain/wallpaper/target';
 import { layOutWallpaper, type WallpaperLayout } from '@/domain/wallpaper/wallpaper-layout';

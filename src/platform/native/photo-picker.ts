@@ -3,7 +3,7 @@ import { Image, Platform } from 'react-native';
 import { openCropper } from 'react-native-image-crop-picker';
 import { launchImageLibrary } from 'react-native-image-picker';
 
-import { createId } from '@/domain/id';
+import { createId } from '@/domain/common/id';
 import type { Size } from '@/domain/layout/fit-text';
 import type { CropOptions, PhotoPicker } from '@/platform/photo-picker';
 

@@ -2,7 +2,7 @@ import { CachesDirectoryPath, copyFile, mkdir, unlink, writeFile } from '@dr.pog
 import { Share } from 'react-native';
 import FileShare from 'react-native-share';
 
-import { createId } from '@/domain/id';
+import { createId } from '@/domain/common/id';
 import type { SharedFile, ShareSheet } from '@/platform/share-sheet';
 
 /** A file name can contain a term name, which is user text. */

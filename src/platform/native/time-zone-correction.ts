@@ -2,9 +2,9 @@
 // device changes zone, these adapters convert at the boundary, so that local `Date` fields remain its wall-clock time.
 import { getTimeZone } from 'react-native-localize';
 
-import { memoize } from '@/domain/memoize';
-import { MILLISECONDS_PER_MINUTE } from '@/domain/time';
-import { createTimeZone, type TimeZone } from '@/domain/time-zone';
+import { memoize } from '@/domain/common/memoize';
+import { MILLISECONDS_PER_MINUTE } from '@/domain/time/minutes';
+import { createTimeZone, type TimeZone } from '@/domain/time/time-zone';
 import type { Clock } from '@/platform/clock';
 import type { Scheduler } from '@/platform/scheduler';
 

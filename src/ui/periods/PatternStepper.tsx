@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getLunchIndex, type PeriodPattern } from '@/domain/periods/period-pattern';
-import { changePattern, type PeriodSetup } from '@/domain/periods/period-setup';
+import { getLunchIndex, type PeriodPattern } from '@/domain/timetable/periods/period-pattern';
+import { changePattern, type PeriodSetup } from '@/domain/timetable/periods/period-setup';
 import { Stepper } from '@/ui/Stepper';
 import { useLocalizer } from '@/ui/use-localizer';
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import { getLunchIndex, MINUTE_STEP, type PeriodPattern } from '@/domain/periods/period-pattern';
-import { changePattern } from '@/domain/periods/period-setup';
+import { getLunchIndex, MINUTE_STEP, type PeriodPattern } from '@/domain/timetable/periods/period-pattern';
+import { changePattern } from '@/domain/timetable/periods/period-setup';
 import { Button } from '@/ui/Button';
 import { Text } from '@/ui/Text';
 

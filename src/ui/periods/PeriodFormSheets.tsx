@@ -1,7 +1,7 @@
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { changePattern } from '@/domain/periods/period-setup';
+import { changePattern } from '@/domain/timetable/periods/period-setup';
 import { Button } from '@/ui/Button';
 import { TimeSheet } from '@/ui/pickers/TimeSheet';
 import { Sheet, type SheetRef } from '@/ui/sheet/Sheet';

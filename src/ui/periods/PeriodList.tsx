@@ -3,8 +3,8 @@ import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getGapBefore } from '@/domain/periods/period-pattern';
-import type { PeriodSetup } from '@/domain/periods/period-setup';
+import { getGapBefore } from '@/domain/timetable/periods/period-pattern';
+import type { PeriodSetup } from '@/domain/timetable/periods/period-setup';
 import { Icon } from '@/ui/Icon';
 import { ListRow } from '@/ui/ListRow';
 import { CompactText } from '@/ui/Text';

@@ -4,10 +4,10 @@ import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { MINUTE_STEP } from '@/domain/periods/period-pattern';
-import { insertPeriodBefore, type PeriodSetup, removePeriod } from '@/domain/periods/period-setup';
-import { joinText } from '@/domain/session-text';
-import { getEndMin, type TimeRange } from '@/domain/time';
+import { joinText } from '@/domain/text/session-text';
+import { getEndMin, type TimeRange } from '@/domain/time/minutes';
+import { MINUTE_STEP } from '@/domain/timetable/periods/period-pattern';
+import { insertPeriodBefore, type PeriodSetup, removePeriod } from '@/domain/timetable/periods/period-setup';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { TimeSheet } from '@/ui/pickers/TimeSheet';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MAX_DURATION_MIN, MIN_DURATION_MIN } from '@/domain/limits';
-import { adjustPeriod, type PeriodSetup } from '@/domain/periods/period-setup';
-import { type Period, timeRangeSchema } from '@/domain/schemas';
+import { MAX_DURATION_MIN, MIN_DURATION_MIN } from '@/domain/timetable/limits';
+import { adjustPeriod, type PeriodSetup } from '@/domain/timetable/periods/period-setup';
+import { type Period, timeRangeSchema } from '@/domain/timetable/schemas';
 
 type Adjustment = Period & { shiftsLaterPeriods: boolean };
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import type { PeriodPattern } from '@/domain/periods/period-pattern';
-import type { PeriodSetup } from '@/domain/periods/period-setup';
+import type { PeriodPattern } from '@/domain/timetable/periods/period-pattern';
+import type { PeriodSetup } from '@/domain/timetable/periods/period-setup';
 
 type OpenSheet = { kind: 'pattern'; field: keyof PeriodPattern } | { kind: 'period'; index: number } | null;
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { type DateRange, isDateInRanges, type IsoDate, splitDate } from '@/domain/date';
+import { type DateRange, isDateInRanges, type IsoDate, splitDate } from '@/domain/time/date';
 import { CompactText } from '@/ui/Text';
 import { MIN_TOUCH_SIZE, RADII } from '@/ui/theme/tokens';
 import { useColors } from '@/ui/theme/use-colors';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CLASS_PALETTE, getBlockTextColor } from '@/domain/color';
+import { CLASS_PALETTE, getBlockTextColor } from '@/domain/layout/color';
 import { RADII } from '@/ui/theme/tokens';
 import { Touchable } from '@/ui/Touchable';
 

@@ -4,8 +4,8 @@ import { type ReactElement, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { type DateRange, DAYS_PER_WEEK, type IsoDate, WEEKDAYS } from '@/domain/date';
-import { getMonthStart, getNextMonthStart, getPreviousMonthStart, listMonthWeeks } from '@/domain/month-calendar';
+import { type DateRange, DAYS_PER_WEEK, type IsoDate, WEEKDAYS } from '@/domain/time/date';
+import { getMonthStart, getNextMonthStart, getPreviousMonthStart, listMonthWeeks } from '@/domain/time/month-calendar';
 import { IconButton } from '@/ui/IconButton';
 import { InsideSheetContext } from '@/ui/sheet/inside-sheet-context';
 import { CompactText } from '@/ui/Text';

@@ -1,7 +1,7 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/domain/time';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/domain/time/minutes';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
 import { ChipGroup } from '@/ui/ChipGroup';

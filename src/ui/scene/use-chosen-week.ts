@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import type { IsoDate } from '@/domain/date';
-import { getRotationWeek } from '@/domain/rotation';
-import type { Schedule } from '@/domain/schedule';
-import type { RotationWeek } from '@/domain/schemas';
+import { getRotationWeek } from '@/domain/schedule/rotation';
+import type { Schedule } from '@/domain/schedule/schedule';
+import type { IsoDate } from '@/domain/time/date';
+import type { RotationWeek } from '@/domain/timetable/schemas';
 
 /** Returns the week that a scene shows, and its setter. It starts as the current week and is null without a rotation. */
 export function useChosenWeek(schedule: Schedule, today: IsoDate): [RotationWeek | null, (week: RotationWeek) => void] {

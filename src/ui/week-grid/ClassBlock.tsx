@@ -1,12 +1,12 @@
 import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, Text, type TextStyle, View } from 'react-native';
 
-import { getBlockTextColor } from '@/domain/color';
 import { fitBlockText } from '@/domain/layout/block-text';
+import { getBlockTextColor } from '@/domain/layout/color';
 import type { FittedText } from '@/domain/layout/fit-text';
 import type { GridBlock } from '@/domain/layout/week-layout';
-import type { SessionDraft } from '@/domain/schemas';
-import { describeSession, joinText } from '@/domain/session-text';
+import { describeSession, joinText } from '@/domain/text/session-text';
+import type { SessionDraft } from '@/domain/timetable/schemas';
 import { FONT_FAMILIES, RADII } from '@/ui/theme/tokens';
 import { useColors } from '@/ui/theme/use-colors';
 import { useFontScale } from '@/ui/use-font-scale';

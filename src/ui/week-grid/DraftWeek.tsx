@@ -2,11 +2,11 @@ import { memo, type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { IsoDate } from '@/domain/date';
 import { computeWeekLayout } from '@/domain/layout/week-layout';
-import { filterByRotationWeek, getRotationWeek, listPausedMondays } from '@/domain/rotation';
-import { ROTATION_WEEKS } from '@/domain/schemas';
-import type { TimetableDraft } from '@/domain/timetable-draft';
+import { filterByRotationWeek, getRotationWeek, listPausedMondays } from '@/domain/schedule/rotation';
+import type { IsoDate } from '@/domain/time/date';
+import { ROTATION_WEEKS } from '@/domain/timetable/schemas';
+import type { TimetableDraft } from '@/domain/timetable/timetable-draft';
 import { WeekSelector } from '@/ui/WeekSelector';
 
 import { ClassLayer } from './ClassLayer';

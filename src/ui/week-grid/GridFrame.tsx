@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Weekday } from '@/domain/date';
 import { getRowLabel, type GridColumn, type GridRow } from '@/domain/layout/week-layout';
-import { joinText } from '@/domain/session-text';
-import { MINUTES_PER_DAY } from '@/domain/time';
+import { joinText } from '@/domain/text/session-text';
+import type { Weekday } from '@/domain/time/date';
+import { MINUTES_PER_DAY } from '@/domain/time/minutes';
 import { CompactText } from '@/ui/Text';
 import { RADII } from '@/ui/theme/tokens';
 import { useColors } from '@/ui/theme/use-colors';

@@ -2,8 +2,8 @@ import { type PropsWithChildren, type ReactElement, useEffect, useMemo, useRef }
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import type { Weekday } from '@/domain/date';
 import type { GridRect, WeekLayout } from '@/domain/layout/week-layout';
+import type { Weekday } from '@/domain/time/date';
 import { MIN_TOUCH_SIZE } from '@/ui/theme/tokens';
 import { useCompactFontScale } from '@/ui/use-font-scale';
 import { useLayoutSize } from '@/ui/use-layout-size';

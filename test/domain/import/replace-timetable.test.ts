@@ -2,9 +2,9 @@ import { buildData, buildSession, buildSessionDraft, buildTimetable } from '@tes
 import { buildDraft } from '@test/support/links';
 
 import { replaceTimetable, undoReplacement } from '@/domain/import/replace-timetable';
-import { updateSettings } from '@/domain/settings-edits';
-import { deleteTimetable } from '@/domain/timetable-edits';
-import { endVacation, setVacation } from '@/domain/vacation';
+import { updateSettings } from '@/domain/timetable/settings-edits';
+import { deleteTimetable } from '@/domain/timetable/timetable-edits';
+import { endVacation, setVacation } from '@/domain/timetable/vacation';
 
 const CHILD_TIMETABLE = buildTimetable({ id: 'child', kind: 'imported', label: 'Child' });
 const DATA = buildData({

@@ -3,10 +3,10 @@ import { buildSchoolWeek } from '@test/support/reminder-builders';
 import { addWeeks } from 'date-fns/addWeeks';
 import fc from 'fast-check';
 
-import { addDays, getLocalInstant } from '@/domain/date';
-import { listOccurrences } from '@/domain/occurrences';
 import { planReminders } from '@/domain/reminders/plan-reminders';
-import { buildSchedule } from '@/domain/schedule';
+import { listOccurrences } from '@/domain/schedule/occurrences';
+import { buildSchedule } from '@/domain/schedule/schedule';
+import { addDays, getLocalInstant } from '@/domain/time/date';
 
 /** The clocks go back 13 days later. */
 const FIRST_DATE = '2027-10-18';

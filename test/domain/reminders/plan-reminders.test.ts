@@ -1,9 +1,9 @@
 import { buildData, buildLocalizer, buildSession, buildTimetable, NOW, TIMETABLE_ID } from '@test/support/builders';
 import { buildSchoolWeek, formatLocalTime } from '@test/support/reminder-builders';
 
-import { addDaysOff } from '@/domain/days-off';
 import { planReminders } from '@/domain/reminders/plan-reminders';
-import { setVacation } from '@/domain/vacation';
+import { addDaysOff } from '@/domain/timetable/days-off';
+import { setVacation } from '@/domain/timetable/vacation';
 
 const TODAY = '2027-03-10';
 const MATH = buildData({ sessions: [buildSession()] });

@@ -1,4 +1,4 @@
-import { getContrastRatio, mixColors } from '@/domain/color';
+import { getContrastRatio, mixColors } from '@/domain/layout/color';
 import { applyTheme, DEFAULT_WALLPAPER_CONFIG, GLASS_TYPES, THEME_NAMES } from '@/domain/wallpaper/config';
 import { getGlass } from '@/domain/wallpaper/glass';
 import { buildGrainPath } from '@/domain/wallpaper/grain';

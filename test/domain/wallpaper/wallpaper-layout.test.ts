@@ -1,7 +1,7 @@
 import { buildLocalizer, buildSession, buildTestSchedule } from '@test/support/builders';
 
-import { WEEKDAYS } from '@/domain/date';
 import { measureText } from '@/domain/layout/measure-text';
+import { WEEKDAYS } from '@/domain/time/date';
 import { getWallpaperTarget } from '@/domain/wallpaper/target';
 import { layOutWallpaper } from '@/domain/wallpaper/wallpaper-layout';
 

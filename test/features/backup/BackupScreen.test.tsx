@@ -3,8 +3,8 @@ import { buildData, buildSession, buildTimetable, NOW } from '@test/support/buil
 import { pressControl, renderApp } from '@test/support/render-app';
 import { screen } from '@testing-library/react-native';
 
-import { encodeBackup } from '@/domain/backup/backup-file';
-import { decodeStorage, encodeStorage } from '@/domain/storage-format';
+import { encodeBackup } from '@/domain/formats/backup/backup-file';
+import { decodeStorage, encodeStorage } from '@/domain/formats/storage/storage-format';
 
 const CURRENT_DATA = buildData({ sessions: [buildSession()] });
 const OTHER_DATA = buildData({

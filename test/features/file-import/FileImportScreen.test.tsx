@@ -3,7 +3,7 @@ import { buildCalendar, buildEvent, buildWeeklyEvent } from '@test/support/calen
 import { advanceTime, pressControl, renderApp } from '@test/support/render-app';
 import { screen } from '@testing-library/react-native';
 
-import { encodeBackup } from '@/domain/backup/backup-file';
+import { encodeBackup } from '@/domain/formats/backup/backup-file';
 
 async function openImport() {
   const app = await renderApp();

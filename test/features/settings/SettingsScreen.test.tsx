@@ -4,7 +4,7 @@ import { buildSchoolWeek } from '@test/support/reminder-builders';
 import { advanceTime, pressControl, renderApp } from '@test/support/render-app';
 import { act, screen } from '@testing-library/react-native';
 
-import { setVacation } from '@/domain/vacation';
+import { setVacation } from '@/domain/timetable/vacation';
 
 const SCHOOL_DATA = buildData({ sessions: buildSchoolWeek() });
 

@@ -2,8 +2,8 @@ import { buildData, buildSession, TIMETABLE_ID } from '@test/support/builders';
 import { advanceTime, pressControl, renderApp } from '@test/support/render-app';
 import { screen } from '@testing-library/react-native';
 
-import { addDaysOff } from '@/domain/days-off';
-import { setVacation } from '@/domain/vacation';
+import { addDaysOff } from '@/domain/timetable/days-off';
+import { setVacation } from '@/domain/timetable/vacation';
 
 const MATH_DATA = buildData({ sessions: [buildSession()] });
 const VACATION_DATA = setVacation(MATH_DATA, TIMETABLE_ID, '2027-03-10', '2027-03-22');

@@ -5,7 +5,7 @@ import { buildLink } from '@test/support/links';
 import Blob from 'react-native/Libraries/Blob/Blob';
 import { URL } from 'react-native/Libraries/Blob/URL';
 
-import { decodeShareLink } from '@/domain/link/decode-share-link';
+import { decodeShareLink } from '@/domain/formats/link/decode-share-link';
 
 // Without Buffer the polyfill tries a Blob and a synchronous request, and decodes by itself when the Blob throws.
 test("decodes a link with the TextDecoder polyfill among React Native's globals", () => {

@@ -1,9 +1,9 @@
 import { buildData, buildSession } from '@test/support/builders';
 import fc from 'fast-check';
 
-import { findConsistencyError } from '@/domain/backup/consistency';
+import { findConsistencyError } from '@/domain/formats/backup/consistency';
+import { decodeStorage } from '@/domain/formats/storage/storage-format';
 import { planReminders } from '@/domain/reminders/plan-reminders';
-import { decodeStorage } from '@/domain/storage-format';
 import { buildWidgetSnapshot } from '@/domain/widgets/snapshot';
 
 import { launchDevice, listRecordIds } from './simulated-device';

@@ -1,7 +1,7 @@
 import { createFakeAdapters } from '@test/fakes/adapters';
 
-import { addDays, getLocalDate, getLocalInstant } from '@/domain/date';
-import { encodeStorage } from '@/domain/storage-format';
+import { encodeStorage } from '@/domain/formats/storage/storage-format';
+import { addDays, getLocalDate, getLocalInstant } from '@/domain/time/date';
 import { createAppStore } from '@/store/app-store';
 
 import { createEditContext } from './user-edits';

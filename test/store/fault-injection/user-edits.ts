@@ -1,25 +1,25 @@
 // Each edit receives the current data and random parameters, and calls the domain functions that its screen calls.
 import { buildSessionDraft } from '@test/support/builders';
 
-import { decodeBackup, encodeBackup } from '@/domain/backup/backup-file';
-import { restoreBackup } from '@/domain/backup/restore';
-import { addDays, getLocalDate } from '@/domain/date';
-import { addDaysOff } from '@/domain/days-off';
+import { decodeBackup, encodeBackup } from '@/domain/formats/backup/backup-file';
+import { restoreBackup } from '@/domain/formats/backup/restore';
+import { decodeShareLink } from '@/domain/formats/link/decode-share-link';
+import { encodeShareLink } from '@/domain/formats/link/encode-share-link';
 import { replaceTimetable, undoReplacement } from '@/domain/import/replace-timetable';
 import { addImportedTimetable, addOwnTimetable } from '@/domain/import/save-draft';
-import { decodeShareLink } from '@/domain/link/decode-share-link';
-import { encodeShareLink } from '@/domain/link/encode-share-link';
-import { savePeriods } from '@/domain/periods/period-edits';
-import { changePattern, createSetup } from '@/domain/periods/period-setup';
-import { saveRotation } from '@/domain/periods/rotation-edits';
-import { planCellTap } from '@/domain/quick-fill/cell-tap';
-import { applyChange } from '@/domain/quick-fill/session-change';
-import { buildSchedule } from '@/domain/schedule';
-import { addSessions, deleteSession, restoreSession, updateSession } from '@/domain/session-edits';
-import { setTimetableReminded, updateSettings } from '@/domain/settings-edits';
-import { createEmptyDraft } from '@/domain/timetable-draft';
-import { deleteTimetable, restoreTimetable } from '@/domain/timetable-edits';
-import { setVacation } from '@/domain/vacation';
+import { buildSchedule } from '@/domain/schedule/schedule';
+import { addDays, getLocalDate } from '@/domain/time/date';
+import { addDaysOff } from '@/domain/timetable/days-off';
+import { savePeriods } from '@/domain/timetable/periods/period-edits';
+import { changePattern, createSetup } from '@/domain/timetable/periods/period-setup';
+import { saveRotation } from '@/domain/timetable/periods/rotation-edits';
+import { planCellTap } from '@/domain/timetable/quick-fill/cell-tap';
+import { applyChange } from '@/domain/timetable/quick-fill/session-change';
+import { addSessions, deleteSession, restoreSession, updateSession } from '@/domain/timetable/session-edits';
+import { setTimetableReminded, updateSettings } from '@/domain/timetable/settings-edits';
+import { createEmptyDraft } from '@/domain/timetable/timetable-draft';
+import { deleteTimetable, restoreTimetable } from '@/domain/timetable/timetable-edits';
+import { setVacation } from '@/domain/timetable/vacation';
 
 /** Returns the arguments of an edit. `index` selects among the stored items and the possible values. */
 export function createEditContext(data, now, index) {

@@ -1,0 +1,95 @@
+import { convertDateToDay } from '@/domain/time/date';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/domain/time/minutes';
+
+import { type CalendarTime, UTC_ZONE_ID } from './calendar-time';
+import { getDayOfMinute, getWeekdayOfDay } from './epoch';
+import type { CalendarEvent } from './events';
+import { listRuleDays, type RecurrenceRule } from './recurrence';
+import type { ConvertMinute } from './zone-converter';
+
+type ExpansionContext = {
+  today: number;
+  /** The zone of the timetable. Null is the device's zone. */
+  zoneId: string | null;
+  convertMinute: ConvertMinute;
+  /** The events that have a RECURRENCE-ID. */
+  replacementsByUid: ReadonlyMap<string, CalendarEvent[]>;
+};
+
+/** `startMinutes` are in the zone of the timetable. An open-ended event continues after the last of them. */
+export type EventTimes = { startMinutes: number[]; isOpenEnded: boolean };
+
+/** How far after today, or after its start if that is later, a rule is expanded. */
+const HORIZON_DAY_COUNT = 2 * 366;
+/** The whole weeks within the range of `dateSchema`, less a margin for the anchor of A/B weeks. */
+const MIN_DAY = convertDateToDay('2000-01-10');
+const MAX_DAY = convertDateToDay('2099-12-26');
+
+function isSupportedDay(day: number): boolean {
+  return MIN_DAY <= day && day <= MAX_DAY;
+}
+
+export function hasSupportedDates({ start, end }: CalendarEvent): boolean {
+  return isSupportedDay(getDayOfMinute(start.minute)) && isSupportedDay(getDayOfMinute(end.minute));
+}
+
+function getRuleMinuteOfDay({ hour, minute }: RecurrenceRule, startMin: number): number {
+  return (hour ?? Math.floor(startMin / MINUTES_PER_HOUR)) * MINUTES_PER_HOUR + (minute ?? startMin % MINUTES_PER_HOUR);
+}
+
+/**
+ * Some exporters convert DTSTART to UTC but leave the school's weekdays in BYDAY. Returns the days by which those
+ * weekdays are ahead of UTC, or 0 for a correct rule.
+ */
+function findWeekdayOffset({ weekdays }: RecurrenceRule, utcStartDay: number, localStartDay: number): number {
+  const isInRule = (day: number): boolean => weekdays.includes(getWeekdayOfDay(day));
+  return isInRule(localStartDay) && !isInRule(utcStartDay) ? localStartDay - utcStartDay : 0;
+}
+
+/** DTSTART is an occurrence only if a rule yields it, because registrars set it to the first day of term. */
+export function expandEvent(
+  event: CalendarEvent,
+  { today, zoneId, convertMinute, replacementsByUid }: ExpansionContext,
+): EventTimes {
+  const { start, rules, addedTimes, excludedTimes } = event;
+  const startDay = getDayOfMinute(start.minute);
+  const startMin = start.minute - startDay * MINUTES_PER_DAY;
+  const horizonDay = Math.min(MAX_DAY, Math.max(today, startDay) + HORIZON_DAY_COUNT);
+
+  function convertToEventZone(time: CalendarTime): number {
+    if (time.isDate) return time.minute + startMin;
+    // The offset of a far date, such as UNTIL=99991231, is irrelevant and slow to compute.
+    if (!isSupportedDay(getDayOfMinute(time.minute))) return time.minute;
+    return convertMinute(time.minute, time.zoneId, start.zoneId);
+  }
+
+  const replacements = event.replacedTime ? [] : (replacementsByUid.get(event.uid) ?? []);
+  const replacedTimes = replacements.flatMap(({ replacedTime }) => replacedTime ?? []);
+  // An event occurs at most once a day, and exporters often write a wrong time of day in an exception.
+  const excludedDays = new Set([...excludedTimes, ...replacedTimes].map(convertToEventZone).map(getDayOfMinute));
+
+  const startMinutes = (rules.length === 0 ? [start, ...addedTimes] : addedTimes)
+    .map(convertToEventZone)
+    .filter((minute) => isSupportedDay(getDayOfMinute(minute)) && !excludedDays.has(getDayOfMinute(minute)))
+    .map((minute) => convertMinute(minute, start.zoneId, zoneId));
+
+  let isOpenEnded = false;
+  for (const rule of rules) {
+    const isUtc = start.zoneId === UTC_ZONE_ID;
+    const startShift = convertMinute(start.minute, start.zoneId, zoneId) - start.minute;
+    const dayOffset = isUtc ? findWeekdayOffset(rule, startDay, getDayOfMinute(start.minute + startShift)) : 0;
+    const minuteOfDay = getRuleMinuteOfDay(rule, startMin);
+    const untilDay = rule.until ? getDayOfMinute(convertToEventZone(rule.until) - minuteOfDay) : Infinity;
+    const ruleDays = listRuleDays(rule, startDay + dayOffset, Math.min(untilDay, horizonDay) + dayOffset);
+    isOpenEnded ||= untilDay > horizonDay && ruleDays.length < rule.count;
+
+    for (const ruleDay of ruleDays) {
+      const day = ruleDay - dayOffset;
+      if (excludedDays.has(day)) continue;
+      const minute = day * MINUTES_PER_DAY + minuteOfDay;
+      // A rule in UTC would move by an hour at a clock change, whereas the class keeps its time.
+      startMinutes.push(isUtc ? minute + startShift : convertMinute(minute, start.zoneId, zoneId));
+    }
+  }
+  return { startMinutes, isOpenEnded };
+}

@@ -1,0 +1,33 @@
+import type { TFunction } from 'i18next';
+
+import type { IsoDate, Weekday } from '@/domain/time/date';
+import type { TimeRange } from '@/domain/time/minutes';
+
+export type Locale = { languageTag: string; uses24HourClock: boolean };
+
+/** The examples are English. */
+type DateStyle =
+  | 'full' // Monday 22 March
+  | 'short' // Mon 22 March
+  | 'dayMonth' // 22 March
+  | 'dayMonthYear' // 22 March 2027
+  | 'monthYear'; // March 2027
+
+/** Produces user-facing text. Domain functions take it as a parameter and never read the device's language. */
+export type Localizer = {
+  uses24HourClock: boolean;
+  /** Takes `count` and placeholder values, and none of i18next's other options. */
+  translate: TFunction;
+  /** `09:00` or `9:00 AM`. */
+  formatTime: (minute: number) => string;
+  /** `09:00` or `9:00`, for grid axes where the order of the rows implies the day period. */
+  formatShortTime: (minute: number) => string;
+  /** `13` or `1`, for grid axes. */
+  formatHour: (minute: number) => string;
+  /** `09:00–09:50`. */
+  formatTimeRange: (range: TimeRange) => string;
+  /** `50 min` or `1 h 20 min`. */
+  formatDuration: (minuteCount: number) => string;
+  formatWeekday: (weekday: Weekday, style: 'long' | 'short' | 'narrow') => string;
+  formatDate: (date: IsoDate, style: DateStyle) => string;
+};

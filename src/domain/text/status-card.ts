@@ -1,0 +1,125 @@
+import { getDayStatus } from '@/domain/schedule/day-status';
+import { findNextOccurrence, listOccurrences, type Occurrence } from '@/domain/schedule/occurrences';
+import type { Schedule } from '@/domain/schedule/schedule';
+import {
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  getLocalDate,
+  getWeekday,
+  isDateInRanges,
+  type IsoDate,
+} from '@/domain/time/date';
+import { getEndMin, getMinuteOfDay, MINUTES_PER_HOUR, type TimeRange } from '@/domain/time/minutes';
+import type { ClassSession } from '@/domain/timetable/schemas';
+
+import type { Localizer } from './localizer';
+import { joinText } from './session-text';
+
+export type StatusCardContent = {
+  title: string;
+  description: string;
+  /** The colour of the class that the card names. */
+  color: string | null;
+  /** `progress` is the elapsed fraction of the countdown, from 0 to 1. */
+  countdown: { remainingText: string; deadlineText: string; progress: number } | null;
+};
+
+function describeCurrentClass(
+  current: ClassSession,
+  next: ClassSession | undefined,
+  minute: number,
+  { translate, formatTime, formatDuration }: Localizer,
+): StatusCardContent {
+  const endMin = getEndMin(current);
+  return {
+    title: joinText([current.subject, current.location]),
+    description: next
+      ? translate('home.status.nextToday', {
+          name: joinText([next.subject, next.location], ', '),
+          time: formatTime(next.startMin),
+        })
+      : translate('home.status.lastClass'),
+    color: current.color,
+    countdown: {
+      remainingText: translate('home.status.timeLeft', { duration: formatDuration(endMin - minute) }),
+      deadlineText: translate('home.status.ends', { time: formatTime(endMin) }),
+      progress: (minute - current.startMin) / current.durationMin,
+    },
+  };
+}
+
+/** Returns the minute at which the countdown bar to `next` starts. Before the first class it covers the last hour. */
+export function getWaitStartMin(previous: TimeRange | undefined, next: TimeRange): number {
+  return previous ? getEndMin(previous) : next.startMin - MINUTES_PER_HOUR;
+}
+
+function describeUpcomingClass(
+  previous: ClassSession | undefined,
+  next: ClassSession,
+  minute: number,
+  { translate, formatTime, formatDuration }: Localizer,
+): StatusCardContent {
+  const waitStartMin = getWaitStartMin(previous, next);
+  return {
+    title: joinText([next.subject, next.location]),
+    description: translate(previous ? 'home.status.break' : 'home.status.firstClass'),
+    color: next.color,
+    countdown: {
+      remainingText: translate('home.status.timeUntil', { duration: formatDuration(next.startMin - minute) }),
+      deadlineText: translate('home.status.starts', { time: formatTime(next.startMin) }),
+      progress: Math.max(0, (minute - waitStartMin) / (next.startMin - waitStartMin)),
+    },
+  };
+}
+
+/** Names `date`, which is `dayCount` days ahead: `tomorrow`, `Monday`, or from a week ahead `Mon 22 March`. */
+export function describeUpcomingDay(date: IsoDate, dayCount: number, localizer: Localizer): string {
+  if (dayCount === 1) return localizer.translate('home.status.tomorrow');
+  return dayCount < DAYS_PER_WEEK
+    ? localizer.formatWeekday(getWeekday(date), 'long')
+    : localizer.formatDate(date, 'short');
+}
+
+/** Returns the reason why no class remains on `date`. */
+export function describeIdleDay(
+  schedule: Schedule,
+  date: IsoDate,
+  phase: 'done' | 'noClasses',
+  localizer: Localizer,
+): string {
+  return localizer.translate(`home.status.${isDateInRanges(date, schedule.excludedDateRanges) ? 'dayOff' : phase}`);
+}
+
+function describeLaterClass(next: Occurrence | null, today: IsoDate, localizer: Localizer): string {
+  if (!next) return localizer.translate('home.status.nothingAhead');
+  return localizer.translate('home.status.nextLater', {
+    name: next.session.subject,
+    day: describeUpcomingDay(next.date, countDaysBetween(today, next.date), localizer),
+    time: localizer.formatTime(next.session.startMin),
+  });
+}
+
+/** Returns what the card above the home grid shows at `now`. */
+export function buildStatusCard(schedule: Schedule, now: Date, localizer: Localizer): StatusCardContent {
+  const today = getLocalDate(now);
+  const minute = getMinuteOfDay(now);
+  const status = getDayStatus(listOccurrences(schedule, today), minute);
+  switch (status.phase) {
+    case 'inClass':
+      return describeCurrentClass(status.current, status.next, minute, localizer);
+    case 'beforeSchool':
+      return describeUpcomingClass(undefined, status.next, minute, localizer);
+    case 'betweenClasses':
+      return describeUpcomingClass(status.previous, status.next, minute, localizer);
+    case 'done':
+    case 'noClasses': {
+      const next = findNextOccurrence(schedule, today, minute);
+      return {
+        title: describeIdleDay(schedule, today, status.phase, localizer),
+        description: describeLaterClass(next, today, localizer),
+        color: next?.session.color ?? null,
+        countdown: null,
+      };
+    }
+  }
+}

@@ -1,0 +1,59 @@
+import { joinText } from '@/domain/text/session-text';
+import type { AppData } from '@/domain/timetable/app-data';
+import {
+  getSubjectChanges,
+  isSameSubject,
+  normalizeSubject,
+  pickNextColor,
+  type SubjectDetails,
+} from '@/domain/timetable/subjects';
+
+/** What a tap writes into a cell. A subject that is taught in several rooms has one preset per room. */
+export type SubjectPreset = SubjectDetails;
+
+export function getPresetKey({ subject, location }: SubjectPreset): string {
+  return `${normalizeSubject(subject)}\n${location}`;
+}
+
+export function isSamePreset(first: SubjectPreset, second: SubjectPreset): boolean {
+  return getPresetKey(first) === getPresetKey(second);
+}
+
+/** Returns each distinct pair of subject and location, with the teacher and colour of its first occurrence. */
+export function listPresets(sessions: readonly SubjectDetails[]): SubjectPreset[] {
+  const presetsByKey = new Map<string, SubjectPreset>();
+  for (const { subject, location, teacher, color } of sessions) {
+    const preset = { subject, location, teacher, color };
+    if (!presetsByKey.has(getPresetKey(preset))) presetsByKey.set(getPresetKey(preset), preset);
+  }
+  return [...presetsByKey.values()];
+}
+
+/** A new `subject` gets the next colour. A known one keeps its details, and its room unless `location` is given. */
+export function createPreset(presets: readonly SubjectPreset[], subject: string, location: string): SubjectPreset {
+  const existingPreset = presets.find((preset) => isSameSubject(preset.subject, subject));
+  if (existingPreset) return { ...existingPreset, location: location.trim() || existingPreset.location };
+  return { subject: subject.trim(), location: location.trim(), teacher: '', color: pickNextColor(presets) };
+}
+
+/** Returns the subject, followed by the room when `presets` has that subject in several rooms. */
+export function getPresetLabel(preset: SubjectPreset, presets: readonly SubjectPreset[]): string {
+  const roomCount = presets.filter(({ subject }) => isSameSubject(subject, preset.subject)).length;
+  return roomCount > 1 ? joinText([preset.subject, preset.location]) : preset.subject;
+}
+
+export type PresetEdit = { original: SubjectPreset; edited: SubjectPreset };
+
+/** A changed name or colour applies to the whole subject, and a changed room or teacher only to the preset's room. */
+export function applyPresetEdit<Item extends SubjectDetails>(item: Item, { original, edited }: PresetEdit): Item {
+  if (!isSameSubject(item.subject, original.subject)) return item;
+  const editedItem = { ...item, ...getSubjectChanges(original, edited) };
+  return isSamePreset(item, original) ? editedItem : { ...editedItem, location: item.location, teacher: item.teacher };
+}
+
+export function savePresetEdit(data: AppData, timetableId: string, edit: PresetEdit): AppData {
+  const sessions = data.sessions.map((session) =>
+    session.timetableId === timetableId ? applyPresetEdit(session, edit) : session,
+  );
+  return { ...data, sessions };
+}
