@@ -2,7 +2,8 @@ import * as z from 'zod';
 
 import type { Result } from '@/domain/common/result';
 import { parseJson } from '@/domain/formats/storage/storage-format';
-import { type AppData, appDataSchema } from '@/domain/timetable/app-data';
+import { dataSchemaV1 } from '@/domain/formats/v1/records';
+import type { AppData } from '@/domain/timetable/app-data';
 import { MAX_SESSION_COUNT, MAX_TIMETABLE_COUNT } from '@/domain/timetable/limits';
 
 import { type ConsistencyError, findConsistencyError, removeUnreachableRecords } from './consistency';
@@ -14,8 +15,8 @@ const FORMAT_NAME = 'weekglass-backup';
 const FORMAT_VERSION = 1;
 
 const headerSchema = z.looseObject({ format: z.literal(FORMAT_NAME), version: z.int().min(1) });
-const backupSchema = z.object({ createdAt: z.iso.datetime(), data: appDataSchema });
-const sectionSchema = appDataSchema.keyof();
+const backupSchema = z.object({ createdAt: z.iso.datetime(), data: dataSchemaV1 });
+const sectionSchema = dataSchemaV1.keyof();
 
 export type Backup = z.infer<typeof backupSchema>;
 

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
-import { MAX_PERIOD_COUNT, MAX_SESSION_COUNT } from '@/domain/timetable/limits';
-import { type TimetableDraft, timetableDraftSchema } from '@/domain/timetable/timetable-draft';
+import { calendarSchemaV1, classSchemaV1, hasOverlapV1 } from '@/domain/formats/v1/records';
+import type { TimetableDraft } from '@/domain/timetable/timetable-draft';
 
 export const LINK_VERSION = 1;
 export const MAX_LINK_DATE_RANGE_COUNT = 400;
@@ -14,17 +14,26 @@ function createRowsSchema(maxRowCount: number): z.ZodType<unknown[][]> {
 }
 
 /**
- * The structure of a payload; `timetableDraftSchema` validates the values. Unknown keys and trailing array elements are
+ * The structure of a payload; `draftSchema` validates the values. Unknown keys and trailing array elements are
  * ignored, so that a later release can add optional data without changing `v`. See docs/formats/link.md.
  */
 const payloadSchema = z.object({
   v: z.literal(LINK_VERSION),
   n: z.string(),
-  s: createRowsSchema(MAX_SESSION_COUNT),
-  p: createRowsSchema(MAX_PERIOD_COUNT).optional(),
+  s: createRowsSchema(300),
+  p: createRowsSchema(16).optional(),
   r: z.array(z.unknown()).optional(),
   x: createRowsSchema(MAX_LINK_DATE_RANGE_COUNT).optional(),
 });
+
+const draftSchema = calendarSchemaV1
+  .extend({ sessions: z.array(classSchemaV1) })
+  .refine(({ sessions }) => !hasOverlapV1(sessions), 'sessions must not overlap')
+  .refine(
+    ({ weekRotation, sessions }) =>
+      weekRotation !== null || sessions.every(({ rotationWeek }) => rotationWeek === null),
+    'rotationWeek must be null when weekRotation is null',
+  );
 
 type Payload = z.infer<typeof payloadSchema>;
 
@@ -47,7 +56,7 @@ export function buildPayload({ name, sessions, periods, weekRotation, excludedDa
 /** Throws when `json` is not the payload of a valid timetable. */
 export function parsePayload(json: unknown): TimetableDraft {
   const { n: name, s: sessions, p: periods = [], r: rotation, x: dateRanges = [] } = payloadSchema.parse(json);
-  return timetableDraftSchema.parse({
+  return draftSchema.parse({
     name,
     periods: periods.map(([startMin, durationMin]) => ({ startMin, durationMin })),
     weekRotation: rotation ? { anchorDate: rotation[0], pausesOverBreaks: rotation[1] } : null,

@@ -1,10 +1,11 @@
 import type * as z from 'zod';
 
-import { type AppData, appDataSchema, createDefaultSettings } from '@/domain/timetable/app-data';
+import { dataSchemaV1 } from '@/domain/formats/v1/records';
+import { type AppData, createDefaultSettings } from '@/domain/timetable/app-data';
 import { DEFAULT_WALLPAPER_CONFIG } from '@/domain/wallpaper/config';
 
 const SCHEMA_VERSION = 1;
-const DATA_KEYS = appDataSchema.keyof().options;
+const DATA_KEYS = dataSchemaV1.keyof().options;
 
 export const STORAGE_KEYS: readonly string[] = ['schemaVersion', ...DATA_KEYS];
 
@@ -34,7 +35,7 @@ export function parseJson<Value>(text: string | null | undefined, schema: z.ZodT
 export function decodeStorage(entries: StorageEntries): DecodedStorage {
   if (STORAGE_KEYS.every((key) => typeof entries[key] !== 'string')) return { data: null, isDamaged: false };
 
-  const { shape } = appDataSchema;
+  const { shape } = dataSchemaV1;
   const timetables = parseJson(entries.timetables, shape.timetables);
   const sessions = parseJson(entries.sessions, shape.sessions);
   if (entries.schemaVersion !== String(SCHEMA_VERSION) || !timetables || !sessions)
