@@ -4,6 +4,7 @@ import { transformAsync } from '@babel/core';
 import { defineConfig, type Plugin } from 'vite';
 
 const EXTENSIONS = ['.web.js', '.web.mjs', '.mjs', '.js', '.ts', '.tsx', '.json'];
+const REACT_MODULE_PATTERN = /\.tsx$|\/use-[\w-]+\.ts$/;
 const WORKLET_MODULE_PATTERN = /node_modules\/(@gorhom|react-native-(reanimated|gesture-handler|worklets))\/.*\.js$/;
 
 function resolvePath(relativePath: string): string {
@@ -29,6 +30,23 @@ const workletsPlugin = {
   },
 };
 
+/** Memoizes components and hooks, as babel.config.js does for the phone. */
+const reactCompilerPlugin: Plugin = {
+  name: 'react-compiler',
+  enforce: 'pre',
+  async transform(code, id) {
+    if (!id.startsWith(resolvePath('../src/')) || !REACT_MODULE_PATTERN.test(id)) return null;
+    const result = await transformAsync(code, {
+      filename: id,
+      configFile: false,
+      sourceMaps: true,
+      parserOpts: { plugins: id.endsWith('.tsx') ? ['jsx', 'typescript'] : ['typescript'] },
+      plugins: ['react-compiler'],
+    });
+    return { code: result?.code ?? code, map: result?.map };
+  },
+};
+
 /** The project is the server's root, so that the viewer is at /viewer/. This serves the preview at /. */
 const previewPagePlugin: Plugin = {
   name: 'preview-page',
@@ -43,7 +61,7 @@ const previewPagePlugin: Plugin = {
 export default defineConfig({
   root: resolvePath('..'),
   appType: 'mpa',
-  plugins: [workletsPlugin, previewPagePlugin],
+  plugins: [reactCompilerPlugin, workletsPlugin, previewPagePlugin],
   define: { __DEV__: 'true', global: 'globalThis' },
   oxc: { jsx: { runtime: 'automatic' } },
   resolve: {

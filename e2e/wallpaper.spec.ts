@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
-import { getContrastRatio } from '../src/domain/color';
+import { getContrastRatio } from '@/domain/layout/color';
+
 import { getControl, openApp, pressControl, test, waitForSheet } from './support/app';
 import { getCoverage, listPixels } from './support/png';
 import { choosePhoto, dragSlider, saveImage, saveWallpaper } from './support/wallpaper';

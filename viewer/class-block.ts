@@ -2,9 +2,10 @@ import { fitBlockText } from '@/domain/layout/block-text';
 import { getBlockTextColor } from '@/domain/layout/color';
 import type { FittedText, Size } from '@/domain/layout/fit-text';
 import type { GridBlock } from '@/domain/layout/week-layout';
+import type { SessionDraft } from '@/domain/schedule/types';
+import { joinText } from '@/domain/text/join-text';
 import type { Localizer } from '@/domain/text/localizer';
-import { describeSession, joinText } from '@/domain/text/session-text';
-import type { SessionDraft } from '@/domain/timetable/schemas';
+import { describeSession } from '@/domain/text/session-text';
 
 import { showDialog } from './dialog';
 import { createColorBar, createElement, positionElement } from './dom';

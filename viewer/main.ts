@@ -2,7 +2,7 @@
 import './zod-config';
 
 import { decodeShareLink } from '@/domain/formats/link/decode-share-link';
-import { joinText } from '@/domain/text/session-text';
+import { joinText } from '@/domain/text/join-text';
 import { createLocalizer } from '@/i18n/create-localizer';
 import { initializeI18n } from '@/i18n/initialize-i18n';
 

@@ -1,4 +1,4 @@
-import type { Schedule } from '@/domain/schedule/schedule';
+import type { Schedule } from '@/domain/schedule/types';
 import { buildStatusCard, type StatusCardContent } from '@/domain/text/status-card';
 
 import { createColorBar, createElement } from './dom';

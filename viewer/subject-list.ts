@@ -1,6 +1,6 @@
 import { describeTimeAndLocation } from '@/domain/import/draft-summary';
+import type { SessionDraft } from '@/domain/schedule/types';
 import type { Localizer } from '@/domain/text/localizer';
-import type { SessionDraft } from '@/domain/timetable/schemas';
 
 import { createColorBar, createElement } from './dom';
 

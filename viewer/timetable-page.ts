@@ -1,7 +1,8 @@
-import { buildSchedule, type Schedule } from '@/domain/schedule/schedule';
-import { joinText } from '@/domain/text/session-text';
+import { buildSchedule } from '@/domain/schedule/schedule';
+import type { Schedule } from '@/domain/schedule/types';
+import { joinText } from '@/domain/text/join-text';
+import type { TimetableDraft } from '@/domain/timetable/app-data';
 import { createSession } from '@/domain/timetable/session-edits';
-import type { TimetableDraft } from '@/domain/timetable/timetable-draft';
 
 import { createBrand, createGetAppButton, createOpenInAppLink } from './app-links';
 import { createButton, createElement } from './dom';

@@ -2,7 +2,7 @@ import { computeWeekLayout, getRowLabel, type GridRow } from '@/domain/layout/we
 import { getDayStatus } from '@/domain/schedule/day-status';
 import { listOccurrences } from '@/domain/schedule/occurrences';
 import { filterByRotationWeek, getRotationWeek } from '@/domain/schedule/rotation';
-import type { Schedule } from '@/domain/schedule/schedule';
+import type { Schedule } from '@/domain/schedule/types';
 import type { Localizer } from '@/domain/text/localizer';
 import { getLocalDate, getWeekday } from '@/domain/time/date';
 import { getMinuteOfDay } from '@/domain/time/minutes';

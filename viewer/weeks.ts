@@ -1,5 +1,5 @@
 import { getRotationWeek } from '@/domain/schedule/rotation';
-import type { Schedule } from '@/domain/schedule/schedule';
+import type { Schedule } from '@/domain/schedule/types';
 import { getLocalDate } from '@/domain/time/date';
 import { ROTATION_WEEKS, type RotationWeek } from '@/domain/timetable/schemas';
 

@@ -1,5 +1,6 @@
 import { encodeStorage } from '@/domain/formats/storage/storage-format';
-import { type AppData, createDefaultSettings, createInitialData } from '@/domain/timetable/app-data';
+import { type AppData, createInitialData } from '@/domain/timetable/app-data';
+import { createDefaultSettings } from '@/domain/timetable/settings';
 import { addTimetable } from '@/domain/timetable/timetable-edits';
 import type { Adapters } from '@/platform/adapters';
 
@@ -12,8 +13,13 @@ export async function loadSampleFromUrl({ storage, clock }: Adapters): Promise<v
 
   let data: AppData = { ...createInitialData('', clock.getNow()), timetables: [] };
   for (const { draft, label } of sample) {
-    const result = addTimetable(data, draft, { kind: label ? 'imported' : 'own', label }, clock.getNow());
-    if (!result.ok) throw new Error(`addTimetable rejected the sample ${draft.name}: ${result.error}`);
+    const result = addTimetable(
+      data,
+      draft,
+      label ? { kind: 'imported', label, baseline: draft.schedule } : {},
+      clock.getNow(),
+    );
+    if (!result.ok) throw new Error(`addTimetable rejected the sample ${draft.name}: ${result.error.code}`);
     data = result.value;
   }
   await storage.setMany(encodeStorage({ ...data, settings: createDefaultSettings(data.timetables) }));

@@ -1,14 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { WeeklySlot } from '@/domain/schedule/overlap';
-import type { ImportNotice, TimetableDraft } from '@/domain/timetable/timetable-draft';
+import type { SessionTime } from '@/domain/schedule/types';
+import type { IsoDate } from '@/domain/time/date';
+import type { TimetableDraft } from '@/domain/timetable/app-data';
+import type { ImportNotice } from '@/domain/timetable/timetable-draft';
 
 /** A route without a timetable parameter works on the active timetable. */
 export type RouteParams = {
-  Home: undefined;
-  /** Edits `sessionId`, or adds a class whose initial time is `slot`. */
-  ClassEditor: { sessionId?: string; slot?: Partial<WeeklySlot> } | undefined;
+  /** A new `shownDate` pages to its week. */
+  Home: { shownDate: IsoDate } | undefined;
+  /**
+   * Edits `sessionId`, or adds a class whose initial time is `time`. `date` is that of the tapped cell or day. With scope
+   * `date` the editor starts on that date alone, which for a new class means a one-date class.
+   */
+  ClassEditor: { sessionId?: string; date?: IsoDate; time?: SessionTime; scope?: 'usual' | 'date' } | undefined;
+  Day: { date: IsoDate };
+  /** The sheet that gives one date other bell times. */
+  DayTimes: { date: IsoDate };
+  /** The sheet that corrects the rotation week or day of `date`. */
+  RotationIndex: { date: IsoDate };
+  /** The sheet that creates the term after the active timetable's. */
+  NextTerm: undefined;
   Timetables: undefined;
   /** With `continuesToQuickFill`, saving the periods opens quick fill. */
   Periods: { continuesToQuickFill: boolean } | undefined;
@@ -26,7 +39,7 @@ export type RouteParams = {
   /** The timetable that was read from a file. */
   ImportPreview: { draft: TimetableDraft; notices: ImportNotice[] };
   Vacation: undefined;
-  DaysOff: undefined;
+  SchoolYear: undefined;
   Settings: undefined;
   Privacy: undefined;
   WidgetHelp: undefined;

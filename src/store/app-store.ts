@@ -2,22 +2,21 @@ import type { i18n as I18n } from 'i18next';
 import { shallow } from 'zustand/shallow';
 import { createStore } from 'zustand/vanilla';
 
-import type { Result } from '@/domain/common/result';
 import { getLocalDate } from '@/domain/time/date';
-import { type AppData, createInitialData } from '@/domain/timetable/app-data';
-import { preserveRotationWeeks } from '@/domain/timetable/periods/rotation-edits';
+import { createInitialData } from '@/domain/timetable/app-data';
 import { endExpiredVacations } from '@/domain/timetable/vacation';
 import { createI18n } from '@/i18n/create-i18n';
 import { createLocalizer } from '@/i18n/create-localizer';
 import type { Adapters } from '@/platform/adapters';
 
 import type { AppState, StateStore } from './app-state';
+import { createEditActions, type EditActions } from './edit-actions';
 import { startMinuteTimer } from './minute-timer';
 import { createStorageSync } from './persistence';
 import { createReminderSync, type ReminderSync } from './reminder-sync';
 import { createWidgetSync } from './widget-sync';
 
-export type AppStore = {
+export type AppStore = EditActions & {
   state: StateStore;
   i18n: I18n;
   reminders: ReminderSync;
@@ -26,10 +25,6 @@ export type AppStore = {
   /** Resolves when storage, reminders and widgets have processed the current state. */
   syncAll: () => Promise<void>;
   clearFailures: () => void;
-  /** Applies a domain function to the current data. */
-  applyEdit: (edit: (data: AppData) => AppData) => void;
-  /** Applies a domain function that can reject its input. Returns its error, or null on success. */
-  tryEdit: <Failure>(edit: (data: AppData) => Result<AppData, Failure>) => Failure | null;
   /** Follows the clock, the locale and the foreground state. Returns a function that stops following them. */
   watchDevice: () => () => void;
 };
@@ -59,10 +54,6 @@ export function createAppStore(adapters: Adapters): AppStore {
     if (hasLoaded || current.data !== previous.data) void syncAll();
   });
 
-  function commitEdit(editedData: AppData): void {
-    state.setState(({ data, now }) => ({ data: preserveRotationWeeks(editedData, data, getLocalDate(now)) }));
-  }
-
   function updateNow(): void {
     const now = clock.getNow();
     state.setState(({ data }) => ({ now, data: endExpiredVacations(data, getLocalDate(now)) }));
@@ -83,13 +74,7 @@ export function createAppStore(adapters: Adapters): AppStore {
     loadState: syncStorage,
     syncAll,
     clearFailures: () => state.setState({ failedJobs: [] }),
-    applyEdit: (edit) => commitEdit(edit(state.getState().data)),
-    tryEdit(edit) {
-      const result = edit(state.getState().data);
-      if (!result.ok) return result.error;
-      commitEdit(result.value);
-      return null;
-    },
+    ...createEditActions(state),
     watchDevice() {
       const stopMinuteTimer = startMinuteTimer(clock, updateNow);
       const unsubscribe = appLifecycle.subscribeToForeground(() => {

@@ -1,8 +1,9 @@
-import { createContext, useContext, useMemo } from 'react';
+import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 
-import { buildSchedule, type Schedule } from '@/domain/schedule/schedule';
+import type { Schedule } from '@/domain/schedule/types';
 import { getLocalDate, type IsoDate } from '@/domain/time/date';
+import { getActiveTimetable, type Timetable } from '@/domain/timetable/app-data';
 
 import type { AppState } from './app-state';
 import type { AppStore } from './app-store';
@@ -26,13 +27,10 @@ export function useToday(): IsoDate {
   return useAppState((state) => getLocalDate(state.now));
 }
 
+export function useActiveTimetable(): Timetable {
+  return useAppState((state) => getActiveTimetable(state.data));
+}
+
 export function useActiveSchedule(): Schedule {
-  const timetableId = useAppState((state) => state.data.settings.activeTimetableId);
-  const timetables = useAppState((state) => state.data.timetables);
-  const sessions = useAppState((state) => state.data.sessions);
-  const vacations = useAppState((state) => state.data.vacations);
-  return useMemo(
-    () => buildSchedule({ timetables, sessions, vacations }, timetableId),
-    [timetables, sessions, vacations, timetableId],
-  );
+  return useAppState((state) => getActiveTimetable(state.data).schedule);
 }

@@ -8,7 +8,7 @@ import {
 import { getLocalDate } from '@/domain/time/date';
 import type { AppData } from '@/domain/timetable/app-data';
 import { mergeData } from '@/domain/timetable/merge-data';
-import { purgeDeletedSessions } from '@/domain/timetable/session-edits';
+import { purgeDeletedSessions } from '@/domain/timetable/session-deletion';
 import { endExpiredVacations } from '@/domain/timetable/vacation';
 import type { Adapters } from '@/platform/adapters';
 
@@ -20,6 +20,8 @@ export function createStorageSync(state: StateStore, { storage, clock }: Adapter
   const initialData = state.getState().data;
   /** The data that needs no write, because it equals what was last read or written. */
   let cleanData: AppData | null = initialData;
+  /** What storage holds, as last read or written. */
+  let storedEntries: StorageEntries = {};
   /** Stored values that could not be decoded. The next write copies them to a recovery key. */
   let damagedEntries: StorageEntries | null = null;
 
@@ -27,6 +29,7 @@ export function createStorageSync(state: StateStore, { storage, clock }: Adapter
     const entries = await storage.getMany([...STORAGE_KEYS]);
     const decoded = decodeStorage(entries);
     const edited = state.getState().data;
+    storedEntries = entries;
     damagedEntries = decoded.isDamaged ? entries : null;
 
     if (decoded.data) {
@@ -44,9 +47,10 @@ export function createStorageSync(state: StateStore, { storage, clock }: Adapter
   async function writeStorage(): Promise<void> {
     const { data } = state.getState();
     if (data === cleanData) return;
-    const entries = encodeStorage(data, damagedEntries ? null : cleanData);
+    const entries = encodeStorage(data, storedEntries);
     if (damagedEntries) entries[RECOVERY_KEY_PREFIX + clock.getNow().toISOString()] = JSON.stringify(damagedEntries);
     await storage.setMany(entries);
+    storedEntries = { ...storedEntries, ...entries };
     cleanData = data;
     damagedEntries = null;
   }

@@ -1,8 +1,8 @@
 import * as z from 'zod';
 
+import { parseJson } from '@/domain/formats/parse-json';
 import {
   decodeStorage,
-  parseJson,
   RECOVERY_KEY_PREFIX,
   STORAGE_KEYS,
   type StorageEntries,

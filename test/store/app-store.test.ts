@@ -1,9 +1,17 @@
-import { buildData, buildSession, buildSessionDraft, buildTimetable, NOW, TIMETABLE_ID } from '@test/support/builders';
+import {
+  buildData,
+  buildSchedule,
+  buildSession,
+  buildSessionDraft,
+  buildTimetable,
+  NOW,
+  TIMETABLE_ID,
+} from '@test/support/builders';
 import { launchStore } from '@test/support/launch-store';
 
 import { getRotationWeek } from '@/domain/schedule/rotation';
-import { buildSchedule } from '@/domain/schedule/schedule';
-import { addSessions, deleteSession } from '@/domain/timetable/session-edits';
+import { deleteSession } from '@/domain/timetable/session-deletion';
+import { addSessions } from '@/domain/timetable/session-edits';
 
 const FRIDAY_SESSION = buildSession({ weekday: 5 });
 

@@ -4,7 +4,8 @@ import { launchStore } from '@test/support/launch-store';
 
 import { restoreBackup } from '@/domain/formats/backup/restore';
 import { encodeStorage } from '@/domain/formats/storage/storage-format';
-import { addSessions, deleteSession } from '@/domain/timetable/session-edits';
+import { deleteSession } from '@/domain/timetable/session-deletion';
+import { addSessions } from '@/domain/timetable/session-edits';
 
 const MATH = buildSession();
 const DATA = buildData({ sessions: [MATH] });

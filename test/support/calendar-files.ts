@@ -3,7 +3,7 @@ import { listOccurrences } from '@/domain/schedule/occurrences';
 import { compareSlots } from '@/domain/schedule/overlap';
 import { addDays } from '@/domain/time/date';
 
-import { buildSession, buildTestSchedule } from './builders';
+import { buildSchedule, buildSession } from './builders';
 
 /** The Monday of week 0. In the tests' time zone, the clocks change at the end of week 3. */
 export const TERM_START = '2027-03-01';
@@ -69,7 +69,7 @@ export function listClasses({ sessions }) {
 }
 
 export function buildDraftSchedule(draft) {
-  return buildTestSchedule({ ...draft, sessions: draft.sessions.map((session) => buildSession(session)) });
+  return buildSchedule({ ...draft, sessions: draft.sessions.map((session) => buildSession(session)) });
 }
 
 /** Returns the weeks from 0 to `lastWeek` in which the app would show `subject`. */

@@ -3,14 +3,13 @@ import { deflateSync } from 'node:zlib';
 import fc from 'fast-check';
 
 import { encodeShareLink } from '@/domain/formats/link/encode-share-link';
-import { createEmptyDraft } from '@/domain/timetable/timetable-draft';
 
-import { buildSessionDraft } from './builders';
+import { buildSchedule, buildSession } from './builders';
 
 export const BASE_URL = 'weekglass://import';
 
-export function buildDraft(overrides = {}) {
-  return { ...createEmptyDraft('Spring'), sessions: [buildSessionDraft()], ...overrides };
+export function buildDraft({ name = 'Spring', ...scheduleFields } = {}) {
+  return { name, schedule: buildSchedule({ sessions: [buildSession()], ...scheduleFields }) };
 }
 
 export function buildLink(overrides = {}) {
@@ -28,5 +27,5 @@ export function buildIncompressibleSessions(sessionCount) {
   const text = fc.noBias(fc.string({ unit: syllable, minLength: 40, maxLength: 40 }));
   return fc
     .sample(fc.tuple(text, text), { seed: 1, numRuns: sessionCount })
-    .map(([subject, location], index) => buildSessionDraft({ subject, location, startMin: index * 5, durationMin: 5 }));
+    .map(([subject, location], index) => buildSession({ subject, location, startMin: index * 5, durationMin: 5 }));
 }

@@ -1,12 +1,22 @@
-/** Caches `computeValue` by its argument. Nothing is evicted, so the number of distinct arguments must be small. */
-export function memoize<Key, Value>(computeValue: (key: Key) => Value): (key: Key) => Value {
-  const values = new Map<Key, Value>();
+type Cache<Key, Value> = { get: (key: Key) => Value | undefined; set: (key: Key, value: Value) => unknown };
+
+function memoizeIn<Key, Value>(cache: Cache<Key, Value>, computeValue: (key: Key) => Value): (key: Key) => Value {
   return (key) => {
-    let value = values.get(key);
+    let value = cache.get(key);
     if (value === undefined) {
       value = computeValue(key);
-      values.set(key, value);
+      cache.set(key, value);
     }
     return value;
   };
+}
+
+/** Caches `computeValue` by its argument. Nothing is evicted, so the number of distinct arguments must be small. */
+export function memoize<Key, Value>(computeValue: (key: Key) => Value): (key: Key) => Value {
+  return memoizeIn(new Map<Key, Value>(), computeValue);
+}
+
+/** Caches `computeValue` for as long as its immutable argument is reachable. */
+export function memoizeByIdentity<Key extends object, Value>(computeValue: (key: Key) => Value): (key: Key) => Value {
+  return memoizeIn(new WeakMap<Key, Value>(), computeValue);
 }

@@ -1,3 +1,4 @@
+import type { SessionDraft } from '@/domain/schedule/types';
 import { isEndingByMidnight, type TimeRange } from '@/domain/time/minutes';
 import {
   MAX_DURATION_MIN,
@@ -7,7 +8,6 @@ import {
   MAX_TEACHER_LENGTH,
   MIN_DURATION_MIN,
 } from '@/domain/timetable/limits';
-import type { SessionDraft } from '@/domain/timetable/schemas';
 
 import { normalizeLine, shortenText } from './import-text';
 import { shortenLocation } from './shorten-location';

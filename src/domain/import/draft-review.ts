@@ -1,6 +1,7 @@
 import { compareSlots, findOverlappingSession } from '@/domain/schedule/overlap';
-import type { SessionDraft } from '@/domain/timetable/schemas';
-import type { ImportNotice, TimetableDraft } from '@/domain/timetable/timetable-draft';
+import type { SessionDraft } from '@/domain/schedule/types';
+import type { TimetableDraft } from '@/domain/timetable/app-data';
+import type { ImportNotice } from '@/domain/timetable/timetable-draft';
 
 /** A class of an imported file. The selected candidates of one list never overlap. */
 export type Candidate = { index: number; session: SessionDraft; isSelected: boolean };

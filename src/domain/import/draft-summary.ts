@@ -1,7 +1,7 @@
+import type { SessionDraft } from '@/domain/schedule/types';
+import { joinText } from '@/domain/text/join-text';
 import type { Localizer } from '@/domain/text/localizer';
-import { joinText } from '@/domain/text/session-text';
 import { WEEKDAYS } from '@/domain/time/date';
-import type { SessionDraft } from '@/domain/timetable/schemas';
 
 /** Returns `13 classes · Mon–Fri`. Weekdays form a range only when three or more are consecutive. */
 export function summarizeSessions(sessions: readonly SessionDraft[], { translate, formatWeekday }: Localizer): string {

@@ -2,11 +2,13 @@ import { addToGroup } from '@/domain/common/group-by-key';
 import type { Result } from '@/domain/common/result';
 import { CLASS_COLORS, CLASS_PALETTE } from '@/domain/layout/color';
 import { findOverlappingSession } from '@/domain/schedule/overlap';
+import type { SessionDraft } from '@/domain/schedule/types';
 import type { Weekday } from '@/domain/time/date';
+import { createEmptyDraft, type TimetableDraft } from '@/domain/timetable/app-data';
 import { MAX_NAME_LENGTH, MAX_SESSION_COUNT } from '@/domain/timetable/limits';
-import { type SessionDraft, sessionDraftSchema } from '@/domain/timetable/schemas';
+import { sessionDraftSchema } from '@/domain/timetable/schemas';
 import { normalizeSubject } from '@/domain/timetable/subjects';
-import { createEmptyDraft, type ImportNotice, type TimetableDraft } from '@/domain/timetable/timetable-draft';
+import type { ImportNotice } from '@/domain/timetable/timetable-draft';
 
 import {
   type ClassCandidate,

@@ -1,4 +1,4 @@
-import type { SessionDraft } from '@/domain/timetable/schemas';
+import type { SessionDraft } from '@/domain/schedule/types';
 import type { ImportNotice } from '@/domain/timetable/timetable-draft';
 
 import { normalizeLine, shortenText } from './import-text';

@@ -1,5 +1,5 @@
 import { findOverlappingSession } from '@/domain/schedule/overlap';
-import type { SessionDraft } from '@/domain/timetable/schemas';
+import type { SessionDraft } from '@/domain/schedule/types';
 import type { ImportNotice } from '@/domain/timetable/timetable-draft';
 
 import { type Candidate, listSelectedSessions } from './draft-review';

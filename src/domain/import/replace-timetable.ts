@@ -1,10 +1,9 @@
 import { buildSchedule, listSessions } from '@/domain/schedule/schedule';
-import type { AppData } from '@/domain/timetable/app-data';
+import type { ClassSession } from '@/domain/schedule/types';
+import type { AppData, TimetableDraft } from '@/domain/timetable/app-data';
 import { listDaysOff, updateDaysOff } from '@/domain/timetable/days-off';
-import type { ClassSession } from '@/domain/timetable/schemas';
 import { createSession } from '@/domain/timetable/session-edits';
 import { updateSettings } from '@/domain/timetable/settings-edits';
-import type { TimetableDraft } from '@/domain/timetable/timetable-draft';
 import { updateTimetable } from '@/domain/timetable/timetable-edits';
 
 type TimetableContent = Omit<TimetableDraft, 'sessions'> & { sessions: ClassSession[] };

@@ -1,11 +1,10 @@
 import type { Result } from '@/domain/common/result';
 import { listSessions } from '@/domain/schedule/schedule';
-import type { AppData } from '@/domain/timetable/app-data';
+import { getTimetableTitle } from '@/domain/text/timetable-text';
+import type { AppData, Timetable, TimetableDraft } from '@/domain/timetable/app-data';
 import { MAX_NAME_LENGTH } from '@/domain/timetable/limits';
-import type { Timetable } from '@/domain/timetable/schemas';
 import { moveRemindersToActiveTimetable } from '@/domain/timetable/settings-edits';
-import type { TimetableDraft } from '@/domain/timetable/timetable-draft';
-import { addTimetable, getTimetableTitle, type TimetableError } from '@/domain/timetable/timetable-edits';
+import { addTimetable, type TimetableError } from '@/domain/timetable/timetable-edits';
 
 import { shortenText } from './import-text';
 

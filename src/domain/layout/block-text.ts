@@ -1,4 +1,4 @@
-import type { SessionDraft } from '@/domain/timetable/schemas';
+import type { SessionDraft } from '@/domain/schedule/types';
 
 import { type FittedText, fitText, LINE_HEIGHT_RATIO, type Size, truncateText } from './fit-text';
 import { measureText } from './measure-text';

@@ -1,15 +1,18 @@
 import {
   areRangesOverlapping,
+  compareStarts,
+  createTimeRange,
   getEndMin,
   MINUTES_PER_DAY,
   MINUTES_PER_HOUR,
   type TimeRange,
 } from '@/domain/time/minutes';
-import type { Period } from '@/domain/timetable/schemas';
+
+import type { AxisPeriod } from './period-axis';
 
 /** `weight` is the row's height relative to one period or hour. An `extra` row holds classes outside the periods. */
 export type RowSpec = TimeRange & { weight: number } & (
-    { kind: 'period'; periodNumber: number } | { kind: 'hour' | 'extra' | 'break' }
+    { kind: 'period'; periodIndex: number; periodNumber: number } | { kind: 'hour' | 'extra' | 'break' }
   );
 
 const DEFAULT_FIRST_HOUR = 9;
@@ -19,10 +22,6 @@ const BREAK_ROW_WEIGHT = 0.2;
 /** A class that extends past its period by less than this is drawn within the period's row. */
 const MIN_OVERHANG_MIN = 30;
 const MINUTES_PER_EXTRA_ROW = 90;
-
-function createRange(startMin: number, endMin: number): TimeRange {
-  return { startMin, durationMin: endMin - startMin };
-}
 
 function listHourRows(sessions: readonly TimeRange[]): RowSpec[] {
   const hours = new Set<number>();
@@ -54,7 +53,7 @@ function listPartsInGap(sessions: readonly TimeRange[], gap: TimeRange): TimeRan
   return sessions
     .filter((session) => areRangesOverlapping(session, gap))
     .flatMap((session) => {
-      const part = createRange(Math.max(session.startMin, gap.startMin), Math.min(getEndMin(session), gapEndMin));
+      const part = createTimeRange(Math.max(session.startMin, gap.startMin), Math.min(getEndMin(session), gapEndMin));
       const crossesGap = session.startMin < gap.startMin && getEndMin(session) > gapEndMin;
       return !crossesGap && part.durationMin >= Math.min(MIN_OVERHANG_MIN, session.durationMin / 2) ? [part] : [];
     });
@@ -73,31 +72,31 @@ function mergeOverlappingRanges(ranges: TimeRange[]): TimeRange[] {
   return mergedRanges;
 }
 
-function listPeriodRows(sessions: readonly TimeRange[], periods: readonly Period[]): RowSpec[] {
+function listPeriodRows(sessions: readonly TimeRange[], periods: readonly AxisPeriod[]): RowSpec[] {
   const gaps = [0, ...periods.map(getEndMin)].map((startMin, index) =>
-    createRange(startMin, periods[index]?.startMin ?? MINUTES_PER_DAY),
+    createTimeRange(startMin, periods[index]?.startMin ?? MINUTES_PER_DAY),
   );
   const extraRows = mergeOverlappingRanges(gaps.flatMap((gap) => listPartsInGap(sessions, gap))).map(
     (range): RowSpec => ({ ...range, kind: 'extra', weight: Math.max(1, range.durationMin / MINUTES_PER_EXTRA_ROW) }),
   );
-  const periodRows = periods.map((period, index): RowSpec => ({
+  const periodRows = periods.map(({ index, ...period }): RowSpec => ({
     ...period,
     kind: 'period',
-    periodNumber: index + 1,
+    periodIndex: index,
     weight: 1,
   }));
   return [...periodRows, ...extraRows];
 }
 
 function sortByStart<Range extends TimeRange>(ranges: readonly Range[]): Range[] {
-  return [...ranges].sort((first, second) => first.startMin - second.startMin);
+  return [...ranges].sort(compareStarts);
 }
 
 /** Returns the grid's rows in time order: period rows when there are `periods`, otherwise hour rows. */
-export function listGridRows(sessions: readonly TimeRange[], periods: readonly Period[]): RowSpec[] {
+export function listGridRows(sessions: readonly TimeRange[], periods: readonly AxisPeriod[]): RowSpec[] {
   const rows = sortByStart(periods.length > 0 ? listPeriodRows(sessions, periods) : listHourRows(sessions));
   return rows.flatMap((row, index): RowSpec[] => {
-    const gap = createRange(getEndMin(row), rows[index + 1]?.startMin ?? getEndMin(row));
+    const gap = createTimeRange(getEndMin(row), rows[index + 1]?.startMin ?? getEndMin(row));
     const isBreak =
       gap.durationMin >= MIN_BREAK_DURATION_MIN &&
       !sessions.some((session) => session.startMin < gap.startMin && getEndMin(session) > getEndMin(gap));

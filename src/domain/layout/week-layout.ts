@@ -1,22 +1,37 @@
-import { compareSlots, type WeeklySlot } from '@/domain/schedule/overlap';
+import isEqual from 'fast-deep-equal';
+
+import { getUsualPeriods } from '@/domain/schedule/session-time';
+import type { Occurrence, PeriodTimes, Schedule } from '@/domain/schedule/types';
+import { joinText } from '@/domain/text/join-text';
 import type { Localizer } from '@/domain/text/localizer';
-import { MONDAY_TO_FRIDAY, type Weekday, WEEKDAYS } from '@/domain/time/date';
-import { getEndMin } from '@/domain/time/minutes';
-import type { Period, SessionDraft } from '@/domain/timetable/schemas';
+import { compareStarts, getEndMin } from '@/domain/time/minutes';
 
 import { listGridRows, type RowSpec } from './grid-rows';
+import { assignLanes } from './lanes';
+import { getAxisRange, listAxisPeriods } from './period-axis';
+
+/** What one column shows: a `PatternColumn` or a `DatedColumn`. */
+export type ColumnContent = { periods: PeriodTimes; occurrences: readonly Occurrence[] };
 
 /** A rectangle in fractions, from 0 to 1, of the grid's body. */
 export type GridRect = { left: number; top: number; width: number; height: number };
-export type GridColumn = { weekday: Weekday; left: number; width: number };
+export type GridColumn<Column = ColumnContent> = Column & { left: number; width: number };
 export type GridRow = RowSpec & { top: number; height: number };
-export type GridBlock<Session = SessionDraft> = GridRect & { session: Session };
 
-export type WeekLayout<Session = SessionDraft> = {
-  columns: GridColumn[];
+export type GridBlock = GridRect & {
+  occurrence: Occurrence;
+  columnIndex: number;
+  /** True when the block's day has other times than the usual ones. */
+  showsTime: boolean;
+  /** The number of the block's first period, when the rows cannot show it. */
+  periodNumber: number | null;
+};
+
+export type WeekLayout<Column = ColumnContent> = {
+  columns: GridColumn<Column>[];
   rows: GridRow[];
-  /** Ordered by weekday and start minute. */
-  blocks: GridBlock<Session>[];
+  /** Ordered by column and top edge. Colliding blocks are side by side. */
+  blocks: GridBlock[];
   /** The body's height in units of one period or hour row. */
   totalWeight: number;
 };
@@ -31,19 +46,7 @@ function getMinuteOffset(rows: readonly GridRow[], minute: number): number {
   return row.top + (row.height * elapsedMin) / row.durationMin;
 }
 
-/** Lays out one week of `sessions`. A weekday outside `baseWeekdays` has a column only while it holds a session. */
-export function computeWeekLayout<Session extends WeeklySlot>(
-  sessions: readonly Session[],
-  periods: readonly Period[],
-  baseWeekdays: readonly Weekday[] = MONDAY_TO_FRIDAY,
-): WeekLayout<Session> {
-  const weekdays = WEEKDAYS.filter(
-    (weekday) => baseWeekdays.includes(weekday) || sessions.some((session) => session.weekday === weekday),
-  );
-  const width = 1 / weekdays.length;
-  const columns = weekdays.map((weekday, index) => ({ weekday, left: index * width, width }));
-
-  const rowSpecs = listGridRows(sessions, periods);
+function stackRows(rowSpecs: RowSpec[]): Pick<WeekLayout, 'rows' | 'totalWeight'> {
   const rowWeight = rowSpecs.reduce((sum, row) => sum + row.weight, 0);
   const totalWeight = Math.max(rowWeight, MIN_TOTAL_WEIGHT);
   const rows: GridRow[] = [];
@@ -52,13 +55,60 @@ export function computeWeekLayout<Session extends WeeklySlot>(
     rows.push({ ...row, top: precedingWeight / totalWeight, height: row.weight / totalWeight });
     precedingWeight += row.weight;
   }
+  return { rows, totalWeight };
+}
 
-  const blocks = [...sessions].sort(compareSlots).map((session) => {
-    const top = getMinuteOffset(rows, session.startMin);
-    const height = getMinuteOffset(rows, getEndMin(session)) - top;
-    return { session, left: weekdays.indexOf(session.weekday) * width, width, top, height };
+/** Lays out `contents` as equal columns, on the period or hour rows of `schedule`. */
+export function computeWeekLayout<Column extends ColumnContent>(
+  schedule: Schedule,
+  contents: readonly Column[],
+): WeekLayout<Column> {
+  const width = 1 / contents.length;
+  const columns = contents.map((content, index) => ({ ...content, left: index * width, width }));
+  const usualPeriods = getUsualPeriods(schedule);
+  const axisPeriods = listAxisPeriods(
+    schedule,
+    contents.filter(({ occurrences }) => occurrences.length > 0).map(({ periods }) => periods),
+  );
+  const needsPeriodNumbers = axisPeriods.length === 0 && !schedule.prefersHourRows;
+  const rangesByColumn = contents.map(({ periods, occurrences }) =>
+    occurrences
+      .map((occurrence) => ({ ...getAxisRange(occurrence, periods, axisPeriods), occurrence }))
+      .sort(compareStarts),
+  );
+  const { rows, totalWeight } = stackRows(listGridRows(rangesByColumn.flat(), axisPeriods));
+
+  const blocks = rangesByColumn.flatMap((ranges, columnIndex) => {
+    const lanes = assignLanes(ranges);
+    const showsTime = contents[columnIndex]!.periods.some(
+      (period, index) => period && !isEqual(period, usualPeriods[index]),
+    );
+    return ranges.map((range, index): GridBlock => {
+      const { occurrence } = range;
+      const lane = lanes[index]!;
+      const top = getMinuteOffset(rows, range.startMin);
+      const periodSpan = needsPeriodNumbers ? occurrence.periodSpan : null;
+      return {
+        occurrence,
+        columnIndex,
+        showsTime,
+        periodNumber: periodSpan && periodSpan.firstIndex + schedule.firstPeriodNumber,
+        left: (columnIndex + lane.index / lane.count) * width,
+        width: width / lane.count,
+        top,
+        height: getMinuteOffset(rows, getEndMin(range)) - top,
+      };
+    });
   });
   return { columns, rows, blocks, totalWeight };
+}
+
+/** Returns the line above a block's subject, such as `10:30` or `P3 · 10:30`. It is empty when the rows say as much. */
+export function getBlockCaption({ occurrence, showsTime, periodNumber }: GridBlock, localizer: Localizer): string {
+  return joinText([
+    periodNumber === null ? null : localizer.translate('common.shortPeriod', { number: periodNumber }),
+    showsTime ? localizer.formatShortTime(occurrence.startMin) : null,
+  ]);
 }
 
 /** Returns the axis text of `row`: a number, a start time, both or neither. */

@@ -1,10 +1,10 @@
-import { findNextOccurrence, listOccurrences } from '@/domain/schedule/occurrences';
-import type { Schedule } from '@/domain/schedule/schedule';
+import { findNextOccurrence } from '@/domain/schedule/next-occurrence';
+import { listOccurrences } from '@/domain/schedule/occurrences';
+import type { ClassSession, Schedule } from '@/domain/schedule/types';
+import { joinText } from '@/domain/text/join-text';
 import type { Localizer } from '@/domain/text/localizer';
-import { joinText } from '@/domain/text/session-text';
 import { addDays, type DateRange, getLocalDate, getLocalInstant, getWeekday, type IsoDate } from '@/domain/time/date';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/domain/time/minutes';
-import type { ClassSession } from '@/domain/timetable/schemas';
 
 import type { Reminder, ReminderText } from './reminder';
 import type { ReminderSlot, SlotQuery } from './slots';

@@ -1,5 +1,5 @@
 import type { AppData } from '@/domain/timetable/app-data';
-import type { Settings } from '@/domain/timetable/schemas';
+import type { Settings } from '@/domain/timetable/settings';
 import { setTimetableReminded, updateSettings } from '@/domain/timetable/settings-edits';
 
 export function isTimetableReminded({ leadMin, remindTimetableIds }: Settings, timetableId: string): boolean {

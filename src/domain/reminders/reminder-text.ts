@@ -1,8 +1,7 @@
-import { getTimetable } from '@/domain/schedule/schedule';
+import type { ClassSession } from '@/domain/schedule/types';
+import { joinText } from '@/domain/text/join-text';
 import type { Localizer } from '@/domain/text/localizer';
-import { joinText } from '@/domain/text/session-text';
-import type { AppData } from '@/domain/timetable/app-data';
-import type { ClassSession } from '@/domain/timetable/schemas';
+import { type AppData, getTimetable } from '@/domain/timetable/app-data';
 
 import type { ReminderText } from './reminder';
 

@@ -1,8 +1,9 @@
-import { findNextOccurrence, listOccurrences } from '@/domain/schedule/occurrences';
-import type { Schedule } from '@/domain/schedule/schedule';
+import { findNextOccurrence } from '@/domain/schedule/next-occurrence';
+import { listOccurrences } from '@/domain/schedule/occurrences';
+import type { ClassSession, Schedule } from '@/domain/schedule/types';
 import { getLocalDate, getLocalInstant, type IsoDate } from '@/domain/time/date';
 import { MINUTES_PER_DAY } from '@/domain/time/minutes';
-import type { ClassSession, Settings } from '@/domain/timetable/schemas';
+import type { Settings } from '@/domain/timetable/settings';
 
 import { compareTimestamps } from './reminder';
 

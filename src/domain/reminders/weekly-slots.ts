@@ -1,6 +1,6 @@
+import type { ClassSession } from '@/domain/schedule/types';
 import { addDays, DAYS_PER_WEEK, getLocalDate, getLocalInstant, type IsoDate } from '@/domain/time/date';
 import { getMinuteOfDay } from '@/domain/time/minutes';
-import type { ClassSession } from '@/domain/timetable/schemas';
 
 import { compareTimestamps } from './reminder';
 import { listDaySlots, listSlots, type ReminderSlot, type SlotQuery } from './slots';

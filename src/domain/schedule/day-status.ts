@@ -1,21 +1,22 @@
 import { getEndMin, type TimeRange } from '@/domain/time/minutes';
 
-export type DayStatus<Session> =
-  | { phase: 'beforeSchool'; next: Session }
-  | { phase: 'inClass'; current: Session; next: Session | undefined }
-  | { phase: 'betweenClasses'; previous: Session; next: Session }
+export type DayStatus<Item> =
+  | { phase: 'beforeSchool'; next: Item }
+  | { phase: 'inClass'; current: Item; next: Item | undefined }
+  | { phase: 'betweenClasses'; previous: Item; next: Item }
   | { phase: 'done' }
   | { phase: 'noClasses' };
 
-/** Returns the position of `minute` within `sessions`, which are one day's occurrences in time order. */
-export function getDayStatus<Session extends TimeRange>(
-  sessions: readonly Session[],
-  minute: number,
-): DayStatus<Session> {
-  const startedCount = sessions.filter((session) => session.startMin <= minute).length;
-  const previous = sessions[startedCount - 1];
-  const next = sessions[startedCount];
+/**
+ * Returns the position of `minute` within one day's `occurrences`, which are in time order. Of several that are running,
+ * the one that started last is current. `previous` is the one that ended last.
+ */
+export function getDayStatus<Item extends TimeRange>(occurrences: readonly Item[], minute: number): DayStatus<Item> {
+  const startedOccurrences = occurrences.filter(({ startMin }) => startMin <= minute);
+  const next = occurrences[startedOccurrences.length];
+  const current = startedOccurrences.filter((occurrence) => minute < getEndMin(occurrence)).at(-1);
+  if (current) return { phase: 'inClass', current, next };
+  const previous = startedOccurrences.sort((first, second) => getEndMin(first) - getEndMin(second)).at(-1);
   if (!previous) return next ? { phase: 'beforeSchool', next } : { phase: 'noClasses' };
-  if (minute < getEndMin(previous)) return { phase: 'inClass', current: previous, next };
   return next ? { phase: 'betweenClasses', previous, next } : { phase: 'done' };
 }

@@ -1,37 +1,82 @@
-import { areRangesOverlapping, getEndMin } from '@/domain/time/minutes';
-import type { SessionDraft } from '@/domain/timetable/schemas';
+import { addDays, getWeekday, type IsoDate, listDates, type Weekday } from '@/domain/time/date';
+import { areRangesOverlapping, type TimeRange } from '@/domain/time/minutes';
 
-export type WeeklySlot = Pick<SessionDraft, 'weekday' | 'startMin' | 'durationMin' | 'rotationWeek'>;
+import { findClosure } from './closures';
+import { type DayType, isOnDayType, isRepeating, isWithinCourse } from './recurrence';
+import { resolveDay } from './resolve-day';
+import { getRotationIndex } from './rotation';
+import { findBellSchedule, resolveTime } from './session-time';
+import type { ClassSession, Occurrence, RepeatingRecurrence, Schedule, SessionDraft, SessionTime } from './types';
 
-export function compareSlots(first: WeeklySlot, second: WeeklySlot): number {
-  return first.weekday - second.weekday || first.startMin - second.startMin;
+/** `session` is in the way at `range`. `weekday` and `rotationIndex` are null when they do not narrow the dates. */
+export type Overlap = DayType & { session: ClassSession; range: TimeRange };
+
+/** Each weekday meets each rotation day that it ever meets within this many days, breaks included. */
+const COMPARED_DAY_COUNT = 366;
+
+function findWeekday(recurrences: RepeatingRecurrence[]): Weekday | null {
+  return recurrences.find((recurrence) => recurrence.kind === 'weekday')?.weekday ?? null;
 }
 
-function isSharingWeek(first: WeeklySlot, second: WeeklySlot): boolean {
-  return first.rotationWeek === null || second.rotationWeek === null || first.rotationWeek === second.rotationWeek;
+/** Returns the dates that can decide whether `recurrences` share one. */
+function listComparedDates({ term, rotation }: Schedule, recurrences: RepeatingRecurrence[]): IsoDate[] {
+  const dateRanges = recurrences.find((recurrence) => recurrence.dateRanges !== null)?.dateRanges;
+  if (dateRanges) return dateRanges.flatMap(listDates);
+  const startDate = term.startDate ?? rotation?.anchors.at(-1)?.date;
+  return startDate ? listDates({ startDate, endDate: addDays(startDate, COMPARED_DAY_COUNT) }) : [];
 }
 
-/** Returns true when the time ranges intersect on the same weekday and week. */
-export function areSlotsOverlapping(first: WeeklySlot, second: WeeklySlot): boolean {
-  return first.weekday === second.weekday && isSharingWeek(first, second) && areRangesOverlapping(first, second);
+/** Returns a day type on which all `recurrences` happen. Its `rotationIndex` is null when every week qualifies. */
+function findSharedDayType(schedule: Schedule, recurrences: RepeatingRecurrence[]): DayType | undefined {
+  const weekday = findWeekday(recurrences);
+  const indexes = Array.from({ length: schedule.rotation?.length ?? 0 }, (_, index) => index);
+  const dayTypes = [null, ...indexes]
+    .map((rotationIndex) => ({ weekday, rotationIndex }))
+    .filter((dayType) => recurrences.every((recurrence) => isOnDayType(recurrence, dayType)));
+  const dependsOnDates = recurrences.some(({ kind, dateRanges }) => dateRanges || kind !== recurrences[0]?.kind);
+  if (dayTypes.length === 0 || !dependsOnDates) return dayTypes[0];
+
+  const dates = listComparedDates(schedule, recurrences).filter(
+    (date) =>
+      (weekday === null || getWeekday(date) === weekday) &&
+      recurrences.every((recurrence) => isWithinCourse(recurrence, date)) &&
+      findClosure(schedule, date) === null,
+  );
+  return dayTypes.find(({ rotationIndex }) =>
+    dates.some((date) => rotationIndex === null || rotationIndex === getRotationIndex(schedule, date)),
+  );
 }
 
-export function findOverlappingSession<Session extends WeeklySlot>(
-  candidate: WeeklySlot,
-  sessions: readonly Session[],
-): Session | undefined {
-  return sessions.find((session) => areSlotsOverlapping(session, candidate));
-}
-
-/** Sweeps `sessions` in time order, so the cost is O(n log n) and not one comparison per pair. */
-export function hasOverlap(sessions: readonly WeeklySlot[]): boolean {
-  let runningSessions: WeeklySlot[] = [];
-  for (const session of [...sessions].sort(compareSlots)) {
-    if (findOverlappingSession(session, runningSessions)) return true;
-    runningSessions = runningSessions.filter(
-      (runningSession) => runningSession.weekday === session.weekday && getEndMin(runningSession) > session.startMin,
-    );
-    runningSessions.push(session);
+/**
+ * Returns the first repeating session in `sessions` whose time intersects that of `candidate` on a date that they
+ * share. A one-date `candidate` overlaps nothing: see `listCollidingOccurrences`.
+ */
+export function findOverlap(
+  schedule: Schedule,
+  candidate: Pick<SessionDraft, 'recurrence' | 'time'>,
+  sessions: readonly ClassSession[] = schedule.sessions,
+): Overlap | null {
+  const { recurrence, time } = candidate;
+  if (recurrence.kind === 'singleDate') return null;
+  for (const session of sessions.filter(isRepeating)) {
+    const recurrences = [recurrence, session.recurrence];
+    const weekday = findWeekday(recurrences);
+    if (session.recurrence.kind === 'weekday' && session.recurrence.weekday !== weekday) continue;
+    const periods = findBellSchedule(schedule, weekday)?.periods ?? [];
+    const range = resolveTime(session.time, periods).find((other) => isIntersecting(other, resolveTime(time, periods)));
+    const dayType = range && findSharedDayType(schedule, recurrences);
+    if (dayType) return { ...dayType, session, range };
   }
-  return false;
+  return null;
+}
+
+function isIntersecting(range: TimeRange, otherRanges: readonly TimeRange[]): boolean {
+  return otherRanges.some((other) => areRangesOverlapping(range, other));
+}
+
+/** Returns the classes that happen on `date` during `time`. */
+export function listCollidingOccurrences(schedule: Schedule, date: IsoDate, time: SessionTime): Occurrence[] {
+  const { occurrences, periods } = resolveDay(schedule, date);
+  const ranges = resolveTime(time, periods);
+  return occurrences.filter((occurrence) => isIntersecting(occurrence, ranges));
 }

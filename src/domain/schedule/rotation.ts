@@ -1,105 +1,79 @@
-import {
-  addDays,
-  convertDateToDay,
-  convertDayToDate,
-  countDaysBetween,
-  type DateRange,
-  DAYS_PER_WEEK,
-  getMonday,
-  type IsoDate,
-  MONDAY_TO_FRIDAY,
-  WEEKDAYS,
-} from '@/domain/time/date';
-import type { RotationWeek, WeekRotation } from '@/domain/timetable/schemas';
+import { memoizeByIdentity } from '@/domain/common/memoize';
+import { addDays, convertDateToDay, DAYS_PER_WEEK, getMonday, getWeekday, type IsoDate } from '@/domain/time/date';
 
-import type { WeeklySlot } from './overlap';
+import { listBreaks } from './closures';
+import type { Rotation, Schedule } from './types';
 
-type PauseInput = { weekRotation: WeekRotation | null; excludedDateRanges: DateRange[]; sessions: WeeklySlot[] };
-type RotationCalendar = { weekRotation: WeekRotation | null; pausedMondays: IsoDate[] };
-/** A `DateRange` in days from 1970-01-01. */
-type DayRange = { firstMonday: number; startDay: number; endDay: number };
+/** A half-open interval of ordinals. An ordinal counts a rotation's units, which are weeks or school days, from 1970. */
+type OrdinalRange = { start: number; end: number };
 
-/** Returns, ascending, the Monday of each week that does not advance the rotation because all its class days are off. */
-export function listPausedMondays({ weekRotation, excludedDateRanges, sessions }: PauseInput): IsoDate[] {
-  if (!weekRotation?.pausesOverBreaks) return [];
-  const classWeekdays =
-    sessions.length > 0 ? WEEKDAYS.filter((day) => sessions.some(({ weekday }) => weekday === day)) : MONDAY_TO_FRIDAY;
-  const ranges = excludedDateRanges.map(convertToDayRange).sort((first, second) => first.startDay - second.startDay);
-  let rangeIndex = 0;
+function getWeekOrdinal(date: IsoDate): number {
+  return Math.floor(convertDateToDay(getMonday(date)) / DAYS_PER_WEEK);
+}
 
-  /** `startDay` never decreases between calls, so a range that has ended is never examined again. */
-  function isInOneRange(startDay: number, endDay = startDay): boolean {
-    let range = ranges[rangeIndex];
-    while (range && range.endDay < startDay) range = ranges[++rangeIndex];
-    return range !== undefined && range.startDay <= startDay && endDay <= range.endDay;
+/** A date on another weekday has the ordinal of the next school day. */
+function getSchoolDayOrdinal({ schoolWeekdays }: Rotation, date: IsoDate): number {
+  const weekday = getWeekday(date);
+  return getWeekOrdinal(date) * schoolWeekdays.length + schoolWeekdays.filter((other) => other < weekday).length;
+}
+
+function getOrdinal(rotation: Rotation, date: IsoDate): number {
+  return rotation.unit === 'week' ? getWeekOrdinal(date) : getSchoolDayOrdinal(rotation, date);
+}
+
+function mergeAdjacentRanges(ranges: OrdinalRange[]): OrdinalRange[] {
+  const mergedRanges: OrdinalRange[] = [];
+  for (const { start, end } of [...ranges].sort((first, second) => first.start - second.start)) {
+    const previousRange = mergedRanges.at(-1);
+    if (previousRange && start <= previousRange.end) previousRange.end = Math.max(previousRange.end, end);
+    else mergedRanges.push({ start, end });
   }
+  return mergedRanges;
+}
 
-  function isWeekPaused(monday: number): boolean {
-    const isWholeWeekOff = isInOneRange(monday, monday + DAYS_PER_WEEK - 1);
-    return isWholeWeekOff || classWeekdays.every((weekday) => isInOneRange(monday + weekday - 1));
+/** Returns the units that do not advance the rotation: school days off, or weeks in which every school day is off. */
+export const listPausedRanges = memoizeByIdentity((schedule: Schedule): OrdinalRange[] => {
+  const { rotation } = schedule;
+  if (!rotation?.pausesOverBreaks) return [];
+  const schoolDayRanges = listBreaks(schedule).map(({ startDate, endDate }) => ({
+    start: getSchoolDayOrdinal(rotation, startDate),
+    end: getSchoolDayOrdinal(rotation, addDays(endDate, 1)),
+  }));
+  const daysPerUnit = rotation.unit === 'week' ? rotation.schoolWeekdays.length : 1;
+  return mergeAdjacentRanges(schoolDayRanges)
+    .map(({ start, end }) => ({ start: Math.ceil(start / daysPerUnit), end: Math.floor(end / daysPerUnit) }))
+    .filter(({ start, end }) => start < end);
+});
+
+function countUnpausedUnitsBefore(ordinal: number, pausedRanges: OrdinalRange[]): number {
+  let unitCount = ordinal;
+  for (const { start, end } of pausedRanges) {
+    if (start >= ordinal) break;
+    unitCount -= Math.min(end, ordinal) - start;
   }
-
-  return listIntersectedMondays(ranges).filter(isWeekPaused).map(convertDayToDate);
+  return unitCount;
 }
 
-function convertToDayRange({ startDate, endDate }: DateRange): DayRange {
-  return {
-    firstMonday: convertDateToDay(getMonday(startDate)),
-    startDay: convertDateToDay(startDate),
-    endDay: convertDateToDay(endDate),
-  };
+/** Returns the index of `date` or, when the rotation does not count that date, the index with which it resumes. */
+export function getUpcomingRotationIndex(schedule: Schedule, date: IsoDate): number | null {
+  const { rotation } = schedule;
+  if (!rotation) return null;
+  const { anchors, length } = rotation;
+  const anchor = anchors.filter((candidate) => candidate.date <= date).at(-1) ?? anchors[0]!;
+  const pausedRanges = listPausedRanges(schedule);
+  const unitCount =
+    countUnpausedUnitsBefore(getOrdinal(rotation, date), pausedRanges) -
+    countUnpausedUnitsBefore(getOrdinal(rotation, anchor.date), pausedRanges);
+  return (((anchor.index + unitCount) % length) + length) % length;
 }
 
-/** Returns the Monday of each week that intersects `sortedRanges`, once. */
-function listIntersectedMondays(sortedRanges: DayRange[]): number[] {
-  const mondays: number[] = [];
-  let monday = -Infinity;
-  for (const { firstMonday, endDay } of sortedRanges) {
-    for (monday = Math.max(monday, firstMonday); monday <= endDay; monday += DAYS_PER_WEEK) mondays.push(monday);
+/** A paused week has the index with which school resumes. A date that a rotation by day does not count has none. */
+export function getRotationIndex(schedule: Schedule, date: IsoDate): number | null {
+  const { rotation } = schedule;
+  if (rotation?.unit === 'day') {
+    const ordinal = getSchoolDayOrdinal(rotation, date);
+    const isPaused = listPausedRanges(schedule).some(({ start, end }) => start <= ordinal && ordinal < end);
+    if (isPaused || !rotation.schoolWeekdays.includes(getWeekday(date))) return null;
   }
-  return mondays;
-}
-
-/** A binary search, because one long range pauses thousands of weeks. */
-function countDatesBefore(sortedDates: IsoDate[], date: IsoDate): number {
-  let lowIndex = 0;
-  let highIndex = sortedDates.length;
-  while (lowIndex < highIndex) {
-    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
-    if (sortedDates[middleIndex]! < date) lowIndex = middleIndex + 1;
-    else highIndex = middleIndex;
-  }
-  return lowIndex;
-}
-
-/** Returns null when there is no rotation. A paused week has the letter that school resumes with. */
-export function getRotationWeek({ weekRotation, pausedMondays }: RotationCalendar, date: IsoDate): RotationWeek | null {
-  if (!weekRotation) return null;
-  const monday = getMonday(date);
-  const { anchorDate } = weekRotation;
-  const weekCount = countDaysBetween(anchorDate, monday) / DAYS_PER_WEEK;
-  const pausedWeekCount = countDatesBefore(pausedMondays, monday) - countDatesBefore(pausedMondays, anchorDate);
-  return (weekCount - pausedWeekCount) % 2 === 0 ? 'A' : 'B';
-}
-
-/** Returns the `anchorDate` for which the week of `date` is `rotationWeek`. */
-export function findAnchorDate(pausedMondays: IsoDate[], date: IsoDate, rotationWeek: RotationWeek): IsoDate {
-  let monday = getMonday(date);
-  if (rotationWeek === 'A') return monday;
-  do {
-    monday = addDays(monday, -DAYS_PER_WEEK);
-  } while (pausedMondays.includes(monday));
-  return monday;
-}
-
-export function getOtherRotationWeek(rotationWeek: RotationWeek): RotationWeek {
-  return rotationWeek === 'A' ? 'B' : 'A';
-}
-
-/** Returns the sessions that belong to `rotationWeek` or to every week. */
-export function filterByRotationWeek<Session extends WeeklySlot>(
-  sessions: readonly Session[],
-  rotationWeek: RotationWeek | null,
-): Session[] {
-  return sessions.filter((session) => session.rotationWeek === null || session.rotationWeek === rotationWeek);
+  return getUpcomingRotationIndex(schedule, date);
 }

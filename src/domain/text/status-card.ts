@@ -1,19 +1,13 @@
 import { getDayStatus } from '@/domain/schedule/day-status';
-import { findNextOccurrence, listOccurrences, type Occurrence } from '@/domain/schedule/occurrences';
-import type { Schedule } from '@/domain/schedule/schedule';
-import {
-  countDaysBetween,
-  DAYS_PER_WEEK,
-  getLocalDate,
-  getWeekday,
-  isDateInRanges,
-  type IsoDate,
-} from '@/domain/time/date';
+import { type DatedOccurrence, findNextOccurrence } from '@/domain/schedule/next-occurrence';
+import { resolveDay } from '@/domain/schedule/resolve-day';
+import { isTermOver } from '@/domain/schedule/term-status';
+import type { Occurrence, Schedule } from '@/domain/schedule/types';
+import { countDaysBetween, DAYS_PER_WEEK, getLocalDate, getWeekday, type IsoDate } from '@/domain/time/date';
 import { getEndMin, getMinuteOfDay, MINUTES_PER_HOUR, type TimeRange } from '@/domain/time/minutes';
-import type { ClassSession } from '@/domain/timetable/schemas';
 
+import { joinText } from './join-text';
 import type { Localizer } from './localizer';
-import { joinText } from './session-text';
 
 export type StatusCardContent = {
   title: string;
@@ -25,8 +19,8 @@ export type StatusCardContent = {
 };
 
 function describeCurrentClass(
-  current: ClassSession,
-  next: ClassSession | undefined,
+  current: Occurrence,
+  next: Occurrence | undefined,
   minute: number,
   { translate, formatTime, formatDuration }: Localizer,
 ): StatusCardContent {
@@ -54,8 +48,8 @@ export function getWaitStartMin(previous: TimeRange | undefined, next: TimeRange
 }
 
 function describeUpcomingClass(
-  previous: ClassSession | undefined,
-  next: ClassSession,
+  previous: Occurrence | undefined,
+  next: Occurrence,
   minute: number,
   { translate, formatTime, formatDuration }: Localizer,
 ): StatusCardContent {
@@ -87,15 +81,18 @@ export function describeIdleDay(
   phase: 'done' | 'noClasses',
   localizer: Localizer,
 ): string {
-  return localizer.translate(`home.status.${isDateInRanges(date, schedule.excludedDateRanges) ? 'dayOff' : phase}`);
+  if (phase === 'done') return localizer.translate('home.status.done');
+  if (isTermOver(schedule, date)) return localizer.translate('common.termOver');
+  const { closure } = resolveDay(schedule, date);
+  return closure?.name || localizer.translate(closure ? 'home.status.dayOff' : 'home.status.noClasses');
 }
 
-function describeLaterClass(next: Occurrence | null, today: IsoDate, localizer: Localizer): string {
+function describeLaterClass(next: DatedOccurrence | null, today: IsoDate, localizer: Localizer): string {
   if (!next) return localizer.translate('home.status.nothingAhead');
   return localizer.translate('home.status.nextLater', {
-    name: next.session.subject,
+    name: next.occurrence.subject,
     day: describeUpcomingDay(next.date, countDaysBetween(today, next.date), localizer),
-    time: localizer.formatTime(next.session.startMin),
+    time: localizer.formatTime(next.occurrence.startMin),
   });
 }
 
@@ -103,7 +100,7 @@ function describeLaterClass(next: Occurrence | null, today: IsoDate, localizer: 
 export function buildStatusCard(schedule: Schedule, now: Date, localizer: Localizer): StatusCardContent {
   const today = getLocalDate(now);
   const minute = getMinuteOfDay(now);
-  const status = getDayStatus(listOccurrences(schedule, today), minute);
+  const status = getDayStatus(resolveDay(schedule, today).occurrences, minute);
   switch (status.phase) {
     case 'inClass':
       return describeCurrentClass(status.current, status.next, minute, localizer);
@@ -117,7 +114,7 @@ export function buildStatusCard(schedule: Schedule, now: Date, localizer: Locali
       return {
         title: describeIdleDay(schedule, today, status.phase, localizer),
         description: describeLaterClass(next, today, localizer),
-        color: next?.session.color ?? null,
+        color: next?.occurrence.color ?? null,
         countdown: null,
       };
     }

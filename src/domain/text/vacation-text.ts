@@ -1,26 +1,29 @@
-import { findNextOccurrence } from '@/domain/schedule/occurrences';
-import { getRotationWeek } from '@/domain/schedule/rotation';
-import type { Schedule } from '@/domain/schedule/schedule';
+import { findNextOccurrence } from '@/domain/schedule/next-occurrence';
+import { resolveDay } from '@/domain/schedule/resolve-day';
+import { findCountdownDate } from '@/domain/schedule/term-status';
+import type { Schedule } from '@/domain/schedule/types';
 import { countDaysBetween, type IsoDate } from '@/domain/time/date';
 
+import { joinText } from './join-text';
 import type { Localizer } from './localizer';
-import { joinText } from './session-text';
+import { describeRotationIndex } from './rotation-text';
 
-/** Returns the countdown to the end of the vacation and the week letter that follows it, or null without a vacation. */
+/** Returns the countdown to school and the rotation week or day that follows it, in a vacation or before the term. */
 export function describeVacation(
   schedule: Schedule,
   today: IsoDate,
-  { translate, formatDate }: Localizer,
+  localizer: Localizer,
 ): { title: string; description: string } | null {
-  if (!schedule.vacation) return null;
-  const { resumeDate } = schedule.vacation;
+  const { translate, formatDate } = localizer;
+  const resumeDate = findCountdownDate(schedule, today);
+  if (resumeDate === null) return null;
   // When `resumeDate` is on a weekend, the first class is in the following week.
-  const letter = getRotationWeek(schedule, findNextOccurrence(schedule, resumeDate, -1)?.date ?? resumeDate);
+  const { rotationIndex } = resolveDay(schedule, findNextOccurrence(schedule, resumeDate)?.date ?? resumeDate);
   return {
     title: translate('vacation.countdown', { dayCount: countDaysBetween(today, resumeDate) }),
     description: joinText([
       translate('vacation.backOn', { date: formatDate(resumeDate, 'full') }),
-      letter && translate('common.rotationWeek', { letter }),
+      describeRotationIndex(schedule, rotationIndex, localizer),
     ]),
   };
 }

@@ -66,3 +66,19 @@ export function getMonday(date: IsoDate): IsoDate {
 export function isDateInRanges(date: IsoDate, ranges: readonly DateRange[]): boolean {
   return ranges.some((range) => range.startDate <= date && date <= range.endDate);
 }
+
+export function areDateRangesOverlapping(first: DateRange, second: DateRange): boolean {
+  return first.startDate <= second.endDate && second.startDate <= first.endDate;
+}
+
+export function countRangeDays({ startDate, endDate }: DateRange): number {
+  return countDaysBetween(startDate, endDate) + 1;
+}
+
+export function listDates(range: DateRange): IsoDate[] {
+  return Array.from({ length: countRangeDays(range) }, (_, dayIndex) => addDays(range.startDate, dayIndex));
+}
+
+export function compareDates(first: { date: IsoDate }, second: { date: IsoDate }): number {
+  return Number(first.date > second.date) - Number(first.date < second.date);
+}

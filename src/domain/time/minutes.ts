@@ -21,3 +21,11 @@ export function areRangesOverlapping(first: TimeRange, second: TimeRange): boole
 export function isEndingByMidnight(range: TimeRange): boolean {
   return getEndMin(range) <= MINUTES_PER_DAY;
 }
+
+export function createTimeRange(startMin: number, endMin: number): TimeRange {
+  return { startMin, durationMin: endMin - startMin };
+}
+
+export function compareStarts(first: TimeRange, second: TimeRange): number {
+  return first.startMin - second.startMin;
+}

@@ -1,55 +1,72 @@
-import * as z from 'zod';
-
 import { createId } from '@/domain/common/id';
-import { DEFAULT_WALLPAPER_CONFIG, wallpaperConfigSchema } from '@/domain/wallpaper/config';
+import { EMPTY_SCHEDULE } from '@/domain/schedule/empty-schedule';
+import type { ClassSession, Schedule } from '@/domain/schedule/types';
+import type { IsoDate } from '@/domain/time/date';
+import { DEFAULT_WALLPAPER_CONFIG, type WallpaperConfig } from '@/domain/wallpaper/config';
 
-import {
-  classSessionSchema,
-  type Settings,
-  settingsSchema,
-  type Timetable,
-  timetableSchema,
-  vacationSchema,
-} from './schemas';
+import { createDefaultSettings, type Settings } from './settings';
 
-export const appDataSchema = z.object({
-  timetables: z.array(timetableSchema).min(1),
-  sessions: z.array(classSessionSchema),
-  settings: settingsSchema,
-  vacations: z.array(vacationSchema),
-  wallpaper: wallpaperConfigSchema,
-});
+/** A timetable before it is stored: the result of a link, a file or a duplicate. */
+export type TimetableDraft = { name: string; schedule: Schedule };
+
+export type DeletedSession = { session: ClassSession; deletedAt: string };
+
+export type Timetable = TimetableDraft & {
+  id: string;
+  kind: 'own' | 'imported';
+  label: string | null;
+  createdAt: string;
+  /** The sessions whose deletion can still be undone. They count nowhere. */
+  deletedSessions: DeletedSession[];
+  /** The `resumeDate` of a vacation that was turned off, which the switch offers again. */
+  lastResumeDate: IsoDate | null;
+  /** The schedule as its link or file last gave it. What differs from it was added by this user. */
+  baseline: Schedule | null;
+};
 
 /** Everything that the app stores. It is immutable: each edit returns a new value that shares the unchanged parts. */
-export type AppData = z.infer<typeof appDataSchema>;
+export type AppData = {
+  /** Not empty. */
+  timetables: Timetable[];
+  settings: Settings;
+  wallpaper: WallpaperConfig;
+};
 
-/** Returns settings in which the first own timetable, or else the first timetable, is active and raises reminders. */
-export function createDefaultSettings(timetables: Timetable[]): Settings {
-  const timetable = timetables.find(({ kind }) => kind === 'own') ?? timetables[0];
-  if (!timetable) throw new RangeError('timetables must not be empty');
+export function createEmptyDraft(name: string): TimetableDraft {
+  return { name, schedule: EMPTY_SCHEDULE };
+}
+
+/** Returns an own timetable without a label. */
+export function createTimetable({ name, schedule }: TimetableDraft, now: Date): Timetable {
   return {
-    leadMin: 10,
-    remindTimetableIds: [timetable.id],
-    activeTimetableId: timetable.id,
-    reminderScope: 'everyClass',
-    dismissedReminderBannerIds: [],
+    id: createId(),
+    name,
+    kind: 'own',
+    label: null,
+    createdAt: now.toISOString(),
+    schedule,
+    deletedSessions: [],
+    lastResumeDate: null,
+    baseline: null,
   };
 }
 
 /** Returns the data of a fresh install: one empty own timetable. */
 export function createInitialData(timetableName: string, now: Date): AppData {
-  const timetables: Timetable[] = [
-    {
-      id: createId(),
-      name: timetableName,
-      kind: 'own',
-      label: null,
-      createdAt: now.toISOString(),
-      periods: [],
-      weekRotation: null,
-      excludedDateRanges: [],
-    },
-  ];
-  const settings = createDefaultSettings(timetables);
-  return { timetables, sessions: [], settings, vacations: [], wallpaper: DEFAULT_WALLPAPER_CONFIG };
+  const timetables = [createTimetable(createEmptyDraft(timetableName), now)];
+  return { timetables, settings: createDefaultSettings(timetables), wallpaper: DEFAULT_WALLPAPER_CONFIG };
+}
+
+export function findTimetable(data: Pick<AppData, 'timetables'>, timetableId: string): Timetable | undefined {
+  return data.timetables.find(({ id }) => id === timetableId);
+}
+
+export function getTimetable(data: Pick<AppData, 'timetables'>, timetableId: string): Timetable {
+  const timetable = findTimetable(data, timetableId);
+  if (!timetable) throw new RangeError(`timetableId must identify a stored timetable, received ${timetableId}`);
+  return timetable;
+}
+
+export function getActiveTimetable(data: AppData): Timetable {
+  return getTimetable(data, data.settings.activeTimetableId);
 }

@@ -1,77 +1,33 @@
-import { buildSchedule, getVacationRange, type Schedule } from '@/domain/schedule/schedule';
-import { addDays, countDaysBetween, type DateRange, type IsoDate } from '@/domain/time/date';
+import type { DaysOff, Schedule } from '@/domain/schedule/types';
+import { addDays, areDateRangesOverlapping, type DateRange, type IsoDate } from '@/domain/time/date';
 
-import type { AppData } from './app-data';
-import { updateTimetable } from './timetable-edits';
+import { optionalNameSchema } from './schemas';
 
 const MAX_DAYS_AHEAD = 730;
 
-/** Returns the last date that the user can choose as a day off or as the end of a vacation. */
+/** Returns the last date that the user can choose on a calendar. */
 export function getMaxSelectableDate(today: IsoDate): IsoDate {
   return addDays(today, MAX_DAYS_AHEAD);
 }
 
-function isSameRange(first: DateRange, second: DateRange): boolean {
-  return first.startDate === second.startDate && first.endDate === second.endDate;
+export function compareStartDates(first: DateRange, second: DateRange): number {
+  return Number(first.startDate > second.startDate) - Number(first.startDate < second.startDate);
 }
 
-/** Returns the part of `range` before `today`, as zero or one range. A/B rotation depends on past weeks off. */
-export function listElapsedPart({ startDate }: DateRange, today: IsoDate): DateRange[] {
-  return startDate < today ? [{ startDate, endDate: addDays(today, -1) }] : [];
+/** Opens the dates of `range`. Days off that extend past it keep their other dates. */
+export function removeDaysOff(schedule: Schedule, range: DateRange): Schedule {
+  const daysOff = schedule.daysOff.flatMap((other) => {
+    if (!areDateRangesOverlapping(other, range)) return other;
+    return [
+      { ...other, endDate: addDays(range.startDate, -1) },
+      { ...other, startDate: addDays(range.endDate, 1) },
+    ].filter(({ startDate, endDate }) => startDate <= endDate);
+  });
+  return { ...schedule, daysOff };
 }
 
-/** Returns the timetable's `excludedDateRanges` without the entry of its current vacation. */
-export function listDaysOff({ timetable, vacation }: Schedule): DateRange[] {
-  const ranges = timetable.excludedDateRanges;
-  const vacationIndex = vacation ? ranges.findIndex((range) => isSameRange(range, getVacationRange(vacation))) : -1;
-  return ranges.filter((_range, index) => index !== vacationIndex);
-}
-
-/** Returns the days off that end on or after `today`, soonest first. */
-export function listUpcomingDaysOff(schedule: Schedule, today: IsoDate): DateRange[] {
-  return listDaysOff(schedule)
-    .filter(({ endDate }) => endDate >= today)
-    .sort((first, second) => (first.startDate < second.startDate ? -1 : 1));
-}
-
-/** Replaces the days off with the result of `update`, and keeps the entry of the current vacation. */
-export function updateDaysOff(
-  data: AppData,
-  timetableId: string,
-  update: (ranges: DateRange[]) => DateRange[],
-): AppData {
-  // An undo can follow the deletion of the timetable.
-  if (!data.timetables.some(({ id }) => id === timetableId)) return data;
-  const schedule = buildSchedule(data, timetableId);
-  const vacationRanges = schedule.vacation ? [getVacationRange(schedule.vacation)] : [];
-  const excludedDateRanges = [...update(listDaysOff(schedule)), ...vacationRanges];
-  return updateTimetable(data, timetableId, { excludedDateRanges });
-}
-
-/** Adds `range`, merged with the days off that it intersects. */
-export function addDaysOff(data: AppData, timetableId: string, range: DateRange): AppData {
-  const isIntersecting = (other: DateRange): boolean =>
-    other.startDate <= range.endDate && range.startDate <= other.endDate;
-  return updateDaysOff(data, timetableId, (ranges) => [
-    ...ranges.filter((other) => !isIntersecting(other)),
-    ranges.filter(isIntersecting).reduce(mergeRanges, range),
-  ]);
-}
-
-function mergeRanges(first: DateRange, second: DateRange): DateRange {
-  return {
-    startDate: first.startDate < second.startDate ? first.startDate : second.startDate,
-    endDate: first.endDate > second.endDate ? first.endDate : second.endDate,
-  };
-}
-
-/** Removes the dates of the upcoming `range` from `today` onwards. */
-export function removeDaysOff(data: AppData, timetableId: string, range: DateRange, today: IsoDate): AppData {
-  return updateDaysOff(data, timetableId, (ranges) =>
-    ranges.flatMap((other) => (isSameRange(other, range) ? listElapsedPart(range, today) : other)),
-  );
-}
-
-export function countRangeDays({ startDate, endDate }: DateRange): number {
-  return countDaysBetween(startDate, endDate) + 1;
+/** Closes the dates of `range` under its name, which replaces the name of those that are already off. */
+export function addDaysOff(schedule: Schedule, { startDate, endDate, name }: DaysOff): Schedule {
+  const range = { startDate, endDate, name: optionalNameSchema.parse(name) };
+  return { ...schedule, daysOff: [...removeDaysOff(schedule, range).daysOff, range].sort(compareStartDates) };
 }

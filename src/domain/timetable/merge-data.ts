@@ -1,6 +1,5 @@
-import type { AppData } from './app-data';
-import type { Timetable } from './schemas';
-import { serializeContent } from './timetable-draft';
+import { type AppData, findTimetable, type Timetable } from './app-data';
+import { isSameContent } from './same-content';
 
 type MergeInput = {
   /** The empty data that was shown while storage was unreadable. */
@@ -17,38 +16,28 @@ export function mergeData({ base, edited, stored }: MergeInput): AppData {
 
   // A backup that was restored into `edited` can repeat the timetables of `stored`, or only their identifiers.
   const isStored = (timetable: Timetable): boolean =>
-    stored.timetables.some(
-      (other) => other.id === timetable.id && serializeContent(stored, other) === serializeContent(edited, timetable),
-    );
-  const isEdited = (timetable: Timetable): boolean =>
-    !base.timetables.includes(timetable) || edited.sessions.some(({ timetableId }) => timetableId === timetable.id);
-  const changedTimetables = edited.timetables.filter((timetable) => isEdited(timetable) && !isStored(timetable));
+    stored.timetables.some((other) => other.id === timetable.id && isSameContent(other, timetable));
+  const changedTimetables = edited.timetables.filter(
+    (timetable) => !base.timetables.includes(timetable) && !isStored(timetable),
+  );
   const isChanged = (timetableId: string): boolean => changedTimetables.some(({ id }) => id === timetableId);
-  const storedIds = new Set([...stored.timetables, ...stored.sessions].map(({ id }) => id));
-  const getUniqueId = (id: string): string => (storedIds.has(id) ? `${id}-${base.settings.activeTimetableId}` : id);
+  const getUniqueId = (id: string): string =>
+    findTimetable(stored, id) ? `${id}-${base.settings.activeTimetableId}` : id;
   const pickValue = <Value>(select: (data: AppData) => Value): Value =>
     select(edited) === select(base) ? select(stored) : select(edited);
-
   const { activeTimetableId, remindTimetableIds } = edited.settings;
-  const timetables = changedTimetables.map((timetable) => ({ ...timetable, id: getUniqueId(timetable.id) }));
-  const sessions = edited.sessions
-    .filter(({ timetableId }) => isChanged(timetableId))
-    .map((session) => ({
-      ...session,
-      id: getUniqueId(session.id),
-      timetableId: getUniqueId(session.timetableId),
-    }));
-  const vacations = edited.vacations
-    .filter(({ timetableId }) => isChanged(timetableId))
-    .map((entry) => ({ ...entry, timetableId: getUniqueId(entry.timetableId) }));
+
   return {
-    timetables: [...stored.timetables, ...timetables],
-    sessions: [...stored.sessions, ...sessions],
-    vacations: [...stored.vacations, ...vacations],
+    timetables: [
+      ...stored.timetables,
+      ...changedTimetables.map((timetable) => ({ ...timetable, id: getUniqueId(timetable.id) })),
+    ],
     wallpaper: { ...pickValue((data) => data.wallpaper), photoUri: pickValue((data) => data.wallpaper.photoUri) },
     settings: {
+      ...stored.settings,
       leadMin: pickValue((data) => data.settings.leadMin),
       reminderScope: pickValue((data) => data.settings.reminderScope),
+      hasEveningSummary: pickValue((data) => data.settings.hasEveningSummary),
       activeTimetableId: isChanged(activeTimetableId)
         ? getUniqueId(activeTimetableId)
         : stored.settings.activeTimetableId,

@@ -1,81 +1,73 @@
+import isEqual from 'fast-deep-equal';
+
 import { createId } from '@/domain/common/id';
-import type { Result } from '@/domain/common/result';
-import { listSessions } from '@/domain/schedule/schedule';
+import type { ClassSession, Schedule, SessionDraft } from '@/domain/schedule/types';
 
-import type { AppData } from './app-data';
-import type { ClassSession, SessionDraft } from './schemas';
-import { type SessionError, validateSession } from './session-validation';
-import { getSubjectChanges, isSameSubject } from './subjects';
+import type { EditResult } from './edit-error';
+import { validateDraft, validateSession } from './session-validation';
+import { isSameSubject, type SubjectDetails } from './subjects';
 
-type EditResult = Result<AppData, SessionError>;
-
-export function createSession(draft: SessionDraft, timetableId: string): ClassSession {
-  return { ...draft, id: createId(), timetableId, deletedAt: null };
+export function createSession(draft: SessionDraft): ClassSession {
+  const { subject, location, teacher, color, note, recurrence, time, overrides } = draft;
+  return { id: createId(), subject, location, teacher, color, note, recurrence, time, overrides };
 }
 
-function patchSession(data: AppData, sessionId: string, changes: Partial<ClassSession>): AppData {
-  const sessions = data.sessions.map((session) => (session.id === sessionId ? { ...session, ...changes } : session));
-  return { ...data, sessions };
+export function findSession({ sessions }: Schedule, sessionId: string): ClassSession | undefined {
+  return sessions.find(({ id }) => id === sessionId);
 }
 
-/** Adds all of `drafts` to the timetable, or none of them. */
-export function addSessions(data: AppData, timetableId: string, drafts: readonly SessionDraft[]): EditResult {
-  const existingSessions = listSessions(data, timetableId);
-  const addedSessions: ClassSession[] = [];
+/** Returns true when both sessions happen on the same dates at the same time. */
+export function isSamePlacement(first: SessionDraft, second: SessionDraft): boolean {
+  return isEqual(first.recurrence, second.recurrence) && isEqual(first.time, second.time);
+}
+
+/** Adds all of `drafts`, or none of them. */
+export function addSessions(schedule: Schedule, drafts: readonly SessionDraft[]): EditResult<Schedule> {
+  let editedSchedule = schedule;
   for (const draft of drafts) {
-    const result = validateSession(draft, [...existingSessions, ...addedSessions]);
+    const result = validateSession(editedSchedule, createSession(draft));
     if (!result.ok) return result;
-    addedSessions.push(createSession(result.value, timetableId));
+    editedSchedule = { ...editedSchedule, sessions: [...editedSchedule.sessions, result.value] };
   }
-  return { ok: true, value: { ...data, sessions: [...data.sessions, ...addedSessions] } };
+  return { ok: true, value: editedSchedule };
 }
 
-/** With scope `subject`, a changed subject, location, teacher or colour also applies to the subject's other sessions. */
+/** Applies `changes`, and copies the resulting `sharedFields` to the other sessions of the original subject. */
 export function updateSession(
-  data: AppData,
+  schedule: Schedule,
   sessionId: string,
-  draft: SessionDraft,
-  scope: 'session' | 'subject',
-): EditResult {
-  const originalSession = data.sessions.find(({ id }) => id === sessionId);
-  if (!originalSession) return { ok: false, error: { code: 'notFound' } };
-  const otherSessions = listSessions(data, originalSession.timetableId).filter(({ id }) => id !== sessionId);
-  const result = validateSession(draft, otherSessions);
+  changes: Partial<SessionDraft>,
+  sharedFields: readonly (keyof SubjectDetails)[] = [],
+): EditResult<Schedule> {
+  const original = findSession(schedule, sessionId);
+  if (!original) return { ok: false, error: { code: 'notFound' } };
+  const candidate = { ...createSession({ ...original, ...changes }), id: sessionId };
+  // Other bell times can make two classes collide, which must not block an edit of their text.
+  const result = isSamePlacement(original, candidate) ? validateDraft(candidate) : validateSession(schedule, candidate);
   if (!result.ok) return result;
 
-  const subjectChanges = getSubjectChanges(originalSession, result.value);
-  const sessions = data.sessions.map((session) => {
-    if (session.id === sessionId) return { ...session, ...result.value };
-    const isInScope =
-      scope === 'subject' &&
-      session.timetableId === originalSession.timetableId &&
-      isSameSubject(session.subject, originalSession.subject);
-    return isInScope ? { ...session, ...subjectChanges } : session;
+  const sharedValues = Object.fromEntries(sharedFields.map((field) => [field, result.value[field]]));
+  const sessions = schedule.sessions.map((session) => {
+    if (session.id === sessionId) return result.value;
+    const isInScope = sharedFields.length > 0 && isSameSubject(session.subject, original.subject);
+    return isInScope ? { ...session, ...sharedValues } : session;
   });
-  return { ok: true, value: { ...data, sessions } };
+  return { ok: true, value: { ...schedule, sessions } };
 }
 
-/** Marks the session as deleted. It counts nowhere, but `restoreSession` can bring it back until it is purged. */
-export function deleteSession(data: AppData, sessionId: string, now: Date): AppData {
-  return patchSession(data, sessionId, { deletedAt: now.toISOString() });
+export function removeSession(schedule: Schedule, sessionId: string): Schedule {
+  return { ...schedule, sessions: schedule.sessions.filter(({ id }) => id !== sessionId) };
 }
 
-/** Validates again, because the slot may have been filled or the rotation turned off since the deletion. */
-export function restoreSession(data: AppData, sessionId: string): EditResult {
-  const session = data.sessions.find(({ id, deletedAt }) => id === sessionId && deletedAt !== null);
-  const timetable = data.timetables.find(({ id }) => id === session?.timetableId);
-  if (!session || !timetable) return { ok: false, error: { code: 'notFound' } };
-  const rotationWeek = timetable.weekRotation ? session.rotationWeek : null;
-  const result = validateSession({ ...session, rotationWeek }, listSessions(data, timetable.id));
-  return result.ok ? { ok: true, value: patchSession(data, sessionId, { rotationWeek, deletedAt: null }) } : result;
-}
-
-/** Removes the session if it is still marked as deleted. */
-export function purgeSession(data: AppData, sessionId: string): AppData {
-  return { ...data, sessions: data.sessions.filter(({ id, deletedAt }) => id !== sessionId || deletedAt === null) };
-}
-
-export function purgeDeletedSessions(data: AppData): AppData {
-  const sessions = data.sessions.filter(({ deletedAt }) => deletedAt === null);
-  return sessions.length === data.sessions.length ? data : { ...data, sessions };
+/** Gives each session a new identifier, so that a copy exports other calendar events than its original. */
+export function renewSessionIds(schedule: Schedule): Schedule {
+  const newIds = new Map(schedule.sessions.map(({ id }) => [id, createId()]));
+  const getNewId = (id: string): string => newIds.get(id) ?? id;
+  const sessions = schedule.sessions.map((session): ClassSession => {
+    const { id, recurrence } = session;
+    if (recurrence.kind !== 'singleDate' || !recurrence.movedFrom) return { ...session, id: getNewId(id) };
+    const movedFrom = { ...recurrence.movedFrom, sessionId: getNewId(recurrence.movedFrom.sessionId) };
+    return { ...session, id: getNewId(id), recurrence: { ...recurrence, movedFrom } };
+  });
+  return { ...schedule, sessions };
 }

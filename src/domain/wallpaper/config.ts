@@ -1,7 +1,5 @@
 import * as z from 'zod';
 
-import { ROTATION_WEEKS } from '@/domain/timetable/schemas';
-
 export const THEME_NAMES = ['glass', 'flat', 'mono', 'pastel', 'bigText'] as const;
 export const MATERIALS = ['glass', 'flat'] as const;
 export const GLASS_TYPES = ['frosted', 'clear'] as const;
@@ -43,7 +41,7 @@ export const wallpaperConfigSchema = z.object({
   lastSaved: z
     .object({
       timetableId: z.string(),
-      rotationWeek: z.enum(ROTATION_WEEKS).nullable(),
+      rotationWeek: z.enum(['A', 'B']).nullable(),
       theme: z.enum(THEME_NAMES),
       contentHash: z.int(),
     })

@@ -1,5 +1,5 @@
 import { filterByRotationWeek } from '@/domain/schedule/rotation';
-import type { Schedule } from '@/domain/schedule/schedule';
+import type { Schedule } from '@/domain/schedule/types';
 import type { AppData } from '@/domain/timetable/app-data';
 import type { RotationWeek } from '@/domain/timetable/schemas';
 

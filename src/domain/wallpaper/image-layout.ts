@@ -2,7 +2,7 @@ import { fitText, type Size } from '@/domain/layout/fit-text';
 import { measureText } from '@/domain/layout/measure-text';
 import { computeWeekLayout } from '@/domain/layout/week-layout';
 import { filterByRotationWeek } from '@/domain/schedule/rotation';
-import type { Schedule } from '@/domain/schedule/schedule';
+import type { Schedule } from '@/domain/schedule/types';
 import type { Localizer } from '@/domain/text/localizer';
 import type { RotationWeek } from '@/domain/timetable/schemas';
 

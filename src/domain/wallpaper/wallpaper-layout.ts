@@ -1,7 +1,7 @@
 import type { Size } from '@/domain/layout/fit-text';
 import { computeWeekLayout } from '@/domain/layout/week-layout';
 import { filterByRotationWeek } from '@/domain/schedule/rotation';
-import type { Schedule } from '@/domain/schedule/schedule';
+import type { Schedule } from '@/domain/schedule/types';
 import type { Localizer } from '@/domain/text/localizer';
 import type { RotationWeek } from '@/domain/timetable/schemas';
 

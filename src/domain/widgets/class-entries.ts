@@ -1,9 +1,10 @@
 import { type DayStatus, getDayStatus } from '@/domain/schedule/day-status';
+import type { ClassSession } from '@/domain/schedule/types';
+import { joinText } from '@/domain/text/join-text';
 import type { Localizer } from '@/domain/text/localizer';
-import { joinText } from '@/domain/text/session-text';
 import { getWaitStartMin } from '@/domain/text/status-card';
 import { getEndMin } from '@/domain/time/minutes';
-import type { ClassSession, Period } from '@/domain/timetable/schemas';
+import type { Period } from '@/domain/timetable/schemas';
 
 import type { WidgetCountdown, WidgetEntry } from './snapshot-format';
 

@@ -1,8 +1,8 @@
+import type { ClassSession } from '@/domain/schedule/types';
+import { joinText } from '@/domain/text/join-text';
 import type { Localizer } from '@/domain/text/localizer';
-import { joinText } from '@/domain/text/session-text';
 import type { IsoDate } from '@/domain/time/date';
 import { getEndMin } from '@/domain/time/minutes';
-import type { ClassSession } from '@/domain/timetable/schemas';
 
 import type { WidgetEntry } from './snapshot-format';
 

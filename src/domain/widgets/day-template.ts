@@ -1,9 +1,10 @@
 import { getBlockTextColor } from '@/domain/layout/color';
+import type { ClassSession } from '@/domain/schedule/types';
+import { joinText } from '@/domain/text/join-text';
 import type { Localizer } from '@/domain/text/localizer';
-import { joinText } from '@/domain/text/session-text';
 import type { Weekday } from '@/domain/time/date';
 import { getEndMin, MINUTES_PER_HOUR, type TimeRange } from '@/domain/time/minutes';
-import type { ClassSession, Period } from '@/domain/timetable/schemas';
+import type { Period } from '@/domain/timetable/schemas';
 
 import { listClassEntries } from './class-entries';
 import { roundFraction } from './fraction';

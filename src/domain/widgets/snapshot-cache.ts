@@ -1,4 +1,4 @@
-import type { Schedule } from '@/domain/schedule/schedule';
+import type { Schedule } from '@/domain/schedule/types';
 import type { Localizer } from '@/domain/text/localizer';
 import type { IsoDate } from '@/domain/time/date';
 

@@ -1,8 +1,8 @@
 import { buildSchedule } from '@/domain/schedule/schedule';
+import type { ClassSession } from '@/domain/schedule/types';
 import type { Localizer } from '@/domain/text/localizer';
 import { addDays, convertDateToDay, getLocalDate } from '@/domain/time/date';
 import type { AppData } from '@/domain/timetable/app-data';
-import type { ClassSession } from '@/domain/timetable/schemas';
 
 import { findCachedTimetable, getBuildContext, type SnapshotCache } from './snapshot-cache';
 import { WIDGET_SCHEMA_VERSION, type WidgetLabels, type WidgetSession, type WidgetSnapshot } from './snapshot-format';

@@ -1,10 +1,10 @@
 import { getBlockTextColor } from '@/domain/layout/color';
 import { computeWeekLayout } from '@/domain/layout/week-layout';
 import { filterByRotationWeek, getRotationWeek } from '@/domain/schedule/rotation';
-import type { Schedule } from '@/domain/schedule/schedule';
-import { joinText } from '@/domain/text/session-text';
+import type { ClassSession, Schedule } from '@/domain/schedule/types';
+import { joinText } from '@/domain/text/join-text';
 import { addDays, DAYS_PER_WEEK, getMonday, getWeekday, type IsoDate, WEEKDAYS } from '@/domain/time/date';
-import type { ClassSession, RotationWeek } from '@/domain/timetable/schemas';
+import type { RotationWeek } from '@/domain/timetable/schemas';
 
 import type { BuildContext } from './build-context';
 import { roundFraction } from './fraction';

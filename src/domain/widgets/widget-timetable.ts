@@ -1,11 +1,12 @@
 import { memoize } from '@/domain/common/memoize';
-import { findNextOccurrence, listOccurrences } from '@/domain/schedule/occurrences';
-import { getVacationRange, type Schedule } from '@/domain/schedule/schedule';
-import { joinText } from '@/domain/text/session-text';
+import { getVacationRange } from '@/domain/schedule/closures';
+import { findNextOccurrence } from '@/domain/schedule/next-occurrence';
+import { listOccurrences } from '@/domain/schedule/occurrences';
+import type { ClassSession, Schedule } from '@/domain/schedule/types';
+import { joinText } from '@/domain/text/join-text';
 import { describeIdleDay, describeUpcomingDay } from '@/domain/text/status-card';
 import { countDaysBetween, getWeekday, isDateInRanges, type IsoDate } from '@/domain/time/date';
 import { MINUTES_PER_DAY } from '@/domain/time/minutes';
-import type { ClassSession } from '@/domain/timetable/schemas';
 
 import type { BuildContext } from './build-context';
 import { buildEmptyEntry, buildIdleEntry, buildVacationEntry, type NextSchoolDay } from './closing-entries';

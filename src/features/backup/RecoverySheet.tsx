@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { addSalvagedData } from '@/domain/formats/backup/restore';
 import { salvageStorage } from '@/domain/formats/storage/salvage';
+import { describeEditError } from '@/domain/text/edit-error-text';
 import type { AppData } from '@/domain/timetable/app-data';
-import { MAX_TIMETABLE_COUNT } from '@/domain/timetable/limits';
 import { useAppNavigation } from '@/navigation/routes';
 import { useAdapters } from '@/platform/adapters-context';
 import { useAppStore, useToday } from '@/store/hooks';
@@ -13,6 +13,7 @@ import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Sheet, type SheetRef } from '@/ui/sheet/Sheet';
 import { useShowToast } from '@/ui/toast/ToastProvider';
+import { useLocalizer } from '@/ui/use-localizer';
 import { useShareTextFile } from '@/ui/use-share-text-file';
 import { useSubmitOnce } from '@/ui/use-submit-once';
 
@@ -23,6 +24,7 @@ type RecoverySheetProps = { copy: RecoveryCopy; onDelete: (createdAt: string) =>
 
 export function RecoverySheet({ copy, onDelete, onClose }: RecoverySheetProps): ReactElement {
   const { t } = useTranslation();
+  const localizer = useLocalizer();
   const navigation = useAppNavigation();
   const { clock } = useAdapters();
   const { tryEdit } = useAppStore();
@@ -39,7 +41,7 @@ export function RecoverySheet({ copy, onDelete, onClose }: RecoverySheetProps): 
   function restoreCopy(addedData: AppData): boolean {
     const error = tryEdit((data) => addSalvagedData(data, addedData, today));
     if (error) {
-      setErrorMessage(t(`backup.recovery.${error}`, { max: MAX_TIMETABLE_COUNT }));
+      setErrorMessage(describeEditError(error, localizer));
       return false;
     }
     showToast({ message: t('backup.recovery.done') });

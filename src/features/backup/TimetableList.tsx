@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { listSessions } from '@/domain/schedule/schedule';
+import { describeTimetable, getTimetableTitle } from '@/domain/text/timetable-text';
 import type { AppData } from '@/domain/timetable/app-data';
-import { describeTimetable, getTimetableTitle } from '@/domain/timetable/timetable-edits';
 import { ColorDot } from '@/ui/ColorDot';
 import { ListRow } from '@/ui/ListRow';
 import { RADII } from '@/ui/theme/tokens';

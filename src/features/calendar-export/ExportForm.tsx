@@ -7,7 +7,7 @@ import { Divider } from 'react-native-paper';
 import { buildCalendarFile } from '@/domain/formats/calendar-export/calendar-file';
 import { listClassSeries } from '@/domain/formats/calendar-export/class-series';
 import { getEndDateBounds } from '@/domain/formats/calendar-export/export-range';
-import type { Schedule } from '@/domain/schedule/schedule';
+import type { Schedule } from '@/domain/schedule/types';
 import { useAdapters } from '@/platform/adapters-context';
 import { useToday } from '@/store/hooks';
 import { Banner } from '@/ui/Banner';

@@ -2,9 +2,9 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getTimetableTitle } from '@/domain/text/timetable-text';
 import type { IsoDate } from '@/domain/time/date';
-import type { Timetable } from '@/domain/timetable/schemas';
-import { getTimetableTitle } from '@/domain/timetable/timetable-edits';
+import type { Timetable } from '@/domain/timetable/app-data';
 import { Icon } from '@/ui/Icon';
 import { CompactText } from '@/ui/Text';
 import { RADII } from '@/ui/theme/tokens';

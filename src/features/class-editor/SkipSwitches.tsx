@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { listSkippableDates } from '@/domain/schedule/occurrences';
-import type { Schedule } from '@/domain/schedule/schedule';
+import type { ClassSession, Schedule } from '@/domain/schedule/types';
 import type { IsoDate } from '@/domain/time/date';
-import type { ClassSession } from '@/domain/timetable/schemas';
 import { useAppState } from '@/store/hooks';
 import { SwitchRow } from '@/ui/SwitchRow';
 import { useLocalizer } from '@/ui/use-localizer';

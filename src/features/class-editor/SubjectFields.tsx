@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import type { ClassSession } from '@/domain/schedule/types';
 import { MAX_TEACHER_LENGTH } from '@/domain/timetable/limits';
-import type { ClassSession } from '@/domain/timetable/schemas';
 import { isSameSubject, listSubjects } from '@/domain/timetable/subjects';
 import { Chip } from '@/ui/Chip';
 import { ChipGroup } from '@/ui/ChipGroup';

@@ -2,8 +2,8 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Schedule } from '@/domain/schedule/schedule';
-import { joinText } from '@/domain/text/session-text';
+import type { Schedule } from '@/domain/schedule/types';
+import { joinText } from '@/domain/text/join-text';
 import { getEndMin, isEndingByMidnight, MINUTES_PER_DAY } from '@/domain/time/minutes';
 import { listDurationChoices, listStartChoices } from '@/domain/timetable/time-choices';
 import { Chip } from '@/ui/Chip';

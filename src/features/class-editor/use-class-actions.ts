@@ -1,14 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { describeSessionError } from '@/domain/text/session-text';
-import type { ClassSession } from '@/domain/timetable/schemas';
-import {
-  addSessions,
-  deleteSession,
-  purgeSession,
-  restoreSession,
-  updateSession,
-} from '@/domain/timetable/session-edits';
+import type { ClassSession } from '@/domain/schedule/types';
+import { describeEditError } from '@/domain/text/edit-error-text';
+import { deleteSession, purgeSession, restoreSession } from '@/domain/timetable/session-deletion';
+import { addSessions, updateSession } from '@/domain/timetable/session-edits';
 import { useAdapters } from '@/platform/adapters-context';
 import { useAppStore } from '@/store/hooks';
 import { useShowToast } from '@/ui/toast/ToastProvider';
@@ -38,13 +33,13 @@ export function useClassActions(editedSessionId: string | undefined): ClassActio
         ? updateSession(data, editedSessionId, firstDraft, appliesToSubject ? 'subject' : 'session')
         : addSessions(data, data.settings.activeTimetableId, drafts),
     );
-    return error && describeSessionError(error, localizer);
+    return error && describeEditError(error, localizer);
   }
 
   function restoreClass({ id, subject }: ClassSession): void {
     const error = tryEdit((data) => restoreSession(data, id));
     if (error)
-      showToast({ message: t('classEditor.undoFailed', { subject, reason: describeSessionError(error, localizer) }) });
+      showToast({ message: t('classEditor.undoFailed', { subject, reason: describeEditError(error, localizer) }) });
   }
 
   function deleteClass(session: ClassSession): void {

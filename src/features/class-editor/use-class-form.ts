@@ -1,9 +1,8 @@
 import { useState } from 'react';
 
 import type { WeeklySlot } from '@/domain/schedule/overlap';
-import type { Schedule } from '@/domain/schedule/schedule';
+import type { ClassSession, Schedule, SessionDraft } from '@/domain/schedule/types';
 import type { Weekday } from '@/domain/time/date';
-import type { ClassSession, SessionDraft } from '@/domain/timetable/schemas';
 import { isSameSubject, listSubjects, pickNextColor } from '@/domain/timetable/subjects';
 
 const DEFAULT_TIME_RANGE = { startMin: 9 * 60, durationMin: 50 };

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { ClassSession } from '@/domain/timetable/schemas';
+import type { ClassSession } from '@/domain/schedule/types';
 import { getSubjectChanges, isSameSubject, type SubjectDetails } from '@/domain/timetable/subjects';
 
 /** The choice to apply an edit to every class of `subject`. */

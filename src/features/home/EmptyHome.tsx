@@ -5,7 +5,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import Svg, { Path, Rect } from 'react-native-svg';
 
 import { CLASS_PALETTE } from '@/domain/layout/color';
-import type { Timetable } from '@/domain/timetable/schemas';
+import type { Timetable } from '@/domain/timetable/app-data';
 import { useAppNavigation } from '@/navigation/routes';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';

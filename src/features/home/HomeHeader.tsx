@@ -5,9 +5,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { joinText } from '@/domain/text/session-text';
-import type { Timetable } from '@/domain/timetable/schemas';
-import { getTimetableTitle } from '@/domain/timetable/timetable-edits';
+import { joinText } from '@/domain/text/join-text';
+import { getTimetableTitle } from '@/domain/text/timetable-text';
+import type { Timetable } from '@/domain/timetable/app-data';
 import { useAppNavigation } from '@/navigation/routes';
 import { Icon } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';

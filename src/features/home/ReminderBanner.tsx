@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { dismissReminderBanner, isTimetableReminded } from '@/domain/reminders/reminder-settings';
-import type { Schedule } from '@/domain/schedule/schedule';
+import type { Schedule } from '@/domain/schedule/types';
+import { getTimetableTitle } from '@/domain/text/timetable-text';
 import { setTimetableReminded } from '@/domain/timetable/settings-edits';
-import { getTimetableTitle } from '@/domain/timetable/timetable-edits';
 import { useAppState, useAppStore } from '@/store/hooks';
 import { useReminderStatus } from '@/store/use-reminder-status';
 import { Banner } from '@/ui/Banner';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
 import type { GridBlock } from '@/domain/layout/week-layout';
-import type { ClassSession } from '@/domain/timetable/schemas';
+import type { ClassSession } from '@/domain/schedule/types';
 import { MIN_TOUCH_SIZE } from '@/ui/theme/tokens';
 import { useColors } from '@/ui/theme/use-colors';
 import { getRectStyle, useGridSize } from '@/ui/week-grid/grid-context';

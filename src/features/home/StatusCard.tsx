@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Schedule } from '@/domain/schedule/schedule';
+import type { Schedule } from '@/domain/schedule/types';
 import { buildStatusCard } from '@/domain/text/status-card';
 import { useAppState } from '@/store/hooks';
 import { CompactText } from '@/ui/Text';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { Schedule } from '@/domain/schedule/schedule';
+import type { Schedule } from '@/domain/schedule/types';
 import { describeVacation } from '@/domain/text/vacation-text';
 import { useAppNavigation } from '@/navigation/routes';
 import { useToday } from '@/store/hooks';

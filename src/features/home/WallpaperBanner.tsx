@@ -2,7 +2,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Schedule } from '@/domain/schedule/schedule';
+import type { Schedule } from '@/domain/schedule/types';
 import { isWallpaperOutdated, updateWallpaper } from '@/domain/wallpaper/edits';
 import { useAppNavigation } from '@/navigation/routes';
 import { useAppState, useAppStore } from '@/store/hooks';

@@ -1,9 +1,8 @@
 import { getDayStatus } from '@/domain/schedule/day-status';
 import { listOccurrences } from '@/domain/schedule/occurrences';
-import type { Schedule } from '@/domain/schedule/schedule';
+import type { ClassSession, Schedule } from '@/domain/schedule/types';
 import { getLocalDate } from '@/domain/time/date';
 import { getMinuteOfDay } from '@/domain/time/minutes';
-import type { ClassSession } from '@/domain/timetable/schemas';
 import { useAppState } from '@/store/hooks';
 
 /** Returns today's first session that has not ended. The caller re-renders when that changes, not each minute. */

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 
 import { classifyIncomingLink } from '@/domain/formats/link/incoming-link';
 import { updateSettings } from '@/domain/timetable/settings-edits';
@@ -7,7 +8,6 @@ import { useAppNavigation } from '@/navigation/routes';
 import { useAdapters } from '@/platform/adapters-context';
 import { useAppStore } from '@/store/hooks';
 import { useShowToast } from '@/ui/toast/ToastProvider';
-import { useLatestCallback } from '@/ui/use-latest-callback';
 
 /** Opens the URLs that the system passes to the app. It must be mounted inside the Home route. */
 export function IncomingLinkHandler(): null {

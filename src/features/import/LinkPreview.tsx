@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { summarizeSessions } from '@/domain/import/draft-summary';
-import type { TimetableDraft } from '@/domain/timetable/timetable-draft';
+import type { TimetableDraft } from '@/domain/timetable/app-data';
 import { useToday } from '@/store/hooks';
 import { CompactText } from '@/ui/Text';
 import { useLocalizer } from '@/ui/use-localizer';

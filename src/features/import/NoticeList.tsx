@@ -6,7 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import type { Candidate } from '@/domain/import/draft-review';
 import { describeSlot } from '@/domain/import/draft-summary';
 import { listNoticeRows, type NoticeRow } from '@/domain/import/notice-rows';
-import { describeSession, describeSessionError, joinText } from '@/domain/text/session-text';
+import { describeEditError } from '@/domain/text/edit-error-text';
+import { joinText } from '@/domain/text/join-text';
+import { describeSession } from '@/domain/text/session-text';
 import { MAX_DURATION_MIN, MIN_DURATION_MIN } from '@/domain/timetable/limits';
 import type { ImportNotice } from '@/domain/timetable/timetable-draft';
 import { Chip } from '@/ui/Chip';
@@ -38,7 +40,7 @@ function NoticeItem({ row, onSelect }: SelectProps & { row: NoticeRow }): ReactE
   const { candidate, conflict } = row;
   const label = t(conflict ? 'linkImport.review.useInstead' : 'linkImport.review.include');
   const accessibleName = joinText([label, describeSession(candidate.session, localizer)], ': ');
-  const conflictText = conflict && describeSessionError({ code: 'overlap', session: conflict }, localizer);
+  const conflictText = conflict && describeEditError({ code: 'overlap', session: conflict }, localizer);
   const action = (
     <View style={styles.action}>
       <Chip role="button" label={label} accessibleName={accessibleName} onPress={() => onSelect(candidate)} />

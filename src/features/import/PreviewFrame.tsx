@@ -2,8 +2,8 @@ import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { nameSchema, type Timetable } from '@/domain/timetable/schemas';
-import type { TimetableDraft } from '@/domain/timetable/timetable-draft';
+import type { Timetable, TimetableDraft } from '@/domain/timetable/app-data';
+import { nameSchema } from '@/domain/timetable/schemas';
 import { Button } from '@/ui/Button';
 import { DiscardGuard } from '@/ui/DiscardGuard';
 import { Screen } from '@/ui/screen/Screen';

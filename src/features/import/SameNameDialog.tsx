@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isSameName, listReplaceableTimetables } from '@/domain/import/save-draft';
-import { getTimetableTitle } from '@/domain/timetable/timetable-edits';
+import { getTimetableTitle } from '@/domain/text/timetable-text';
 import { useAppState } from '@/store/hooks';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';

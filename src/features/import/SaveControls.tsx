@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { Timetable } from '@/domain/timetable/app-data';
 import { MAX_NAME_LENGTH } from '@/domain/timetable/limits';
-import type { Timetable } from '@/domain/timetable/schemas';
 import { Button } from '@/ui/Button';
 import { TextField } from '@/ui/TextField';
 

@@ -3,10 +3,10 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Result } from '@/domain/common/result';
-import { getTimetable } from '@/domain/schedule/schedule';
-import type { AppData } from '@/domain/timetable/app-data';
+import { getTimetableTitle } from '@/domain/text/timetable-text';
+import { type AppData, getTimetable } from '@/domain/timetable/app-data';
 import { updateSettings } from '@/domain/timetable/settings-edits';
-import { describeTimetableError, getTimetableTitle, type TimetableError } from '@/domain/timetable/timetable-edits';
+import { describeTimetableError, type TimetableError } from '@/domain/timetable/timetable-edits';
 import { useAppNavigation } from '@/navigation/routes';
 import { useAppStore } from '@/store/hooks';
 import { useShowToast } from '@/ui/toast/ToastProvider';

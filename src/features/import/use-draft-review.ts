@@ -1,10 +1,11 @@
 import { useCallback, useMemo, useState } from 'react';
 
 import { type Candidate, listCandidates, listSelectedSessions, toggleCandidate } from '@/domain/import/draft-review';
-import { describeSessionError } from '@/domain/text/session-text';
+import { describeEditError } from '@/domain/text/edit-error-text';
+import type { TimetableDraft } from '@/domain/timetable/app-data';
 import { MAX_SESSION_COUNT } from '@/domain/timetable/limits';
 import { nameSchema } from '@/domain/timetable/schemas';
-import type { ImportNotice, TimetableDraft } from '@/domain/timetable/timetable-draft';
+import type { ImportNotice } from '@/domain/timetable/timetable-draft';
 import { useShowToast } from '@/ui/toast/ToastProvider';
 import { useLocalizer } from '@/ui/use-localizer';
 
@@ -41,7 +42,7 @@ export function useDraftReview(draft: TimetableDraft, notices: ImportNotice[]): 
   function getSelectionError(): string | null {
     const selectedCount = selectedDraft.sessions.length;
     if (selectedCount === 0) return localizer.translate('linkImport.preview.noneSelected');
-    return selectedCount > MAX_SESSION_COUNT ? describeSessionError({ code: 'tooManySessions' }, localizer) : null;
+    return selectedCount > MAX_SESSION_COUNT ? describeEditError({ code: 'tooManySessions' }, localizer) : null;
   }
 
   function validateDraft(): boolean {

@@ -7,8 +7,7 @@ import {
   hasOwnSessions,
   listReplaceableTimetables,
 } from '@/domain/import/save-draft';
-import type { Timetable } from '@/domain/timetable/schemas';
-import type { TimetableDraft } from '@/domain/timetable/timetable-draft';
+import type { Timetable, TimetableDraft } from '@/domain/timetable/app-data';
 import { useAdapters } from '@/platform/adapters-context';
 import { useAppStore } from '@/store/hooks';
 

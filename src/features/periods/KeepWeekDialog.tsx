@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { SessionDraft } from '@/domain/schedule/types';
 import { countRemovedSessions } from '@/domain/timetable/periods/rotation-edits';
-import { ROTATION_WEEKS, type RotationWeek, type SessionDraft } from '@/domain/timetable/schemas';
+import { ROTATION_WEEKS, type RotationWeek } from '@/domain/timetable/schemas';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
 

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getOtherRotationWeek } from '@/domain/schedule/rotation';
+import type { SessionDraft } from '@/domain/schedule/types';
 import { countRemovedSessions, type RotationSetup } from '@/domain/timetable/periods/rotation-edits';
-import { ROTATION_WEEKS, type RotationWeek, type SessionDraft } from '@/domain/timetable/schemas';
+import { ROTATION_WEEKS, type RotationWeek } from '@/domain/timetable/schemas';
 import { Banner } from '@/ui/Banner';
 import { SwitchRow } from '@/ui/SwitchRow';
 import { Text } from '@/ui/Text';

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { describeSessionError } from '@/domain/text/session-text';
+import type { ClassSession } from '@/domain/schedule/types';
+import { describeEditError } from '@/domain/text/edit-error-text';
 import { countMovedSessions, savePeriods } from '@/domain/timetable/periods/period-edits';
 import { createSetup } from '@/domain/timetable/periods/period-setup';
 import { createRotationSetup, type RotationSetup, saveRotation } from '@/domain/timetable/periods/rotation-edits';
-import type { ClassSession } from '@/domain/timetable/schemas';
 import { useActiveSchedule, useAppStore, useToday } from '@/store/hooks';
 import { type PeriodFormState, usePeriodForm } from '@/ui/periods/use-period-form';
 import { useLocalizer } from '@/ui/use-localizer';
@@ -53,7 +53,7 @@ export function useScheduleForm(requiresPeriods: boolean): ScheduleForm {
       const message = t('periods.errors.cannotMove', {
         subject: error.session.subject,
         weekday: localizer.formatWeekday(error.session.weekday, 'long'),
-        reason: describeSessionError(error.cause, localizer),
+        reason: describeEditError(error.cause, localizer),
       });
       setFailure({ serializedValues, message });
     }

@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { joinText } from '@/domain/text/session-text';
+import { joinText } from '@/domain/text/join-text';
 import {
   createPreset,
   getPresetKey,

@@ -5,7 +5,7 @@ import { Pressable, StyleSheet } from 'react-native';
 
 import type { GridRect } from '@/domain/layout/week-layout';
 import type { WeeklySlot } from '@/domain/schedule/overlap';
-import { joinText } from '@/domain/text/session-text';
+import { joinText } from '@/domain/text/join-text';
 import { hasPresetInSlot } from '@/domain/timetable/quick-fill/cell-tap';
 import type { PeriodCell } from '@/domain/timetable/quick-fill/period-cells';
 import type { SubjectPreset } from '@/domain/timetable/quick-fill/subject-presets';

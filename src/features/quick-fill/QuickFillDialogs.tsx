@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { joinText } from '@/domain/text/session-text';
-import type { SessionDraft } from '@/domain/timetable/schemas';
+import type { SessionDraft } from '@/domain/schedule/types';
+import { joinText } from '@/domain/text/join-text';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { computeWeekLayout } from '@/domain/layout/week-layout';
 import type { WeeklySlot } from '@/domain/schedule/overlap';
 import { filterByRotationWeek } from '@/domain/schedule/rotation';
-import type { Schedule } from '@/domain/schedule/schedule';
+import type { Schedule } from '@/domain/schedule/types';
 import { MONDAY_TO_FRIDAY, WEEKDAYS } from '@/domain/time/date';
 import { listPeriodCells } from '@/domain/timetable/quick-fill/period-cells';
 import type { SubjectPreset } from '@/domain/timetable/quick-fill/subject-presets';

@@ -2,7 +2,8 @@ import { useCallback, useEffect, useState } from 'react';
 
 import type { WeeklySlot } from '@/domain/schedule/overlap';
 import { buildSchedule } from '@/domain/schedule/schedule';
-import { describeSessionError } from '@/domain/text/session-text';
+import type { ClassSession } from '@/domain/schedule/types';
+import { describeEditError } from '@/domain/text/edit-error-text';
 import { type CellChange, planCellTap } from '@/domain/timetable/quick-fill/cell-tap';
 import { applyChange, findSessionLosingDetails, invertChange } from '@/domain/timetable/quick-fill/session-change';
 import {
@@ -11,7 +12,6 @@ import {
   savePresetEdit,
   type SubjectPreset,
 } from '@/domain/timetable/quick-fill/subject-presets';
-import type { ClassSession } from '@/domain/timetable/schemas';
 import { useAdapters } from '@/platform/adapters-context';
 import { useAppStore } from '@/store/hooks';
 import { useShowToast } from '@/ui/toast/ToastProvider';
@@ -53,7 +53,7 @@ export function useCellEdits(timetableId: string, presets: SubjectPreset[]): Cel
     (change: CellChange, direction: 'apply' | 'undo') => {
       const isUndo = direction === 'undo';
       const error = tryEdit((data) => applyChange(data, isUndo ? invertChange(change) : change));
-      if (error) return showToast({ message: describeSessionError(error, localizer) });
+      if (error) return showToast({ message: describeEditError(error, localizer) });
       haptics.playLightImpact();
       setHistory((changes) => (isUndo ? changes.filter((other) => other !== change) : [...changes, change]));
       setRecentChange(isUndo ? null : change);

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import type { SessionDraft } from '@/domain/schedule/types';
 import {
   applyPresetEdit,
   isSamePreset,
@@ -7,7 +8,6 @@ import {
   type PresetEdit,
   type SubjectPreset,
 } from '@/domain/timetable/quick-fill/subject-presets';
-import type { SessionDraft } from '@/domain/timetable/schemas';
 
 type SubjectPresets = {
   presets: SubjectPreset[];

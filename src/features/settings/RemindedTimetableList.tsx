@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { applyReminderChoice } from '@/domain/reminders/reminder-settings';
-import { getTimetableTitle } from '@/domain/timetable/timetable-edits';
+import { getTimetableTitle } from '@/domain/text/timetable-text';
 import { useAppState, useAppStore } from '@/store/hooks';
 import { SwitchRow } from '@/ui/SwitchRow';
 import { Text } from '@/ui/Text';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { LEAD_MINUTES, type Settings } from '@/domain/timetable/schemas';
+import { LEAD_MINUTES, type Settings } from '@/domain/timetable/settings';
 import { updateSettings } from '@/domain/timetable/settings-edits';
 import { useAppState, useAppStore } from '@/store/hooks';
 import { SegmentedControl } from '@/ui/SegmentedControl';

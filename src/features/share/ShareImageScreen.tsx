@@ -3,7 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getRotationWeek } from '@/domain/schedule/rotation';
-import { joinText } from '@/domain/text/session-text';
+import { joinText } from '@/domain/text/join-text';
 import { ROTATION_WEEKS } from '@/domain/timetable/schemas';
 import { layOutImage } from '@/domain/wallpaper/image-layout';
 import { useAppNavigation } from '@/navigation/routes';

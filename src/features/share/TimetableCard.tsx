@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { TimetableDraft } from '@/domain/timetable/timetable-draft';
+import type { TimetableDraft } from '@/domain/timetable/app-data';
 import { useToday } from '@/store/hooks';
 import { CompactText } from '@/ui/Text';
 import { RADII } from '@/ui/theme/tokens';

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { encodeShareLink } from '@/domain/formats/link/encode-share-link';
-import type { TimetableDraft } from '@/domain/timetable/timetable-draft';
+import type { TimetableDraft } from '@/domain/timetable/app-data';
 import { useAdapters } from '@/platform/adapters-context';
 import { useActiveSchedule } from '@/store/hooks';
 

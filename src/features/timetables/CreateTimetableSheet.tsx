@@ -1,12 +1,16 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { duplicateTimetable } from '@/domain/timetable/duplicate-timetable';
+import { createEmptyDraft, type Timetable } from '@/domain/timetable/app-data';
 import { MAX_NAME_LENGTH } from '@/domain/timetable/limits';
-import { nameSchema, type Timetable } from '@/domain/timetable/schemas';
+import { nameSchema } from '@/domain/timetable/schemas';
 import { moveRemindersToActiveTimetable } from '@/domain/timetable/settings-edits';
-import { createEmptyDraft } from '@/domain/timetable/timetable-draft';
-import { addTimetable, describeTimetableError, type TimetableError } from '@/domain/timetable/timetable-edits';
+import {
+  addTimetable,
+  describeTimetableError,
+  duplicateTimetable,
+  type TimetableError,
+} from '@/domain/timetable/timetable-edits';
 import { useAdapters } from '@/platform/adapters-context';
 import { useAppStore } from '@/store/hooks';
 import { Banner } from '@/ui/Banner';

@@ -1,8 +1,9 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Timetable } from '@/domain/timetable/app-data';
 import { MAX_NAME_LENGTH } from '@/domain/timetable/limits';
-import { nameSchema, type Timetable } from '@/domain/timetable/schemas';
+import { nameSchema } from '@/domain/timetable/schemas';
 import { updateTimetable } from '@/domain/timetable/timetable-edits';
 import { useAppStore } from '@/store/hooks';
 import { Button } from '@/ui/Button';

@@ -6,8 +6,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Timetable } from '@/domain/timetable/schemas';
-import { describeTimetable, getTimetableTitle } from '@/domain/timetable/timetable-edits';
+import { describeTimetable, getTimetableTitle } from '@/domain/text/timetable-text';
+import type { Timetable } from '@/domain/timetable/app-data';
 import { useAppState } from '@/store/hooks';
 import { Icon } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';

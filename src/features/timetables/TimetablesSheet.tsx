@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import type { Timetable } from '@/domain/timetable/schemas';
+import type { Timetable } from '@/domain/timetable/app-data';
 import { updateSettings } from '@/domain/timetable/settings-edits';
 import type { ScreenProps } from '@/navigation/routes';
 import { useActiveSchedule, useAppState, useAppStore } from '@/store/hooks';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Timetable } from '@/domain/timetable/schemas';
+import { getTimetableTitle } from '@/domain/text/timetable-text';
+import type { Timetable } from '@/domain/timetable/app-data';
 import {
   deleteTimetable,
   describeTimetableError,
-  getTimetableTitle,
   restoreTimetable,
   type TimetableError,
 } from '@/domain/timetable/timetable-edits';

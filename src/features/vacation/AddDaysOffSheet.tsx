@@ -1,9 +1,9 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { DateRange } from '@/domain/time/date';
+import { countRangeDays, type DateRange } from '@/domain/time/date';
 import { extendSelection } from '@/domain/time/month-calendar';
-import { addDaysOff, countRangeDays, getMaxSelectableDate } from '@/domain/timetable/days-off';
+import { addDaysOff, getMaxSelectableDate } from '@/domain/timetable/days-off';
 import { useAppStore, useToday } from '@/store/hooks';
 import { Button } from '@/ui/Button';
 import { MonthCalendar } from '@/ui/pickers/MonthCalendar';

@@ -5,9 +5,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { joinText } from '@/domain/text/session-text';
-import { countDaysBetween, type DateRange } from '@/domain/time/date';
-import { countRangeDays } from '@/domain/timetable/days-off';
+import { joinText } from '@/domain/text/join-text';
+import { countDaysBetween, countRangeDays, type DateRange } from '@/domain/time/date';
 import { useToday } from '@/store/hooks';
 import { Icon } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';

@@ -3,9 +3,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getTimetableTitle } from '@/domain/text/timetable-text';
 import type { DateRange } from '@/domain/time/date';
 import { addDaysOff, listUpcomingDaysOff, removeDaysOff } from '@/domain/timetable/days-off';
-import { getTimetableTitle } from '@/domain/timetable/timetable-edits';
 import { useActiveSchedule, useAppStore, useToday } from '@/store/hooks';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';

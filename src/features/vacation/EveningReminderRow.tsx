@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import { getEveningBefore } from '@/domain/reminders/evening-reminders';
 import { isTimetableReminded } from '@/domain/reminders/reminder-settings';
+import type { Vacation } from '@/domain/schedule/types';
 import { getLocalDate } from '@/domain/time/date';
 import { getMinuteOfDay } from '@/domain/time/minutes';
-import type { Vacation } from '@/domain/timetable/schemas';
 import { useAppNavigation } from '@/navigation/routes';
 import { useAppState } from '@/store/hooks';
 import { useReminderStatus } from '@/store/use-reminder-status';

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
+import { getTimetableTitle } from '@/domain/text/timetable-text';
 import { describeVacation } from '@/domain/text/vacation-text';
 import { addDays } from '@/domain/time/date';
 import { getMaxSelectableDate, listUpcomingDaysOff } from '@/domain/timetable/days-off';
-import { getTimetableTitle } from '@/domain/timetable/timetable-edits';
 import { endVacation, setVacation, suggestResumeDate } from '@/domain/timetable/vacation';
 import type { ScreenProps } from '@/navigation/routes';
 import { useActiveSchedule, useAppStore, useToday } from '@/store/hooks';

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { Size } from '@/domain/layout/fit-text';
-import type { Schedule } from '@/domain/schedule/schedule';
-import { joinText } from '@/domain/text/session-text';
+import type { Schedule } from '@/domain/schedule/types';
+import { joinText } from '@/domain/text/join-text';
 import { describeSavedWallpaper } from '@/domain/wallpaper/edits';
 import { useToday } from '@/store/hooks';
 import { Banner } from '@/ui/Banner';

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import type { Schedule } from '@/domain/schedule/schedule';
+import type { Schedule } from '@/domain/schedule/types';
 import type { RotationWeek } from '@/domain/timetable/schemas';
 import type { ThemeName, WallpaperConfig } from '@/domain/wallpaper/config';
 import { getWallpaperTarget, type WallpaperTarget } from '@/domain/wallpaper/target';

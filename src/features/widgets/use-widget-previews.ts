@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import { getTimetable } from '@/domain/schedule/schedule';
+import { getTimetable } from '@/domain/timetable/app-data';
 import { listWidgetPreviews, type WidgetPreview } from '@/domain/widgets/previews';
 import { buildWidgetSnapshot } from '@/domain/widgets/snapshot';
 import type { WidgetSnapshot } from '@/domain/widgets/snapshot-format';

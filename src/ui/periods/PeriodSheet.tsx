@@ -4,7 +4,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { joinText } from '@/domain/text/session-text';
+import { joinText } from '@/domain/text/join-text';
 import { getEndMin, type TimeRange } from '@/domain/time/minutes';
 import { MINUTE_STEP } from '@/domain/timetable/periods/period-pattern';
 import { insertPeriodBefore, type PeriodSetup, removePeriod } from '@/domain/timetable/periods/period-setup';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { getRotationWeek } from '@/domain/schedule/rotation';
-import type { Schedule } from '@/domain/schedule/schedule';
+import type { Schedule } from '@/domain/schedule/types';
 import type { IsoDate } from '@/domain/time/date';
 import type { RotationWeek } from '@/domain/timetable/schemas';
 

@@ -4,12 +4,12 @@ import { type ReactElement, type Ref, useImperativeHandle, useRef, useState } fr
 import { AccessibilityInfo, Keyboard, StyleSheet, TextInput, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
 
 import { DiscardDialog } from '@/ui/DiscardDialog';
 import { useOverlay } from '@/ui/screen/OverlayHost';
 import { MAX_CONTENT_WIDTH } from '@/ui/theme/tokens';
 import { ToastHost } from '@/ui/toast/ToastHost';
-import { useLatestCallback } from '@/ui/use-latest-callback';
 
 import { BackdropPressContext, SheetBackdrop, SheetBackground, SheetHandle } from './SheetChrome';
 import { SheetContent, type SheetContentProps } from './SheetContent';

@@ -1,8 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { BackHandler } from 'react-native';
-
-import { useLatestCallback } from '@/ui/use-latest-callback';
+import useLatestCallback from 'use-latest-callback';
 
 /** Consumes Android's back button while the route is focused. The component that mounted last receives the press. */
 export function useBackPress(onBackPress: () => void): void {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { GridBlock } from '@/domain/layout/week-layout';
-import type { SessionDraft } from '@/domain/timetable/schemas';
+import type { SessionDraft } from '@/domain/schedule/types';
 
 import { ClassBlock } from './ClassBlock';
 

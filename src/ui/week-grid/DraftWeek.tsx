@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { computeWeekLayout } from '@/domain/layout/week-layout';
 import { filterByRotationWeek, getRotationWeek, listPausedMondays } from '@/domain/schedule/rotation';
 import type { IsoDate } from '@/domain/time/date';
+import type { TimetableDraft } from '@/domain/timetable/app-data';
 import { ROTATION_WEEKS } from '@/domain/timetable/schemas';
-import type { TimetableDraft } from '@/domain/timetable/timetable-draft';
 import { WeekSelector } from '@/ui/WeekSelector';
 
 import { ClassLayer } from './ClassLayer';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getRowLabel, type GridColumn, type GridRow } from '@/domain/layout/week-layout';
-import { joinText } from '@/domain/text/session-text';
+import { joinText } from '@/domain/text/join-text';
 import type { Weekday } from '@/domain/time/date';
 import { MINUTES_PER_DAY } from '@/domain/time/minutes';
 import { CompactText } from '@/ui/Text';

@@ -1,11 +1,10 @@
-import { buildData, buildLocalizer, buildTimetable } from '@test/support/builders';
+import { buildData, buildLocalizer, buildSchedule, buildTimetable } from '@test/support/builders';
 import { buildSchoolWeek } from '@test/support/reminder-builders';
 import { addWeeks } from 'date-fns/addWeeks';
 import fc from 'fast-check';
 
 import { planReminders } from '@/domain/reminders/plan-reminders';
 import { listOccurrences } from '@/domain/schedule/occurrences';
-import { buildSchedule } from '@/domain/schedule/schedule';
 import { addDays, getLocalInstant } from '@/domain/time/date';
 
 /** The clocks go back 13 days later. */

@@ -1,6 +1,7 @@
-import { buildSession, buildTestSchedule, NOW, TIMETABLE_ID } from '@test/support/builders';
+import { buildSchedule, buildSession, NOW, TIMETABLE_ID } from '@test/support/builders';
 
-import { findNextOccurrence, listOccurrences, listSkippableDates } from '@/domain/schedule/occurrences';
+import { findNextOccurrence } from '@/domain/schedule/next-occurrence';
+import { listOccurrences, listSkippableDates } from '@/domain/schedule/occurrences';
 
 const MONDAY = '2027-03-15';
 const MATH = buildSession();
@@ -8,7 +9,7 @@ const MATH = buildSession();
 describe('listOccurrences', () => {
   test("returns the weekday's sessions in time order", () => {
     const laterSession = buildSession({ startMin: 700 });
-    const schedule = buildTestSchedule({ sessions: [laterSession, buildSession({ weekday: 2 }), MATH] });
+    const schedule = buildSchedule({ sessions: [laterSession, buildSession({ weekday: 2 }), MATH] });
 
     expect(listOccurrences(schedule, MONDAY)).toEqual([MATH, laterSession]);
   });
@@ -32,21 +33,21 @@ describe('listOccurrences', () => {
       },
     ],
   ])('omits a session that is %s', (_condition, fields) => {
-    expect(listOccurrences(buildTestSchedule(fields), MONDAY)).toEqual([]);
+    expect(listOccurrences(buildSchedule(fields), MONDAY)).toEqual([]);
   });
 });
 
 describe('findNextOccurrence', () => {
   test('returns a class later on the same day', () => {
-    expect(findNextOccurrence(buildTestSchedule({ sessions: [MATH] }), MONDAY, 539).date).toBe(MONDAY);
+    expect(findNextOccurrence(buildSchedule({ sessions: [MATH] }), MONDAY, 539).date).toBe(MONDAY);
   });
 
   test('returns the next week once the class has started', () => {
-    expect(findNextOccurrence(buildTestSchedule({ sessions: [MATH] }), MONDAY, 540).date).toBe('2027-03-22');
+    expect(findNextOccurrence(buildSchedule({ sessions: [MATH] }), MONDAY, 540).date).toBe('2027-03-22');
   });
 
   test('finds the class after a break of two years', () => {
-    const schedule = buildTestSchedule({
+    const schedule = buildSchedule({
       sessions: [MATH],
       excludedDateRanges: [{ startDate: MONDAY, endDate: '2029-03-15' }],
     });
@@ -58,5 +59,5 @@ describe('findNextOccurrence', () => {
 test('listSkippableDates keeps offering a date that is already skipped', () => {
   const session = buildSession({ excludedDates: ['2027-03-01', MONDAY] });
 
-  expect(listSkippableDates(buildTestSchedule({ sessions: [session] }), session, NOW)).toEqual([MONDAY]);
+  expect(listSkippableDates(buildSchedule({ sessions: [session] }), session, NOW)).toEqual([MONDAY]);
 });

@@ -1,4 +1,4 @@
-import { buildSession, buildTestSchedule } from '@test/support/builders';
+import { buildSchedule, buildSession } from '@test/support/builders';
 
 import { findAnchorDate, getRotationWeek } from '@/domain/schedule/rotation';
 
@@ -11,11 +11,11 @@ function buildRotation({
   excludedDateRanges = [HOLIDAY_WEEK],
 } = {}) {
   const sessions = [buildSession(), buildSession({ weekday: 3 })];
-  return buildTestSchedule({ sessions, weekRotation: { anchorDate, pausesOverBreaks }, excludedDateRanges });
+  return buildSchedule({ sessions, weekRotation: { anchorDate, pausesOverBreaks }, excludedDateRanges });
 }
 
 test('returns null without a rotation', () => {
-  expect(getRotationWeek(buildTestSchedule(), '2027-03-10')).toBeNull();
+  expect(getRotationWeek(buildSchedule(), '2027-03-10')).toBeNull();
 });
 
 test('the week after A week 2026-12-28 is B, although both ISO week numbers are odd', () => {

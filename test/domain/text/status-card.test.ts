@@ -1,4 +1,4 @@
-import { buildLocalizer, buildSession, buildTestSchedule } from '@test/support/builders';
+import { buildLocalizer, buildSchedule, buildSession } from '@test/support/builders';
 
 import { buildStatusCard } from '@/domain/text/status-card';
 
@@ -9,11 +9,7 @@ const SESSIONS = [
 ];
 
 function getCard(time, timetableFields = {}) {
-  return buildStatusCard(
-    buildTestSchedule({ sessions: SESSIONS, ...timetableFields }),
-    new Date(time),
-    buildLocalizer(),
-  );
+  return buildStatusCard(buildSchedule({ sessions: SESSIONS, ...timetableFields }), new Date(time), buildLocalizer());
 }
 
 test('before school it counts down to the first class', () => {

@@ -1,6 +1,5 @@
-import { buildData, buildTimetable, TIMETABLE_ID } from '@test/support/builders';
+import { buildData, buildSchedule, buildTimetable, TIMETABLE_ID } from '@test/support/builders';
 
-import { buildSchedule } from '@/domain/schedule/schedule';
 import { addDaysOff, listUpcomingDaysOff, removeDaysOff } from '@/domain/timetable/days-off';
 import { setVacation } from '@/domain/timetable/vacation';
 

@@ -1,7 +1,6 @@
-import { buildData, NOW, TIMETABLE_ID } from '@test/support/builders';
+import { buildData, buildSchedule, NOW, TIMETABLE_ID } from '@test/support/builders';
 
-import { buildSchedule } from '@/domain/schedule/schedule';
-import { duplicateTimetable } from '@/domain/timetable/duplicate-timetable';
+import { duplicateTimetable } from '@/domain/timetable/timetable-edits';
 import { endVacation, setVacation } from '@/domain/timetable/vacation';
 
 const TODAY = '2027-03-10';

@@ -1,12 +1,7 @@
 import { buildData, buildSession, buildSessionDraft, NOW, TIMETABLE_ID } from '@test/support/builders';
 
-import {
-  addSessions,
-  deleteSession,
-  purgeSession,
-  restoreSession,
-  updateSession,
-} from '@/domain/timetable/session-edits';
+import { deleteSession, purgeSession, restoreSession } from '@/domain/timetable/session-deletion';
+import { addSessions, updateSession } from '@/domain/timetable/session-edits';
 
 const MATH = buildSession({ teacher: 'Head of maths', note: 'Bring workbook' });
 const DATA = buildData({ sessions: [MATH] });

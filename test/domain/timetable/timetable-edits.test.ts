@@ -1,7 +1,8 @@
 import { buildData, buildSession, buildTimetable, NOW, TIMETABLE_ID } from '@test/support/builders';
 
+import { createEmptyDraft } from '@/domain/timetable/app-data';
 import { moveRemindersToActiveTimetable, updateSettings } from '@/domain/timetable/settings-edits';
-import { createDuplicateDraft, createEmptyDraft } from '@/domain/timetable/timetable-draft';
+import { createDuplicateDraft } from '@/domain/timetable/timetable-draft';
 import { addTimetable, deleteTimetable, restoreTimetable } from '@/domain/timetable/timetable-edits';
 
 const OWN_TIMETABLE_FIELDS = { kind: 'own', label: null };

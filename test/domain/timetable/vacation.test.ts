@@ -1,7 +1,13 @@
-import { buildData, buildLocalizer, buildSession, buildTimetable, TIMETABLE_ID } from '@test/support/builders';
+import {
+  buildData,
+  buildLocalizer,
+  buildSchedule,
+  buildSession,
+  buildTimetable,
+  TIMETABLE_ID,
+} from '@test/support/builders';
 
 import { getRotationWeek } from '@/domain/schedule/rotation';
-import { buildSchedule } from '@/domain/schedule/schedule';
 import { describeVacation } from '@/domain/text/vacation-text';
 import { appDataSchema } from '@/domain/timetable/app-data';
 import { addDaysOff } from '@/domain/timetable/days-off';

@@ -1,12 +1,12 @@
-import { buildSession, buildTestSchedule } from '@test/support/builders';
+import { buildSchedule, buildSession } from '@test/support/builders';
 
 import { describeSavedWallpaper, isWallpaperOutdated } from '@/domain/wallpaper/edits';
 
 const WEEK_ROTATION = { anchorDate: '2027-03-08', pausesOverBreaks: false };
 
 function isOutdatedAfter(changes, theme = 'glass') {
-  const savedWallpaper = describeSavedWallpaper(buildTestSchedule({ sessions: [buildSession()] }), null, theme);
-  return isWallpaperOutdated(savedWallpaper, buildTestSchedule({ sessions: [buildSession()], ...changes }));
+  const savedWallpaper = describeSavedWallpaper(buildSchedule({ sessions: [buildSession()] }), null, theme);
+  return isWallpaperOutdated(savedWallpaper, buildSchedule({ sessions: [buildSession()], ...changes }));
 }
 
 test.each([{ subject: 'Art' }, { location: 'Gym' }, { weekday: 2 }, { startMin: 600 }, { color: '#FF9A90' }])(
@@ -37,9 +37,9 @@ test('another timetable does not outdate the wallpaper', () => {
 });
 
 test('a class added to week B leaves the wallpaper of week A current', () => {
-  const originalSchedule = buildTestSchedule({ sessions: [buildSession()], weekRotation: WEEK_ROTATION });
+  const originalSchedule = buildSchedule({ sessions: [buildSession()], weekRotation: WEEK_ROTATION });
   const sessions = [buildSession(), buildSession({ weekday: 2, rotationWeek: 'B' })];
-  const after = buildTestSchedule({ sessions, weekRotation: WEEK_ROTATION });
+  const after = buildSchedule({ sessions, weekRotation: WEEK_ROTATION });
 
   expect(isWallpaperOutdated(describeSavedWallpaper(originalSchedule, 'A', 'glass'), after)).toBe(false);
 });

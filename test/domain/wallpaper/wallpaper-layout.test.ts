@@ -1,4 +1,4 @@
-import { buildLocalizer, buildSession, buildTestSchedule } from '@test/support/builders';
+import { buildLocalizer, buildSchedule, buildSession } from '@test/support/builders';
 
 import { measureText } from '@/domain/layout/measure-text';
 import { WEEKDAYS } from '@/domain/time/date';
@@ -9,14 +9,14 @@ const localizer = buildLocalizer();
 const PERIODS = Array.from({ length: 12 }, (_, index) => ({ startMin: 480 + index * 60, durationMin: 50 }));
 const LONG_SUBJECT = 'Introduction to Quantum Electrodynamics!';
 const SCHEDULES = {
-  'one class': buildTestSchedule({ sessions: [buildSession()] }),
-  '7 days of 12 periods': buildTestSchedule({
+  'one class': buildSchedule({ sessions: [buildSession()] }),
+  '7 days of 12 periods': buildSchedule({
     periods: PERIODS,
     sessions: WEEKDAYS.flatMap((weekday) =>
       PERIODS.map((period) => buildSession({ ...period, weekday, subject: LONG_SUBJECT })),
     ),
   }),
-  'classes at 08:00 and 21:00': buildTestSchedule({
+  'classes at 08:00 and 21:00': buildSchedule({
     sessions: [buildSession({ startMin: 480 }), buildSession({ startMin: 1260 })],
   }),
 };
@@ -64,15 +64,13 @@ describe.each([
 });
 
 test('numbers period rows', () => {
-  const { labels } = layOutSchedule(
-    buildTestSchedule({ periods: PERIODS.slice(0, 3), sessions: [buildSession()] }),
-  ).grid;
+  const { labels } = layOutSchedule(buildSchedule({ periods: PERIODS.slice(0, 3), sessions: [buildSession()] })).grid;
 
   expect(labels.map(({ text }) => text)).toEqual(['Mon', 'Tue', 'Wed', 'Thu', 'Fri', '1', '2', '3']);
 });
 
 test('gives a five-minute class a visible block', () => {
-  const { blocks } = layOutSchedule(buildTestSchedule({ sessions: [buildSession({ durationMin: 5 })] })).grid;
+  const { blocks } = layOutSchedule(buildSchedule({ sessions: [buildSession({ durationMin: 5 })] })).grid;
 
   expect(blocks[0].rect.height).toBeGreaterThan(2);
 });

@@ -1,5 +1,5 @@
 import { createFakeAdapters } from '@test/fakes/adapters';
-import { buildLocalizer, buildSession, buildTestSchedule } from '@test/support/builders';
+import { buildLocalizer, buildSchedule, buildSession } from '@test/support/builders';
 import { render, screen } from '@testing-library/react-native';
 import { StyleSheet, View } from 'react-native';
 import * as svg from 'react-native-svg';
@@ -16,7 +16,7 @@ const SIZE = { width: 400, height: 800 };
 
 function renderScene(changes, adapters = createFakeAdapters()) {
   const config = { ...DEFAULT_WALLPAPER_CONFIG, ...changes };
-  const schedule = buildTestSchedule({ sessions: [buildSession()] });
+  const schedule = buildSchedule({ sessions: [buildSession()] });
   const target = { device: 'phone', size: SIZE };
   const layout = layOutWallpaper({ ...config, schedule, target, rotationWeek: 'A', localizer: buildLocalizer() }, true);
   render(

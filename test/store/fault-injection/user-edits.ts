@@ -1,5 +1,5 @@
 // Each edit receives the current data and random parameters, and calls the domain functions that its screen calls.
-import { buildSessionDraft } from '@test/support/builders';
+import { buildSchedule, buildSessionDraft } from '@test/support/builders';
 
 import { decodeBackup, encodeBackup } from '@/domain/formats/backup/backup-file';
 import { restoreBackup } from '@/domain/formats/backup/restore';
@@ -7,17 +7,17 @@ import { decodeShareLink } from '@/domain/formats/link/decode-share-link';
 import { encodeShareLink } from '@/domain/formats/link/encode-share-link';
 import { replaceTimetable, undoReplacement } from '@/domain/import/replace-timetable';
 import { addImportedTimetable, addOwnTimetable } from '@/domain/import/save-draft';
-import { buildSchedule } from '@/domain/schedule/schedule';
 import { addDays, getLocalDate } from '@/domain/time/date';
+import { createEmptyDraft } from '@/domain/timetable/app-data';
 import { addDaysOff } from '@/domain/timetable/days-off';
 import { savePeriods } from '@/domain/timetable/periods/period-edits';
 import { changePattern, createSetup } from '@/domain/timetable/periods/period-setup';
 import { saveRotation } from '@/domain/timetable/periods/rotation-edits';
 import { planCellTap } from '@/domain/timetable/quick-fill/cell-tap';
 import { applyChange } from '@/domain/timetable/quick-fill/session-change';
-import { addSessions, deleteSession, restoreSession, updateSession } from '@/domain/timetable/session-edits';
+import { deleteSession, restoreSession } from '@/domain/timetable/session-deletion';
+import { addSessions, updateSession } from '@/domain/timetable/session-edits';
 import { setTimetableReminded, updateSettings } from '@/domain/timetable/settings-edits';
-import { createEmptyDraft } from '@/domain/timetable/timetable-draft';
 import { deleteTimetable, restoreTimetable } from '@/domain/timetable/timetable-edits';
 import { setVacation } from '@/domain/timetable/vacation';
 

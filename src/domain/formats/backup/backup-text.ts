@@ -1,20 +1,20 @@
 import type { SalvageLosses } from '@/domain/formats/storage/salvage';
+import { joinText } from '@/domain/text/join-text';
 import type { Localizer } from '@/domain/text/localizer';
-import { joinText } from '@/domain/text/session-text';
 import { getLocalDate } from '@/domain/time/date';
 import { getMinuteOfDay } from '@/domain/time/minutes';
 import type { AppData } from '@/domain/timetable/app-data';
-import { MAX_SESSION_COUNT, MAX_TIMETABLE_COUNT } from '@/domain/timetable/limits';
+import { MAX_TIMETABLE_COUNT, SCHEDULE_LIMITS } from '@/domain/timetable/limits';
 
 import type { BackupError } from './backup-file';
 
 const MAX_LISTED_SUBJECT_COUNT = 5;
 
 /** `2 timetables · 41 classes`. */
-export function describeContents({ timetables, sessions }: AppData, { translate }: Localizer): string {
+export function describeContents({ timetables }: AppData, { translate }: Localizer): string {
   return joinText([
     translate('backup.timetableCount', { count: timetables.length }),
-    translate('common.classCount', { count: sessions.filter(({ deletedAt }) => deletedAt === null).length }),
+    translate('common.classCount', { count: timetables.flatMap(({ schedule }) => schedule.sessions).length }),
   ]);
 }
 
@@ -29,7 +29,7 @@ export function describeBackupError(error: BackupError, { translate }: Localizer
   return translate(`backup.errors.${error.code}`, {
     name: 'timetableName' in error ? error.timetableName : '',
     maxTimetables: MAX_TIMETABLE_COUNT,
-    maxClasses: MAX_SESSION_COUNT,
+    maxClasses: SCHEDULE_LIMITS.repeatingSessions,
   });
 }
 

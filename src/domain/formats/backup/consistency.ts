@@ -1,51 +1,52 @@
-import { hasOverlap } from '@/domain/schedule/overlap';
-import { listSessions } from '@/domain/schedule/schedule';
-import type { AppData } from '@/domain/timetable/app-data';
-import { MAX_SESSION_COUNT, MAX_TIMETABLE_COUNT } from '@/domain/timetable/limits';
+import type { DataFormat, TimetableEntries } from '@/domain/formats/data-format';
+import { areUnique, isScheduleConsistent } from '@/domain/schedule/consistency';
+import { resolvePattern } from '@/domain/schedule/resolve-pattern';
+import { getEndMin } from '@/domain/time/minutes';
+import type { Timetable } from '@/domain/timetable/app-data';
+import { findExceededLimit, MAX_TIMETABLE_COUNT } from '@/domain/timetable/limits';
+import type { Settings } from '@/domain/timetable/settings';
 
 export type ConsistencyError =
   | { code: 'tooManyTimetables' | 'duplicateId' | 'danglingId' }
-  | { code: 'tooManySessions' | 'overlap' | 'missingRotation'; timetableName: string };
+  | { code: 'tooManySessions' | 'overlap' | 'inconsistentSchedule'; timetableName: string };
 
-function hasDuplicate(ids: string[]): boolean {
-  return new Set(ids).size < ids.length;
-}
-
-/** Returns the first broken rule that spans several records, which the schemas of single records cannot check. */
-export function findConsistencyError(data: AppData): ConsistencyError | null {
-  const { timetables, sessions, vacations, settings } = data;
-  if (timetables.length > MAX_TIMETABLE_COUNT) return { code: 'tooManyTimetables' };
-
-  const timetableIds = timetables.map(({ id }) => id);
-  const vacationIds = vacations.map(({ timetableId }) => timetableId);
-  if ([timetableIds, vacationIds, sessions.map(({ id }) => id)].some(hasDuplicate)) return { code: 'duplicateId' };
+/** Returns a repeated identifier, or one that names a missing timetable. */
+export function findReferenceError(entries: TimetableEntries, settings: Settings): ConsistencyError | null {
+  const listOwnerIds = (list: { timetableId: string }[]): string[] => list.map(({ timetableId }) => timetableId);
+  const timetableIds = entries.timetables.map(({ id }) => id);
+  const sessionKeys = entries.sessions.map(({ timetableId, session }) => `${timetableId} ${session.id}`);
+  const keyLists = [timetableIds, sessionKeys, listOwnerIds(entries.vacations), listOwnerIds(entries.baselines)];
+  if (!keyLists.every(areUnique)) return { code: 'duplicateId' };
 
   const referencedIds = [
     settings.activeTimetableId,
     ...settings.remindTimetableIds,
-    ...vacationIds,
-    ...sessions.map(({ timetableId }) => timetableId),
+    ...listOwnerIds([...entries.vacations, ...entries.baselines, ...entries.sessions]),
   ];
-  if (referencedIds.some((id) => !timetableIds.includes(id))) return { code: 'danglingId' };
-
-  for (const { id, name: timetableName, weekRotation } of timetables) {
-    const ownSessions = listSessions(data, id);
-    if (ownSessions.length > MAX_SESSION_COUNT) return { code: 'tooManySessions', timetableName };
-    if (hasOverlap(ownSessions)) return { code: 'overlap', timetableName };
-    if (!weekRotation && ownSessions.some(({ rotationWeek }) => rotationWeek !== null))
-      return { code: 'missingRotation', timetableName };
-  }
-  return null;
+  return referencedIds.every((id) => timetableIds.includes(id)) ? null : { code: 'danglingId' };
 }
 
-/** Removes what no screen can show: deleted classes, and anything that refers to a missing timetable. */
-export function removeUnreachableRecords(data: AppData): AppData {
-  const timetableIds = new Set(data.timetables.map(({ id }) => id));
-  const remindTimetableIds = data.settings.remindTimetableIds.filter((id) => timetableIds.has(id));
-  return {
-    ...data,
-    sessions: data.sessions.filter(({ timetableId, deletedAt }) => deletedAt === null && timetableIds.has(timetableId)),
-    vacations: data.vacations.filter(({ timetableId }) => timetableIds.has(timetableId)),
-    settings: { ...data.settings, remindTimetableIds },
-  };
+/** Only for a schedule without course dates, whose pattern is the same on every date. */
+function hasOverlap({ schedule, createdAt }: Timetable): boolean {
+  return resolvePattern(schedule, createdAt.slice(0, 10))
+    .flatMap(({ columns }) => columns)
+    .some(({ occurrences }) =>
+      occurrences.some((occurrence, index) => getEndMin(occurrence) > (occurrences[index + 1]?.startMin ?? Infinity)),
+    );
+}
+
+/** Returns the first broken rule that spans the records of a timetable, which their schemas cannot check. */
+export function findTimetableError(
+  timetables: Timetable[],
+  { allowsOverlap }: Pick<DataFormat, 'allowsOverlap'>,
+): ConsistencyError | null {
+  if (timetables.length > MAX_TIMETABLE_COUNT) return { code: 'tooManyTimetables' };
+  for (const timetable of timetables) {
+    const { name: timetableName, schedule } = timetable;
+    // The other limits are newer than version 1, whose data must stay restorable.
+    if (findExceededLimit(schedule) === 'repeatingSessions') return { code: 'tooManySessions', timetableName };
+    if (!isScheduleConsistent(schedule)) return { code: 'inconsistentSchedule', timetableName };
+    if (!allowsOverlap && hasOverlap(timetable)) return { code: 'overlap', timetableName };
+  }
+  return null;
 }

@@ -1,7 +1,7 @@
 import ICAL from 'ical.js';
 
-import type { Schedule } from '@/domain/schedule/schedule';
-import { joinText } from '@/domain/text/session-text';
+import type { Schedule } from '@/domain/schedule/types';
+import { joinText } from '@/domain/text/join-text';
 import { getLocalDate, type IsoDate, WEEKDAY_CODES } from '@/domain/time/date';
 import { getEndMin } from '@/domain/time/minutes';
 

@@ -1,7 +1,6 @@
 import { listOccurrences } from '@/domain/schedule/occurrences';
-import type { Schedule } from '@/domain/schedule/schedule';
+import type { ClassSession, Schedule } from '@/domain/schedule/types';
 import { addDays, type DateRange, DAYS_PER_WEEK, type IsoDate } from '@/domain/time/date';
-import type { ClassSession } from '@/domain/timetable/schemas';
 
 /** `dates` is ascending. */
 export type ClassSeries = { session: ClassSession; dates: [IsoDate, ...IsoDate[]] };

@@ -1,5 +1,5 @@
-import { findNextOccurrence } from '@/domain/schedule/occurrences';
-import type { Schedule } from '@/domain/schedule/schedule';
+import { findNextOccurrence } from '@/domain/schedule/next-occurrence';
+import type { Schedule } from '@/domain/schedule/types';
 import { addDays, DAYS_PER_WEEK, getMonday, type IsoDate } from '@/domain/time/date';
 
 const TERM_WEEK_COUNT = 16;

@@ -2,12 +2,13 @@ import { Inflate } from 'pako';
 import * as z from 'zod';
 
 import type { Result } from '@/domain/common/result';
-import { MAX_LINK_FRAGMENT_LENGTH, MAX_LINK_PAYLOAD_BYTES } from '@/domain/timetable/limits';
-import type { TimetableDraft } from '@/domain/timetable/timetable-draft';
+import { parsePayloadV1 } from '@/domain/formats/v1/link-payload';
+import { parsePayloadV2 } from '@/domain/formats/v2/link-payload';
+import type { TimetableDraft } from '@/domain/timetable/app-data';
+import { findExceededLimit, MAX_LINK_FRAGMENT_LENGTH, MAX_LINK_PAYLOAD_BYTES } from '@/domain/timetable/limits';
 
 import { decodeBase64Url } from './base64url';
 import { listLinkFragments } from './fragments';
-import { LINK_VERSION, parsePayload } from './payload';
 
 // The phone's entry point installs TextDecoder, which React Native's types do not declare.
 declare const TextDecoder: new () => { decode: (bytes: Uint8Array) => string };
@@ -31,8 +32,10 @@ function decodeFragment(fragment: string): Result<TimetableDraft, LinkError> {
   if (fragment.length > MAX_LINK_FRAGMENT_LENGTH) return { ok: false, error: 'tooLarge' };
   try {
     const json: unknown = JSON.parse(inflatePayload(decodeBase64Url(fragment)));
-    if (headerSchema.parse(json).v > LINK_VERSION) return { ok: false, error: 'newerVersion' };
-    return { ok: true, value: parsePayload(json) };
+    const { v: version } = headerSchema.parse(json);
+    if (version > 2) return { ok: false, error: 'newerVersion' };
+    const draft = version === 2 ? parsePayloadV2(json) : parsePayloadV1(json);
+    return findExceededLimit(draft.schedule) ? { ok: false, error: 'tooLarge' } : { ok: true, value: draft };
   } catch (error) {
     return { ok: false, error: error instanceof PayloadSizeError ? 'tooLarge' : 'corrupt' };
   }

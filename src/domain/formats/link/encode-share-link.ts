@@ -1,23 +1,26 @@
 import { deflate } from 'pako';
 
 import type { Result } from '@/domain/common/result';
-import { MAX_LINK_FRAGMENT_LENGTH } from '@/domain/timetable/limits';
-import type { TimetableDraft } from '@/domain/timetable/timetable-draft';
+import { encodeUtf8 } from '@/domain/formats/utf8';
+import { buildPayloadV1 } from '@/domain/formats/v1/link-payload';
+import { buildPayloadV2 } from '@/domain/formats/v2/link-payload';
+import type { TimetableDraft } from '@/domain/timetable/app-data';
+import { findExceededLimit, MAX_LINK_FRAGMENT_LENGTH, MAX_LINK_PAYLOAD_BYTES } from '@/domain/timetable/limits';
 
 import { encodeBase64Url } from './base64url';
-import { buildPayload, MAX_LINK_DATE_RANGE_COUNT } from './payload';
+import { getSharedSchedule } from './shared-schedule';
 
-// Hermes has TextEncoder, but React Native's types do not declare it.
-declare const TextEncoder: new () => { encode: (text: string) => Uint8Array };
+const TOO_LARGE = { ok: false, error: 'tooLarge' } as const;
 
 /** Returns `shareBaseUrl` with `draft` in its fragment. Refuses a link that `decodeShareLink` would find too large. */
-export function encodeShareLink(draft: TimetableDraft, shareBaseUrl: string): Result<string, 'tooLarge'> {
-  if (draft.excludedDateRanges.length > MAX_LINK_DATE_RANGE_COUNT) return { ok: false, error: 'tooLarge' };
-  // The row and text limits keep every payload below MAX_LINK_PAYLOAD_BYTES.
-  const bytes = new TextEncoder().encode(JSON.stringify(buildPayload(draft)));
+export function encodeShareLink({ name, schedule }: TimetableDraft, shareBaseUrl: string): Result<string, 'tooLarge'> {
+  const draft = { name, schedule: getSharedSchedule(schedule) };
+  if (findExceededLimit(draft.schedule)) return TOO_LARGE;
+  // A version 1 reader ignores unknown keys, so anything more needs version 2, which it refuses.
+  const bytes = encodeUtf8(JSON.stringify(buildPayloadV1(draft) ?? buildPayloadV2(draft)));
+  if (bytes.length > MAX_LINK_PAYLOAD_BYTES) return TOO_LARGE;
   const fragment = encodeBase64Url(deflate(bytes));
-  if (fragment.length > MAX_LINK_FRAGMENT_LENGTH) return { ok: false, error: 'tooLarge' };
-  return { ok: true, value: `${shareBaseUrl}#${fragment}` };
+  return fragment.length > MAX_LINK_FRAGMENT_LENGTH ? TOO_LARGE : { ok: true, value: `${shareBaseUrl}#${fragment}` };
 }
 
 /** Returns true when a browser can open `link`, and false when only the app can. */

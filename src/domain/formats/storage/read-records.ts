@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { parseJson } from './storage-format';
+import { parseJson } from '@/domain/formats/parse-json';
 
 /** Nested objects, such as periods, have no `id`. */
 const recordSchema = z.looseObject({ id: z.string() });

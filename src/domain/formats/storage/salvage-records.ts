@@ -1,64 +1,119 @@
 import * as z from 'zod';
 
-import { findOverlappingSession } from '@/domain/schedule/overlap';
-import { getLocalDate, getMonday } from '@/domain/time/date';
-import { MAX_SESSION_COUNT, MAX_SUBJECT_LENGTH } from '@/domain/timetable/limits';
-import { type ClassSession, classSessionSchema, type Timetable, timetableSchema } from '@/domain/timetable/schemas';
+import type { DataFormat, SessionEntry, TimetableEntry } from '@/domain/formats/data-format';
+import { isScheduleConsistent } from '@/domain/schedule/consistency';
+import { EMPTY_SCHEDULE } from '@/domain/schedule/empty-schedule';
+import { findOverlap } from '@/domain/schedule/overlap';
+import type { Rotation } from '@/domain/schedule/types';
+import { getLocalDate, getMonday, MONDAY_TO_FRIDAY } from '@/domain/time/date';
+import { findExceededLimit, MAX_SUBJECT_LENGTH, ROTATION_LENGTH_RANGES } from '@/domain/timetable/limits';
+import { nameSchema } from '@/domain/timetable/schemas';
 
 const subjectSchema = z.object({ subject: z.string() });
-const identitySchema = timetableSchema.pick({ id: true, name: true, kind: true, label: true });
+
+/** The fields that identify a timetable in every version. */
+const identitySchema = z.object({
+  id: z.string().min(1),
+  name: nameSchema,
+  kind: z.enum(['own', 'imported']),
+  label: nameSchema.nullable(),
+});
+
+type SalvageInput = { timetableRecords: unknown[]; sessionRecords: unknown[]; fallbackName: string; now: Date };
+
+export type SalvagedRecords = {
+  timetables: TimetableEntry[];
+  sessions: SessionEntry[];
+  lostSubjects: string[];
+  rebuiltCount: number;
+};
 
 function readSubject(record: unknown): string {
   return subjectSchema.safeParse(record).data?.subject.slice(0, MAX_SUBJECT_LENGTH) ?? '';
 }
 
-/** Leaves out each record that is invalid, overlaps an earlier class or exceeds `MAX_SESSION_COUNT`. */
-export function salvageSessions(records: unknown[]): { sessions: ClassSession[]; lostSubjects: string[] } {
-  const sessionsByTimetableId = new Map<string, ClassSession[]>();
-  const lostSubjects: string[] = [];
-  for (const record of records) {
-    const session = classSessionSchema.safeParse(record).data;
-    if (!session) {
-      lostSubjects.push(readSubject(record));
-    } else if (session.deletedAt === null) {
-      const keptSessions = sessionsByTimetableId.get(session.timetableId) ?? [];
-      const canKeep = keptSessions.length < MAX_SESSION_COUNT && !findOverlappingSession(session, keptSessions);
-      if (canKeep) sessionsByTimetableId.set(session.timetableId, [...keptSessions, session]);
-      else lostSubjects.push(session.subject);
+/** Returns the shortest rotation that `entries` need, starting in the week of `now`. */
+function inferRotation(entries: SessionEntry[], now: Date): Rotation | null {
+  const recurrences = entries.map(({ session }) => session.recurrence);
+  const dayIndexes = recurrences.flatMap((recurrence) =>
+    recurrence.kind === 'rotationDay' ? recurrence.rotationIndex : [],
+  );
+  const weekIndexes = recurrences.flatMap(
+    (recurrence) => (recurrence.kind === 'weekday' && recurrence.rotationIndexes) || [],
+  );
+  if (dayIndexes.length + weekIndexes.length === 0) return null;
+  const unit = dayIndexes.length > 0 ? 'day' : 'week';
+  const { min, max } = ROTATION_LENGTH_RANGES[unit];
+  return {
+    unit,
+    length: Math.min(max, Math.max(min - 1, ...dayIndexes, ...weekIndexes) + 1),
+    schoolWeekdays: [...MONDAY_TO_FRIDAY],
+    pausesOverBreaks: false,
+    anchors: [{ date: getMonday(getLocalDate(now)), index: 0 }],
+  };
+}
+
+function convertToClockTime(entry: SessionEntry): SessionEntry {
+  const { session, usualRange } = entry;
+  const overrides = session.overrides.map(({ time, ...override }) =>
+    time?.kind === 'clock' ? { ...override, time } : override,
+  );
+  return { ...entry, session: { ...session, time: { kind: 'clock', ...usualRange }, overrides } };
+}
+
+/** Leaves out each entry that is inconsistent, repeated or past the limit, or that overlaps when `format` forbids it. */
+function selectUsableEntries(format: DataFormat, timetable: TimetableEntry, entries: SessionEntry[]): SessionEntry[] {
+  const keptEntries: SessionEntry[] = [];
+  let { schedule } = timetable;
+  for (const entry of entries) {
+    const { session } = entry;
+    const extendedSchedule = { ...schedule, sessions: [...schedule.sessions, session] };
+    const isUsable =
+      isScheduleConsistent({ ...schedule, sessions: [session] }) &&
+      !schedule.sessions.some(({ id }) => id === session.id) &&
+      (session.recurrence.kind === 'singleDate' || findExceededLimit(extendedSchedule) !== 'repeatingSessions') &&
+      (format.allowsOverlap || !findOverlap(schedule, session));
+    if (!isUsable) continue;
+    keptEntries.push(entry);
+    schedule = extendedSchedule;
+  }
+  return keptEntries;
+}
+
+/** A timetable that is invalid or missing is rebuilt with defaults, so that its sessions are kept. */
+export function salvageRecords(format: DataFormat, input: SalvageInput): SalvagedRecords {
+  const { timetableRecords, sessionRecords, fallbackName, now } = input;
+  const parsedEntries = sessionRecords.map((record) => format.sessionSchema.safeParse(record).data);
+  const entries = parsedEntries.flatMap((entry) => (entry?.deletedAt === null ? entry : []));
+  const validTimetables = timetableRecords
+    .flatMap((record) => format.timetableSchema.safeParse(record).data ?? [])
+    .filter(({ schedule }) => isScheduleConsistent(schedule));
+  const identities = timetableRecords.flatMap((record) => identitySchema.safeParse(record).data ?? []);
+  const lostSubjects = sessionRecords.filter((_record, index) => !parsedEntries[index]).map(readSubject);
+  const salvaged: SalvagedRecords = { timetables: [], sessions: [], lostSubjects, rebuiltCount: 0 };
+
+  for (const id of new Set([...identities.map(({ id }) => id), ...entries.map(({ timetableId }) => timetableId)])) {
+    let ownEntries = entries.filter(({ timetableId }) => timetableId === id);
+    let timetable = validTimetables.find((candidate) => candidate.id === id);
+    if (!timetable) {
+      const identity = identities.find((candidate) => candidate.id === id);
+      const schedule = { ...EMPTY_SCHEDULE, rotation: inferRotation(ownEntries, now) };
+      timetable = {
+        id,
+        name: fallbackName,
+        kind: 'own',
+        label: null,
+        ...identity,
+        createdAt: now.toISOString(),
+        schedule,
+      };
+      ownEntries = ownEntries.map(convertToClockTime);
+      salvaged.rebuiltCount++;
     }
+    const usableEntries = new Set(selectUsableEntries(format, timetable, ownEntries));
+    salvaged.timetables.push(timetable);
+    salvaged.sessions.push(...usableEntries);
+    lostSubjects.push(...ownEntries.filter((entry) => !usableEntries.has(entry)).map(({ session }) => session.subject));
   }
-  return { sessions: [...sessionsByTimetableId.values()].flat(), lostSubjects };
-}
-
-function rebuildTimetable(identity: z.infer<typeof identitySchema>, now: Date): Timetable {
-  return { ...identity, createdAt: now.toISOString(), periods: [], weekRotation: null, excludedDateRanges: [] };
-}
-
-/** Makes the week of `now` week A when `timetable` has A or B classes and no rotation. */
-function addMissingRotation(timetable: Timetable, sessions: ClassSession[], now: Date): Timetable {
-  const needsRotation = sessions.some(({ timetableId, rotationWeek }) => timetableId === timetable.id && rotationWeek);
-  if (timetable.weekRotation || !needsRotation) return timetable;
-  return { ...timetable, weekRotation: { anchorDate: getMonday(getLocalDate(now)), pausesOverBreaks: false } };
-}
-
-/** A timetable that is invalid or missing is rebuilt with defaults, so that its `sessions` are kept. */
-export function salvageTimetables(
-  records: unknown[],
-  sessions: ClassSession[],
-  fallbackName: string,
-  now: Date,
-): { timetables: Timetable[]; rebuiltCount: number } {
-  const validTimetables = records.flatMap((record) => timetableSchema.safeParse(record).data ?? []);
-  const identities = records.flatMap((record) => identitySchema.safeParse(record).data ?? []);
-  const ids = new Set([...identities.map(({ id }) => id), ...sessions.map(({ timetableId }) => timetableId)]);
-
-  function findOrRebuildTimetable(id: string): Timetable {
-    const validTimetable = validTimetables.find((timetable) => timetable.id === id);
-    if (validTimetable) return validTimetable;
-    const identity = identities.find((candidate) => candidate.id === id);
-    return rebuildTimetable(identity ?? { id, name: fallbackName, kind: 'own', label: null }, now);
-  }
-
-  const timetables = [...ids].map((id) => addMissingRotation(findOrRebuildTimetable(id), sessions, now));
-  return { timetables, rebuiltCount: timetables.filter((timetable) => !validTimetables.includes(timetable)).length };
+  return salvaged;
 }

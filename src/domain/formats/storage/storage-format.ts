@@ -1,13 +1,16 @@
-import type * as z from 'zod';
+import * as z from 'zod';
 
-import { dataSchemaV1 } from '@/domain/formats/v1/records';
-import { type AppData, createDefaultSettings } from '@/domain/timetable/app-data';
+import { assembleTimetables, SECTION_NAMES } from '@/domain/formats/data-format';
+import { parseJson } from '@/domain/formats/parse-json';
+import { DATA_FORMATS, DATA_VERSION, parseSections } from '@/domain/formats/sections';
+import { isScheduleConsistent } from '@/domain/schedule/consistency';
+import type { AppData } from '@/domain/timetable/app-data';
+import { createDefaultSettings } from '@/domain/timetable/settings';
 import { DEFAULT_WALLPAPER_CONFIG } from '@/domain/wallpaper/config';
 
-const SCHEMA_VERSION = 1;
-const DATA_KEYS = dataSchemaV1.keyof().options;
+import { serializeSection } from './section-text';
 
-export const STORAGE_KEYS: readonly string[] = ['schemaVersion', ...DATA_KEYS];
+export const STORAGE_KEYS: readonly string[] = ['schemaVersion', ...SECTION_NAMES];
 
 /** A key with this prefix and an ISO timestamp holds, as JSON, the `StorageEntries` that could not be decoded. */
 export const RECOVERY_KEY_PREFIX = 'recovery.';
@@ -22,42 +25,35 @@ type DecodedStorage = {
   isDamaged: boolean;
 };
 
-/** Returns undefined when `text` is missing, is not JSON or does not match `schema`. */
-export function parseJson<Value>(text: string | null | undefined, schema: z.ZodType<Value>): Value | undefined {
-  try {
-    return schema.parse(JSON.parse(text ?? ''));
-  } catch {
-    return undefined;
-  }
-}
+const UNREADABLE: DecodedStorage = { data: null, isDamaged: true };
 
-/** Invalid settings, vacations or wallpaper choices fall back to their defaults and never discard classes. */
+/** Reads any released version. An invalid section other than timetables and sessions never discards classes. */
 export function decodeStorage(entries: StorageEntries): DecodedStorage {
   if (STORAGE_KEYS.every((key) => typeof entries[key] !== 'string')) return { data: null, isDamaged: false };
+  const format = DATA_FORMATS.find(({ version }) => String(version) === entries.schemaVersion);
+  if (!format) return UNREADABLE;
+  const sections = parseSections(format, (name) => parseJson(entries[name], z.unknown()));
+  const { sessions, vacations = [], baselines = [], wallpaper = DEFAULT_WALLPAPER_CONFIG } = sections;
+  if (!sections.timetables || !sessions) return UNREADABLE;
+  const timetables = assembleTimetables(format, { timetables: sections.timetables, sessions, vacations, baselines });
+  if (!timetables.every(({ schedule }) => isScheduleConsistent(schedule))) return UNREADABLE;
 
-  const { shape } = dataSchemaV1;
-  const timetables = parseJson(entries.timetables, shape.timetables);
-  const sessions = parseJson(entries.sessions, shape.sessions);
-  if (entries.schemaVersion !== String(SCHEMA_VERSION) || !timetables || !sessions)
-    return { data: null, isDamaged: true };
-
-  const storedSettings = parseJson(entries.settings, shape.settings);
-  const settings = timetables.some(({ id }) => id === storedSettings?.activeTimetableId) ? storedSettings : undefined;
-  const vacations = parseJson(entries.vacations, shape.vacations);
-  const wallpaper = parseJson(entries.wallpaper, shape.wallpaper);
-  const data = {
-    timetables,
-    sessions,
-    settings: settings ?? createDefaultSettings(timetables),
-    vacations: vacations ?? [],
-    wallpaper: wallpaper ?? DEFAULT_WALLPAPER_CONFIG,
+  const settings = timetables.some(({ id }) => id === sections.settings?.activeTimetableId) && sections.settings;
+  return {
+    data: { timetables, settings: settings || createDefaultSettings(timetables), wallpaper },
+    isDamaged: !settings || SECTION_NAMES.some((name) => !sections[name]),
   };
-  return { data, isDamaged: !settings || !vacations || !wallpaper };
 }
 
-/** Returns the entries of `data` that differ from `storedData`, or all of them when `storedData` is null. */
-export function encodeStorage(data: AppData, storedData: AppData | null = null): Record<string, string> {
-  const changedKeys = DATA_KEYS.filter((key) => data[key] !== storedData?.[key]);
-  const entries = Object.fromEntries(changedKeys.map((key) => [key, JSON.stringify(data[key])]));
-  return { schemaVersion: String(SCHEMA_VERSION), ...entries };
+/**
+ * Returns the entries of `data` whose text differs from `storedEntries`. When those are of another version, it returns
+ * every entry, so that the new version number never labels an old value.
+ */
+export function encodeStorage(data: AppData, storedEntries: StorageEntries = {}): Record<string, string> {
+  const schemaVersion = String(DATA_VERSION);
+  const isSameVersion = storedEntries.schemaVersion === schemaVersion;
+  const changedEntries = SECTION_NAMES.map((name) => [name, serializeSection(data, name)] as const).filter(
+    ([name, text]) => !isSameVersion || text !== storedEntries[name],
+  );
+  return { schemaVersion, ...Object.fromEntries(changedEntries) };
 }

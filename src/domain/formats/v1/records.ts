@@ -118,11 +118,3 @@ export function hasOverlapV1(classes: readonly ClassV1[]): boolean {
       .some((range, index, ranges) => getEndMin(range) > (ranges[index + 1]?.startMin ?? Infinity)),
   );
 }
-
-export const dataSchemaV1 = z.object({
-  timetables: z.array(timetableSchemaV1).min(1),
-  sessions: z.array(sessionSchemaV1),
-  settings: settingsSchemaV1,
-  vacations: z.array(vacationSchemaV1),
-  wallpaper: wallpaperSchemaV1,
-});

@@ -1,7 +1,7 @@
 import type { ClassCandidate } from '@/domain/import/class-candidate';
 import type { AddNotice } from '@/domain/import/notice-list';
 import { convertDayToDate } from '@/domain/time/date';
-import type { TimetableDraft } from '@/domain/timetable/timetable-draft';
+import type { TimetableDraft } from '@/domain/timetable/app-data';
 
 import { getDayInWeek, getWeekOfDay } from './epoch';
 import { type ClassSeries, getFirstDay, getFirstWeek, getLastDay, getLastWeek, groupWeeksByField } from './series';

@@ -1,4 +1,4 @@
-import { joinText } from '@/domain/text/session-text';
+import { joinText } from '@/domain/text/join-text';
 
 import { isBreakText, isFreeText, isLunchText } from './class-cell';
 import { type GridColumns, isDetailHeading } from './grid-columns';

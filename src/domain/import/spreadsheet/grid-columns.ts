@@ -1,5 +1,5 @@
 import type { Result } from '@/domain/common/result';
-import { joinText } from '@/domain/text/session-text';
+import { joinText } from '@/domain/text/join-text';
 import type { Weekday } from '@/domain/time/date';
 
 import type { GridError } from './grid-error';

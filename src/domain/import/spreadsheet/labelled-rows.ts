@@ -1,5 +1,5 @@
 import type { Result } from '@/domain/common/result';
-import { joinText } from '@/domain/text/session-text';
+import { joinText } from '@/domain/text/join-text';
 
 import { type BodyRow, hasClasses } from './body-rows';
 import { isDittoText } from './class-cell';

@@ -1,8 +1,8 @@
 import type { Result } from '@/domain/common/result';
 import { listSessions } from '@/domain/schedule/schedule';
+import type { ClassSession } from '@/domain/schedule/types';
 import { getEndMin } from '@/domain/time/minutes';
 import type { AppData } from '@/domain/timetable/app-data';
-import type { ClassSession } from '@/domain/timetable/schemas';
 import { type SessionError, validateSession } from '@/domain/timetable/session-validation';
 import { updateTimetable } from '@/domain/timetable/timetable-edits';
 

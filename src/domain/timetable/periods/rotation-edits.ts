@@ -1,8 +1,9 @@
 import { getOtherRotationWeek, getRotationWeek } from '@/domain/schedule/rotation';
-import { buildSchedule, getTimetable, type Schedule } from '@/domain/schedule/schedule';
+import { buildSchedule } from '@/domain/schedule/schedule';
+import type { Schedule, SessionDraft } from '@/domain/schedule/types';
 import { getMonday, type IsoDate } from '@/domain/time/date';
-import type { AppData } from '@/domain/timetable/app-data';
-import type { RotationWeek, SessionDraft } from '@/domain/timetable/schemas';
+import { type AppData, getTimetable } from '@/domain/timetable/app-data';
+import type { RotationWeek } from '@/domain/timetable/schemas';
 import { setRotationWeek, updateTimetable } from '@/domain/timetable/timetable-edits';
 
 /** The state of the A/B form. `keptWeek` is the week whose classes remain when `isEnabled` is false. */

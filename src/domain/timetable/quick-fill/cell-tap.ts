@@ -1,9 +1,9 @@
 import { areSlotsOverlapping, findOverlappingSession, type WeeklySlot } from '@/domain/schedule/overlap';
 import { getOtherRotationWeek } from '@/domain/schedule/rotation';
-import type { Schedule } from '@/domain/schedule/schedule';
+import type { ClassSession, Schedule, SessionDraft } from '@/domain/schedule/types';
 import { areRangesOverlapping, getEndMin, type TimeRange } from '@/domain/time/minutes';
 import { MIN_DURATION_MIN } from '@/domain/timetable/limits';
-import { type ClassSession, type Period, ROTATION_WEEKS, type SessionDraft } from '@/domain/timetable/schemas';
+import { type Period, ROTATION_WEEKS } from '@/domain/timetable/schemas';
 import { createSession } from '@/domain/timetable/session-edits';
 import { isSameSubject } from '@/domain/timetable/subjects';
 

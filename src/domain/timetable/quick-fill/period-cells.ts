@@ -1,6 +1,7 @@
 import type { GridRect, WeekLayout } from '@/domain/layout/week-layout';
 import type { WeeklySlot } from '@/domain/schedule/overlap';
-import type { ClassSession, RotationWeek } from '@/domain/timetable/schemas';
+import type { ClassSession } from '@/domain/schedule/types';
+import type { RotationWeek } from '@/domain/timetable/schemas';
 
 import { listSessionsInSlot } from './cell-tap';
 

@@ -1,7 +1,7 @@
 import type { Result } from '@/domain/common/result';
 import { listSessions } from '@/domain/schedule/schedule';
+import type { ClassSession } from '@/domain/schedule/types';
 import type { AppData } from '@/domain/timetable/app-data';
-import type { ClassSession } from '@/domain/timetable/schemas';
 import { type SessionError, validateSession } from '@/domain/timetable/session-validation';
 import { isSameSubject } from '@/domain/timetable/subjects';
 

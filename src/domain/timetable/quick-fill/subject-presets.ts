@@ -1,4 +1,4 @@
-import { joinText } from '@/domain/text/session-text';
+import { joinText } from '@/domain/text/join-text';
 import type { AppData } from '@/domain/timetable/app-data';
 import {
   getSubjectChanges,

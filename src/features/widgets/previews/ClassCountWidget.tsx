@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { joinText } from '@/domain/text/session-text';
+import { joinText } from '@/domain/text/join-text';
 import { RADII } from '@/ui/theme/tokens';
 import { useColors } from '@/ui/theme/use-colors';
 

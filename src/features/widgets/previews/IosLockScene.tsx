@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Svg } from 'react-native-svg';
 
-import { joinText } from '@/domain/text/session-text';
+import { joinText } from '@/domain/text/join-text';
 import { RADII } from '@/ui/theme/tokens';
 import { ColorsContext } from '@/ui/theme/use-colors';
 import { useLocalizer } from '@/ui/use-localizer';

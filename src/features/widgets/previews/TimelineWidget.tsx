@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { joinText } from '@/domain/text/session-text';
+import { joinText } from '@/domain/text/join-text';
 
 import { WIDE_CONTENT_WIDTH } from './appearance';
 import type { PreviewProps } from './preview-props';

@@ -1,4 +1,4 @@
-import { buildSession, buildTestSchedule, NOW, parseTime, TIMETABLE_ID } from '@test/support/builders';
+import { buildSchedule, buildSession, NOW, parseTime, TIMETABLE_ID } from '@test/support/builders';
 import fc from 'fast-check';
 import ICAL from 'ical.js';
 
@@ -10,7 +10,7 @@ const ROTATION = { anchorDate: '2027-03-15', pausesOverBreaks: false };
 const HOLIDAY_WEEK = { startDate: '2027-03-22', endDate: '2027-03-28' };
 
 function exportFile(scheduleFields, endDate = '2027-04-19') {
-  const schedule = buildTestSchedule({ sessions: [buildSession()], ...scheduleFields });
+  const schedule = buildSchedule({ sessions: [buildSession()], ...scheduleFields });
   return buildCalendarFile(schedule, { endDate, now: NOW, timeZoneId: 'Europe/Berlin' });
 }
 
@@ -125,7 +125,7 @@ test('expands to exactly the dates of listOccurrences', () => {
 
   fc.assert(
     fc.property(scheduleArbitrary, (fields) => {
-      const schedule = buildTestSchedule(fields);
+      const schedule = buildSchedule(fields);
       const expectedDates = dates.filter((date) => listOccurrences(schedule, date).length > 0);
       expect(listDates(exportFile(fields, dates.at(-1)))).toEqual(expectedDates);
     }),

@@ -1,7 +1,6 @@
-import { buildData, buildSession, buildTimetable, TIMETABLE_ID } from '@test/support/builders';
+import { buildData, buildSchedule, buildSession, buildTimetable, TIMETABLE_ID } from '@test/support/builders';
 
 import { getRotationWeek } from '@/domain/schedule/rotation';
-import { buildSchedule } from '@/domain/schedule/schedule';
 import { saveRotation } from '@/domain/timetable/periods/rotation-edits';
 
 const SETUP = { isEnabled: true, currentWeek: 'A', pausesOverBreaks: true, keptWeek: 'A' };

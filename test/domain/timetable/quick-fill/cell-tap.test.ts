@@ -1,8 +1,7 @@
-import { buildData, buildSession, buildTimetable, TIMETABLE_ID } from '@test/support/builders';
+import { buildData, buildSchedule, buildSession, buildTimetable, TIMETABLE_ID } from '@test/support/builders';
 import fc from 'fast-check';
 
 import { hasOverlap } from '@/domain/schedule/overlap';
-import { buildSchedule } from '@/domain/schedule/schedule';
 import { planCellTap } from '@/domain/timetable/quick-fill/cell-tap';
 import { applyChange, findSessionLosingDetails, invertChange } from '@/domain/timetable/quick-fill/session-change';
 

@@ -1,0 +1,10 @@
+import type * as z from 'zod';
+
+/** Returns undefined when `text` is missing, is not JSON or does not match `schema`. */
+export function parseJson<Value>(text: string | null | undefined, schema: z.ZodType<Value>): Value | undefined {
+  try {
+    return schema.parse(JSON.parse(text ?? ''));
+  } catch {
+    return undefined;
+  }
+}

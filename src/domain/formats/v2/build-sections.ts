@@ -1,0 +1,85 @@
+import type * as z from 'zod';
+
+import { resolveTime } from '@/domain/schedule/session-time';
+import type { ClassSession, Schedule } from '@/domain/schedule/types';
+import type { TimeRange } from '@/domain/time/minutes';
+import type { AppData, Timetable } from '@/domain/timetable/app-data';
+
+import { buildCalendarRecord } from './calendar-record';
+import type {
+  baselineRecordSchema,
+  storedSessionRecordSchema,
+  timetableRecordSchema,
+  vacationRecordSchema,
+} from './data-format';
+import { buildSessionRecord } from './session-record';
+import type { settingsRecordSchema } from './settings-record';
+import type { wallpaperRecordSchema } from './wallpaper-record';
+
+type SectionRecords = {
+  timetables: z.infer<typeof timetableRecordSchema>[];
+  sessions: z.infer<typeof storedSessionRecordSchema>[];
+  settings: z.infer<typeof settingsRecordSchema>;
+  vacations: z.infer<typeof vacationRecordSchema>[];
+  wallpaper: z.infer<typeof wallpaperRecordSchema>;
+  baselines: z.infer<typeof baselineRecordSchema>[];
+};
+
+/** The clock time that is stored with a class whose periods no bell schedule holds. */
+const UNHELD_RANGE = { startMin: 0, durationMin: 5 };
+
+function getUsualRange({ bellSchedules }: Schedule, { time }: ClassSession): TimeRange {
+  let range: TimeRange | undefined = time.kind === 'clock' ? time : undefined;
+  for (const { periods } of bellSchedules) range ??= resolveTime(time, periods)[0];
+  return range ? { startMin: range.startMin, durationMin: Math.min(range.durationMin, 300) } : UNHELD_RANGE;
+}
+
+function buildStoredSessionRecord(
+  { id, schedule }: Timetable,
+  session: ClassSession,
+  deletedAt: string | null,
+): SectionRecords['sessions'][number] {
+  return { ...buildSessionRecord(session), ...getUsualRange(schedule, session), timetableId: id, deletedAt };
+}
+
+function listSessionRecords(timetable: Timetable): SectionRecords['sessions'] {
+  return [
+    ...timetable.schedule.sessions.map((session) => buildStoredSessionRecord(timetable, session, null)),
+    ...timetable.deletedSessions.map(({ session, deletedAt }) =>
+      buildStoredSessionRecord(timetable, session, deletedAt),
+    ),
+  ];
+}
+
+function listVacationRecords({ id: timetableId, schedule, lastResumeDate }: Timetable): SectionRecords['vacations'] {
+  if (schedule.vacation) return [{ timetableId, enabled: true, ...schedule.vacation }];
+  return lastResumeDate ? [{ timetableId, enabled: false, startDate: lastResumeDate, resumeDate: lastResumeDate }] : [];
+}
+
+function listBaselineRecords({ id: timetableId, baseline }: Timetable): SectionRecords['baselines'] {
+  if (!baseline) return [];
+  return [{ timetableId, ...buildCalendarRecord(baseline), sessions: baseline.sessions.map(buildSessionRecord) }];
+}
+
+function listTimetableRecords({ id, name, kind, label, createdAt, schedule }: Timetable): SectionRecords['timetables'] {
+  return [{ id, name, kind, label, createdAt, ...buildCalendarRecord(schedule) }];
+}
+
+/** Each function returns what one timetable contributes to that section. */
+export const RECORD_LISTERS = {
+  timetables: listTimetableRecords,
+  sessions: listSessionRecords,
+  vacations: listVacationRecords,
+  baselines: listBaselineRecords,
+};
+
+export function buildSections({ timetables, settings, wallpaper }: AppData): SectionRecords {
+  return {
+    timetables: timetables.flatMap(listTimetableRecords),
+    sessions: timetables.flatMap(listSessionRecords),
+    settings,
+    vacations: timetables.flatMap(listVacationRecords),
+    wallpaper,
+    baselines: timetables.flatMap(listBaselineRecords),
+  };
+}

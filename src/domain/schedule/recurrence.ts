@@ -1,0 +1,30 @@
+import { isDateInRanges, type IsoDate, type Weekday } from '@/domain/time/date';
+
+import type { Recurrence, RepeatingRecurrence, SessionDraft } from './types';
+
+/** What selects the repeating classes of a date or of a pattern column. */
+export type DayType = { weekday: Weekday | null; rotationIndex: number | null };
+
+export function isRepeating<Session extends SessionDraft>(
+  session: Session,
+): session is Session & { recurrence: RepeatingRecurrence } {
+  return session.recurrence.kind !== 'singleDate';
+}
+
+/** Ignores `dateRanges`. It is false for a one-date class. */
+export function isOnDayType(recurrence: Recurrence, { weekday, rotationIndex }: DayType): boolean {
+  switch (recurrence.kind) {
+    case 'weekday':
+      return (
+        recurrence.weekday === weekday && (recurrence.rotationIndexes?.some((index) => index === rotationIndex) ?? true)
+      );
+    case 'rotationDay':
+      return recurrence.rotationIndex === rotationIndex;
+    case 'singleDate':
+      return false;
+  }
+}
+
+export function isWithinCourse({ dateRanges }: RepeatingRecurrence, date: IsoDate): boolean {
+  return dateRanges === null || isDateInRanges(date, dateRanges);
+}

@@ -1,0 +1,113 @@
+import { memoize, memoizeByIdentity } from '@/domain/common/memoize';
+import {
+  addDays,
+  type DateRange,
+  DAYS_PER_WEEK,
+  getMonday,
+  type IsoDate,
+  MONDAY_TO_FRIDAY,
+  type Weekday,
+  WEEKDAYS,
+} from '@/domain/time/date';
+import { areRangesOverlapping } from '@/domain/time/minutes';
+
+import { findNextOccurrence, findNextSessionDate } from './next-occurrence';
+import { type DayType, isOnDayType, isRepeating } from './recurrence';
+import { compareOccurrences, listUsualOccurrences } from './session-occurrences';
+import { findBellSchedule } from './session-time';
+import type { ClassSession, PatternColumn, PatternPage, RepeatingRecurrence, Schedule } from './types';
+
+type Course = ClassSession & { recurrence: RepeatingRecurrence };
+
+/** Sorts after every date. */
+const NEVER = '9999';
+
+const removeOneDateChanges = memoizeByIdentity((schedule: Schedule): Schedule & { sessions: Course[] } => ({
+  ...schedule,
+  dayOverrides: [],
+  sessions: schedule.sessions.filter(isRepeating).map((session) => ({ ...session, overrides: [] })),
+}));
+
+/** Returns the date of the next repeating class or, when none follows, the last date that the term and a course cover. */
+function findReferenceDate(schedule: Schedule, date: IsoDate): IsoDate {
+  const nextDate = findNextOccurrence(schedule, date)?.date;
+  if (nextDate) return nextDate;
+  const courseEndDates = schedule.sessions
+    .filter(isRepeating)
+    .flatMap(({ recurrence }) => recurrence.dateRanges?.map(({ endDate }) => endDate) ?? date);
+  return [date, schedule.term.endDate ?? date, courseEndDates.sort().at(-1) ?? date].sort()[0]!;
+}
+
+function countCycleWeeks({ rotation }: Schedule): number {
+  if (!rotation) return 1;
+  return rotation.unit === 'week' ? rotation.length : Math.ceil(rotation.length / rotation.schoolWeekdays.length);
+}
+
+/** Returns one cycle of the rotation from the week of `date`, so that the result changes at most once a week. */
+function getCycleRange(schedule: Schedule, date: IsoDate): DateRange {
+  const startDate = [getMonday(date), schedule.term.startDate ?? ''].sort()[1]!;
+  return { startDate, endDate: addDays(startDate, countCycleWeeks(schedule) * DAYS_PER_WEEK - 1) };
+}
+
+function isRunning({ recurrence: { dateRanges } }: Course, cycle: DateRange): boolean {
+  if (dateRanges === null) return true;
+  const hasStarted = dateRanges.some(({ startDate }) => startDate <= cycle.endDate);
+  return hasStarted && dateRanges.some(({ endDate }) => endDate >= cycle.startDate);
+}
+
+function resolveColumn(
+  schedule: Schedule,
+  courses: Course[],
+  dayType: DayType,
+  getNextDate: (course: Course) => IsoDate,
+): Pick<PatternColumn, 'periods' | 'occurrences'> {
+  const periods = findBellSchedule(schedule, dayType.weekday)?.periods ?? [];
+  const entries = courses
+    .filter(({ recurrence }) => isOnDayType(recurrence, dayType))
+    .flatMap((course) => listUsualOccurrences(course, periods).map((occurrence) => ({ course, occurrence })));
+  // A class of the whole term that overlaps another one collides with it, and both are kept.
+  const datedEntries = entries.filter(({ course }) => course.recurrence.dateRanges !== null);
+  const displacedEntries = datedEntries.filter(({ course, occurrence }) =>
+    datedEntries.some(
+      (other) =>
+        other.course !== course &&
+        areRangesOverlapping(occurrence, other.occurrence) &&
+        getNextDate(other.course) < getNextDate(course),
+    ),
+  );
+  const occurrences = entries.filter((entry) => !displacedEntries.includes(entry)).map(({ occurrence }) => occurrence);
+  return { periods, occurrences: occurrences.sort(compareOccurrences) };
+}
+
+/**
+ * Returns the columns of the whole rotation, with the courses that are running around `date` and no one-date change. Of
+ * two courses in one slot, it has the one that meets next. Rotation days are followed by the weekdays that have a class.
+ */
+export function resolvePattern(fullSchedule: Schedule, date: IsoDate): PatternPage[] {
+  const schedule = removeOneDateChanges(fullSchedule);
+  const { rotation } = schedule;
+  const referenceDate = findReferenceDate(schedule, date);
+  const cycle = getCycleRange(schedule, referenceDate);
+  const courses = schedule.sessions.filter(isRepeating).filter((course) => isRunning(course, cycle));
+  const getNextDate = memoize((course: Course) => findNextSessionDate(schedule, course, referenceDate) ?? NEVER);
+
+  function listWeekdayColumns(rotationIndex: number | null, baseWeekdays: readonly Weekday[]): PatternColumn[] {
+    return WEEKDAYS.map((weekday) => ({
+      weekday,
+      rotationIndex: null,
+      ...resolveColumn(schedule, courses, { weekday, rotationIndex }, getNextDate),
+    })).filter(({ weekday, occurrences }) => baseWeekdays.includes(weekday) || occurrences.length > 0);
+  }
+
+  if (!rotation) return [{ rotationIndex: null, columns: listWeekdayColumns(null, MONDAY_TO_FRIDAY) }];
+  const indexes = Array.from({ length: rotation.length }, (_, index) => index);
+  if (rotation.unit === 'week')
+    return indexes.map((rotationIndex) => ({
+      rotationIndex,
+      columns: listWeekdayColumns(rotationIndex, MONDAY_TO_FRIDAY),
+    }));
+  const dayColumns = indexes
+    .map((rotationIndex) => ({ weekday: null, rotationIndex }))
+    .map((dayType) => ({ ...dayType, ...resolveColumn(schedule, courses, dayType, getNextDate) }));
+  return [{ rotationIndex: null, columns: [...dayColumns, ...listWeekdayColumns(null, [])] }];
+}

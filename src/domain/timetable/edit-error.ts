@@ -1,0 +1,17 @@
+import type { Result } from '@/domain/common/result';
+import type { Overlap } from '@/domain/schedule/overlap';
+
+import type { ScheduleLimitName } from './limits';
+
+/** `conflict` is an undo that refers to a period, rotation day or bell schedule that has since been removed. */
+export type EditError =
+  | { code: 'subjectRequired' | 'invalidDuration' | 'pastMidnight' | 'notFound' | 'conflict' }
+  | { code: 'tooManyTimetables' | 'lastTimetable' | 'timetableNotFound' | 'alreadyPresent' | 'storageFull' }
+  | { code: 'textTooLong'; field: 'subject' | 'location' | 'teacher' | 'note'; maxLength: number }
+  | { code: 'limitExceeded'; limit: ScheduleLimitName }
+  | ({ code: 'overlap' } & Overlap);
+
+export type EditResult<Value> = Result<Value, EditError>;
+
+/** The result of a stored edit. `undoEdit` reverts only that edit, and returns its own error or null. */
+export type EditOutcome = EditResult<{ undoEdit: () => EditError | null }>;
