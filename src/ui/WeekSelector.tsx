@@ -1,37 +1,48 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { ROTATION_WEEKS, type RotationWeek } from '@/domain/timetable/schemas';
+import type { Schedule } from '@/domain/schedule/types';
+import { getRotationSymbol } from '@/domain/text/rotation-text';
 
 import { SegmentedControl } from './SegmentedControl';
+import { useLocalizer } from './use-localizer';
 
-/** Null stands for every week. */
-export const WEEKS_WITH_EVERY_WEEK = [...ROTATION_WEEKS, null];
+/** More segments than this have space for only the letter of each week. */
+const MAX_FULL_LABEL_COUNT = 3;
 
-type WeekSelectorProps<Week> = {
+type WeekSelectorProps = {
+  /** Must have a rotation by week. */
+  schedule: Schedule;
   accessibleName: string;
-  weeks: readonly Week[];
-  value: Week;
-  onChange: (week: Week) => void;
-  /** The week that is marked as this week. */
-  currentWeek?: RotationWeek | null;
-  /** Shortens each week other than `currentWeek` to its letter. */
+  /** A rotation index, or null for every week. */
+  value: number | null;
+  onChange: (rotationIndex: number) => void;
+  /** Adds a last segment for every week. */
+  onSelectEveryWeek?: () => void;
+  /** Shortens each week to its letter. */
   isCompact?: boolean;
 };
 
-export function WeekSelector<Week extends RotationWeek | null>({
-  weeks,
-  currentWeek,
+export function WeekSelector({
+  schedule,
+  onChange,
+  onSelectEveryWeek,
   isCompact,
   ...controlProps
-}: WeekSelectorProps<Week>): ReactElement {
-  const { t } = useTranslation();
-  const options = weeks.map((value) => {
-    const letter: RotationWeek | null = value;
-    if (letter === null) return { value, label: t('common.everyWeek') };
-    if (letter === currentWeek) return { value, label: t('home.rotation.currentWeek', { letter }) };
-    const accessibleName = t('common.rotationWeek', { letter });
-    return { value, label: isCompact ? letter : accessibleName, accessibleName };
+}: WeekSelectorProps): ReactElement {
+  const { translate } = useLocalizer();
+  const weekCount = schedule.rotation?.length ?? 0;
+  const everyWeekOptions = onSelectEveryWeek ? [{ value: null, label: translate('common.everyWeek') }] : [];
+  const showsLetters = isCompact || weekCount + everyWeekOptions.length > MAX_FULL_LABEL_COUNT;
+  const weekOptions = Array.from({ length: weekCount }, (_, index) => {
+    const letter = getRotationSymbol(schedule, index);
+    const accessibleName = translate('common.rotationWeek', { letter });
+    return { value: index, label: showsLetters ? letter : accessibleName, accessibleName };
   });
-  return <SegmentedControl {...controlProps} options={options} />;
+  return (
+    <SegmentedControl<number | null>
+      {...controlProps}
+      options={[...weekOptions, ...everyWeekOptions]}
+      onChange={(index) => (index === null ? onSelectEveryWeek?.() : onChange(index))}
+    />
+  );
 }
