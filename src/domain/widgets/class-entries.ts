@@ -1,14 +1,13 @@
 import { type DayStatus, getDayStatus } from '@/domain/schedule/day-status';
-import type { ClassSession } from '@/domain/schedule/types';
+import type { Occurrence } from '@/domain/schedule/types';
 import { joinText } from '@/domain/text/join-text';
 import type { Localizer } from '@/domain/text/localizer';
 import { getWaitStartMin } from '@/domain/text/status-card';
 import { getEndMin } from '@/domain/time/minutes';
-import type { Period } from '@/domain/timetable/schemas';
 
 import type { WidgetCountdown, WidgetEntry } from './snapshot-format';
 
-type ActiveStatus = Exclude<DayStatus<ClassSession>, { phase: 'done' | 'noClasses' }>;
+type ActiveStatus = Exclude<DayStatus<Occurrence>, { phase: 'done' | 'noClasses' }>;
 type PhaseFields = Pick<WidgetEntry, 'heading' | 'timeText' | 'inlineText' | 'spokenText' | 'countdown'>;
 
 const TIMER_PLACEHOLDER = '<timer>';
@@ -20,15 +19,11 @@ function createCountdown(startMin: number, endMin: number, phrase: string): Widg
 }
 
 /** `Math 12:00, Room 3`. */
-function describeInline({ subject, startMin, location }: ClassSession, { formatTime }: Localizer): string {
+function describeInline({ subject, startMin, location }: Occurrence, { formatTime }: Localizer): string {
   return joinText([`${subject} ${formatTime(startMin)}`, location], ', ');
 }
 
-function describeCurrentClass(
-  current: ClassSession,
-  next: ClassSession | undefined,
-  localizer: Localizer,
-): PhaseFields {
+function describeCurrentClass(current: Occurrence, next: Occurrence | undefined, localizer: Localizer): PhaseFields {
   const { translate, formatTime } = localizer;
   const endMin = getEndMin(current);
   const time = formatTime(endMin);
@@ -49,11 +44,7 @@ function describeCurrentClass(
   };
 }
 
-function describeUpcomingClass(
-  previous: ClassSession | undefined,
-  next: ClassSession,
-  localizer: Localizer,
-): PhaseFields {
+function describeUpcomingClass(previous: Occurrence | undefined, next: Occurrence, localizer: Localizer): PhaseFields {
   const { translate, formatTime } = localizer;
   const time = formatTime(next.startMin);
   const phrase = translate('home.status.timeUntil', { duration: TIMER_PLACEHOLDER });
@@ -69,15 +60,14 @@ function describeUpcomingClass(
 function buildEntry(
   startMin: number,
   status: ActiveStatus,
-  sessions: ClassSession[],
-  periods: Period[],
+  sessions: Occurrence[],
+  firstPeriodNumber: number,
   localizer: Localizer,
 ): WidgetEntry {
   const { translate, formatTime } = localizer;
   const session = status.phase === 'inClass' ? status.current : status.next;
   const doneCount = sessions.indexOf(session);
   const followingSession = sessions[doneCount + 1];
-  const periodIndex = periods.findIndex((period) => period.startMin === session.startMin);
   const phaseFields =
     status.phase === 'inClass'
       ? describeCurrentClass(session, followingSession, localizer)
@@ -88,7 +78,9 @@ function buildEntry(
     startMin,
     phase: status.phase,
     doneCount,
-    periodText: periodIndex < 0 ? '' : translate('common.period', { number: periodIndex + 1 }),
+    periodText: session.periodSpan
+      ? translate('common.period', { number: session.periodSpan.firstIndex + firstPeriodNumber })
+      : '',
     title: session.subject,
     subtitle: session.location,
     headline: joinText([session.subject, session.location]),
@@ -103,11 +95,15 @@ function buildEntry(
 }
 
 /** Returns an entry for midnight and for each class boundary before the end of the last class in `sessions`. */
-export function listClassEntries(sessions: ClassSession[], periods: Period[], localizer: Localizer): WidgetEntry[] {
+export function listClassEntries(
+  sessions: Occurrence[],
+  firstPeriodNumber: number,
+  localizer: Localizer,
+): WidgetEntry[] {
   const boundaries = new Set([0, ...sessions.flatMap((session) => [session.startMin, getEndMin(session)])]);
   return [...boundaries].flatMap((minute) => {
     const status = getDayStatus(sessions, minute);
     if (status.phase === 'done' || status.phase === 'noClasses') return [];
-    return buildEntry(minute, status, sessions, periods, localizer);
+    return buildEntry(minute, status, sessions, firstPeriodNumber, localizer);
   });
 }

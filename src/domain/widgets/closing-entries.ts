@@ -1,4 +1,4 @@
-import type { ClassSession } from '@/domain/schedule/types';
+import type { Occurrence } from '@/domain/schedule/types';
 import { joinText } from '@/domain/text/join-text';
 import type { Localizer } from '@/domain/text/localizer';
 import type { IsoDate } from '@/domain/time/date';
@@ -7,7 +7,7 @@ import { getEndMin } from '@/domain/time/minutes';
 import type { WidgetEntry } from './snapshot-format';
 
 /** The first class of the next school day. `day` is that day's name within a sentence. */
-export type NextSchoolDay = { session: ClassSession; day: string; templateIndex: number };
+export type NextSchoolDay = { session: Occurrence; day: string; templateIndex: number };
 
 /** Returns an all-day entry that shows `message` wherever a widget would name a class. */
 function createMessageEntry(phase: WidgetEntry['phase'], message: string): WidgetEntry {
@@ -70,7 +70,7 @@ function describeNextSchoolDay(
 
 /** Returns the entry that follows the last of one day's `sessions`, or that covers a day without any. */
 export function buildIdleEntry(
-  sessions: ClassSession[],
+  sessions: Occurrence[],
   heading: string,
   next: NextSchoolDay | null,
   localizer: Localizer,

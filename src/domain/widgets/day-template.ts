@@ -1,10 +1,9 @@
 import { getBlockTextColor } from '@/domain/layout/color';
-import type { ClassSession } from '@/domain/schedule/types';
+import type { Occurrence } from '@/domain/schedule/types';
 import { joinText } from '@/domain/text/join-text';
 import type { Localizer } from '@/domain/text/localizer';
 import type { Weekday } from '@/domain/time/date';
 import { getEndMin, MINUTES_PER_HOUR, type TimeRange } from '@/domain/time/minutes';
-import type { Period } from '@/domain/timetable/schemas';
 
 import { listClassEntries } from './class-entries';
 import { roundFraction } from './fraction';
@@ -25,9 +24,9 @@ function listTicks(axis: TimeRange, { formatHour }: Localizer): WidgetTick[] {
   return ticks;
 }
 
-function buildRow(session: ClassSession, axis: TimeRange, localizer: Localizer): WidgetRow {
+function buildRow(session: Occurrence, axis: TimeRange, localizer: Localizer): WidgetRow {
   return {
-    sessionId: session.id,
+    sessionId: session.sessionId,
     subject: session.subject,
     location: session.location,
     startText: localizer.formatTime(session.startMin),
@@ -43,7 +42,7 @@ function buildRow(session: ClassSession, axis: TimeRange, localizer: Localizer):
 
 /** The timeline runs from the full hour before the first class to the end of the last class. */
 function layOutDay(
-  sessions: ClassSession[],
+  sessions: Occurrence[],
   localizer: Localizer,
 ): Pick<WidgetDayTemplate, 'rangeText' | 'rows' | 'ticks'> {
   const firstSession = sessions[0];
@@ -64,8 +63,8 @@ function layOutDay(
 /** `sessions` are one day's occurrences in time order. */
 export function buildDayTemplate(
   weekday: Weekday,
-  sessions: ClassSession[],
-  periods: Period[],
+  sessions: Occurrence[],
+  firstPeriodNumber: number,
   localizer: Localizer,
 ): WidgetDayTemplate {
   const { translate, formatWeekday } = localizer;
@@ -78,6 +77,6 @@ export function buildDayTemplate(
     countUnit: translate('widgets.countUnit', { count }),
     spokenText: `${joinText([weekdayText, translate('common.classCount', { count }), layout.rangeText], ', ')}.`,
     ...layout,
-    entries: listClassEntries(sessions, periods, localizer),
+    entries: listClassEntries(sessions, firstPeriodNumber, localizer),
   };
 }

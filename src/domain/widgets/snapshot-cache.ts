@@ -1,4 +1,4 @@
-import type { Schedule } from '@/domain/schedule/types';
+import type { Timetable } from '@/domain/timetable/app-data';
 import type { Localizer } from '@/domain/text/localizer';
 import type { IsoDate } from '@/domain/time/date';
 
@@ -8,7 +8,7 @@ import type { WidgetTimetable } from './snapshot-format';
 /** The inputs and results of the previous build. An empty object is an empty cache. */
 export type SnapshotCache = {
   shared?: { firstDate: IsoDate; localizer: Localizer; context: BuildContext };
-  builds?: { schedule: Schedule; context: BuildContext; timetable: WidgetTimetable }[];
+  builds?: { source: Timetable; context: BuildContext; timetable: WidgetTimetable }[];
 };
 
 /** Returns the context in `cache`, after replacing it if `firstDate` or `localizer` changed. */
@@ -19,21 +19,10 @@ export function getBuildContext(cache: SnapshotCache, firstDate: IsoDate, locali
   return cache.shared.context;
 }
 
-/** Compares by identity, which suffices because an edit shares every entity that it does not change. */
-function areSchedulesIdentical(first: Schedule, second: Schedule): boolean {
-  return (
-    first.timetable === second.timetable &&
-    first.vacation === second.vacation &&
-    first.sessions.length === second.sessions.length &&
-    first.sessions.every((session, index) => session === second.sessions[index])
-  );
-}
-
 export function findCachedTimetable(
   cache: SnapshotCache,
-  schedule: Schedule,
+  source: Timetable,
   context: BuildContext,
 ): WidgetTimetable | undefined {
-  return cache.builds?.find((build) => build.context === context && areSchedulesIdentical(build.schedule, schedule))
-    ?.timetable;
+  return cache.builds?.find((build) => build.context === context && build.source === source)?.timetable;
 }

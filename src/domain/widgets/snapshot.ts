@@ -1,8 +1,8 @@
-import { buildSchedule } from '@/domain/schedule/schedule';
-import type { ClassSession } from '@/domain/schedule/types';
+import { resolvePattern } from '@/domain/schedule/resolve-pattern';
+import type { PatternColumn } from '@/domain/schedule/types';
 import type { Localizer } from '@/domain/text/localizer';
 import { addDays, convertDateToDay, getLocalDate } from '@/domain/time/date';
-import type { AppData } from '@/domain/timetable/app-data';
+import { type AppData, getActiveTimetable } from '@/domain/timetable/app-data';
 
 import { findCachedTimetable, getBuildContext, type SnapshotCache } from './snapshot-cache';
 import { WIDGET_SCHEMA_VERSION, type WidgetLabels, type WidgetSession, type WidgetSnapshot } from './snapshot-format';
@@ -32,8 +32,17 @@ function buildLabels({ translate }: Localizer): WidgetLabels {
   };
 }
 
-function pickWidgetFields({ subject, location, weekday, startMin, durationMin, color }: ClassSession): WidgetSession {
-  return { subject, location, weekday, startMin, durationMin, color };
+function listSessions({ weekday, occurrences }: PatternColumn): WidgetSession[] {
+  return weekday === null
+    ? []
+    : occurrences.map(({ subject, location, startMin, durationMin, color }) => ({
+        subject,
+        location,
+        weekday,
+        startMin,
+        durationMin,
+        color,
+      }));
 }
 
 /** Returns everything that the widgets draw for 400 days, translated and laid out. */
@@ -47,25 +56,24 @@ export async function buildWidgetSnapshot(
   await waitForIdle?.();
   const context = getBuildContext(cache, firstDate, localizer);
   const builds = [];
-  for (const { id } of data.timetables) {
-    const schedule = buildSchedule(data, id);
-    let timetable = findCachedTimetable(cache, schedule, context);
+  for (const source of data.timetables) {
+    let timetable = findCachedTimetable(cache, source, context);
     if (!timetable) {
       await waitForIdle?.();
-      timetable = buildWidgetTimetable(schedule, context);
+      timetable = buildWidgetTimetable(source, context);
     }
-    builds.push({ schedule, context, timetable });
+    builds.push({ source, context, timetable });
   }
   cache.builds = builds;
 
   const { activeTimetableId } = data.settings;
-  const activeSchedule = buildSchedule(data, activeTimetableId);
+  const { name, schedule } = getActiveTimetable(data);
   return {
     schemaVersion: WIDGET_SCHEMA_VERSION,
     generatedAt: now.toISOString(),
-    timetableName: activeSchedule.timetable.name,
-    sessions: activeSchedule.sessions.map(pickWidgetFields),
-    vacationResumeDate: activeSchedule.vacation?.resumeDate ?? null,
+    timetableName: name,
+    sessions: resolvePattern(schedule, getLocalDate(now))[0]!.columns.flatMap(listSessions),
+    vacationResumeDate: schedule.vacation?.resumeDate ?? null,
     activeTimetableId,
     firstEpochDay: convertDateToDay(firstDate),
     dateTexts: context.dateTexts,

@@ -1,12 +1,13 @@
 import { memoize } from '@/domain/common/memoize';
-import { getVacationRange } from '@/domain/schedule/closures';
 import { findNextOccurrence } from '@/domain/schedule/next-occurrence';
-import { listOccurrences } from '@/domain/schedule/occurrences';
-import type { ClassSession, Schedule } from '@/domain/schedule/types';
+import { resolveDay } from '@/domain/schedule/resolve-day';
+import { findCountdownDate } from '@/domain/schedule/term-status';
+import type { Occurrence, Schedule } from '@/domain/schedule/types';
 import { joinText } from '@/domain/text/join-text';
 import { describeIdleDay, describeUpcomingDay } from '@/domain/text/status-card';
-import { countDaysBetween, getWeekday, isDateInRanges, type IsoDate } from '@/domain/time/date';
+import { countDaysBetween, getWeekday, type IsoDate } from '@/domain/time/date';
 import { MINUTES_PER_DAY } from '@/domain/time/minutes';
+import type { Timetable } from '@/domain/timetable/app-data';
 
 import type { BuildContext } from './build-context';
 import { buildEmptyEntry, buildIdleEntry, buildVacationEntry, type NextSchoolDay } from './closing-entries';
@@ -18,7 +19,7 @@ import { buildWeeks } from './weeks';
 /** Returns, for each of `dates`, the first later date that has a class. */
 function listNextSchoolDates(
   schedule: Schedule,
-  getOccurrences: (date: IsoDate) => ClassSession[],
+  getOccurrences: (date: IsoDate) => Occurrence[],
   dates: IsoDate[],
 ): (IsoDate | undefined)[] {
   let nextDate = findNextOccurrence(schedule, dates.at(-1)!, MINUTES_PER_DAY)?.date;
@@ -30,19 +31,18 @@ function listNextSchoolDates(
   return nextDates.reverse();
 }
 
-export function buildWidgetTimetable(schedule: Schedule, context: BuildContext): WidgetTimetable {
-  const { timetable, vacation } = schedule;
+export function buildWidgetTimetable(timetable: Timetable, context: BuildContext): WidgetTimetable {
+  const { schedule } = timetable;
   const { localizer } = context;
-  const vacationRanges = vacation ? [getVacationRange(vacation)] : [];
   const templates = createInternTable<WidgetDayTemplate>();
   const closingEntries = createInternTable<WidgetEntry>();
-  const getOccurrences = memoize((date: IsoDate) => listOccurrences(schedule, date));
+  const getOccurrences = (date: IsoDate): Occurrence[] => resolveDay(schedule, date).occurrences;
 
   const internTemplate = memoize((date: IsoDate): number => {
     const weekday = getWeekday(date);
     const sessions = getOccurrences(date);
-    const key = `${weekday},${sessions.map(({ id }) => id).join()}`;
-    return templates.intern(key, () => buildDayTemplate(weekday, sessions, timetable.periods, localizer));
+    const key = JSON.stringify([weekday, sessions]);
+    return templates.intern(key, () => buildDayTemplate(weekday, sessions, schedule.firstPeriodNumber, localizer));
   });
 
   function getNextSchoolDay(date: IsoDate, nextDate: IsoDate): NextSchoolDay {
@@ -51,8 +51,8 @@ export function buildWidgetTimetable(schedule: Schedule, context: BuildContext):
   }
 
   function internClosingEntry(date: IsoDate, templateIndex: number, nextDate: IsoDate | undefined): number {
-    if (vacation && isDateInRanges(date, vacationRanges)) {
-      const { resumeDate } = vacation;
+    const resumeDate = findCountdownDate(schedule, date);
+    if (resumeDate && getOccurrences(date).length === 0) {
       return closingEntries.intern(date, () =>
         buildVacationEntry(resumeDate, countDaysBetween(date, resumeDate), localizer),
       );
@@ -66,7 +66,7 @@ export function buildWidgetTimetable(schedule: Schedule, context: BuildContext):
   }
 
   const nextDates = listNextSchoolDates(schedule, getOccurrences, context.dates);
-  const { weekIndexes, weeks, grids } = buildWeeks(schedule, getOccurrences, context);
+  const { weekIndexes, weeks, grids } = buildWeeks(schedule, context);
   const days = context.dates.map((date, dayIndex) => {
     const templateIndex = internTemplate(date);
     const closingIndex = internClosingEntry(date, templateIndex, nextDates[dayIndex]);
