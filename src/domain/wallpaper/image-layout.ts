@@ -1,10 +1,10 @@
 import { fitText, type Size } from '@/domain/layout/fit-text';
 import { measureText } from '@/domain/layout/measure-text';
 import { computeWeekLayout } from '@/domain/layout/week-layout';
-import { filterByRotationWeek } from '@/domain/schedule/rotation';
-import type { Schedule } from '@/domain/schedule/types';
+import { describeRotationWeek } from '@/domain/text/rotation-text';
+import type { PatternPage } from '@/domain/schedule/types';
 import type { Localizer } from '@/domain/text/localizer';
-import type { RotationWeek } from '@/domain/timetable/schemas';
+import type { TimetableDraft } from '@/domain/timetable/app-data';
 
 import { centerText, type Rect, type TextLine } from './geometry';
 import { layOutGrid, type SceneGrid } from './scene-grid';
@@ -36,23 +36,24 @@ function layOutTitle(name: string, frame: Rect): TextLine[] {
 }
 
 /** Lays out the timetable-only image, whose size follows the number of columns and rows. */
-export function layOutImage(schedule: Schedule, rotationWeek: RotationWeek | null, localizer: Localizer): ImageLayout {
-  const week = computeWeekLayout(filterByRotationWeek(schedule.sessions, rotationWeek), schedule.timetable.periods);
+export function layOutImage({ name, schedule }: TimetableDraft, page: PatternPage, localizer: Localizer): ImageLayout {
+  const week = computeWeekLayout(schedule, page.columns);
+  const rotationWeek = describeRotationWeek(schedule, page.rotationIndex, localizer);
   const { min, max } = GRID_HEIGHT_RANGE;
   const gridHeight = Math.min(max, Math.max(min, Math.round(week.totalWeight * ROW_HEIGHT)));
   const width = BASE_WIDTH + week.columns.length * COLUMN_WIDTH;
   const height = TITLE_HEIGHT + gridHeight + 2 * MARGIN;
 
   const badgeOptions = { right: width - MARGIN, centerY: (MARGIN + TITLE_HEIGHT) / 2, scale: 1.3, localizer };
-  const badge = rotationWeek && layOutWeekBadge(rotationWeek, badgeOptions);
+  const badge = rotationWeek ? layOutWeekBadge(rotationWeek, badgeOptions) : null;
   const titleX = MARGIN + TITLE_INSET;
   const titleWidth = (badge?.rect.x ?? width) - MARGIN - titleX;
   const frame = { x: MARGIN, y: MARGIN + TITLE_HEIGHT, width: width - 2 * MARGIN, height: gridHeight };
   return {
     size: { width, height },
     pixelSize: { width: width * PIXEL_RATIO, height: height * PIXEL_RATIO },
-    title: layOutTitle(schedule.timetable.name, { x: titleX, y: MARGIN / 2, width: titleWidth, height: TITLE_HEIGHT }),
-    grid: layOutGrid(week, { frame, scale: SCALE, showsPeriodTimes: true, localizer }),
+    title: layOutTitle(name, { x: titleX, y: MARGIN / 2, width: titleWidth, height: TITLE_HEIGHT }),
+    grid: layOutGrid(week, { schedule, frame, scale: SCALE, showsPeriodTimes: true, localizer }),
     badge,
   };
 }

@@ -18,7 +18,7 @@ const MARKER_INSET = 3;
 const MARKER_SIZE = { width: 18, height: 2.5 };
 
 function layOutBlock(
-  { session, left, top, width, height }: GridBlock,
+  { occurrence, left, top, width, height }: GridBlock,
   body: Rect,
   scale: number,
   fontScale: number,
@@ -33,7 +33,7 @@ function layOutBlock(
   const rect = insetRect(cell, BLOCK_MARGIN * scale, Math.min(BLOCK_MARGIN * scale, cell.height / 8));
   const paddingX = Math.min(TEXT_PADDING.width * scale, rect.width * MAX_PADDING_FRACTION);
   const textBox = insetRect(rect, paddingX, TEXT_PADDING.height * scale);
-  const { subject, location } = fitBlockText(session, textBox, fontScale);
+  const { subject, location } = fitBlockText(occurrence, textBox, fontScale);
 
   const subjectHeight = subject.lines.length * subject.lineHeight;
   const textTop = rect.y + (rect.height - subjectHeight - location.lines.length * location.lineHeight) / 2;
@@ -49,7 +49,7 @@ function layOutBlock(
     width: MARKER_SIZE.width * scale,
     height: Math.min(MARKER_SIZE.height * scale, rect.height),
   };
-  return { rect, marker, color: session.color, lines };
+  return { rect, marker, color: occurrence.color, lines };
 }
 
 /**
@@ -58,9 +58,9 @@ function layOutBlock(
  */
 export function layOutBlocks(blocks: GridBlock[], body: Rect, scale: number): SceneBlock[] {
   const fitsLargeText = blocks.every(
-    ({ session, width, height }) =>
+    ({ occurrence, width, height }) =>
       height * body.height >= LARGE_TEXT.minHeight * scale &&
-      width * body.width >= measureText(session.subject, 'bold') * LARGE_TEXT.widthPerEm * scale,
+      width * body.width >= measureText(occurrence.subject, 'bold') * LARGE_TEXT.widthPerEm * scale,
   );
   return blocks.map((block) => layOutBlock(block, body, scale, fitsLargeText ? scale * LARGE_TEXT.fontScale : scale));
 }

@@ -1,6 +1,7 @@
 import { getRowLabel, type GridRow, type WeekLayout } from '@/domain/layout/week-layout';
 import type { Localizer } from '@/domain/text/localizer';
-import { getEndMin } from '@/domain/time/minutes';
+import type { PatternColumn, Schedule } from '@/domain/schedule/types';
+import { describePatternColumn } from '@/domain/text/rotation-text';
 
 import { centerText, type Rect, type TextLine } from './geometry';
 import { layOutBlocks, type SceneBlock } from './scene-block';
@@ -8,7 +9,7 @@ import { layOutBlocks, type SceneBlock } from './scene-block';
 /** A week in absolute coordinates, ready to draw. `scale` multiplies the sizes that suit a phone. */
 export type SceneGrid = { scale: number; labels: TextLine[]; rules: Rect[]; blocks: SceneBlock[] };
 
-type GridOptions = { frame: Rect; scale: number; showsPeriodTimes: boolean; localizer: Localizer };
+type GridOptions = { schedule: Schedule; frame: Rect; scale: number; showsPeriodTimes: boolean; localizer: Localizer };
 
 const HEADER_HEIGHT = 26;
 const NUMBER_AXIS_WIDTH = 20;
@@ -40,11 +41,9 @@ function layOutRules(row: GridRow, { columns, blocks }: WeekLayout, body: Rect):
   const y = body.y + row.top * body.height;
   if (row.kind === 'break') return [{ ...body, y, height: row.height * body.height }];
   if (row.kind !== 'hour') return [];
-  const crossingBlocks = blocks.filter(
-    ({ session }) => session.startMin < row.startMin && row.startMin < getEndMin(session),
-  );
+  const crossingBlocks = blocks.filter(({ top, height }) => top < row.top && row.top < top + height);
   return columns
-    .filter(({ weekday }) => !crossingBlocks.some(({ session }) => session.weekday === weekday))
+    .filter((_, index) => !crossingBlocks.some(({ columnIndex }) => columnIndex === index))
     .map(({ left, width }) => ({
       x: body.x + left * body.width,
       y,
@@ -54,7 +53,7 @@ function layOutRules(row: GridRow, { columns, blocks }: WeekLayout, body: Rect):
 }
 
 /** Positions the axes and blocks of `week` inside `options.frame`. */
-export function layOutGrid(week: WeekLayout, options: GridOptions): SceneGrid {
+export function layOutGrid(week: WeekLayout<PatternColumn>, options: GridOptions): SceneGrid {
   const { frame, scale, showsPeriodTimes, localizer } = options;
   const hasTimes = week.rows.some(({ kind }) => kind === 'extra' || (kind === 'period' && showsPeriodTimes));
   const axisWidth = (hasTimes ? TIME_AXIS_WIDTH : NUMBER_AXIS_WIDTH) * scale;
@@ -67,9 +66,13 @@ export function layOutGrid(week: WeekLayout, options: GridOptions): SceneGrid {
   };
   const axis = { ...body, x: frame.x, width: axisWidth - 3 * scale };
 
-  const weekdayLabels = week.columns.map(({ weekday, left, width }) =>
+  const weekdayLabels = week.columns.map(({ left, width, ...column }) =>
     centerText(
-      { text: localizer.formatWeekday(weekday, 'short'), fontSize: WEEKDAY_FONT_SIZE * scale, weight: 'bold' },
+      {
+        text: describePatternColumn(options.schedule, column, 'short', localizer),
+        fontSize: WEEKDAY_FONT_SIZE * scale,
+        weight: 'bold',
+      },
       body.x + (left + width / 2) * body.width,
       frame.y + headerHeight * 0.45,
     ),

@@ -1,9 +1,9 @@
 import type { Size } from '@/domain/layout/fit-text';
 import { computeWeekLayout } from '@/domain/layout/week-layout';
-import { filterByRotationWeek } from '@/domain/schedule/rotation';
-import type { Schedule } from '@/domain/schedule/types';
+import { describeRotationWeek } from '@/domain/text/rotation-text';
+import type { PatternPage } from '@/domain/schedule/types';
 import type { Localizer } from '@/domain/text/localizer';
-import type { RotationWeek } from '@/domain/timetable/schemas';
+import type { TimetableDraft } from '@/domain/timetable/app-data';
 
 import { layOutBigText } from './big-text';
 import type { CardEdges } from './config';
@@ -22,8 +22,8 @@ export type WallpaperLayout = {
 };
 
 type WallpaperInput = CardEdges & {
-  schedule: Schedule;
-  rotationWeek: RotationWeek | null;
+  timetable: TimetableDraft;
+  page: PatternPage;
   target: WallpaperTarget;
   localizer: Localizer;
 };
@@ -53,13 +53,19 @@ export function getContentArea({ device, size }: WallpaperTarget, edges: CardEdg
 }
 
 export function layOutWallpaper(input: WallpaperInput, hasBigText: boolean): WallpaperLayout {
-  const { schedule, rotationWeek, target, localizer } = input;
+  const {
+    timetable: { name, schedule },
+    page,
+    target,
+    localizer,
+  } = input;
+  const rotationWeek = describeRotationWeek(schedule, page.rotationIndex, localizer);
   const scale = Math.max(1, target.size.width / SHAPES[target.device].baseWidth);
   const area = getContentArea(target, input);
   const padding = CARD_PADDING * scale;
 
   const bigTextFrame = { ...insetRect(area, padding / 2, 0), height: area.height * BIG_TEXT_HEIGHT };
-  const bigText = hasBigText ? layOutBigText(schedule.timetable.name, bigTextFrame) : [];
+  const bigText = hasBigText ? layOutBigText(name, bigTextFrame) : [];
   const firstLineHeight = (bigText[0]?.y ?? area.y) - area.y;
   const cardOffset = Math.min(firstLineHeight * BIG_TEXT_OVERHANG, area.height * MAX_CARD_OFFSET);
 
@@ -69,13 +75,13 @@ export function layOutWallpaper(input: WallpaperInput, hasBigText: boolean): Wal
   const card = { ...area, y: area.y + cardOffset, height, rx: CARD_RADIUS * scale };
   const badgeOptions = { right: card.x + card.width - card.rx, centerY: card.y + card.height, scale, localizer };
 
-  const week = computeWeekLayout(filterByRotationWeek(schedule.sessions, rotationWeek), schedule.timetable.periods);
+  const week = computeWeekLayout(schedule, page.columns);
   const frame = insetRect({ ...card, height: card.height - badgeOverhang / 2 }, padding);
   return {
     size: target.size,
     card,
-    grid: layOutGrid(week, { frame, scale, showsPeriodTimes: target.device !== 'phone', localizer }),
+    grid: layOutGrid(week, { schedule, frame, scale, showsPeriodTimes: target.device !== 'phone', localizer }),
     bigText,
-    badge: rotationWeek && layOutWeekBadge(rotationWeek, badgeOptions),
+    badge: rotationWeek ? layOutWeekBadge(rotationWeek, badgeOptions) : null,
   };
 }

@@ -1,20 +1,17 @@
 import { measureText } from '@/domain/layout/measure-text';
-import type { Localizer } from '@/domain/text/localizer';
-import type { RotationWeek } from '@/domain/timetable/schemas';
 
 import { centerText, type Rect, type TextLine } from './geometry';
 
 export type WeekBadge = { rect: Rect; line: TextLine };
 
-type BadgeOptions = { right: number; centerY: number; scale: number; localizer: Localizer };
+type BadgeOptions = { right: number; centerY: number; scale: number };
 
 export const BADGE_HEIGHT = 20;
 const FONT_SIZE = 11;
 const PADDING = 10;
 
 /** Lays out the pill that says which of the two weeks an image shows. */
-export function layOutWeekBadge(letter: RotationWeek, { right, centerY, scale, localizer }: BadgeOptions): WeekBadge {
-  const text = localizer.translate('common.rotationWeek', { letter });
+export function layOutWeekBadge(text: string, { right, centerY, scale }: BadgeOptions): WeekBadge {
   const width = (measureText(text, 'bold') * FONT_SIZE + 2 * PADDING) * scale;
   const height = BADGE_HEIGHT * scale;
   return {

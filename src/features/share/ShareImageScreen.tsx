@@ -1,26 +1,23 @@
 import ImageIcon from 'lucide-react-native/icons/image';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getRotationWeek } from '@/domain/schedule/rotation';
 import { joinText } from '@/domain/text/join-text';
-import { ROTATION_WEEKS } from '@/domain/timetable/schemas';
 import { layOutImage } from '@/domain/wallpaper/image-layout';
 import { useAppNavigation } from '@/navigation/routes';
-import { useActiveSchedule, useToday } from '@/store/hooks';
+import { useActiveTimetable, useToday } from '@/store/hooks';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { ExportBanner, SaveImageButton } from '@/ui/scene/ExportControls';
 import { ScenePreview } from '@/ui/scene/ScenePreview';
 import { TimetableImage } from '@/ui/scene/TimetableImage';
-import { useChosenWeek } from '@/ui/scene/use-chosen-week';
+import { resolvePattern } from '@/domain/schedule/resolve-pattern';
 import { useSceneExport } from '@/ui/scene/use-scene-export';
 import { Screen } from '@/ui/screen/Screen';
 import { ScreenFooter } from '@/ui/screen/ScreenContent';
 import { ScreenHeader } from '@/ui/screen/ScreenHeader';
 import { useShowToast } from '@/ui/toast/ToastProvider';
 import { useLocalizer } from '@/ui/use-localizer';
-import { WeekSelector } from '@/ui/WeekSelector';
 
 const FILE_NAME = 'timetable.png';
 const PREVIEW_CORNER_RADIUS = 20;
@@ -30,11 +27,11 @@ export function ShareImageScreen(): ReactElement {
   const navigation = useAppNavigation();
   const localizer = useLocalizer();
   const showToast = useShowToast();
-  const schedule = useActiveSchedule();
+  const timetable = useActiveTimetable();
+  const { schedule } = timetable;
   const today = useToday();
-  const [rotationWeek, setRotationWeek] = useChosenWeek(schedule, today);
   const { status, captureView, saveScene, shareScene, clearError } = useSceneExport();
-  const layout = useMemo(() => layOutImage(schedule, rotationWeek, localizer), [schedule, rotationWeek, localizer]);
+  const layout = layOutImage(timetable, resolvePattern(schedule, today)[0]!, localizer);
   const scene = { pixelSize: layout.pixelSize, renderScene: () => <TimetableImage layout={layout} /> };
   const header = <ScreenHeader title={t('shareImage.title')} />;
 
@@ -53,15 +50,6 @@ export function ShareImageScreen(): ReactElement {
 
   const footer = (
     <ScreenFooter>
-      {rotationWeek && (
-        <WeekSelector
-          accessibleName={t('shareImage.week')}
-          weeks={ROTATION_WEEKS}
-          currentWeek={getRotationWeek(schedule, today)}
-          value={rotationWeek}
-          onChange={setRotationWeek}
-        />
-      )}
       <SaveImageButton status={status} onPress={saveImage} />
       <Button
         label={t('shareImage.share')}
@@ -76,7 +64,7 @@ export function ShareImageScreen(): ReactElement {
       {captureView}
       <Screen header={header} footer={footer}>
         <ScenePreview
-          accessibleName={joinText([t('shareImage.preview'), schedule.timetable.name, layout.badge?.line.text], ', ')}
+          accessibleName={joinText([t('shareImage.preview'), timetable.name, layout.badge?.line.text], ', ')}
           size={layout.size}
           cornerRadius={PREVIEW_CORNER_RADIUS}
           renderScene={scene.renderScene}

@@ -4,21 +4,19 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { Size } from '@/domain/layout/fit-text';
-import type { Schedule } from '@/domain/schedule/types';
+import type { TimetableDraft } from '@/domain/timetable/app-data';
 import { joinText } from '@/domain/text/join-text';
-import { describeSavedWallpaper } from '@/domain/wallpaper/edits';
 import { useToday } from '@/store/hooks';
 import { Banner } from '@/ui/Banner';
 import { ExportBanner, SaveImageButton } from '@/ui/scene/ExportControls';
 import { ScenePreview } from '@/ui/scene/ScenePreview';
-import { useChosenWeek } from '@/ui/scene/use-chosen-week';
+import { resolvePattern } from '@/domain/schedule/resolve-pattern';
 import { useSceneExport } from '@/ui/scene/use-scene-export';
 import { Screen } from '@/ui/screen/Screen';
 import { ScreenHeader } from '@/ui/screen/ScreenHeader';
 
 import { BuilderControls } from './BuilderControls';
 import { CardOutline } from './CardOutline';
-import { FloatingWeekSelector } from './FloatingWeekSelector';
 import { GuideSheet } from './GuideSheet';
 import { LockScreenOverlay } from './LockScreenOverlay';
 import { WallpaperScene } from './scene/WallpaperScene';
@@ -28,12 +26,12 @@ import { useWallpaperPhoto } from './use-wallpaper-photo';
 
 const SCREEN_CORNER_RADIUS = 46;
 
-export function WallpaperBuilder({ schedule }: { schedule: Schedule }): ReactElement {
+export function WallpaperBuilder({ timetable }: { timetable: TimetableDraft }): ReactElement {
   const { t } = useTranslation();
   const frame = useSafeAreaFrame();
   const editor = useWallpaperConfig();
-  const [rotationWeek, setRotationWeek] = useChosenWeek(schedule, useToday());
-  const { target, layouts } = useWallpaperLayouts(schedule, rotationWeek, editor.config);
+  const page = resolvePattern(timetable.schedule, useToday())[0]!;
+  const { target, layouts } = useWallpaperLayouts(timetable, page, editor.config);
   const photo = useWallpaperPhoto(editor, target.pixelSize);
   const { status, captureView, saveScene, clearError } = useSceneExport();
   const [isGuideOpen, setIsGuideOpen] = useState(false);
@@ -59,7 +57,6 @@ export function WallpaperBuilder({ schedule }: { schedule: Schedule }): ReactEle
 
   async function saveWallpaper(): Promise<void> {
     if (photo.isLoading || !(await saveScene({ pixelSize: target.pixelSize, renderScene }))) return;
-    editor.commitChanges({ lastSaved: describeSavedWallpaper(schedule, rotationWeek, config.theme) });
     setIsGuideOpen(true);
   }
 
@@ -91,7 +88,6 @@ export function WallpaperBuilder({ schedule }: { schedule: Schedule }): ReactEle
                 />
               )}
             </ScenePreview>
-            {rotationWeek && <FloatingWeekSelector value={rotationWeek} onChange={setRotationWeek} />}
           </View>
           {isLandscape && controls}
         </View>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppNavigation } from '@/navigation/routes';
-import { useActiveSchedule } from '@/store/hooks';
+import { useActiveTimetable } from '@/store/hooks';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { Screen } from '@/ui/screen/Screen';
@@ -14,8 +14,8 @@ import { WallpaperBuilder } from './WallpaperBuilder';
 export function WallpaperScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const schedule = useActiveSchedule();
-  if (schedule.sessions.length > 0) return <WallpaperBuilder schedule={schedule} />;
+  const timetable = useActiveTimetable();
+  if (timetable.schedule.sessions.length > 0) return <WallpaperBuilder timetable={timetable} />;
 
   return (
     <Screen header={<ScreenHeader title={t('home.makeLockScreen')} />}>

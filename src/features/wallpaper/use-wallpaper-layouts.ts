@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
-import type { Schedule } from '@/domain/schedule/types';
-import type { RotationWeek } from '@/domain/timetable/schemas';
+import type { PatternPage } from '@/domain/schedule/types';
+import type { TimetableDraft } from '@/domain/timetable/app-data';
 import type { ThemeName, WallpaperConfig } from '@/domain/wallpaper/config';
 import { getWallpaperTarget, type WallpaperTarget } from '@/domain/wallpaper/target';
 import { layOutWallpaper, type WallpaperLayout } from '@/domain/wallpaper/wallpaper-layout';
@@ -12,8 +12,8 @@ export type ThemeLayouts = Record<ThemeName, WallpaperLayout>;
 
 /** Returns a layout for each theme. A change of theme, material or photo computes nothing again. */
 export function useWallpaperLayouts(
-  schedule: Schedule,
-  rotationWeek: RotationWeek | null,
+  timetable: TimetableDraft,
+  page: PatternPage,
   { device, cardTopPercent, cardBottomPercent }: WallpaperConfig,
 ): { target: WallpaperTarget; layouts: ThemeLayouts } {
   const { deviceInfo } = useAdapters();
@@ -28,7 +28,7 @@ export function useWallpaperLayouts(
       isTablet: deviceInfo.isTablet(),
     };
     const target = getWallpaperTarget(device, display);
-    const input = { schedule, rotationWeek, target, cardTopPercent, cardBottomPercent, localizer };
+    const input = { timetable, page, target, cardTopPercent, cardBottomPercent, localizer };
     const layout = layOutWallpaper(input, false);
     const layouts = {
       glass: layout,
@@ -38,5 +38,5 @@ export function useWallpaperLayouts(
       bigText: layOutWallpaper(input, true),
     };
     return { target, layouts };
-  }, [schedule, rotationWeek, device, cardTopPercent, cardBottomPercent, localizer, deviceInfo, width, height]);
+  }, [timetable, page, device, cardTopPercent, cardBottomPercent, localizer, deviceInfo, width, height]);
 }
