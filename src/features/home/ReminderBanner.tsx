@@ -4,19 +4,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { dismissReminderBanner, isTimetableReminded } from '@/domain/reminders/reminder-settings';
-import type { Schedule } from '@/domain/schedule/types';
 import { getTimetableTitle } from '@/domain/text/timetable-text';
 import { setTimetableReminded } from '@/domain/timetable/settings-edits';
-import { useAppState, useAppStore } from '@/store/hooks';
+import { useActiveTimetable, useAppState, useAppStore } from '@/store/hooks';
 import { useReminderStatus } from '@/store/use-reminder-status';
 import { Banner } from '@/ui/Banner';
 import { useShowToast } from '@/ui/toast/ToastProvider';
 import { useOpenAppSettings } from '@/ui/use-open-app-settings';
 
 /** Reports a denied permission for a reminded timetable, or offers reminders for an imported one. */
-export function ReminderBanner({ schedule: { timetable, sessions } }: { schedule: Schedule }): ReactElement | null {
+export function ReminderBanner(): ReactElement | null {
   const { t } = useTranslation();
   const { applyEdit, reminders } = useAppStore();
+  const timetable = useActiveTimetable();
   const showToast = useShowToast();
   const openAppSettings = useOpenAppSettings();
   const settings = useAppState((state) => state.data.settings);
@@ -35,7 +35,7 @@ export function ReminderBanner({ schedule: { timetable, sessions } }: { schedule
   }
 
   const isDismissed = settings.dismissedReminderBannerIds.includes(timetable.id);
-  if (isDismissed || sessions.length === 0 || settings.leadMin === 0) return null;
+  if (isDismissed || timetable.schedule.sessions.length === 0 || settings.leadMin === 0) return null;
 
   const isReminded = isTimetableReminded(settings, timetable.id);
   if (isReminded && notificationPermission === 'denied') {

@@ -21,7 +21,7 @@ export function EveningReminderRow({ vacation }: { vacation: Vacation }): ReactE
   const { notificationPermission } = useReminderStatus();
   const instant = getEveningBefore(vacation.resumeDate);
   const hasPassed = useAppState((state) => instant <= state.now);
-  const isReminded = useAppState((state) => isTimetableReminded(state.data.settings, vacation.timetableId));
+  const isReminded = useAppState(({ data: { settings } }) => isTimetableReminded(settings, settings.activeTimetableId));
 
   if (hasPassed) return null;
   if (!isReminded || notificationPermission === 'denied') {
