@@ -30,6 +30,10 @@ body {
   word-break: keep-all;
   font-synthesis: none;
 }
+/* A phone draws no outline around a focused text field. react-native-web gives each of its inputs a `dir`. */
+:is(input, textarea)[dir] {
+  outline: none;
+}
 #root {
   display: flex;
   height: 100dvh;

@@ -83,7 +83,7 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="ImportPreview" getComponent={() => ImportPreviewScreen} />
         <Stack.Screen name="FileImport" getComponent={() => FileImportScreen} />
         <Stack.Screen name="Vacation" getComponent={() => VacationScreen} />
-        <Stack.Screen name="DaysOff" getComponent={() => DaysOffScreen} />
+        <Stack.Screen name="SchoolYear" getComponent={() => DaysOffScreen} />
         <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
         <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
         <Stack.Screen name="WidgetHelp" getComponent={() => WidgetHelpScreen} />

@@ -2,9 +2,9 @@ import type { i18n as I18n } from 'i18next';
 
 import { memoize } from '@/domain/common/memoize';
 import type { Locale, Localizer } from '@/domain/text/localizer';
-import { getWeekday, splitDate } from '@/domain/time/date';
 import { getEndMin, HOURS_PER_DAY, MINUTES_PER_HOUR } from '@/domain/time/minutes';
 
+import { createDateFormatters } from './create-date-formatters';
 import { createTranslate } from './create-translate';
 
 const NOON_HOUR = 12;
@@ -20,8 +20,6 @@ function padNumber(value: number | string): string {
 export function createLocalizer(i18n: I18n, { languageTag, uses24HourClock }: Locale): Localizer {
   const t = i18n.getFixedT(languageTag);
   const translate = createTranslate(t);
-  const weekdays = t('calendar.weekdays', { returnObjects: true });
-  const months = t('calendar.months', { returnObjects: true });
 
   function formatHour(minute: number): string {
     return String(uses24HourClock ? getHour(minute) : getHour(minute) % NOON_HOUR || NOON_HOUR);
@@ -38,15 +36,14 @@ export function createLocalizer(i18n: I18n, { languageTag, uses24HourClock }: Lo
     return translate(getHour(minute) % HOURS_PER_DAY < NOON_HOUR ? 'calendar.timeAm' : 'calendar.timePm', { time });
   });
 
-  const formatWeekday: Localizer['formatWeekday'] = (weekday, style) => weekdays[style][weekday];
-
   return {
     uses24HourClock,
+    hasLeadingDayPeriod: t('calendar.timeAm', { time: '0' }).startsWith(t('calendar.am')),
     translate,
     formatHour,
     formatShortTime,
     formatTime,
-    formatWeekday,
+    ...createDateFormatters(t, languageTag),
     formatTimeRange: (range) => `${formatTime(range.startMin)}–${formatTime(getEndMin(range))}`,
     formatDuration(minuteCount) {
       const hours = getHour(minuteCount);
@@ -55,11 +52,6 @@ export function createLocalizer(i18n: I18n, { languageTag, uses24HourClock }: Lo
       return minutes === 0
         ? translate('calendar.hours', { hours })
         : translate('calendar.hoursMinutes', { hours, minutes });
-    },
-    formatDate(date, style) {
-      const { year, month, day } = splitDate(date);
-      const weekday = formatWeekday(getWeekday(date), style === 'short' ? 'short' : 'long');
-      return translate(`calendar.dates.${style}`, { year, month: months[month - 1]!, day, weekday });
     },
   };
 }

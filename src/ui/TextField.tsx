@@ -66,14 +66,12 @@ export function TextField({ ref, label, size = 'regular', error, ...inputProps }
 }
 
 const styles = StyleSheet.create({
-  // The underline shows focus, so the outline is off. The negative margin puts the touch target over the label.
+  // The negative margin puts the touch target over the label.
   input: {
     minHeight: MIN_TOUCH_SIZE,
     marginTop: -6,
     padding: 0,
     borderBottomWidth: 1.5,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
     fontFamily: FONT_FAMILIES.medium,
     fontSize: 16,
   },

@@ -1,21 +1,25 @@
 import type { TFunction } from 'i18next';
 
-import type { IsoDate, Weekday } from '@/domain/time/date';
+import type { DateRange, IsoDate, Weekday } from '@/domain/time/date';
 import type { TimeRange } from '@/domain/time/minutes';
 
+/** The region of `languageTag` decides the order of day and month. */
 export type Locale = { languageTag: string; uses24HourClock: boolean };
 
-/** The examples are English. */
-type DateStyle =
+/** The examples are British English. */
+export type DateStyle =
   | 'full' // Monday 22 March
   | 'short' // Mon 22 March
   | 'dayMonth' // 22 March
+  | 'dayShortMonth' // 22 Mar
   | 'dayMonthYear' // 22 March 2027
   | 'monthYear'; // March 2027
 
 /** Produces user-facing text. Domain functions take it as a parameter and never read the device's language. */
 export type Localizer = {
   uses24HourClock: boolean;
+  /** True when AM or PM precedes the time, as in Korean. */
+  hasLeadingDayPeriod: boolean;
   /** Takes `count` and placeholder values, and none of i18next's other options. */
   translate: TFunction;
   /** `09:00` or `9:00 AM`. */
@@ -29,5 +33,8 @@ export type Localizer = {
   /** `50 min` or `1 h 20 min`. */
   formatDuration: (minuteCount: number) => string;
   formatWeekday: (weekday: Weekday, style: 'long' | 'short' | 'narrow') => string;
-  formatDate: (date: IsoDate, style: DateStyle) => string;
+  /** `today` is the date on which the text is read. With it, a date in another school year shows its year. */
+  formatDate: (date: IsoDate, style: DateStyle, today?: IsoDate) => string;
+  /** `8–12 March` or `29 Mar – 2 Apr`, and `Fri 19 March` for one date. */
+  formatDateRange: (range: DateRange, today?: IsoDate) => string;
 };

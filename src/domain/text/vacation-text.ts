@@ -22,7 +22,7 @@ export function describeVacation(
   return {
     title: translate('vacation.countdown', { dayCount: countDaysBetween(today, resumeDate) }),
     description: joinText([
-      translate('vacation.backOn', { date: formatDate(resumeDate, 'full') }),
+      translate('vacation.backOn', { date: formatDate(resumeDate, 'full', today) }),
       describeRotationIndex(schedule, rotationIndex, localizer),
     ]),
   };

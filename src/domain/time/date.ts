@@ -63,6 +63,11 @@ export function getMonday(date: IsoDate): IsoDate {
   return addDays(date, 1 - getWeekday(date));
 }
 
+export function clampDate(date: IsoDate, minDate: IsoDate, maxDate: IsoDate): IsoDate {
+  if (date < minDate) return minDate;
+  return date > maxDate ? maxDate : date;
+}
+
 export function isDateInRanges(date: IsoDate, ranges: readonly DateRange[]): boolean {
   return ranges.some((range) => range.startDate <= date && date <= range.endDate);
 }

@@ -3,13 +3,6 @@ import { addDays, areDateRangesOverlapping, type DateRange, type IsoDate } from 
 
 import { optionalNameSchema } from './schemas';
 
-const MAX_DAYS_AHEAD = 730;
-
-/** Returns the last date that the user can choose on a calendar. */
-export function getMaxSelectableDate(today: IsoDate): IsoDate {
-  return addDays(today, MAX_DAYS_AHEAD);
-}
-
 export function compareStartDates(first: DateRange, second: DateRange): number {
   return Number(first.startDate > second.startDate) - Number(first.startDate < second.startDate);
 }

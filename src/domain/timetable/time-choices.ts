@@ -1,7 +1,6 @@
 import { getEndMin, type TimeRange } from '@/domain/time/minutes';
 
 import { MAX_DURATION_MIN } from './limits';
-import type { Period } from './schemas';
 
 const STANDARD_DURATIONS_MIN = [45, 50, 75, 90];
 
@@ -10,7 +9,7 @@ function sortUnique(values: readonly number[]): number[] {
 }
 
 /** Returns the start minutes that `sessions` use, except those that `periods` already offer. */
-export function listStartChoices(sessions: readonly TimeRange[], periods: readonly Period[]): number[] {
+export function listStartChoices(sessions: readonly TimeRange[], periods: readonly TimeRange[]): number[] {
   const startMinutes = sortUnique(sessions.map(({ startMin }) => startMin));
   return startMinutes.filter((minute) => !periods.some(({ startMin }) => startMin === minute));
 }
@@ -18,7 +17,7 @@ export function listStartChoices(sessions: readonly TimeRange[], periods: readon
 /** Returns the standard lengths, those that `sessions` use, and those of a single and double period at `startMin`. */
 export function listDurationChoices(
   sessions: readonly TimeRange[],
-  periods: readonly Period[],
+  periods: readonly TimeRange[],
   startMin: number,
 ): number[] {
   const periodIndex = periods.findIndex((period) => period.startMin === startMin);

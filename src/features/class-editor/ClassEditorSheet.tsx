@@ -17,7 +17,6 @@ import { useSubmitOnce } from '@/ui/use-submit-once';
 
 import { DayFields } from './DayFields';
 import { type PickerName, PickerSheet } from './PickerSheet';
-import { SkipSwitches } from './SkipSwitches';
 import { SubjectFields } from './SubjectFields';
 import { SubjectScopeSwitch } from './SubjectScopeSwitch';
 import { TimeFields } from './TimeFields';
@@ -30,7 +29,7 @@ export function ClassEditorSheet({ navigation, route }: ScreenProps<'ClassEditor
   // The schedule from when the sheet opened, so that the form does not change while it slides out after a save.
   const [schedule] = useState(useActiveSchedule());
   const session = schedule.sessions.find(({ id }) => id === route.params?.sessionId);
-  const { values, hasChanges, setValues } = useClassForm(schedule, session, route.params?.slot);
+  const { values, hasChanges, setValues } = useClassForm(schedule, session, route.params);
   const subjectScope = useSubjectScope(schedule.sessions, session, values);
   const { saveClass, deleteClass } = useClassActions(session?.id);
   const submitOnce = useSubmitOnce();
@@ -90,12 +89,7 @@ export function ClassEditorSheet({ navigation, route }: ScreenProps<'ClassEditor
       >
         <SubjectFields values={values} onChange={handleChange} isNewClass={!session} sessions={schedule.sessions} />
         {subjectScope?.hasChanges && <SubjectScopeSwitch scope={subjectScope} />}
-        <DayFields
-          values={values}
-          onChange={handleChange}
-          allowsSeveralDays={!session}
-          hasRotation={schedule.weekRotation !== null}
-        />
+        <DayFields values={values} onChange={handleChange} allowsSeveralDays={!session} />
         <TimeFields values={values} onChange={handleChange} schedule={schedule} onOpenPicker={openPicker} />
         <View>
           <ListRow
@@ -110,7 +104,6 @@ export function ClassEditorSheet({ navigation, route }: ScreenProps<'ClassEditor
             value={values.note.trim() || undefined}
             onPress={() => openPicker('note')}
           />
-          {session && <SkipSwitches schedule={schedule} session={session} values={values} onChange={handleChange} />}
         </View>
       </Sheet>
       {pickerName && (

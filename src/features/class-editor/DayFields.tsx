@@ -8,16 +8,15 @@ import { ChipGroup } from '@/ui/ChipGroup';
 import { MIN_TOUCH_SIZE } from '@/ui/theme/tokens';
 import { useLocalizer } from '@/ui/use-localizer';
 import { useScaledWidth } from '@/ui/use-scaled-width';
-import { WEEKS_WITH_EVERY_WEEK } from '@/ui/WeekSelector';
 
 import type { ClassFieldsProps } from './use-class-form';
 
 const MIN_WIDTH_FOR_ONE_LINE = 290;
 const TWO_LINE_COLUMN_COUNT = 4;
 
-type DayFieldsProps = ClassFieldsProps & { allowsSeveralDays: boolean; hasRotation: boolean };
+type DayFieldsProps = ClassFieldsProps & { allowsSeveralDays: boolean };
 
-export function DayFields({ values, onChange, allowsSeveralDays, hasRotation }: DayFieldsProps): ReactElement {
+export function DayFields({ values, onChange, allowsSeveralDays }: DayFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { formatWeekday } = useLocalizer();
   const columnCount = useScaledWidth() < MIN_WIDTH_FOR_ONE_LINE ? TWO_LINE_COLUMN_COUNT : DAYS_PER_WEEK;
@@ -47,18 +46,6 @@ export function DayFields({ values, onChange, allowsSeveralDays, hasRotation }: 
           </View>
         </View>
       </ChipGroup>
-      {hasRotation && (
-        <ChipGroup label={t('common.fields.week')}>
-          {WEEKS_WITH_EVERY_WEEK.map((letter) => (
-            <Chip
-              key={String(letter)}
-              label={letter ? t('common.rotationWeek', { letter }) : t('common.everyWeek')}
-              isSelected={values.rotationWeek === letter}
-              onPress={() => onChange({ rotationWeek: letter })}
-            />
-          ))}
-        </ChipGroup>
-      )}
     </>
   );
 }

@@ -2,6 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getUsualPeriods, listHeldPeriods, resolveTime } from '@/domain/schedule/session-time';
 import type { Schedule } from '@/domain/schedule/types';
 import { joinText } from '@/domain/text/join-text';
 import { getEndMin, isEndingByMidnight, MINUTES_PER_DAY } from '@/domain/time/minutes';
@@ -17,9 +18,10 @@ type TimeFieldsProps = ClassFieldsProps & { schedule: Schedule; onOpenPicker: (n
 export function TimeFields({ values, onChange, schedule, onOpenPicker }: TimeFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { formatTime } = useLocalizer();
-  const { periods } = schedule.timetable;
-  const startChoices = listStartChoices(schedule.sessions, periods);
-  const durationChoices = listDurationChoices(schedule.sessions, periods, values.startMin);
+  const periods = listHeldPeriods(getUsualPeriods(schedule));
+  const ranges = schedule.sessions.flatMap(({ time }) => resolveTime(time, getUsualPeriods(schedule)));
+  const startChoices = listStartChoices(ranges, periods);
+  const durationChoices = listDurationChoices(ranges, periods, values.startMin);
 
   const formatLength = (minutes: number): string => t('calendar.minutes', { minutes });
   const hasStartChip = [...periods.map(({ startMin }) => startMin), ...startChoices].includes(values.startMin);

@@ -1,13 +1,15 @@
 import { useState } from 'react';
 
-import type { WeeklySlot } from '@/domain/schedule/overlap';
-import type { ClassSession, Schedule, SessionDraft } from '@/domain/schedule/types';
-import type { Weekday } from '@/domain/time/date';
+import { getUsualPeriods, resolveTime } from '@/domain/schedule/session-time';
+import type { RouteParams } from '@/navigation/routes';
+import type { TimeRange } from '@/domain/time/minutes';
+import type { ClassDetails, ClassSession, Schedule } from '@/domain/schedule/types';
+import { getWeekday, type Weekday } from '@/domain/time/date';
 import { isSameSubject, listSubjects, pickNextColor } from '@/domain/timetable/subjects';
 
 const DEFAULT_TIME_RANGE = { startMin: 9 * 60, durationMin: 50 };
 
-export type ClassFormValues = Omit<SessionDraft, 'weekday'> & { weekdays: Weekday[] };
+export type ClassFormValues = ClassDetails & TimeRange & { weekdays: Weekday[] };
 
 export type ClassFieldsProps = { values: ClassFormValues; onChange: (changes: Partial<ClassFormValues>) => void };
 
@@ -18,20 +20,21 @@ type ClassForm = {
 };
 
 /** A known `subject` supplies its location, teacher and colour. A new one gets the next colour. */
-function getNewClassDefaults(schedule: Schedule, slot: Partial<WeeklySlot>, subject: string): ClassFormValues {
+function getNewClassDefaults(schedule: Schedule, params: RouteParams['ClassEditor'], subject: string): ClassFormValues {
   const knownSubject = listSubjects(schedule.sessions).find((details) => isSameSubject(details.subject, subject));
-  const timeRange = schedule.timetable.periods[0] ?? DEFAULT_TIME_RANGE;
+  const timeRange =
+    (params?.time && resolveTime(params.time, getUsualPeriods(schedule))[0]) ??
+    getUsualPeriods(schedule)[0] ??
+    DEFAULT_TIME_RANGE;
   return {
     subject: '',
     location: knownSubject?.location ?? '',
     teacher: knownSubject?.teacher ?? '',
     color: knownSubject?.color ?? pickNextColor(schedule.sessions),
-    weekdays: slot.weekday ? [slot.weekday] : [],
-    startMin: slot.startMin ?? timeRange.startMin,
-    durationMin: slot.durationMin ?? timeRange.durationMin,
-    rotationWeek: slot.rotationWeek ?? null,
+    weekdays: params?.date && params.time ? [getWeekday(params.date)] : [],
+    startMin: timeRange.startMin,
+    durationMin: timeRange.durationMin,
     note: '',
-    excludedDates: [],
   };
 }
 
@@ -39,12 +42,17 @@ function getNewClassDefaults(schedule: Schedule, slot: Partial<WeeklySlot>, subj
 export function useClassForm(
   schedule: Schedule,
   session: ClassSession | undefined,
-  slot: Partial<WeeklySlot> = {},
+  params: RouteParams['ClassEditor'],
 ): ClassForm {
   const [enteredValues, setEnteredValues] = useState<Partial<ClassFormValues>>({});
   const defaults = session
-    ? { ...session, weekdays: [session.weekday] }
-    : getNewClassDefaults(schedule, slot, enteredValues.subject ?? '');
+    ? {
+        ...session,
+        ...DEFAULT_TIME_RANGE,
+        ...resolveTime(session.time, getUsualPeriods(schedule))[0],
+        weekdays: session.recurrence.kind === 'weekday' ? [session.recurrence.weekday] : [],
+      }
+    : getNewClassDefaults(schedule, params, enteredValues.subject ?? '');
   const values = { ...defaults, ...enteredValues };
   return {
     values,

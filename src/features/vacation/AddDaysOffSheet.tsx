@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { countRangeDays, type DateRange } from '@/domain/time/date';
 import { extendSelection } from '@/domain/time/month-calendar';
-import { addDaysOff, getMaxSelectableDate } from '@/domain/timetable/days-off';
+import { addDaysOff } from '@/domain/timetable/days-off';
 import { useAppStore, useToday } from '@/store/hooks';
 import { Button } from '@/ui/Button';
 import { MonthCalendar } from '@/ui/pickers/MonthCalendar';
@@ -12,13 +12,13 @@ import { Text } from '@/ui/Text';
 
 export function AddDaysOffSheet({ timetableId, onClose }: { timetableId: string; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { applyEdit } = useAppStore();
+  const { editSchedule } = useAppStore();
   const today = useToday();
   const sheetRef = useRef<SheetRef>(null);
   const [range, setRange] = useState<DateRange | null>(null);
 
   function saveRange(): void {
-    if (range) applyEdit((data) => addDaysOff(data, timetableId, range));
+    if (range) editSchedule(timetableId, (schedule) => addDaysOff(schedule, { ...range, name: '' }));
     sheetRef.current?.close();
   }
 
@@ -34,12 +34,7 @@ export function AddDaysOffSheet({ timetableId, onClose }: { timetableId: string;
       <Text variant="label" color="textSecondary">
         {t('vacation.daysOff.chooseStart')}
       </Text>
-      <MonthCalendar
-        selection={range}
-        minDate={today}
-        maxDate={getMaxSelectableDate(today)}
-        onSelectDate={(date) => setRange(extendSelection(range, date))}
-      />
+      <MonthCalendar selection={range} today={today} onSelectDate={(date) => setRange(extendSelection(range, date))} />
     </Sheet>
   );
 }

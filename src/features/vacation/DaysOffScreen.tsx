@@ -5,15 +5,15 @@ import { useTranslation } from 'react-i18next';
 
 import { getTimetableTitle } from '@/domain/text/timetable-text';
 import type { DateRange } from '@/domain/time/date';
-import { addDaysOff, listUpcomingDaysOff, removeDaysOff } from '@/domain/timetable/days-off';
-import { useActiveSchedule, useAppStore, useToday } from '@/store/hooks';
+import { removeDaysOff } from '@/domain/timetable/days-off';
+import { useActiveTimetable, useAppStore, useToday } from '@/store/hooks';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { Screen } from '@/ui/screen/Screen';
 import { ScreenBody, ScreenFooter } from '@/ui/screen/ScreenContent';
 import { ScreenHeader } from '@/ui/screen/ScreenHeader';
 import { Text } from '@/ui/Text';
-import { useShowToast } from '@/ui/toast/ToastProvider';
+import { useEditToast } from '@/ui/toast/use-edit-toast';
 import { usePressThrottle } from '@/ui/use-press-throttle';
 
 import { AddDaysOffSheet } from './AddDaysOffSheet';
@@ -21,21 +21,19 @@ import { DaysOffRow } from './DaysOffRow';
 
 export function DaysOffScreen(): ReactElement {
   const { t } = useTranslation();
-  const { applyEdit } = useAppStore();
-  const showToast = useShowToast();
+  const { editSchedule } = useAppStore();
+  const showEditToast = useEditToast();
   const throttlePress = usePressThrottle();
   const today = useToday();
-  const schedule = useActiveSchedule();
+  const timetable = useActiveTimetable();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { timetable } = schedule;
-  const ranges = listUpcomingDaysOff(schedule, today);
+  const ranges = timetable.schedule.daysOff.filter(({ endDate }) => endDate >= today);
 
   function deleteRange(range: DateRange, datesText: string): void {
-    applyEdit((data) => removeDaysOff(data, timetable.id, range, today));
-    showToast({
-      message: t('common.deleted', { name: datesText }),
-      action: { label: t('common.undo'), onPress: () => applyEdit((data) => addDaysOff(data, timetable.id, range)) },
-    });
+    showEditToast(
+      editSchedule(timetable.id, (schedule) => removeDaysOff(schedule, range)),
+      t('common.deleted', { name: datesText }),
+    );
   }
 
   return (

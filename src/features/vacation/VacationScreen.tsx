@@ -7,10 +7,9 @@ import { Divider } from 'react-native-paper';
 import { getTimetableTitle } from '@/domain/text/timetable-text';
 import { describeVacation } from '@/domain/text/vacation-text';
 import { addDays } from '@/domain/time/date';
-import { getMaxSelectableDate, listUpcomingDaysOff } from '@/domain/timetable/days-off';
 import { endVacation, setVacation, suggestResumeDate } from '@/domain/timetable/vacation';
 import type { ScreenProps } from '@/navigation/routes';
-import { useActiveSchedule, useAppStore, useToday } from '@/store/hooks';
+import { useActiveTimetable, useAppStore, useToday } from '@/store/hooks';
 import { ListRow } from '@/ui/ListRow';
 import { MonthCalendar } from '@/ui/pickers/MonthCalendar';
 import { Screen } from '@/ui/screen/Screen';
@@ -28,17 +27,17 @@ export function VacationScreen({ navigation }: ScreenProps<'Vacation'>): ReactEl
   const { t } = useTranslation();
   const { applyEdit } = useAppStore();
   const today = useToday();
-  const schedule = useActiveSchedule();
+  const timetable = useActiveTimetable();
   /** A new key remounts the calendar on the month of the date that the switch has chosen. */
   const [calendarKey, setCalendarKey] = useState(0);
-  const { timetable, vacation } = schedule;
-  const summary = describeVacation(schedule, today, useLocalizer());
-  const dayOffCount = listUpcomingDaysOff(schedule, today).length;
+  const { vacation, daysOff } = timetable.schedule;
+  const summary = describeVacation(timetable.schedule, today, useLocalizer());
+  const dayOffCount = daysOff.filter(({ endDate }) => endDate >= today).length;
   useAnnouncement(summary?.title);
 
   function toggleVacation(isOn: boolean): void {
     if (!isOn) return applyEdit((data) => endVacation(data, timetable.id, today));
-    applyEdit((data) => setVacation(data, timetable.id, today, suggestResumeDate(data, timetable.id, today)));
+    applyEdit((data) => setVacation(data, timetable.id, today, suggestResumeDate(timetable, today)));
     setCalendarKey(calendarKey + 1);
   }
 
@@ -63,9 +62,9 @@ export function VacationScreen({ navigation }: ScreenProps<'Vacation'>): ReactEl
           </Text>
           <MonthCalendar
             key={calendarKey}
+            today={today}
             selection={vacation?.resumeDate ?? null}
             minDate={addDays(today, 1)}
-            maxDate={getMaxSelectableDate(today)}
             onSelectDate={(date) => applyEdit((data) => setVacation(data, timetable.id, today, date))}
           />
         </View>
@@ -78,7 +77,7 @@ export function VacationScreen({ navigation }: ScreenProps<'Vacation'>): ReactEl
             description={
               dayOffCount > 0 ? t('vacation.daysOff.upcoming', { number: dayOffCount }) : t('vacation.daysOff.hint')
             }
-            onPress={() => navigation.navigate('DaysOff')}
+            onPress={() => navigation.navigate('SchoolYear')}
           />
         </View>
       </ScreenBody>

@@ -7,11 +7,20 @@ export const calendar = {
   hours: '{{hours}} h',
   hoursMinutes: '{{hours}} h {{minutes}} min',
   dates: {
-    full: '{{weekday}} {{day}} {{month}}',
-    short: '{{weekday}} {{day}} {{month}}',
-    dayMonth: '{{day}} {{month}}',
-    dayMonthYear: '{{day}} {{month}} {{year}}',
-    monthYear: '{{month}} {{year}}',
+    dayFirst: {
+      full: '{{weekday}} {{day}} {{month}}',
+      short: '{{weekday}} {{day}} {{month}}',
+      dayMonth: '{{day}} {{month}}',
+      monthYear: '{{month}} {{year}}',
+      withYear: '{{date}} {{year}}',
+    },
+    monthFirst: {
+      full: '{{weekday}}, {{month}} {{day}}',
+      short: '{{weekday}}, {{month}} {{day}}',
+      dayMonth: '{{month}} {{day}}',
+      monthYear: '{{month}} {{year}}',
+      withYear: '{{date}}, {{year}}',
+    },
   },
   weekdays: {
     long: {
@@ -40,4 +49,5 @@ export const calendar = {
     'November',
     'December',
   ],
+  shortMonths: ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'],
 } as const;

@@ -1,5 +1,5 @@
 import { Dimensions, Linking, PixelRatio, Platform } from 'react-native';
-import { findBestLanguageTag, getTimeZone, uses24HourClock } from 'react-native-localize';
+import { findBestLanguageTag, getCountry, getTimeZone, uses24HourClock } from 'react-native-localize';
 
 import type { Size } from '@/domain/layout/fit-text';
 import { LANGUAGES } from '@/i18n/create-i18n';
@@ -34,7 +34,7 @@ export function createDeviceInfo(): DeviceInfo {
       return Math.min(width, height) >= MIN_TABLET_WIDTH;
     },
     getLocale: () => ({
-      languageTag: findBestLanguageTag(LANGUAGES)?.languageTag ?? 'en',
+      languageTag: `${findBestLanguageTag(LANGUAGES)?.languageTag ?? 'en'}-${getCountry()}`,
       uses24HourClock: uses24HourClock(),
     }),
     getTimeZoneId: getTimeZone,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { type DateRange, isDateInRanges, type IsoDate, splitDate } from '@/domain/time/date';
+import { type DateRange, type IsoDate, splitDate } from '@/domain/time/date';
 import { CompactText } from '@/ui/Text';
 import { MIN_TOUCH_SIZE, RADII } from '@/ui/theme/tokens';
 import { useColors } from '@/ui/theme/use-colors';
@@ -9,15 +9,17 @@ import { useLocalizer } from '@/ui/use-localizer';
 
 type CalendarDayProps = {
   date: IsoDate;
-  selectedRange: DateRange | null;
+  /** The selected range that contains `date`. */
+  selectedRange: DateRange | undefined;
+  isToday: boolean;
   isDisabled: boolean;
   onPress: (date: IsoDate) => void;
 };
 
-export function CalendarDay({ date, selectedRange, isDisabled, onPress }: CalendarDayProps): ReactElement {
+export function CalendarDay({ date, selectedRange, isToday, isDisabled, onPress }: CalendarDayProps): ReactElement {
   const colors = useColors();
   const { formatDate } = useLocalizer();
-  const isSelected = selectedRange !== null && isDateInRanges(date, [selectedRange]);
+  const isSelected = selectedRange !== undefined;
   const isStart = date === selectedRange?.startDate;
   const isEnd = date === selectedRange?.endDate;
   const isBound = isStart || isEnd;
@@ -38,6 +40,7 @@ export function CalendarDay({ date, selectedRange, isDisabled, onPress }: Calend
           <View
             style={[
               styles.circle,
+              isToday && [styles.today, { borderColor: colors.accent }],
               pressed && { backgroundColor: colors.line },
               isBound && { backgroundColor: colors.accent },
             ]}
@@ -54,6 +57,7 @@ export function CalendarDay({ date, selectedRange, isDisabled, onPress }: Calend
 
 const styles = StyleSheet.create({
   cell: { flex: 1, alignItems: 'center' },
+  today: { borderWidth: 1.5 },
   disabled: { opacity: 0.35 },
   leftBand: { position: 'absolute', top: 0, bottom: 0, left: 0, right: '50%' },
   // The overlap hides the seam between cells of fractional width.

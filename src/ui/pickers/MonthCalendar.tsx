@@ -4,7 +4,15 @@ import { type ReactElement, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { type DateRange, DAYS_PER_WEEK, type IsoDate, WEEKDAYS } from '@/domain/time/date';
+import {
+  addDays,
+  clampDate,
+  type DateRange,
+  DAYS_PER_WEEK,
+  isDateInRanges,
+  type IsoDate,
+  WEEKDAYS,
+} from '@/domain/time/date';
 import { getMonthStart, getNextMonthStart, getPreviousMonthStart, listMonthWeeks } from '@/domain/time/month-calendar';
 import { IconButton } from '@/ui/IconButton';
 import { InsideSheetContext } from '@/ui/sheet/inside-sheet-context';
@@ -14,26 +22,44 @@ import { useLocalizer } from '@/ui/use-localizer';
 
 import { CalendarDay } from './CalendarDay';
 
+const SELECTABLE_DAY_COUNT = 730;
 const WEEK_GAP = 4;
 const MAX_WEEK_COUNT = 6;
 const WEEKDAY_ROW_HEIGHT = 24;
 
-type MonthCalendarProps = {
-  /** One date or a range. The calendar opens on its month, or else on the month of `minDate`. */
-  selection: IsoDate | DateRange | null;
-  /** Inclusive bounds of the dates that can be tapped. */
-  minDate: IsoDate;
-  maxDate: IsoDate;
+export type MonthCalendarProps = {
+  today: IsoDate;
+  /** One date, separate dates or a range. */
+  selection: IsoDate | IsoDate[] | DateRange | null;
+  /** The calendar opens on its month. It defaults to the first selected date, or else to `today`. */
+  initialDate?: IsoDate;
+  /** Inclusive bounds of the dates that can be tapped. Each defaults to two years from `today`. */
+  minDate?: IsoDate;
+  maxDate?: IsoDate;
   /** To select a range with two taps, pass `date` to `extendSelection`. */
   onSelectDate: (date: IsoDate) => void;
 };
 
-export function MonthCalendar({ selection, minDate, maxDate, onSelectDate }: MonthCalendarProps): ReactElement {
+function listSelectedRanges(selection: MonthCalendarProps['selection']): DateRange[] {
+  return [selection ?? []].flat().map((item) => (typeof item === 'string' ? { startDate: item, endDate: item } : item));
+}
+
+export function MonthCalendar({
+  today,
+  selection,
+  initialDate,
+  onSelectDate,
+  ...bounds
+}: MonthCalendarProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatWeekday } = useLocalizer();
   const isInsideSheet = useContext(InsideSheetContext);
-  const selectedRange = typeof selection === 'string' ? { startDate: selection, endDate: selection } : selection;
-  const [monthStart, setMonthStart] = useState(getMonthStart(selectedRange?.startDate ?? minDate));
+  const minDate = bounds.minDate ?? addDays(today, -SELECTABLE_DAY_COUNT);
+  const maxDate = bounds.maxDate ?? addDays(today, SELECTABLE_DAY_COUNT);
+  const selectedRanges = listSelectedRanges(selection);
+  const [monthStart, setMonthStart] = useState(
+    getMonthStart(initialDate ?? selectedRanges[0]?.startDate ?? clampDate(today, minDate, maxDate)),
+  );
   const nextMonthStart = getNextMonthStart(monthStart);
 
   function showMonth(date: IsoDate): void {
@@ -77,7 +103,8 @@ export function MonthCalendar({ selection, minDate, maxDate, onSelectDate }: Mon
                 <CalendarDay
                   key={date}
                   date={date}
-                  selectedRange={selectedRange}
+                  selectedRange={selectedRanges.find((range) => isDateInRanges(date, [range]))}
+                  isToday={date === today}
                   isDisabled={date < minDate || date > maxDate}
                   onPress={onSelectDate}
                 />

@@ -3,7 +3,11 @@ import { findBestLanguageTag } from 'react-native-localize';
 
 import { createDeviceInfo } from '@/platform/native/device-info';
 
-jest.mock('react-native-localize', () => ({ findBestLanguageTag: jest.fn(), uses24HourClock: () => false }));
+jest.mock('react-native-localize', () => ({
+  findBestLanguageTag: jest.fn(),
+  getCountry: () => 'US',
+  uses24HourClock: () => false,
+}));
 jest.mock('@/platform/native/specs/NativeWeekglass', () => ({
   getConstants: () => ({ screenWidthPx: 1080, screenHeightPx: 2340 }),
 }));
@@ -36,12 +40,12 @@ test.each([
   expect(createDevice('android', { width: 960, height, scale: 2 }).isTablet()).toBe(expected);
 });
 
-test('the locale has the best supported language and the clock setting', () => {
+test('the locale has the best supported language, the region and the clock setting', () => {
   findBestLanguageTag.mockReturnValue({ languageTag: 'ko' });
-  expect(createDeviceInfo().getLocale()).toEqual({ languageTag: 'ko', uses24HourClock: false });
+  expect(createDeviceInfo().getLocale()).toEqual({ languageTag: 'ko-US', uses24HourClock: false });
 });
 
 test('the locale is English when no preferred language is supported', () => {
   findBestLanguageTag.mockReturnValue(undefined);
-  expect(createDeviceInfo().getLocale().languageTag).toBe('en');
+  expect(createDeviceInfo().getLocale().languageTag).toBe('en-US');
 });
