@@ -1,3 +1,4 @@
+import { findNextOccurrence } from '@/domain/schedule/next-occurrence';
 import { resolveDay } from '@/domain/schedule/resolve-day';
 import { compareOccurrences } from '@/domain/schedule/session-occurrences';
 import type { ResolvedDay, Schedule } from '@/domain/schedule/types';
@@ -16,6 +17,8 @@ import type { ColumnContent } from './week-layout';
 
 /** `occurrences` is everything that the column draws, which includes cancelled and suspended classes. */
 export type DatedColumn = ColumnContent & { day: ResolvedDay };
+
+const MIN_DATE = '2000-01-01';
 
 function listWeekDays(schedule: Schedule, monday: IsoDate): ResolvedDay[] {
   return WEEKDAYS.map((weekday) => resolveDay(schedule, addDays(monday, weekday - 1)));
@@ -49,4 +52,10 @@ export function getOpeningMonday(schedule: Schedule, today: IsoDate, minute: num
     date < today || (date === today && occurrences.every((occurrence) => getEndMin(occurrence) <= minute));
   const isWeekOver = lastDay ? hasEnded(lastDay) : isWeekend(today);
   return isWeekOver ? addDays(monday, DAYS_PER_WEEK) : monday;
+}
+
+/** Returns the Monday of the next class from `today` or, when none follows, of the first class of the term. */
+export function getFirstClassMonday(schedule: Schedule, today: IsoDate): IsoDate {
+  const next = findNextOccurrence(schedule, today) ?? findNextOccurrence(schedule, schedule.term.startDate ?? MIN_DATE);
+  return getMonday(next?.date ?? today);
 }

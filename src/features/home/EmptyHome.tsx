@@ -5,7 +5,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import Svg, { Path, Rect } from 'react-native-svg';
 
 import { CLASS_PALETTE } from '@/domain/layout/color';
-import type { Timetable } from '@/domain/timetable/app-data';
+import type { Schedule } from '@/domain/schedule/types';
 import { useAppNavigation } from '@/navigation/routes';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
@@ -49,13 +49,13 @@ function WeekIllustration(): ReactElement {
   );
 }
 
-export function EmptyHome({ timetable }: { timetable: Timetable }): ReactElement {
+export function EmptyHome({ schedule }: { schedule: Schedule }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { height } = useSafeAreaFrame();
 
   function openQuickFill(): void {
-    if (timetable.periods.length > 0) navigation.navigate('QuickFill');
+    if (schedule.bellSchedules.length > 0) navigation.navigate('QuickFill');
     else navigation.navigate('Periods', { continuesToQuickFill: true });
   }
 

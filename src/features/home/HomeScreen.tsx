@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useActiveSchedule } from '@/store/hooks';
+import { useActiveTimetable } from '@/store/hooks';
 import { Screen } from '@/ui/screen/Screen';
 
 import { BottomBar } from './BottomBar';
@@ -16,28 +16,25 @@ import { VacationBanner } from './VacationBanner';
 import { WallpaperBanner } from './WallpaperBanner';
 
 export function HomeScreen(): ReactElement {
-  const schedule = useActiveSchedule();
+  const timetable = useActiveTimetable();
+  const { schedule } = timetable;
   const hasSessions = schedule.sessions.length > 0;
   // Home is always mounted, at the bottom of the stack.
   useFailureToast();
 
   return (
-    <Screen header={<HomeHeader timetable={schedule.timetable} />} footer={<BottomBar />}>
+    <Screen header={<HomeHeader timetable={timetable} />} footer={<BottomBar />}>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.page}>
         <View style={styles.notices}>
           <StorageBanner />
           <VacationBanner schedule={schedule} />
           {hasSessions && !schedule.vacation && <StatusCard schedule={schedule} />}
-          <ReminderBanner schedule={schedule} />
-          <WallpaperBanner schedule={schedule} />
+          <ReminderBanner timetable={timetable} />
+          <WallpaperBanner timetable={timetable} />
         </View>
         <View style={styles.week}>
           <View style={StyleSheet.absoluteFill}>
-            {hasSessions ? (
-              <HomeWeek key={schedule.timetable.id} schedule={schedule} />
-            ) : (
-              <EmptyHome timetable={schedule.timetable} />
-            )}
+            {hasSessions ? <HomeWeek key={timetable.id} schedule={schedule} /> : <EmptyHome schedule={schedule} />}
           </View>
         </View>
       </ScrollView>

@@ -1,74 +1,53 @@
-import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
+import { getOpeningMonday, listDatedColumns } from '@/domain/layout/dated-week';
 import { computeWeekLayout } from '@/domain/layout/week-layout';
-import { listOccurrences } from '@/domain/schedule/occurrences';
-import { filterByRotationWeek, getRotationWeek } from '@/domain/schedule/rotation';
-import type { ClassSession, Schedule } from '@/domain/schedule/types';
-import { addDays, getMonday, getWeekday, isDateInRanges, WEEKDAYS } from '@/domain/time/date';
-import type { RotationWeek } from '@/domain/timetable/schemas';
+import type { Schedule } from '@/domain/schedule/types';
+import { describeRotationDay } from '@/domain/text/rotation-text';
+import { getLocalDate, getWeekday, type IsoDate } from '@/domain/time/date';
+import { getMinuteOfDay } from '@/domain/time/minutes';
 import { useAppNavigation } from '@/navigation/routes';
-import { useToday } from '@/store/hooks';
+import { useAppState, useToday } from '@/store/hooks';
+import { useLocalizer } from '@/ui/use-localizer';
 import { ClassLayer } from '@/ui/week-grid/ClassLayer';
+import { DayHeading } from '@/ui/week-grid/DayHeading';
+import { WeekBar } from '@/ui/week-grid/WeekBar';
 import { WeekGrid } from '@/ui/week-grid/WeekGrid';
 
-import { CurrentClassLayer } from './CurrentClassLayer';
 import { FreeCellLayer } from './FreeCellLayer';
-import { RotationBar } from './RotationBar';
-import { ShortClassTargetLayer } from './ShortClassTargetLayer';
-import { useCurrentOrNextSession } from './use-current-or-next-session';
 
 export function HomeWeek({ schedule }: { schedule: Schedule }): ReactElement {
   const navigation = useAppNavigation();
+  const localizer = useLocalizer();
   const today = useToday();
-  /** Null follows the current week. */
-  const [chosenWeek, setChosenWeek] = useState<RotationWeek | null>(null);
-  const currentWeek = getRotationWeek(schedule, today);
-  const shownWeek = currentWeek && (chosenWeek ?? currentWeek);
-  const isCurrentWeekShown = shownWeek === currentWeek;
-
-  const layout = useMemo(
-    () => computeWeekLayout(filterByRotationWeek(schedule.sessions, shownWeek), schedule.timetable.periods),
-    [schedule, shownWeek],
-  );
-  const currentOrNextSession = useCurrentOrNextSession(schedule);
-  const currentOrNextBlock = layout.blocks.find(
-    ({ session }) => isCurrentWeekShown && session === currentOrNextSession,
-  );
-  const weekOccurrences = useMemo(
-    () => new Set(WEEKDAYS.flatMap((weekday) => listOccurrences(schedule, addDays(getMonday(today), weekday - 1)))),
-    [schedule, today],
-  );
-  const editSession = useCallback(
-    (session: ClassSession) => navigation.navigate('ClassEditor', { sessionId: session.id }),
-    [navigation],
-  );
-
-  // During a vacation or a whole week off, the grid is where the next term is planned, so it keeps its colours.
-  const isWholeWeekOff = WEEKDAYS.every((weekday) =>
-    isDateInRanges(addDays(getMonday(today), weekday - 1), schedule.excludedDateRanges),
-  );
-  const isCancelled = (session: ClassSession): boolean =>
-    isCurrentWeekShown && !schedule.vacation && !isWholeWeekOff && !weekOccurrences.has(session);
+  const openingMonday = useAppState(({ now }) => getOpeningMonday(schedule, getLocalDate(now), getMinuteOfDay(now)));
+  const [chosenMonday, setChosenMonday] = useState<IsoDate | null>(null);
+  const monday = chosenMonday ?? openingMonday;
+  const layout = computeWeekLayout(schedule, listDatedColumns(schedule, monday));
+  const headings = layout.columns.map(({ day }) => (
+    <DayHeading
+      key={day.date}
+      date={day.date}
+      isToday={day.date === today}
+      rotationDay={describeRotationDay(schedule, day.rotationIndex, localizer)}
+    />
+  ));
 
   return (
     <>
-      {currentWeek && shownWeek && (
-        <RotationBar
-          timetableId={schedule.timetable.id}
-          currentWeek={currentWeek}
-          shownWeek={shownWeek}
-          onShowWeek={setChosenWeek}
+      <WeekBar schedule={schedule} monday={monday} onChange={setChosenMonday} tag={null} />
+      <WeekGrid layout={layout} headings={headings}>
+        <FreeCellLayer layout={layout} />
+        <ClassLayer
+          blocks={layout.blocks}
+          columnNames={layout.columns.map(({ day }) => localizer.formatWeekday(getWeekday(day.date), 'long'))}
+          onPressBlock={({ occurrence, columnIndex }) =>
+            navigation.navigate('ClassEditor', {
+              sessionId: occurrence.sessionId,
+              date: layout.columns[columnIndex]!.day.date,
+            })
+          }
         />
-      )}
-      <WeekGrid
-        layout={layout}
-        todayWeekday={isCurrentWeekShown ? getWeekday(today) : undefined}
-        revealedRect={currentOrNextBlock}
-      >
-        <FreeCellLayer layout={layout} rotationWeek={shownWeek} />
-        <ShortClassTargetLayer blocks={layout.blocks} onPressSession={editSession} />
-        <ClassLayer blocks={layout.blocks} onPressSession={editSession} isCancelled={isCancelled} />
-        {currentOrNextBlock && <CurrentClassLayer block={currentOrNextBlock} />}
       </WeekGrid>
     </>
   );

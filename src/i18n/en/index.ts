@@ -18,6 +18,7 @@ import { timetables } from './timetables';
 import { vacation } from './vacation';
 import { viewer } from './viewer';
 import { wallpaper } from './wallpaper';
+import { week } from './week';
 import { widgetHelp } from './widget-help';
 import { widgets } from './widgets';
 
@@ -42,6 +43,7 @@ export const en = {
   vacation,
   viewer,
   wallpaper,
+  week,
   widgetHelp,
   widgets,
 };

@@ -21,6 +21,7 @@ import { timetables } from './timetables';
 import { vacation } from './vacation';
 import { viewer } from './viewer';
 import { wallpaper } from './wallpaper';
+import { week } from './week';
 import { widgetHelp } from './widget-help';
 import { widgets } from './widgets';
 
@@ -45,6 +46,7 @@ export const ko: KoreanTranslation<typeof en> = {
   vacation,
   viewer,
   wallpaper,
+  week,
   widgetHelp,
   widgets,
 };

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { memo, type ReactElement } from 'react';
 import { Pressable, StyleSheet, Text, type TextStyle, View } from 'react-native';
 
@@ -5,11 +6,8 @@ import { fitBlockText } from '@/domain/layout/block-text';
 import { getBlockTextColor } from '@/domain/layout/color';
 import type { FittedText } from '@/domain/layout/fit-text';
 import type { GridBlock } from '@/domain/layout/week-layout';
-import type { SessionDraft } from '@/domain/schedule/types';
-import { joinText } from '@/domain/text/join-text';
-import { describeSession } from '@/domain/text/session-text';
+import { describeOccurrence } from '@/domain/text/occurrence-text';
 import { FONT_FAMILIES, RADII } from '@/ui/theme/tokens';
-import { useColors } from '@/ui/theme/use-colors';
 import { useFontScale } from '@/ui/use-font-scale';
 import { useLocalizer } from '@/ui/use-localizer';
 
@@ -23,7 +21,7 @@ const WIDE_COLUMN_FONT_SCALE = 1.25;
 /** The width in points of a typical word at font scale 1. */
 const TYPICAL_WORD_WIDTH = 42;
 
-type ClassBlockProps<Session> = GridBlock<Session> & { isCancelled: boolean; onPress?: (session: Session) => void };
+type ClassBlockProps = { block: GridBlock; columnName: string; onPress?: (block: GridBlock) => void };
 
 /** Stops growing once a typical word fills the column, so that short subjects stay close to the others in font size. */
 function getBlockFontScale(userFontScale: number, textWidth: number): number {
@@ -41,36 +39,28 @@ function FittedLines({ text, style }: { text: FittedText; style: TextStyle }): R
   );
 }
 
-function UnmemoizedClassBlock<Session extends SessionDraft>({
-  session,
-  isCancelled,
-  onPress,
-  ...rect
-}: ClassBlockProps<Session>): ReactElement {
-  const colors = useColors();
+/** Each layout has new blocks, and the React Compiler compares by identity, so the props are compared by value. */
+export const ClassBlock = memo(function ClassBlock({ block, columnName, onPress }: ClassBlockProps): ReactElement {
   const localizer = useLocalizer();
   const gridSize = useGridSize();
+  const { occurrence } = block;
   const inset = 2 * (BLOCK_MARGIN + TEXT_PADDING);
-  const textBox = { width: rect.width * gridSize.width - inset, height: rect.height * gridSize.height - inset };
+  const textBox = { width: block.width * gridSize.width - inset, height: block.height * gridSize.height - inset };
   const fontScale = getBlockFontScale(useFontScale(), textBox.width);
-  const { subject, location } = fitBlockText(session, textBox, fontScale);
+  const { subject, location } = fitBlockText(occurrence, textBox, fontScale);
 
-  const color = isCancelled ? colors.textSecondary : getBlockTextColor(session.color);
-  const cancelledText = isCancelled ? localizer.translate('common.notThisWeek') : null;
-  const accessibleName = joinText([describeSession(session, localizer), cancelledText], ', ');
+  const color = getBlockTextColor(occurrence.color);
+  const accessibleName = describeOccurrence(occurrence, columnName, localizer);
   const content = (
-    <View style={[styles.block, { backgroundColor: isCancelled ? colors.surface : session.color }]}>
-      <FittedLines
-        text={subject}
-        style={{ color, fontFamily: FONT_FAMILIES.bold, textDecorationLine: isCancelled ? 'line-through' : 'none' }}
-      />
+    <View style={[styles.block, { backgroundColor: occurrence.color }]}>
+      <FittedLines text={subject} style={{ color, fontFamily: FONT_FAMILIES.bold }} />
       <FittedLines text={location} style={{ color, fontFamily: FONT_FAMILIES.medium }} />
     </View>
   );
 
   if (!onPress)
     return (
-      <View accessible role="img" aria-label={accessibleName} style={getRectStyle(rect)}>
+      <View accessible role="img" aria-label={accessibleName} style={getRectStyle(block)}>
         {content}
       </View>
     );
@@ -78,26 +68,16 @@ function UnmemoizedClassBlock<Session extends SessionDraft>({
     <Pressable
       role="button"
       aria-label={accessibleName}
-      onPress={() => onPress(session)}
-      style={({ pressed }) => [getRectStyle(rect), pressed && styles.pressed]}
+      onPress={() => onPress(block)}
+      style={({ pressed }) => [getRectStyle(block), pressed && styles.pressed]}
     >
       {content}
     </Pressable>
   );
-}
-
-// `memo` erases the type parameter.
-export const ClassBlock = memo(UnmemoizedClassBlock) as typeof UnmemoizedClassBlock;
+}, isEqual);
 
 const styles = StyleSheet.create({
-  block: {
-    flex: 1,
-    minHeight: 3,
-    justifyContent: 'center',
-    margin: BLOCK_MARGIN,
-    borderRadius: RADII.block,
-    overflow: 'hidden',
-  },
+  block: { flex: 1, justifyContent: 'center', margin: BLOCK_MARGIN, borderRadius: RADII.block, overflow: 'hidden' },
   pressed: { opacity: 0.7 },
   text: { textAlign: 'center', includeFontPadding: false },
 });

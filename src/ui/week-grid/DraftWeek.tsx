@@ -1,49 +1,51 @@
-import { memo, type ReactElement, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useState } from 'react';
 
+import { getFirstClassMonday, listDatedColumns } from '@/domain/layout/dated-week';
 import { computeWeekLayout } from '@/domain/layout/week-layout';
-import { filterByRotationWeek, getRotationWeek, listPausedMondays } from '@/domain/schedule/rotation';
-import type { IsoDate } from '@/domain/time/date';
+import { describeRotationDay } from '@/domain/text/rotation-text';
+import { describeWeekLetter, describeWeekNumber } from '@/domain/text/week-text';
+import { getWeekday, type IsoDate } from '@/domain/time/date';
 import type { TimetableDraft } from '@/domain/timetable/app-data';
-import { ROTATION_WEEKS } from '@/domain/timetable/schemas';
-import { WeekSelector } from '@/ui/WeekSelector';
+import { Tag } from '@/ui/Tag';
+import { useLocalizer } from '@/ui/use-localizer';
 
 import { ClassLayer } from './ClassLayer';
+import { DayHeading } from './DayHeading';
+import { WeekBar } from './WeekBar';
 import { WeekGrid } from './WeekGrid';
 
 type DraftWeekProps = { draft: TimetableDraft; today: IsoDate };
 
-/** A read-only grid that fills its parent. With A/B weeks it has a selector, which starts on the week of `today`. */
-export const DraftWeek = memo(function DraftWeek({ draft, today }: DraftWeekProps): ReactElement {
-  const { t } = useTranslation();
-  const [currentWeek] = useState(() => getRotationWeek({ ...draft, pausedMondays: listPausedMondays(draft) }, today));
-  const [shownWeek, setShownWeek] = useState(currentWeek);
-  const layout = useMemo(
-    () => computeWeekLayout(filterByRotationWeek(draft.sessions, shownWeek), draft.periods),
-    [draft, shownWeek],
-  );
+/** A read-only grid that fills its parent and pages through dated weeks. It opens on the first week with a class. */
+export function DraftWeek({ draft: { schedule }, today }: DraftWeekProps): ReactElement {
+  const localizer = useLocalizer();
+  const [chosenMonday, setChosenMonday] = useState<IsoDate | null>(null);
+  const monday = chosenMonday ?? getFirstClassMonday(schedule, today);
+  const tag = describeWeekLetter(schedule, monday, localizer) ?? describeWeekNumber(schedule, monday, localizer);
+  const layout = computeWeekLayout(schedule, listDatedColumns(schedule, monday));
+  const headings = layout.columns.map(({ day }) => (
+    <DayHeading
+      key={day.date}
+      date={day.date}
+      isToday={day.date === today}
+      rotationDay={describeRotationDay(schedule, day.rotationIndex, localizer)}
+    />
+  ));
 
   return (
     <>
-      {shownWeek && (
-        <View style={styles.selector}>
-          <WeekSelector
-            accessibleName={t('home.rotation.selector')}
-            weeks={ROTATION_WEEKS}
-            currentWeek={currentWeek}
-            value={shownWeek}
-            onChange={setShownWeek}
-          />
-        </View>
-      )}
-      <WeekGrid layout={layout}>
-        <ClassLayer blocks={layout.blocks} />
+      <WeekBar
+        schedule={schedule}
+        monday={monday}
+        onChange={setChosenMonday}
+        tag={tag !== null && <Tag label={tag} />}
+      />
+      <WeekGrid layout={layout} headings={headings}>
+        <ClassLayer
+          blocks={layout.blocks}
+          columnNames={layout.columns.map(({ day }) => localizer.formatWeekday(getWeekday(day.date), 'long'))}
+        />
       </WeekGrid>
     </>
   );
-});
-
-const styles = StyleSheet.create({
-  selector: { width: '100%', maxWidth: 280, alignSelf: 'center', paddingHorizontal: 12, paddingVertical: 2 },
-});
+}

@@ -1,78 +1,74 @@
-import { type PropsWithChildren, type ReactElement, useEffect, useMemo, useRef } from 'react';
+import { type PropsWithChildren, type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import type { Size } from '@/domain/layout/fit-text';
 import type { GridRect, WeekLayout } from '@/domain/layout/week-layout';
-import type { Weekday } from '@/domain/time/date';
 import { MIN_TOUCH_SIZE } from '@/ui/theme/tokens';
 import { useCompactFontScale } from '@/ui/use-font-scale';
-import { useLayoutSize } from '@/ui/use-layout-size';
 
 import { GridSizeContext } from './grid-context';
-import { ColumnLines, RowAxis, WeekdayHeader } from './GridFrame';
+import { ColumnLines, RowAxis } from './GridLines';
+import { useMeasuredSize } from './use-measured-size';
 
 const AXIS_WIDTH = 38;
 const RIGHT_MARGIN = 4;
-const REVEAL_MARGIN = 24;
-/** A narrower column, at the default text size, has space for only the initial of its weekday. */
-const MIN_WIDTH_FOR_SHORT_WEEKDAY = 34;
 
-type WeekGridProps = PropsWithChildren<{
-  layout: WeekLayout<unknown>;
-  todayWeekday?: Weekday;
+type GridBodyProps = PropsWithChildren<{
+  layout: WeekLayout;
   /** The grid scrolls down to this rectangle when it lies below the first screenful. */
   revealedRect?: GridRect;
 }>;
 
-/** The axes and lines of a week. It fills its parent, and scrolls when rows would be too short. `children` are layers. */
-export function WeekGrid({ layout, todayWeekday, revealedRect, children }: WeekGridProps): ReactElement {
-  const frame = useSafeAreaFrame();
-  const [viewportSize, handleLayout] = useLayoutSize();
-  const fontScale = Math.max(1, useCompactFontScale());
-  const axisWidth = Math.round(AXIS_WIDTH * fontScale);
-  const minRowHeight = MIN_TOUCH_SIZE * fontScale;
+function useAxisScale(): number {
+  return Math.max(1, useCompactFontScale());
+}
 
-  const width = (viewportSize ?? frame).width - axisWidth - RIGHT_MARGIN;
-  const height = Math.max(viewportSize?.height ?? 0, layout.totalWeight * minRowHeight);
-  const bodySize = useMemo(() => ({ width, height }), [width, height]);
+function GridBody({ layout, revealedRect, viewport, children }: GridBodyProps & { viewport: Size }): ReactElement {
+  const axisScale = useAxisScale();
+  const axisWidth = AXIS_WIDTH * axisScale;
+  const width = viewport.width - axisWidth - RIGHT_MARGIN;
+  const height = Math.max(viewport.height, layout.totalWeight * MIN_TOUCH_SIZE * axisScale);
 
   const scrollViewRef = useRef<ScrollView>(null);
   const revealedBottom = revealedRect ? (revealedRect.top + revealedRect.height) * height : 0;
-  const scrollOffset = Math.round(revealedBottom - (viewportSize?.height ?? height));
+  const scrollOffset = Math.round(revealedBottom - viewport.height);
   useEffect(() => {
-    if (scrollOffset > 0) scrollViewRef.current?.scrollTo({ y: scrollOffset + REVEAL_MARGIN, animated: false });
+    if (scrollOffset > 0) scrollViewRef.current?.scrollTo({ y: scrollOffset + MIN_TOUCH_SIZE / 2, animated: false });
   }, [scrollOffset]);
 
   return (
-    <View style={styles.grid}>
-      <View style={{ marginLeft: axisWidth, marginRight: RIGHT_MARGIN }}>
-        <WeekdayHeader
-          columns={layout.columns}
-          todayWeekday={todayWeekday}
-          weekdayFormat={width / layout.columns.length / fontScale < MIN_WIDTH_FOR_SHORT_WEEKDAY ? 'narrow' : 'short'}
-        />
-      </View>
-      <ScrollView
-        ref={scrollViewRef}
-        nestedScrollEnabled
-        onLayout={handleLayout}
-        alwaysBounceVertical={false}
-        tabIndex={0}
-        style={styles.grid}
-      >
-        <View style={{ height }}>
-          <RowAxis rows={layout.rows} axisWidth={axisWidth} />
-          <View style={[styles.body, { left: axisWidth }]}>
-            <ColumnLines columns={layout.columns} />
-            <GridSizeContext value={bodySize}>{children}</GridSizeContext>
-          </View>
+    <ScrollView ref={scrollViewRef} nestedScrollEnabled alwaysBounceVertical={false}>
+      <View style={{ height }}>
+        <RowAxis rows={layout.rows} axisWidth={axisWidth} />
+        <View style={[styles.layers, { left: axisWidth }]}>
+          <ColumnLines columnCount={layout.columns.length} />
+          <GridSizeContext value={{ width, height }}>{children}</GridSizeContext>
         </View>
-      </ScrollView>
+      </View>
+    </ScrollView>
+  );
+}
+
+/**
+ * The axes and lines of a week. It fills its parent, and scrolls when rows would be too short. `headings` has one
+ * flexible element per column. `children` are layers, which mount once the grid's size is known.
+ */
+export function WeekGrid({ headings, ...bodyProps }: GridBodyProps & { headings: ReactNode }): ReactElement {
+  const viewportRef = useRef<View>(null);
+  const [viewport, handleLayout] = useMeasuredSize(viewportRef);
+  const axisWidth = AXIS_WIDTH * useAxisScale();
+  return (
+    <View style={styles.fill}>
+      <View style={[styles.headings, { marginLeft: axisWidth }]}>{headings}</View>
+      <View ref={viewportRef} onLayout={handleLayout} style={styles.fill}>
+        {viewport && <GridBody {...bodyProps} viewport={viewport} />}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flex: 1 },
-  body: { position: 'absolute', top: 0, bottom: 0, right: RIGHT_MARGIN },
+  fill: { flex: 1 },
+  headings: { flexDirection: 'row', marginRight: RIGHT_MARGIN },
+  layers: { position: 'absolute', top: 0, bottom: 0, right: RIGHT_MARGIN },
 });
