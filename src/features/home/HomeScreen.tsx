@@ -29,8 +29,8 @@ export function HomeScreen(): ReactElement {
           <StorageBanner />
           <VacationBanner schedule={schedule} />
           {hasSessions && !schedule.vacation && <StatusCard schedule={schedule} />}
-          <ReminderBanner timetable={timetable} />
-          <WallpaperBanner timetable={timetable} />
+          <ReminderBanner />
+          <WallpaperBanner />
         </View>
         <View style={styles.week}>
           <View style={StyleSheet.absoluteFill}>

@@ -13,17 +13,16 @@ import { getRectStyle } from './grid-context';
 function RowLabel({ row, width }: { row: GridRow; width: number }): ReactElement {
   const localizer = useLocalizer();
   const { number, time } = getRowLabel(row, localizer);
-  const meridiem = localizer.translate(row.startMin < MINUTES_PER_DAY / 2 ? 'calendar.am' : 'calendar.pm');
-  const isMeridiemFirst = localizer.formatTime(row.startMin).startsWith(meridiem);
+  const dayPeriod = localizer.translate(row.startMin < MINUTES_PER_DAY / 2 ? 'calendar.am' : 'calendar.pm');
   // Periods are in the school day, but any other 9:00 could be in the morning or the evening.
-  const meridiemText = !localizer.uses24HourClock && (row.kind === 'hour' || row.kind === 'extra') && (
+  const dayPeriodText = !localizer.uses24HourClock && (row.kind === 'hour' || row.kind === 'extra') && (
     <CompactText variant="small" color="textSecondary">
-      {meridiem}
+      {dayPeriod}
     </CompactText>
   );
   return (
     <View style={[styles.rowLabel, row.kind === 'hour' && styles.hourLabel, { width }]}>
-      {isMeridiemFirst && meridiemText}
+      {localizer.hasLeadingDayPeriod && dayPeriodText}
       {number !== undefined && (
         <CompactText variant="captionBold" color="textSecondary">
           {number}
@@ -34,7 +33,7 @@ function RowLabel({ row, width }: { row: GridRow; width: number }): ReactElement
           {time}
         </CompactText>
       )}
-      {!isMeridiemFirst && meridiemText}
+      {!localizer.hasLeadingDayPeriod && dayPeriodText}
     </View>
   );
 }
