@@ -5,7 +5,9 @@ const UNTRANSPILED_PACKAGES = [
   'react-native.*',
   '@react-native.*',
   '@react-navigation',
+  '@exodus',
   '@gorhom',
+  'hucre',
   'lucide-react-native',
   'standard-navigation',
 ];

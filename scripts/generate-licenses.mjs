@@ -9,7 +9,8 @@ const FONT_LICENSE_PATH = 'assets/fonts/OFL.txt';
 /** The bundle holds the terms of each licence once: the match of `pattern` in the file at `path`. */
 const TERMS_SOURCES = {
   'Apache-2.0': {
-    path: 'node_modules/fast-text-encoding/LICENSE',
+    // notifee's own file has only the notice.
+    path: 'node_modules/@playwright/test/LICENSE',
     pattern: /Apache License.*END OF TERMS AND CONDITIONS/s,
   },
   'BSD-2-Clause': { path: 'node_modules/entities/LICENSE', pattern: /Redistribution and use.*/s },

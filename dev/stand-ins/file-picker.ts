@@ -1,4 +1,4 @@
-import { createPickResult, type FilePicker } from '@/platform/file-picker';
+import type { FilePicker } from '@/platform/file-picker';
 
 import { throwIfFailing } from '../device-state';
 
@@ -14,12 +14,12 @@ function openFileDialog(): Promise<File | undefined> {
 
 export function createFilePicker(): FilePicker {
   return {
-    async pickTextFile(maxByteCount) {
+    async pickFile(maxByteCount) {
       throwIfFailing('filePicker');
       const file = await openFileDialog();
       if (!file) return { status: 'cancelled' };
       if (file.size > maxByteCount) return { status: 'tooLarge' };
-      return createPickResult(file.name, await file.text());
+      return { status: 'picked', fileName: file.name, bytes: new Uint8Array(await file.arrayBuffer()) };
     },
   };
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { ImportFile } from '@/domain/import/decode-file';
 import type { SessionTime } from '@/domain/schedule/types';
 import type { IsoDate } from '@/domain/time/date';
 import type { TimetableDraft } from '@/domain/timetable/app-data';
@@ -34,8 +35,7 @@ export type RouteParams = {
   Scanner: undefined;
   /** `text` is an incoming URL, a scanned code or pasted text that may contain a link. */
   LinkImport: { text: string };
-  /** The content of a chosen file. `fileName` is null for cells pasted from a spreadsheet. */
-  FileImport: { fileName: string | null; text: string };
+  FileImport: ImportFile;
   /** The timetable that was read from a file. */
   ImportPreview: { draft: TimetableDraft; notices: ImportNotice[] };
   Vacation: undefined;

@@ -27,8 +27,8 @@ test.each([
   ['scheduler', 'requestPermission', [], /^Couldn't schedule your reminders/],
   ['widgetBridge', 'writeSnapshot', [], /^Couldn't update your widgets/],
   ['widgetBridge', 'waitForIdle', [], /^Couldn't update your widgets/],
-  ['filePicker', 'pickTextFile', [/switch or edit/, /^Import/, /^Choose a file/], /^Couldn't open this file/],
-  ['filePicker', 'pickTextFile', ['Settings', 'Back up and restore', 'Choose backup file'], /^It couldn't be opened/],
+  ['filePicker', 'pickFile', [/switch or edit/, /^Import/, /^Choose a file/], /^Couldn't open this file/],
+  ['filePicker', 'pickFile', ['Settings', 'Back up and restore', 'Choose backup file'], /^It couldn't be opened/],
   ['qrScanner', 'requestAccess', [/switch or edit/, /^Import/, /^Scan/], /^Couldn't start the camera/],
   ['storage', 'getAllKeys', ['Settings', 'Back up and restore'], /^Couldn't look for recovery copies/],
 ])('a rejection of %s.%s after pressing %p shows a message', async (adapterName, methodName, controlNames, message) => {

@@ -2,10 +2,19 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
 const ELLIPSIS = '…';
 
-/** Composes decomposed Hangul and accents, and collapses whitespace and control characters to single spaces. */
+/** Longer than any field, even when it is decomposed. Normalising a run of combining marks takes quadratic time. */
+const MAX_NORMALIZED_LENGTH = 2000;
+/** The limit of Unicode's Stream-Safe Text Format, which no language exceeds. */
+const EXCESS_MARKS_PATTERN = /(\p{M}{30})\p{M}+/gu;
+
+/** Composes decomposed Hangul and accents in the start of `text`, and drops the rest. */
+export function normalizeText(text: string): string {
+  return text.slice(0, MAX_NORMALIZED_LENGTH).replace(EXCESS_MARKS_PATTERN, '$1').normalize('NFC');
+}
+
+/** Like `normalizeText`, and collapses whitespace and control characters to single spaces. */
 export function normalizeLine(text: string): string {
-  return text
-    .normalize('NFC')
+  return normalizeText(text)
     .replace(/[\s\p{Cc}\u200B]+/gu, ' ')
     .trim();
 }

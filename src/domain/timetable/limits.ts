@@ -28,7 +28,8 @@ export const MAX_DURATION_MIN = 300;
 
 export const MAX_LINK_FRAGMENT_LENGTH = 16 * 1024;
 export const MAX_LINK_PAYLOAD_BYTES = 256 * 1024;
-export const MAX_IMPORT_FILE_BYTES = 10 * 1024 * 1024;
+export const BYTES_PER_MEBIBYTE = 1024 * 1024;
+export const MAX_IMPORT_FILE_BYTES = 10 * BYTES_PER_MEBIBYTE;
 
 function countEntries(schedule: Schedule): Record<ScheduleLimitName, number> {
   const { sessions } = schedule;

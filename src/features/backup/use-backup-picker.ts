@@ -9,7 +9,7 @@ import {
 } from '@/domain/formats/backup/backup-file';
 import { describeBackupError } from '@/domain/formats/backup/backup-text';
 import { useLocalizer } from '@/ui/use-localizer';
-import { usePickTextFile } from '@/ui/use-pick-text-file';
+import { usePickFile } from '@/ui/use-pick-file';
 
 type BackupPicker = {
   pickBackup: () => Promise<void>;
@@ -22,7 +22,7 @@ type BackupPicker = {
 /** `initialText` is the content of a file that was picked on another screen. */
 export function useBackupPicker(initialText: string | undefined): BackupPicker {
   const localizer = useLocalizer();
-  const { pickFile, isBusy, errorCode, clearError } = usePickTextFile(MAX_BACKUP_FILE_BYTES);
+  const { pickFile, isBusy, errorCode, clearError } = usePickFile(MAX_BACKUP_FILE_BYTES);
   const [result, setResult] = useState<Result<Backup, BackupError> | null>(() =>
     initialText === undefined ? null : decodeBackup(initialText),
   );
@@ -35,11 +35,13 @@ export function useBackupPicker(initialText: string | undefined): BackupPicker {
   async function pickBackup(): Promise<void> {
     clearResult();
     const file = await pickFile();
-    if (file) setResult(decodeBackup(file.text));
+    if (file) setResult('text' in file ? decodeBackup(file.text) : { ok: false, error: { code: 'notBackup' } });
   }
 
   function describeCause(): string | null {
-    if (errorCode) return localizer.translate(`backup.errors.${errorCode}`);
+    if (errorCode === 'cannotOpen' || errorCode === 'tooLarge' || errorCode === 'legacyEncoding')
+      return localizer.translate(`backup.errors.${errorCode}`);
+    if (errorCode) return localizer.translate('backup.errors.notBackup');
     return result && !result.ok ? describeBackupError(result.error, localizer) : null;
   }
 

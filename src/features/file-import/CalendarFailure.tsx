@@ -7,7 +7,7 @@ import { useAppNavigation } from '@/navigation/routes';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
-import { usePickTextFile } from '@/ui/use-pick-text-file';
+import { usePickFile } from '@/ui/use-pick-file';
 
 import { OmissionSummary } from './OmissionSummary';
 import type { CalendarFailureCause } from './use-calendar-import';
@@ -15,7 +15,7 @@ import type { CalendarFailureCause } from './use-calendar-import';
 export function CalendarFailure({ error }: { error: CalendarFailureCause }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { pickFile, isBusy, errorMessage } = usePickTextFile();
+  const { pickFile, isBusy, errorMessage } = usePickFile();
 
   async function importAnotherFile(): Promise<void> {
     const file = await pickFile();

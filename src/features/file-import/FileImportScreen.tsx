@@ -14,7 +14,8 @@ import { GridImport } from './GridImport';
 
 export function FileImportScreen({ route, navigation }: ScreenProps<'FileImport'>): ReactElement {
   const { t } = useTranslation();
-  const { fileName, text } = route.params;
+  const { fileName } = route.params;
+  const text = 'text' in route.params ? route.params.text : '';
   const fileKind = useMemo(() => detectFileKind(fileName, text), [fileName, text]);
   if (fileKind === 'grid') return <GridImport fileName={fileName} text={text} />;
 

@@ -15,7 +15,7 @@ import { ScreenBody, ScreenFooter } from '@/ui/screen/ScreenContent';
 import { ScreenHeader } from '@/ui/screen/ScreenHeader';
 import { TextField } from '@/ui/TextField';
 import { useShowToast } from '@/ui/toast/ToastProvider';
-import { usePickTextFile } from '@/ui/use-pick-text-file';
+import { usePickFile } from '@/ui/use-pick-file';
 
 import { SourceCard } from './SourceCard';
 
@@ -23,7 +23,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactElemen
   const { t } = useTranslation();
   const { clipboard } = useAdapters();
   const showToast = useShowToast();
-  const filePicker = usePickTextFile();
+  const filePicker = usePickFile();
   const [fieldText, setFieldText] = useState('');
 
   function importText(text: string): void {

@@ -29,7 +29,7 @@ export const backup = {
   errors: {
     cannotOpen: "It couldn't be opened. If it is in cloud storage, download it first.",
     tooLarge: 'It is too large to be a Weekglass backup.',
-    notText: 'It is not a Weekglass backup, or another app has changed its text encoding.',
+    legacyEncoding: 'It is not a Weekglass backup, or another app has changed its text encoding.',
     notBackup: 'It is not a Weekglass backup. Look for a name that starts with “weekglass-backup”.',
     newerVersion: 'It was made by a newer version of Weekglass. Update the app and try again.',
     incomplete: 'It is cut off or damaged. Copy or download it again.',

@@ -1,8 +1,21 @@
 export const fileImport = {
   pickErrors: {
     tooLarge: 'This file is larger than {{max}} MB. Choose a smaller one, such as an export of a single term.',
-    notText:
-      "This file isn't UTF-8 text. Save a spreadsheet as “CSV UTF-8”, or another file with UTF-8 encoding, then choose it again.",
+    legacyEncoding:
+      'This file uses an old text encoding. Choose the workbook (.xlsx) instead, or save the file as UTF-8 (“CSV UTF-8” in Excel).',
+    oldWorkbook:
+      'This is an old or binary Excel file (.xls, .xlsb). Save it as an Excel workbook (.xlsx), then choose that.',
+    encrypted: 'This file is protected by a password. Save a copy without the password, then choose that.',
+    numbers: 'This is a Numbers or Pages file. Export it to Excel, or copy its table and paste it here.',
+    openDocument: 'This is an OpenDocument file (.ods). Save it as an Excel workbook (.xlsx), then choose that.',
+    document: 'This is a document, such as a Word or Hangul file. Copy its table and paste it here.',
+    pdf: "This is a PDF, which can't be imported. Ask for a calendar or Excel file, or type your classes with Quick fill.",
+    image:
+      "This is a picture, which can't be imported. Ask for a calendar or Excel file, or type your classes with Quick fill.",
+    archive: 'This is a zip archive. Unzip it, then choose the calendar or spreadsheet inside.',
+    damaged: 'This file is damaged or cut off. Download or save it again.',
+    unknownFormat:
+      "This file isn't a calendar (.ics), a workbook (.xlsx) or UTF-8 text (.csv, .tsv). Choose one of those.",
     cannotOpen: "Couldn't open this file. Download it to this device, then choose it again.",
   },
   defaultName: 'Imported timetable',

@@ -28,7 +28,7 @@ export const backup = {
   errors: {
     cannotOpen: '파일을 열지 못했어요. 클라우드에 있다면 먼저 내려받아 주세요.',
     tooLarge: '용량이 너무 커요. Weekglass 백업 파일이 맞는지 확인해 주세요.',
-    notText: 'Weekglass 백업 파일이 아니거나, 다른 앱에서 인코딩이 바뀌었어요.',
+    legacyEncoding: 'Weekglass 백업 파일이 아니거나, 다른 앱에서 인코딩이 바뀌었어요.',
     notBackup: 'Weekglass 백업 파일이 아니에요. 이름이 ‘weekglass-backup’으로 시작하는 파일을 찾아 주세요.',
     newerVersion: '새 버전에서 만든 백업이에요. 앱을 업데이트한 뒤 다시 시도해 주세요.',
     incomplete: '파일이 잘렸거나 손상됐어요. 다시 복사하거나 내려받아 주세요.',

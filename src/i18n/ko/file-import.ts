@@ -1,8 +1,18 @@
 export const fileImport = {
   pickErrors: {
     tooLarge: '{{max}}MB보다 큰 파일이에요. 한 학기만 내보낸 파일처럼 더 작은 파일을 골라 주세요.',
-    notText:
-      'UTF-8 텍스트 파일이 아니에요. 엑셀 파일은 “CSV UTF-8” 형식으로, 다른 파일은 UTF-8 인코딩으로 저장한 뒤 다시 골라 주세요.',
+    legacyEncoding:
+      '예전 인코딩으로 저장된 파일이에요. 엑셀 파일(xlsx)을 고르거나, UTF-8(엑셀에서는 “CSV UTF-8”)로 다시 저장해 주세요.',
+    oldWorkbook: '예전 형식이나 바이너리 형식의 엑셀 파일(xls, xlsb)이에요. xlsx로 저장한 뒤 골라 주세요.',
+    encrypted: '암호가 걸린 파일이에요. 암호 없이 사본을 저장한 뒤 골라 주세요.',
+    numbers: 'Numbers나 Pages 파일이에요. 엑셀로 내보내거나, 표를 복사해서 붙여 넣어 주세요.',
+    openDocument: 'OpenDocument 파일(ods)이에요. 엑셀 파일(xlsx)로 저장한 뒤 골라 주세요.',
+    document: '한글이나 워드 같은 문서 파일이에요. 문서 안의 표를 복사해서 붙여 넣어 주세요.',
+    pdf: 'PDF는 가져올 수 없어요. 캘린더나 엑셀 파일을 받거나, 빠른 입력으로 수업을 넣어 주세요.',
+    image: '사진은 가져올 수 없어요. 캘린더나 엑셀 파일을 받거나, 빠른 입력으로 수업을 넣어 주세요.',
+    archive: '압축 파일(zip)이에요. 압축을 푼 뒤 안에 있는 캘린더나 엑셀 파일을 골라 주세요.',
+    damaged: '파일이 손상됐거나 중간에 잘렸어요. 다시 내려받거나 저장해 주세요.',
+    unknownFormat: '캘린더(ics), 엑셀(xlsx), UTF-8 텍스트(csv, tsv) 파일만 가져올 수 있어요.',
     cannotOpen: '파일을 열지 못했어요. 이 기기에 내려받은 뒤 다시 골라 주세요.',
   },
   defaultName: '가져온 시간표',

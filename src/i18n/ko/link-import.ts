@@ -3,7 +3,7 @@ export const linkImport = {
   continue: '다음',
   sources: {
     scan: { title: 'QR 코드 스캔', description: '상대방의 보내기 화면에 있어요' },
-    file: { title: '파일 선택', description: '캘린더(ics), 표(csv, tsv)' },
+    file: { title: '파일 선택', description: '캘린더(ics), 엑셀(xlsx, csv)' },
     paste: { title: '복사한 내용 붙여넣기', description: '받은 링크나 엑셀 표' },
   },
   paste: {

@@ -1,4 +1,7 @@
 // Hermes has no Intl.PluralRules, without which i18next applies English plural forms to Korean.
 import 'intl-pluralrules';
-// Hermes has no TextDecoder, which `decodeShareLink` needs to read the inflated payload.
-import 'fast-text-encoding';
+
+import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
+
+// Hermes has no TextDecoder, which `decodeShareLink` and the workbook reader take from the global scope.
+Object.assign(globalThis, { TextDecoder });

@@ -11,7 +11,11 @@ const OTHER_DATA = buildData({
   timetables: [buildTimetable({ name: 'Autumn' })],
   sessions: [buildSession({ subject: 'Art' }), buildSession({ subject: 'Music', weekday: 2 })],
 });
-const BACKUP_FILE = { status: 'picked', fileName: 'backup.json', text: encodeBackup(OTHER_DATA, NOW).value };
+const BACKUP_FILE = {
+  status: 'picked',
+  fileName: 'backup.json',
+  bytes: Buffer.from(encodeBackup(OTHER_DATA, NOW).value),
+};
 const DAMAGED_ENTRIES = { ...encodeStorage(OTHER_DATA), sessions: JSON.stringify(OTHER_DATA.sessions).slice(0, -20) };
 const RECOVERY_KEY = 'recovery.2027-03-01T08:00:00.000Z';
 
@@ -81,7 +85,8 @@ describe('restore', () => {
   });
 
   test.each([
-    ['truncated', { ...BACKUP_FILE, text: BACKUP_FILE.text.slice(0, 200) }, /cut off or damaged/],
+    ['truncated', { ...BACKUP_FILE, bytes: BACKUP_FILE.bytes.subarray(0, 200) }, /cut off or damaged/],
+    ['a PDF', { ...BACKUP_FILE, bytes: Buffer.from('%PDF-1.7') }, /not a Weekglass backup/],
     ['oversized', { status: 'tooLarge' }, /too large to be a Weekglass backup/],
   ])('names the cause and changes nothing when the file is %s', async (_name, result, expectedMessage) => {
     const adapters = await chooseFile(result);

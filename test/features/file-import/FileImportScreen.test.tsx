@@ -12,7 +12,7 @@ async function openImport() {
 }
 
 async function chooseFile({ adapters }, text, buttonName = /Choose a file/) {
-  adapters.filePicker.result = { status: 'picked', fileName: 'term.ics', text };
+  adapters.filePicker.setFile('term.ics', text);
   await pressControl(buttonName);
   await advanceTime();
 }
@@ -57,11 +57,15 @@ test('offers to restore a backup file without a second pick', async () => {
 
 test.each([
   ['is too large', async () => ({ status: 'tooLarge' }), /larger than 10 MB/],
-  ['is not text', async () => ({ status: 'notText' }), /isn't UTF-8 text/],
+  [
+    'is in a legacy encoding',
+    async () => ({ status: 'picked', fileName: 'a.csv', bytes: Uint8Array.of(0xbc, 0xf6) }),
+    /Choose the workbook .* or save the file as UTF-8/,
+  ],
   ['cannot be opened', () => Promise.reject(new Error('EIO')), /Couldn't open this file/],
-])('shows a message when the file %s', async (_, pickTextFile, expectedMessage) => {
+])('shows a message when the file %s', async (_, pickFile, expectedMessage) => {
   const { adapters } = await openImport();
-  adapters.filePicker.pickTextFile.mockImplementation(pickTextFile);
+  adapters.filePicker.pickFile.mockImplementation(pickFile);
   await pressControl(/Choose a file/);
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });

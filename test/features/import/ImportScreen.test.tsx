@@ -46,7 +46,7 @@ describe('pasting', () => {
 });
 
 test('reports a file over the size limit', async () => {
-  adapters.filePicker.pickTextFile.mockResolvedValue({ status: 'tooLarge' });
+  adapters.filePicker.pickFile.mockResolvedValue({ status: 'tooLarge' });
 
   await pressControl(/^Choose a file/);
 

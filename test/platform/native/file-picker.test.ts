@@ -29,14 +29,14 @@ function mockFile(bytes, { platform = 'ios', reportedSize = bytes.length } = {})
   global.fetch = jest.fn(async () => ({ text: async () => DECODERS[platform](bytes) }));
 }
 
-function pickTextFile() {
-  return createFilePicker().pickTextFile(MAX_BYTE_COUNT);
+function pickFile() {
+  return createFilePicker().pickFile(MAX_BYTE_COUNT);
 }
 
 describe.each(['ios', 'android'])('on %s', (platform) => {
   test('returns the name and the text without its byte-order mark', async () => {
     mockFile(Buffer.from('\uFEFF수학'), { platform });
-    expect(await pickTextFile()).toEqual({ status: 'picked', fileName: 'term.ics', text: '수학' });
+    expect(await pickFile()).toEqual({ status: 'picked', fileName: 'term.ics', text: '수학' });
   });
 
   test.each([
@@ -47,30 +47,30 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
     ['partly zeroed', Buffer.from('Math\0\0\0Music')],
   ])('refuses a %s file as not text', async (_, bytes) => {
     mockFile(bytes, { platform });
-    expect(await pickTextFile()).toEqual({ status: 'notText' });
+    expect(await pickFile()).toEqual({ status: 'notText' });
   });
 });
 
 test.each([101, null])('refuses an oversized file without reading it when the reported size is %s', async (size) => {
   mockFile(Buffer.alloc(MAX_BYTE_COUNT + 1, 'a'), { reportedSize: size });
-  expect(await pickTextFile()).toEqual({ status: 'tooLarge' });
+  expect(await pickFile()).toEqual({ status: 'tooLarge' });
   expect(fetch).not.toHaveBeenCalled();
 });
 
 test('resolves when the user cancels', async () => {
   pick.mockRejectedValue({ code: 'OPERATION_CANCELED' });
-  expect(await pickTextFile()).toEqual({ status: 'cancelled' });
+  expect(await pickFile()).toEqual({ status: 'cancelled' });
 });
 
 test('rejects when the file cannot be copied', async () => {
   mockFile(Buffer.from('Math'));
   keepLocalCopy.mockResolvedValue([{ status: 'error', copyError: 'offline' }]);
-  await expect(pickTextFile()).rejects.toThrow('offline');
+  await expect(pickFile()).rejects.toThrow('offline');
 });
 
 test('deletes its copy even when reading fails', async () => {
   mockFile(Buffer.from('Math'));
   fetch.mockRejectedValue(new Error('EIO'));
-  await expect(pickTextFile()).rejects.toThrow('EIO');
+  await expect(pickFile()).rejects.toThrow('EIO');
   expect(unlink).toHaveBeenCalledWith('file:///My Caches/1');
 });

@@ -37,8 +37,7 @@ export function encodeBackup(currentData: AppData, now: Date): Result<string, Co
   const wallpaper = { ...currentData.wallpaper, photoUri: null };
   const data = buildSections(removeDanglingIds(purgeDeletedSessions({ ...currentData, wallpaper })));
   const file = { format: FORMAT_NAME, version: DATA_VERSION, createdAt: now.toISOString(), data };
-  // The file picker takes a literal U+FFFD as the sign of a file that is not UTF-8.
-  return { ok: true, value: JSON.stringify(file).replace(/\uFFFD/g, '\\ufffd') };
+  return { ok: true, value: JSON.stringify(file) };
 }
 
 /** Reads only the lengths of arrays, so that an oversized file is refused before its records are validated. */

@@ -1,6 +1,6 @@
 import { normalizeLine, shortenText } from '@/domain/import/import-text';
 import type { Localizer } from '@/domain/text/localizer';
-import { MAX_DURATION_MIN, MAX_PERIOD_COUNT, MAX_SESSION_COUNT, MIN_DURATION_MIN } from '@/domain/timetable/limits';
+import { MAX_DURATION_MIN, MAX_PERIOD_COUNT, MIN_DURATION_MIN, SCHEDULE_LIMITS } from '@/domain/timetable/limits';
 
 export const MAX_GRID_TEXT_LENGTH = 100_000;
 export const MAX_GRID_ROW_COUNT = 300;
@@ -33,6 +33,6 @@ export function describeGridError(error: GridError, { translate }: Localizer): s
     maxPeriodCount: MAX_PERIOD_COUNT,
     minDuration: MIN_DURATION_MIN,
     maxDuration: MAX_DURATION_MIN,
-    maxClassCount: MAX_SESSION_COUNT,
+    maxClassCount: SCHEDULE_LIMITS.repeatingSessions,
   });
 }

@@ -3,8 +3,7 @@ import type { ClassCandidate } from '@/domain/import/class-candidate';
 import { createImportedTimetable, type ImportedTimetable, type NameSources } from '@/domain/import/imported-timetable';
 import { createNoticeList } from '@/domain/import/notice-list';
 import { getEndMin, type TimeRange } from '@/domain/time/minutes';
-import { MAX_DURATION_MIN } from '@/domain/timetable/limits';
-import { type Period, periodsSchema } from '@/domain/timetable/schemas';
+import { MAX_DURATION_MIN, MAX_PERIOD_COUNT } from '@/domain/timetable/limits';
 
 import { resolveEndMin, resolveNearestMin } from './clock-time';
 import type { GridError } from './grid-error';
@@ -15,7 +14,7 @@ import { listTimedRows, type TimedRow } from './row-times';
 const MAX_AXIS_ROW_MIN = 30;
 
 /** Returns the rows as periods that keep the grid's numbering, or no periods when that is impossible. */
-function listPeriods(rows: readonly TimedRow[]): Period[] {
+function listPeriods(rows: readonly TimedRow[]): TimeRange[] {
   const isNumbered = rows.some(({ span }) => span);
   const periodRows = rows
     .filter(({ span, isBreak }) => (isNumbered ? span && span.first > 0 && span.first === span.last : !isBreak))
@@ -24,7 +23,7 @@ function listPeriods(rows: readonly TimedRow[]): Period[] {
   const arePeriods = isNumbered
     ? periodRows.every(({ span }, index) => span?.first === index + 1)
     : periods.some(({ durationMin }) => durationMin > MAX_AXIS_ROW_MIN);
-  return arePeriods && periodsSchema.safeParse(periods).success ? periods : [];
+  return arePeriods && periods.length <= MAX_PERIOD_COUNT ? periods : [];
 }
 
 function listCandidates(row: TimedRow): ClassCandidate[] {

@@ -1,19 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MAX_IMPORT_FILE_BYTES } from '@/domain/timetable/limits';
+import { decodeFile, type FileRefusal, type ImportFile } from '@/domain/import/decode-file';
+import { BYTES_PER_MEBIBYTE, MAX_IMPORT_FILE_BYTES } from '@/domain/timetable/limits';
 import { useAdapters } from '@/platform/adapters-context';
-import type { PickedFile } from '@/platform/file-picker';
 
 import { useExclusiveTask } from './use-exclusive-task';
 
-const BYTES_PER_MEBIBYTE = 2 ** 20;
+type PickErrorCode = 'tooLarge' | 'cannotOpen' | FileRefusal;
 
-type PickErrorCode = 'tooLarge' | 'notText' | 'cannotOpen';
-
-type TextFilePicker = {
+type FilePickerState = {
   /** Resolves to null when the user cancels, when a pick is already running, or when it sets `errorMessage`. */
-  pickFile: () => Promise<PickedFile | null>;
+  pickFile: () => Promise<ImportFile | null>;
   isBusy: boolean;
   errorCode: PickErrorCode | null;
   /** Why the last pick failed, and what to do about it. */
@@ -21,17 +19,22 @@ type TextFilePicker = {
   clearError: () => void;
 };
 
-export function usePickTextFile(maxByteCount = MAX_IMPORT_FILE_BYTES): TextFilePicker {
+export function usePickFile(maxByteCount = MAX_IMPORT_FILE_BYTES): FilePickerState {
   const { t } = useTranslation();
   const { filePicker } = useAdapters();
   const [status, setStatus] = useState<'idle' | 'busy' | PickErrorCode>('idle');
   const runExclusively = useExclusiveTask();
 
-  async function pickFile(): Promise<PickedFile | null> {
+  async function pickFile(): Promise<ImportFile | null> {
     setStatus('busy');
-    const result = await filePicker.pickTextFile(maxByteCount).catch(() => ({ status: 'cannotOpen' }) as const);
-    setStatus(result.status === 'picked' || result.status === 'cancelled' ? 'idle' : result.status);
-    return result.status === 'picked' ? { fileName: result.fileName, text: result.text } : null;
+    const result = await filePicker.pickFile(maxByteCount).catch(() => ({ status: 'cannotOpen' }) as const);
+    if (result.status !== 'picked') {
+      setStatus(result.status === 'cancelled' ? 'idle' : result.status);
+      return null;
+    }
+    const file = decodeFile(result.fileName, result.bytes);
+    setStatus(file.ok ? 'idle' : file.error);
+    return file.ok ? file.value : null;
   }
 
   const errorCode = status === 'idle' || status === 'busy' ? null : status;
