@@ -1,50 +1,91 @@
-import type { SessionDraft } from '@/domain/schedule/types';
+import { memoizeByIdentity } from '@/domain/common/memoize';
+import type { ClassDetails } from '@/domain/schedule/types';
 
-import { type FittedText, fitText, LINE_HEIGHT_RATIO, type Size, truncateText } from './fit-text';
+import { countLines, type FittedText, fitText, LINE_HEIGHT_RATIO, type Size } from './fit-text';
 import { measureText } from './measure-text';
+import { truncateText } from './wrap-text';
 
-/** The subject is bold and the location is medium. Text that has no space has no lines. */
-type BlockText = { subject: FittedText; location: FittedText };
+/** From top to bottom. The subject is bold and the others are medium. Text that has no space has no lines. */
+export type BlockText = { caption: FittedText; subject: FittedText; location: FittedText };
 
+type BlockTextOptions = {
+  /** The result of `getBlockCaption`. */
+  caption?: string;
+  /** The result of `listSubjects`. */
+  subjects?: readonly string[];
+};
+
+export const MIN_FONT_SIZE = 10;
+export const MIN_LINE_HEIGHT = MIN_FONT_SIZE * LINE_HEIGHT_RATIO;
 const SUBJECT_FONT_SIZE = 12;
 const LOCATION_FONT_SIZE = 11;
-const MIN_FONT_SIZE = 10;
-const MIN_LINE_HEIGHT = MIN_FONT_SIZE * LINE_HEIGHT_RATIO;
-const MIN_BUILDING_WIDTH_EM = 2;
+const MIN_PREFIX_WIDTH_EM = 2;
 
-/** Rewrites a truncated location so that its trailing room number stays visible: `Engin… 1002`. */
-function keepRoomNumber(location: string, fitted: FittedText, width: number): FittedText {
-  const [, building, room] = /^(.+)\s+(\S*\d\S*)$/.exec(location) ?? [];
-  if (!fitted.isTruncated || fitted.lines.length === 0 || !building || !room) return fitted;
+/** Returns the distinct subjects of `blocks` in a stable order. */
+export const listSubjects = memoizeByIdentity((blocks: readonly { occurrence: { subject: string } }[]): string[] =>
+  [...new Set(blocks.map(({ occurrence }) => occurrence.subject))].sort(),
+);
 
-  const maxWidth = width / fitted.fontSize;
-  const roomLine = truncateText(room, maxWidth, 'medium');
-  if (fitted.lines.length > 1) return { ...fitted, lines: [truncateText(building, maxWidth, 'medium'), roomLine] };
-  const buildingWidth = maxWidth - measureText(` ${room}`, 'medium');
-  if (buildingWidth < MIN_BUILDING_WIDTH_EM) return { ...fitted, lines: [roomLine] };
-  return { ...fitted, lines: [`${truncateText(building, buildingWidth, 'medium')} ${room}`] };
+/** Fits a location or caption. When it is shortened, its trailing number stays visible: `Engin… 1002`. */
+export function fitDetailText(text: string, box: Size, maxFontSize: number): FittedText {
+  const fitted = fitText(text, { ...box, weight: 'medium', maxFontSize, minFontSize: MIN_FONT_SIZE });
+  const [, prefix, number] = (fitted.isTruncated && /^(.+)\s+(\S*\d\S*)$/.exec(text)) || [];
+  if (fitted.lines.length === 0 || !prefix || !number) return fitted;
+
+  const maxWidth = box.width / fitted.fontSize;
+  const numberLine = truncateText(number, maxWidth, 'medium');
+  if (fitted.lines.length > 1) return { ...fitted, lines: [truncateText(prefix, maxWidth, 'medium'), numberLine] };
+  const prefixWidth = maxWidth - measureText(` ${number}`, 'medium');
+  if (prefixWidth < MIN_PREFIX_WIDTH_EM) return { ...fitted, lines: [numberLine] };
+  return { ...fitted, lines: [`${truncateText(prefix, prefixWidth, 'medium')} ${number}`] };
 }
 
-/** Fits a class's text to the content box of its block. A box with space for two lines reserves one for the location. */
+/**
+ * Fits a class's text to the content box of its block. The first line goes to the subject, the next ones to the caption
+ * and the location, and the rest to the subject.
+ */
 export function fitBlockText(
-  session: Pick<SessionDraft, 'subject' | 'location'>,
+  details: Pick<ClassDetails, 'subject' | 'location'>,
   { width, height }: Size,
   fontScale = 1,
+  { caption: captionText = '', subjects }: BlockTextOptions = {},
 ): BlockText {
-  const reservedHeight = session.location !== '' && height >= 2 * MIN_LINE_HEIGHT ? MIN_LINE_HEIGHT : 0;
-  const subject = fitText(session.subject, {
+  const spareLineCount = countLines(height, MIN_LINE_HEIGHT) - 1;
+  const hasCaption = captionText !== '' && spareLineCount > 0;
+  const hasLocation = details.location !== '' && spareLineCount > Number(hasCaption);
+  const captionHeight = hasCaption ? MIN_LINE_HEIGHT : 0;
+  const locationHeight = hasLocation ? MIN_LINE_HEIGHT : 0;
+
+  const subject = fitText(details.subject, {
     width,
-    height: height - reservedHeight,
+    height: height - captionHeight - locationHeight,
     weight: 'bold',
     maxFontSize: Math.round(SUBJECT_FONT_SIZE * fontScale),
     minFontSize: MIN_FONT_SIZE,
+    peerTexts: subjects,
   });
-  const location = fitText(session.location, {
-    width,
-    height: height - subject.lines.length * subject.lineHeight,
-    weight: 'medium',
-    maxFontSize: Math.min(Math.round(LOCATION_FONT_SIZE * fontScale), subject.fontSize),
-    minFontSize: MIN_FONT_SIZE,
-  });
-  return { subject, location: keepRoomNumber(session.location, location, width) };
+  const getDetailFontSize = (fontSize: number): number => Math.min(Math.round(fontSize * fontScale), subject.fontSize);
+  const freeHeight = height - getTextHeight(subject);
+  const location = fitDetailText(
+    hasLocation ? details.location : '',
+    { width, height: freeHeight - captionHeight },
+    getDetailFontSize(LOCATION_FONT_SIZE),
+  );
+  const captionFontSize = getDetailFontSize(MIN_FONT_SIZE);
+  const caption = fitDetailText(
+    hasCaption ? captionText : '',
+    {
+      width,
+      height: Math.min(
+        freeHeight - getTextHeight(location),
+        Math.max(MIN_LINE_HEIGHT, captionFontSize * LINE_HEIGHT_RATIO),
+      ),
+    },
+    captionFontSize,
+  );
+  return { caption, subject, location };
+}
+
+export function getTextHeight({ lines, lineHeight }: FittedText): number {
+  return lines.length * lineHeight;
 }

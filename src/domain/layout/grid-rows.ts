@@ -8,26 +8,33 @@ import {
   type TimeRange,
 } from '@/domain/time/minutes';
 
-import type { AxisPeriod } from './period-axis';
+import type { AxisPeriod, AxisRange } from './period-axis';
 
-/** `weight` is the row's height relative to one period or hour. An `extra` row holds classes outside the periods. */
+/**
+ * `weight` is the row's height relative to one period or hour. An `extra` row holds classes outside the periods. Its
+ * `startMin` is not a true start when it comes from a day with other bell times.
+ */
 export type RowSpec = TimeRange & { weight: number } & (
-    { kind: 'period'; periodIndex: number; periodNumber: number } | { kind: 'hour' | 'extra' | 'break' }
+    | { kind: 'period'; periodIndex: number; periodNumber: number }
+    | { kind: 'extra'; hasTrueStart: boolean }
+    | { kind: 'hour' | 'break' }
   );
 
 const DEFAULT_FIRST_HOUR = 9;
 const MIN_HOUR_ROW_COUNT = 7;
 const MIN_BREAK_DURATION_MIN = 2 * MINUTES_PER_HOUR;
 const BREAK_ROW_WEIGHT = 0.2;
+const MIN_LUNCH_DURATION_MIN = 20;
+const LUNCH_ROW_WEIGHT = 0.14;
 /** A class that extends past its period by less than this is drawn within the period's row. */
 const MIN_OVERHANG_MIN = 30;
 const MINUTES_PER_EXTRA_ROW = 90;
 
-function listHourRows(sessions: readonly TimeRange[]): RowSpec[] {
+function listHourRows(ranges: readonly TimeRange[]): RowSpec[] {
   const hours = new Set<number>();
-  for (const session of sessions) {
-    const endHour = getEndMin(session) / MINUTES_PER_HOUR;
-    for (let hour = Math.floor(session.startMin / MINUTES_PER_HOUR); hour < endHour; hour++) hours.add(hour);
+  for (const range of ranges) {
+    const endHour = getEndMin(range) / MINUTES_PER_HOUR;
+    for (let hour = Math.floor(range.startMin / MINUTES_PER_HOUR); hour < endHour; hour++) hours.add(hour);
   }
   if (hours.size === 0) hours.add(DEFAULT_FIRST_HOUR);
 
@@ -47,15 +54,15 @@ function listHourRows(sessions: readonly TimeRange[]): RowSpec[] {
   }));
 }
 
-/** Returns the parts of `sessions` within `gap` that need a row. A double period crosses its gap and needs none. */
-function listPartsInGap(sessions: readonly TimeRange[], gap: TimeRange): TimeRange[] {
+/** Returns the parts of `ranges` within `gap` that need a row. A double period crosses its gap and needs none. */
+function listPartsInGap(ranges: readonly TimeRange[], gap: TimeRange): TimeRange[] {
   const gapEndMin = getEndMin(gap);
-  return sessions
-    .filter((session) => areRangesOverlapping(session, gap))
-    .flatMap((session) => {
-      const part = createTimeRange(Math.max(session.startMin, gap.startMin), Math.min(getEndMin(session), gapEndMin));
-      const crossesGap = session.startMin < gap.startMin && getEndMin(session) > gapEndMin;
-      return !crossesGap && part.durationMin >= Math.min(MIN_OVERHANG_MIN, session.durationMin / 2) ? [part] : [];
+  return ranges
+    .filter((range) => areRangesOverlapping(range, gap))
+    .flatMap((range) => {
+      const part = createTimeRange(Math.max(range.startMin, gap.startMin), Math.min(getEndMin(range), gapEndMin));
+      const crossesGap = range.startMin < gap.startMin && getEndMin(range) > gapEndMin;
+      return !crossesGap && part.durationMin >= Math.min(MIN_OVERHANG_MIN, range.durationMin / 2) ? [part] : [];
     });
 }
 
@@ -72,12 +79,22 @@ function mergeOverlappingRanges(ranges: TimeRange[]): TimeRange[] {
   return mergedRanges;
 }
 
-function listPeriodRows(sessions: readonly TimeRange[], periods: readonly AxisPeriod[]): RowSpec[] {
+function isTrueStart(minute: number, ranges: readonly AxisRange[]): boolean {
+  const startingRanges = ranges.filter(({ startMin }) => startMin === minute);
+  return startingRanges.length === 0 || startingRanges.some(({ occurrence }) => occurrence.startMin === minute);
+}
+
+function listPeriodRows(ranges: readonly AxisRange[], periods: readonly AxisPeriod[]): RowSpec[] {
   const gaps = [0, ...periods.map(getEndMin)].map((startMin, index) =>
     createTimeRange(startMin, periods[index]?.startMin ?? MINUTES_PER_DAY),
   );
-  const extraRows = mergeOverlappingRanges(gaps.flatMap((gap) => listPartsInGap(sessions, gap))).map(
-    (range): RowSpec => ({ ...range, kind: 'extra', weight: Math.max(1, range.durationMin / MINUTES_PER_EXTRA_ROW) }),
+  const extraRows = mergeOverlappingRanges(gaps.flatMap((gap) => listPartsInGap(ranges, gap))).map(
+    (range): RowSpec => ({
+      ...range,
+      kind: 'extra',
+      hasTrueStart: isTrueStart(range.startMin, ranges),
+      weight: Math.max(1, range.durationMin / MINUTES_PER_EXTRA_ROW),
+    }),
   );
   const periodRows = periods.map(({ index, ...period }): RowSpec => ({
     ...period,
@@ -92,14 +109,27 @@ function sortByStart<Range extends TimeRange>(ranges: readonly Range[]): Range[]
   return [...ranges].sort(compareStarts);
 }
 
+/** Returns the least duration of a gap between `periods` that stands out from the usual ones, as lunch does. */
+function getMinLunchDuration(periods: readonly AxisPeriod[]): number {
+  const gapDurations = periods.slice(1).map(({ startMin }, index) => startMin - getEndMin(periods[index]!));
+  const medianDuration = gapDurations.sort((first, second) => first - second)[Math.floor((periods.length - 2) / 2)];
+  return Math.max(MIN_LUNCH_DURATION_MIN, (medianDuration ?? Infinity) + 1);
+}
+
 /** Returns the grid's rows in time order: period rows when there are `periods`, otherwise hour rows. */
-export function listGridRows(sessions: readonly TimeRange[], periods: readonly AxisPeriod[]): RowSpec[] {
-  const rows = sortByStart(periods.length > 0 ? listPeriodRows(sessions, periods) : listHourRows(sessions));
+export function listGridRows(
+  ranges: readonly AxisRange[],
+  periods: readonly AxisPeriod[],
+  showsLunchGap: boolean,
+): RowSpec[] {
+  const rows = sortByStart(periods.length > 0 ? listPeriodRows(ranges, periods) : listHourRows(ranges));
+  const minLunchDuration = showsLunchGap ? getMinLunchDuration(periods) : Infinity;
   return rows.flatMap((row, index): RowSpec[] => {
     const gap = createTimeRange(getEndMin(row), rows[index + 1]?.startMin ?? getEndMin(row));
     const isBreak =
       gap.durationMin >= MIN_BREAK_DURATION_MIN &&
-      !sessions.some((session) => session.startMin < gap.startMin && getEndMin(session) > getEndMin(gap));
-    return isBreak ? [row, { ...gap, kind: 'break', weight: BREAK_ROW_WEIGHT }] : [row];
+      !ranges.some((range) => range.startMin < gap.startMin && getEndMin(range) > getEndMin(gap));
+    if (isBreak) return [row, { ...gap, kind: 'break', weight: BREAK_ROW_WEIGHT }];
+    return gap.durationMin >= minLunchDuration ? [row, { ...gap, kind: 'break', weight: LUNCH_ROW_WEIGHT }] : [row];
   });
 }

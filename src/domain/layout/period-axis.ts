@@ -1,8 +1,12 @@
 import { getUsualPeriods, listHeldPeriods } from '@/domain/schedule/session-time';
 import type { Occurrence, PeriodTimes, Schedule } from '@/domain/schedule/types';
-import { createTimeRange, getEndMin, MINUTES_PER_DAY, type TimeRange } from '@/domain/time/minutes';
+import { compareStarts, createTimeRange, getEndMin, MINUTES_PER_DAY, type TimeRange } from '@/domain/time/minutes';
 
 export type AxisPeriod = TimeRange & { index: number; periodNumber: number };
+export type AxisRange = TimeRange & { occurrence: Occurrence };
+
+/** A minute of a day and the minute of the axis at which it is drawn. */
+type Anchor = { dayMin: number; axisMin: number };
 
 /**
  * Returns the usual periods when each of `days` has them in the usual order, perhaps fewer at the end. Otherwise, or when
@@ -17,43 +21,64 @@ export function listAxisPeriods(schedule: Schedule, days: readonly PeriodTimes[]
   return usualPeriods.map((period) => ({ ...period, periodNumber: period.index + schedule.firstPeriodNumber }));
 }
 
-/** Maps `minute` linearly between the bells of a day, `dayMinutes`, and the same bells on the axis. */
-function interpolateMinute(minute: number, dayMinutes: number[], axisMinutes: number[]): number {
-  const nextIndex = dayMinutes.findIndex((bellMinute) => bellMinute > minute);
-  if (nextIndex === 0) return Math.min(minute, axisMinutes[0]!);
-  if (nextIndex < 0) return Math.max(minute, axisMinutes[dayMinutes.length - 1] ?? 0);
-  const fraction = (minute - dayMinutes[nextIndex - 1]!) / (dayMinutes[nextIndex]! - dayMinutes[nextIndex - 1]!);
-  return Math.round(axisMinutes[nextIndex - 1]! + fraction * (axisMinutes[nextIndex]! - axisMinutes[nextIndex - 1]!));
+function listEdgeMinutes(ranges: readonly TimeRange[]): number[] {
+  return ranges.flatMap((range) => [range.startMin, getEndMin(range)]);
 }
 
-function listBellMinutes(periods: readonly TimeRange[]): number[] {
-  return periods.flatMap((period) => [period.startMin, getEndMin(period)]);
+function countBellsBefore(minute: number, bellMinutes: readonly number[]): number {
+  return bellMinutes.filter((bellMinute) => bellMinute < minute).length;
 }
 
-/** Places a class at a clock time so that it precedes, overlaps or follows the same periods as on its day. */
-function mapClockRange(range: TimeRange, dayPeriods: PeriodTimes, axisPeriods: readonly AxisPeriod[]): TimeRange {
-  const dayMinutes = listBellMinutes(listHeldPeriods(dayPeriods));
-  const axisMinutes = listBellMinutes(axisPeriods);
-  const startMin = interpolateMinute(range.startMin, dayMinutes, axisMinutes);
-  // The last minute is mapped, because the end may coincide with the start of the next period.
-  const endMin = interpolateMinute(getEndMin(range) - 1, dayMinutes, axisMinutes) + 1;
-  if (getEndMin(range) <= (dayMinutes[0] ?? 0)) {
-    const earlyEndMin = Math.min(getEndMin(range), axisMinutes[0]!);
-    return { startMin: Math.max(0, earlyEndMin - range.durationMin), durationMin: range.durationMin };
-  }
-  const isCollapsed = endMin - startMin < range.durationMin / 2;
-  return createTimeRange(startMin, isCollapsed ? Math.min(MINUTES_PER_DAY, startMin + range.durationMin) : endMin);
+/**
+ * Each bell of the day maps to the same bell of the axis. A class's start or end that lies between the same two bells on
+ * both maps to itself, so that a club lines up across the week.
+ */
+function listAnchors(dayBells: number[], axisBells: number[], occurrences: readonly Occurrence[]): Anchor[] {
+  const fixedMinutes = listEdgeMinutes(occurrences).filter(
+    (minute) =>
+      !dayBells.includes(minute) && countBellsBefore(minute, dayBells) === countBellsBefore(minute, axisBells),
+  );
+  return [
+    ...dayBells.map((dayMin, index) => ({ dayMin, axisMin: axisBells[index]! })),
+    ...[0, ...fixedMinutes, MINUTES_PER_DAY].map((minute) => ({ dayMin: minute, axisMin: minute })),
+  ].sort((first, second) => first.dayMin - second.dayMin || first.axisMin - second.axisMin);
 }
 
-/** Returns the part of the axis that `occurrence` covers on a day with `dayPeriods`. */
-export function getAxisRange(
-  occurrence: Occurrence,
+function interpolateMinute(minute: number, anchors: readonly Anchor[], nextIndex: number): number {
+  const previous = anchors[nextIndex - 1]!;
+  const next = anchors[nextIndex]!;
+  const fraction = (minute - previous.dayMin) / (next.dayMin - previous.dayMin);
+  return Math.round(previous.axisMin + fraction * (next.axisMin - previous.axisMin));
+}
+
+function mapRange(range: TimeRange, anchors: readonly Anchor[]): TimeRange {
+  // Where one period ends as the next starts, a start belongs to the later bell and an end to the earlier one.
+  const startIndex = anchors.findIndex(({ dayMin }) => dayMin > range.startMin);
+  const endIndex = anchors.findIndex(({ dayMin }) => dayMin >= getEndMin(range));
+  const startMin = interpolateMinute(range.startMin, anchors, startIndex);
+  const endMin = interpolateMinute(getEndMin(range), anchors, endIndex);
+  if (startMin < endMin) return createTimeRange(startMin, endMin);
+  // The class is in a gap that the axis lacks, so it goes beside the next period.
+  return { startMin: Math.min(startMin, MINUTES_PER_DAY - range.durationMin), durationMin: range.durationMin };
+}
+
+/**
+ * Returns the part of the axis that each of `occurrences` covers on a day with `dayPeriods`. Each precedes, overlaps or
+ * follows the same periods and classes as on its day.
+ */
+export function listAxisRanges(
+  occurrences: readonly Occurrence[],
   dayPeriods: PeriodTimes,
   axisPeriods: readonly AxisPeriod[],
-): TimeRange {
-  const { startMin, durationMin, periodSpan } = occurrence;
-  if (axisPeriods.length === 0) return { startMin, durationMin };
-  if (!periodSpan) return mapClockRange(occurrence, dayPeriods, axisPeriods);
-  const periods = axisPeriods.filter(({ index }) => periodSpan.firstIndex <= index && index <= periodSpan.lastIndex);
-  return createTimeRange(periods[0]!.startMin, getEndMin(periods.at(-1)!));
+): AxisRange[] {
+  const dayBells = listEdgeMinutes(listHeldPeriods(dayPeriods));
+  const axisBells = listEdgeMinutes(axisPeriods).slice(0, dayBells.length);
+  const hasOtherBells = axisBells.some((minute, index) => minute !== dayBells[index]);
+  const anchors = hasOtherBells ? listAnchors(dayBells, axisBells, occurrences) : null;
+  return occurrences
+    .map((occurrence) => {
+      const { startMin, durationMin } = anchors ? mapRange(occurrence, anchors) : occurrence;
+      return { startMin, durationMin, occurrence };
+    })
+    .sort(compareStarts);
 }

@@ -4,11 +4,11 @@ import { getUsualPeriods } from '@/domain/schedule/session-time';
 import type { Occurrence, PeriodTimes, Schedule } from '@/domain/schedule/types';
 import { joinText } from '@/domain/text/join-text';
 import type { Localizer } from '@/domain/text/localizer';
-import { compareStarts, getEndMin } from '@/domain/time/minutes';
+import { getEndMin } from '@/domain/time/minutes';
 
 import { listGridRows, type RowSpec } from './grid-rows';
 import { assignLanes } from './lanes';
-import { getAxisRange, listAxisPeriods } from './period-axis';
+import { listAxisPeriods, listAxisRanges } from './period-axis';
 
 /** What one column shows: a `PatternColumn` or a `DatedColumn`. */
 export type ColumnContent = { periods: PeriodTimes; occurrences: readonly Occurrence[] };
@@ -62,6 +62,7 @@ function stackRows(rowSpecs: RowSpec[]): Pick<WeekLayout, 'rows' | 'totalWeight'
 export function computeWeekLayout<Column extends ColumnContent>(
   schedule: Schedule,
   contents: readonly Column[],
+  { showsLunchGap = false } = {},
 ): WeekLayout<Column> {
   const width = 1 / contents.length;
   const columns = contents.map((content, index) => ({ ...content, left: index * width, width }));
@@ -71,12 +72,8 @@ export function computeWeekLayout<Column extends ColumnContent>(
     contents.filter(({ occurrences }) => occurrences.length > 0).map(({ periods }) => periods),
   );
   const needsPeriodNumbers = axisPeriods.length === 0 && !schedule.prefersHourRows;
-  const rangesByColumn = contents.map(({ periods, occurrences }) =>
-    occurrences
-      .map((occurrence) => ({ ...getAxisRange(occurrence, periods, axisPeriods), occurrence }))
-      .sort(compareStarts),
-  );
-  const { rows, totalWeight } = stackRows(listGridRows(rangesByColumn.flat(), axisPeriods));
+  const rangesByColumn = contents.map(({ periods, occurrences }) => listAxisRanges(occurrences, periods, axisPeriods));
+  const { rows, totalWeight } = stackRows(listGridRows(rangesByColumn.flat(), axisPeriods, showsLunchGap));
 
   const blocks = rangesByColumn.flatMap((ranges, columnIndex) => {
     const lanes = assignLanes(ranges);
@@ -119,7 +116,7 @@ export function getRowLabel(row: GridRow, localizer: Localizer): { number?: stri
     case 'period':
       return { number: String(row.periodNumber), time: localizer.formatShortTime(row.startMin) };
     case 'extra':
-      return { time: localizer.formatShortTime(row.startMin) };
+      return row.hasTrueStart ? { time: localizer.formatShortTime(row.startMin) } : {};
     case 'break':
       return {};
   }
