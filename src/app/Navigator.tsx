@@ -6,6 +6,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { BackupScreen } from '@/features/backup/BackupScreen';
 import { CalendarExportScreen } from '@/features/calendar-export/CalendarExportScreen';
 import { ClassEditorSheet } from '@/features/class-editor/ClassEditorSheet';
+import { DaySheet } from '@/features/day/DaySheet';
+import { RotationIndexSheet } from '@/features/day/RotationIndexSheet';
 import { FileImportScreen } from '@/features/file-import/FileImportScreen';
 import { HomeScreen } from '@/features/home/HomeScreen';
 import { ImportPreviewScreen } from '@/features/import/ImportPreviewScreen';
@@ -25,7 +27,7 @@ import { DaysOffScreen } from '@/features/vacation/DaysOffScreen';
 import { VacationScreen } from '@/features/vacation/VacationScreen';
 import { WallpaperScreen } from '@/features/wallpaper/WallpaperScreen';
 import { WidgetHelpScreen } from '@/features/widgets/WidgetHelpScreen';
-import type { RouteParams, ScreenProps } from '@/navigation/routes';
+import { isSheetRoute, type RouteParams, type ScreenProps } from '@/navigation/routes';
 import { OverlayHost } from '@/ui/screen/OverlayHost';
 import { useColors } from '@/ui/theme/use-colors';
 
@@ -36,7 +38,7 @@ const SHEET_OPTIONS: NativeStackNavigationOptions = { presentation: 'containedTr
 
 /** A link can arrive over a sheet route. iOS would then present a page sheet, whose insets and keyboard offset differ. */
 function getLinkImportOptions({ navigation }: ScreenProps<'LinkImport'>): NativeStackNavigationOptions {
-  const isAboveSheet = navigation.getState().routes.some(({ name }) => name === 'ClassEditor' || name === 'Timetables');
+  const isAboveSheet = navigation.getState().routes.some(isSheetRoute);
   return isAboveSheet ? { presentation: 'fullScreenModal' } : {};
 }
 
@@ -91,6 +93,8 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
         <Stack.Group screenOptions={SHEET_OPTIONS}>
           <Stack.Screen name="ClassEditor" getComponent={() => ClassEditorSheet} />
+          <Stack.Screen name="Day" getComponent={() => DaySheet} />
+          <Stack.Screen name="RotationIndex" getComponent={() => RotationIndexSheet} />
           <Stack.Screen name="Timetables" getComponent={() => TimetablesSheet} />
         </Stack.Group>
       </Stack.Navigator>

@@ -9,8 +9,8 @@ import type { ImportNotice } from '@/domain/timetable/timetable-draft';
 
 /** A route without a timetable parameter works on the active timetable. */
 export type RouteParams = {
-  /** A new `shownDate` pages to its week. */
-  Home: { shownDate: IsoDate } | undefined;
+  /** `shownDate` pages to its week. */
+  Home: { shownDate?: IsoDate } | undefined;
   /**
    * Edits `sessionId`, or adds a class whose initial time is `time`. `date` is that of the tapped cell or day. With scope
    * `date` the editor starts on that date alone, which for a new class means a one-date class.
@@ -47,6 +47,20 @@ export type RouteParams = {
   /** `text` is the content of a backup file that the user has already chosen. */
   Backup: { text: string } | undefined;
 };
+
+const SHEET_ROUTE_NAMES = [
+  'ClassEditor',
+  'Day',
+  'DayTimes',
+  'RotationIndex',
+  'NextTerm',
+  'Timetables',
+] satisfies (keyof RouteParams)[];
+
+/** A sheet leaves the screen below it in view. */
+export function isSheetRoute(route: { name: string }): boolean {
+  return SHEET_ROUTE_NAMES.some((name) => name === route.name);
+}
 
 export type ScreenProps<Route extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Route>;
 

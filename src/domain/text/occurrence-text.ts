@@ -18,3 +18,17 @@ export function describeOccurrence(occurrence: Occurrence, dayName: string, loca
   const time = joinText([dayName, localizer.formatTimeRange(occurrence)], ' ');
   return joinText([subject, time, location, ...listOccurrenceTags(occurrence, localizer), dateNote], ', ');
 }
+
+/** Returns the usual details that a changed occurrence replaces, such as `09:00–09:50 · Room 3`. */
+export function describeReplacedDetails(occurrence: Occurrence, { formatTimeRange }: Localizer): string {
+  const { usual } = occurrence;
+  if (!usual) return '';
+  const listDetails = (details: typeof usual): string[] => [
+    details.subject,
+    formatTimeRange(details),
+    details.teacher,
+    details.location,
+  ];
+  const currentDetails = listDetails(occurrence);
+  return joinText(listDetails(usual).filter((detail, index) => detail !== currentDetails[index]));
+}

@@ -2,14 +2,20 @@ import { getDayStatus } from '@/domain/schedule/day-status';
 import { type DatedOccurrence, findNextOccurrence } from '@/domain/schedule/next-occurrence';
 import { resolveDay } from '@/domain/schedule/resolve-day';
 import { isTermOver } from '@/domain/schedule/term-status';
-import type { Occurrence, Schedule } from '@/domain/schedule/types';
+import type { Occurrence, PeriodTimes, Schedule } from '@/domain/schedule/types';
 import { countDaysBetween, DAYS_PER_WEEK, getLocalDate, getWeekday, type IsoDate } from '@/domain/time/date';
-import { getEndMin, getMinuteOfDay, MINUTES_PER_HOUR, type TimeRange } from '@/domain/time/minutes';
+import { createTimeRange, getEndMin, getMinuteOfDay, MINUTES_PER_HOUR, type TimeRange } from '@/domain/time/minutes';
 
 import { joinText } from './join-text';
 import type { Localizer } from './localizer';
+import { listOccurrenceTags } from './occurrence-text';
+
+/** A longer gap between two classes is free time, not a break. */
+const MAX_BREAK_DURATION_MIN = 90;
 
 export type StatusCardContent = {
+  /** The date of the class that the card names, or else today. */
+  date: IsoDate;
   title: string;
   description: string;
   /** The colour of the class that the card names. */
@@ -18,18 +24,26 @@ export type StatusCardContent = {
   countdown: { remainingText: string; deadlineText: string; progress: number } | null;
 };
 
+type ClassStatus = Omit<StatusCardContent, 'date'>;
+
+/** Returns `Math · Room 3 · Test`, with `separator` between the parts. */
+function describeClass(occurrence: Occurrence, localizer: Localizer, separator?: string): string {
+  return joinText([occurrence.subject, occurrence.location, ...listOccurrenceTags(occurrence, localizer)], separator);
+}
+
 function describeCurrentClass(
   current: Occurrence,
   next: Occurrence | undefined,
   minute: number,
-  { translate, formatTime, formatDuration }: Localizer,
-): StatusCardContent {
+  localizer: Localizer,
+): ClassStatus {
+  const { translate, formatTime, formatDuration } = localizer;
   const endMin = getEndMin(current);
   return {
-    title: joinText([current.subject, current.location]),
+    title: describeClass(current, localizer),
     description: next
       ? translate('home.status.nextToday', {
-          name: joinText([next.subject, next.location], ', '),
+          name: describeClass(next, localizer, ', '),
           time: formatTime(next.startMin),
         })
       : translate('home.status.lastClass'),
@@ -47,16 +61,28 @@ export function getWaitStartMin(previous: TimeRange | undefined, next: TimeRange
   return previous ? getEndMin(previous) : next.startMin - MINUTES_PER_HOUR;
 }
 
+function describeGap(gap: TimeRange, periods: PeriodTimes, { translate }: Localizer): string {
+  const freePeriods = periods.filter(
+    (period) => period && gap.startMin <= period.startMin && getEndMin(period) <= getEndMin(gap),
+  );
+  if (freePeriods.length > 0) return translate('home.status.freePeriods', { count: freePeriods.length });
+  return translate(gap.durationMin > MAX_BREAK_DURATION_MIN ? 'home.status.freeTime' : 'home.status.break');
+}
+
 function describeUpcomingClass(
   previous: Occurrence | undefined,
   next: Occurrence,
+  periods: PeriodTimes,
   minute: number,
-  { translate, formatTime, formatDuration }: Localizer,
-): StatusCardContent {
+  localizer: Localizer,
+): ClassStatus {
+  const { translate, formatTime, formatDuration } = localizer;
   const waitStartMin = getWaitStartMin(previous, next);
   return {
-    title: joinText([next.subject, next.location]),
-    description: translate(previous ? 'home.status.break' : 'home.status.firstClass'),
+    title: describeClass(next, localizer),
+    description: previous
+      ? describeGap(createTimeRange(waitStartMin, next.startMin), periods, localizer)
+      : translate('home.status.firstClass'),
     color: next.color,
     countdown: {
       remainingText: translate('home.status.timeUntil', { duration: formatDuration(next.startMin - minute) }),
@@ -90,7 +116,7 @@ export function describeIdleDay(
 function describeLaterClass(next: DatedOccurrence | null, today: IsoDate, localizer: Localizer): string {
   if (!next) return localizer.translate('home.status.nothingAhead');
   return localizer.translate('home.status.nextLater', {
-    name: next.occurrence.subject,
+    name: joinText([next.occurrence.subject, ...listOccurrenceTags(next.occurrence, localizer)]),
     day: describeUpcomingDay(next.date, countDaysBetween(today, next.date), localizer),
     time: localizer.formatTime(next.occurrence.startMin),
   });
@@ -100,18 +126,20 @@ function describeLaterClass(next: DatedOccurrence | null, today: IsoDate, locali
 export function buildStatusCard(schedule: Schedule, now: Date, localizer: Localizer): StatusCardContent {
   const today = getLocalDate(now);
   const minute = getMinuteOfDay(now);
-  const status = getDayStatus(resolveDay(schedule, today).occurrences, minute);
+  const { occurrences, periods } = resolveDay(schedule, today);
+  const status = getDayStatus(occurrences, minute);
   switch (status.phase) {
     case 'inClass':
-      return describeCurrentClass(status.current, status.next, minute, localizer);
+      return { date: today, ...describeCurrentClass(status.current, status.next, minute, localizer) };
     case 'beforeSchool':
-      return describeUpcomingClass(undefined, status.next, minute, localizer);
+      return { date: today, ...describeUpcomingClass(undefined, status.next, periods, minute, localizer) };
     case 'betweenClasses':
-      return describeUpcomingClass(status.previous, status.next, minute, localizer);
+      return { date: today, ...describeUpcomingClass(status.previous, status.next, periods, minute, localizer) };
     case 'done':
     case 'noClasses': {
       const next = findNextOccurrence(schedule, today, minute);
       return {
+        date: next?.date ?? today,
         title: describeIdleDay(schedule, today, status.phase, localizer),
         description: describeLaterClass(next, today, localizer),
         color: next?.occurrence.color ?? null,

@@ -1,14 +1,18 @@
 import type { DatedColumn } from '@/domain/layout/dated-week';
 import { getRotationIndex } from '@/domain/schedule/rotation';
 import type { Schedule } from '@/domain/schedule/types';
-import { countDaysBetween, DAYS_PER_WEEK, getMonday, type IsoDate } from '@/domain/time/date';
+import { countDaysBetween, DAYS_PER_WEEK, getMonday, getWeekday, type IsoDate } from '@/domain/time/date';
 
 import type { Localizer } from './localizer';
 import { describeRotationWeek } from './rotation-text';
 
 /** Returns the dates of `columns`: `8–12 March`. */
-export function describeWeekDates(columns: readonly DatedColumn[], { formatDate }: Localizer): string {
-  return `${formatDate(columns[0]!.day.date, 'dayMonth')} – ${formatDate(columns.at(-1)!.day.date, 'dayMonth')}`;
+export function describeWeekDates(columns: readonly DatedColumn[], today: IsoDate, localizer: Localizer): string {
+  return localizer.formatDateRange({ startDate: columns[0]!.day.date, endDate: columns.at(-1)!.day.date }, today);
+}
+
+export function listWeekdayNames(columns: readonly DatedColumn[], { formatWeekday }: Localizer): string[] {
+  return columns.map(({ day }) => formatWeekday(getWeekday(day.date), 'long'));
 }
 
 /** Returns `Week A` in a rotation by week. */

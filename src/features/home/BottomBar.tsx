@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import Send from 'lucide-react-native/icons/send';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -6,42 +7,51 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
+import type { IsoDate } from '@/domain/time/date';
 import { useAppNavigation } from '@/navigation/routes';
 import { Icon } from '@/ui/Icon';
 import { CompactText } from '@/ui/Text';
-import { MAX_CONTENT_WIDTH, RADII } from '@/ui/theme/tokens';
+import { type ColorToken, MAX_CONTENT_WIDTH, RADII } from '@/ui/theme/tokens';
 import { Touchable } from '@/ui/Touchable';
 import { useScaledWidth } from '@/ui/use-scaled-width';
 
 /** Below this width the longest label would wrap in a third of the bar. */
 const MIN_WIDTH_FOR_EQUAL_ACTIONS = 320;
 
-const ACTIONS = [
-  { route: 'ClassEditor', icon: CirclePlus, labelKey: 'common.addClass', color: 'accent' },
-  { route: 'Wallpaper', icon: Smartphone, labelKey: 'home.makeLockScreen', color: 'text' },
-  { route: 'Send', icon: Send, labelKey: 'home.send', color: 'text' },
-] as const;
+type BarActionProps = { icon: LucideIcon; label: string; color?: ColorToken; onPress: () => void };
 
-export function BottomBar(): ReactElement {
+function BarAction({ icon, label, color, onPress }: BarActionProps): ReactElement {
+  const isNarrow = useScaledWidth() < MIN_WIDTH_FOR_EQUAL_ACTIONS;
+  return (
+    <Touchable onPress={onPress} style={[styles.action, !isNarrow && styles.equalWidth]}>
+      <Icon icon={icon} color={color} size={24} />
+      <CompactText variant="smallBold" color={color} align="center">
+        {label}
+      </CompactText>
+    </Touchable>
+  );
+}
+
+/** `date` is a date of the shown week. */
+export function BottomBar({ date }: { date: IsoDate }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isNarrow = useScaledWidth() < MIN_WIDTH_FOR_EQUAL_ACTIONS;
   return (
     <>
       <Divider />
       <View role="toolbar" style={styles.bar}>
-        {ACTIONS.map(({ route, icon, labelKey, color }) => (
-          <Touchable
-            key={route}
-            onPress={() => navigation.navigate(route)}
-            style={[styles.action, !isNarrow && styles.equalWidth]}
-          >
-            <Icon icon={icon} color={color} size={24} />
-            <CompactText variant="smallBold" color={color} align="center">
-              {t(labelKey)}
-            </CompactText>
-          </Touchable>
-        ))}
+        <BarAction
+          icon={CirclePlus}
+          label={t('common.addClass')}
+          color="accent"
+          onPress={() => navigation.navigate('ClassEditor', { date })}
+        />
+        <BarAction
+          icon={Smartphone}
+          label={t('home.makeLockScreen')}
+          onPress={() => navigation.navigate('Wallpaper')}
+        />
+        <BarAction icon={Send} label={t('home.send')} onPress={() => navigation.navigate('Send')} />
       </View>
     </>
   );

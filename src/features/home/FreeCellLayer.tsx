@@ -16,8 +16,9 @@ export function FreeCellLayer({ layout }: { layout: WeekLayout<DatedColumn> }): 
   const navigation = useAppNavigation();
   const { translate, formatTime, formatWeekday } = useLocalizer();
 
-  return listFreeCells(layout).map(({ columnIndex, startMin, time, ...rect }) => {
-    const { date } = layout.columns[columnIndex]!.day;
+  return listFreeCells(layout).flatMap(({ columnIndex, startMin, time, ...rect }) => {
+    const { date, closure } = layout.columns[columnIndex]!.day;
+    if (closure?.reason === 'dayOff') return [];
     const weekday = formatWeekday(getWeekday(date), 'long');
     return (
       <Pressable

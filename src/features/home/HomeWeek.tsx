@@ -1,54 +1,39 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { getOpeningMonday, listDatedColumns } from '@/domain/layout/dated-week';
-import { computeWeekLayout } from '@/domain/layout/week-layout';
 import type { Schedule } from '@/domain/schedule/types';
-import { describeRotationDay } from '@/domain/text/rotation-text';
-import { getLocalDate, getWeekday, type IsoDate } from '@/domain/time/date';
-import { getMinuteOfDay } from '@/domain/time/minutes';
-import { useAppNavigation } from '@/navigation/routes';
-import { useAppState, useToday } from '@/store/hooks';
-import { useLocalizer } from '@/ui/use-localizer';
-import { ClassLayer } from '@/ui/week-grid/ClassLayer';
-import { DayHeading } from '@/ui/week-grid/DayHeading';
+import { getMonday } from '@/domain/time/date';
+import { useToday } from '@/store/hooks';
+import { TextButton } from '@/ui/TextButton';
 import { WeekBar } from '@/ui/week-grid/WeekBar';
-import { WeekGrid } from '@/ui/week-grid/WeekGrid';
 
-import { FreeCellLayer } from './FreeCellLayer';
+import type { ShownWeek } from './use-shown-week';
+import { WeekPage } from './WeekPage';
+import { WeekPager } from './WeekPager';
+import { WeekTag } from './WeekTag';
 
-export function HomeWeek({ schedule }: { schedule: Schedule }): ReactElement {
-  const navigation = useAppNavigation();
-  const localizer = useLocalizer();
+export function HomeWeek({ schedule, week }: { schedule: Schedule; week: ShownWeek }): ReactElement {
+  const { t } = useTranslation();
   const today = useToday();
-  const openingMonday = useAppState(({ now }) => getOpeningMonday(schedule, getLocalDate(now), getMinuteOfDay(now)));
-  const [chosenMonday, setChosenMonday] = useState<IsoDate | null>(null);
-  const monday = chosenMonday ?? openingMonday;
-  const layout = computeWeekLayout(schedule, listDatedColumns(schedule, monday));
-  const headings = layout.columns.map(({ day }) => (
-    <DayHeading
-      key={day.date}
-      date={day.date}
-      isToday={day.date === today}
-      rotationDay={describeRotationDay(schedule, day.rotationIndex, localizer)}
-    />
-  ));
-
+  const { monday, openingMonday, showWeek } = week;
+  const isOtherWeek = monday !== openingMonday && monday !== getMonday(today);
   return (
     <>
-      <WeekBar schedule={schedule} monday={monday} onChange={setChosenMonday} tag={null} />
-      <WeekGrid layout={layout} headings={headings}>
-        <FreeCellLayer layout={layout} />
-        <ClassLayer
-          blocks={layout.blocks}
-          columnNames={layout.columns.map(({ day }) => localizer.formatWeekday(getWeekday(day.date), 'long'))}
-          onPressBlock={({ occurrence, columnIndex }) =>
-            navigation.navigate('ClassEditor', {
-              sessionId: occurrence.sessionId,
-              date: layout.columns[columnIndex]!.day.date,
-            })
-          }
-        />
-      </WeekGrid>
+      <WeekBar
+        schedule={schedule}
+        monday={monday}
+        today={today}
+        onChange={showWeek}
+        tag={<WeekTag schedule={schedule} monday={monday} />}
+        action={
+          isOtherWeek && <TextButton size="small" label={t('week.today')} onPress={() => showWeek(openingMonday)} />
+        }
+      />
+      <WeekPager
+        monday={monday}
+        onChange={showWeek}
+        renderWeek={(pageMonday) => <WeekPage schedule={schedule} monday={pageMonday} />}
+      />
     </>
   );
 }

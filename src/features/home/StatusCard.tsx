@@ -3,21 +3,25 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Schedule } from '@/domain/schedule/types';
 import { buildStatusCard } from '@/domain/text/status-card';
+import { useAppNavigation } from '@/navigation/routes';
 import { useAppState } from '@/store/hooks';
 import { CompactText } from '@/ui/Text';
 import { RADII } from '@/ui/theme/tokens';
 import { useColors } from '@/ui/theme/use-colors';
+import { Touchable } from '@/ui/Touchable';
 import { useIsLargeText } from '@/ui/use-font-scale';
 import { useLocalizer } from '@/ui/use-localizer';
 
 /** A longer title takes the card's whole width, and the countdown goes below it. */
 const MAX_INLINE_TITLE_LENGTH = 30;
 
+/** The current or next class. It opens the day of that class. */
 export function StatusCard({ schedule }: { schedule: Schedule }): ReactElement {
+  const navigation = useAppNavigation();
   const colors = useColors();
   const now = useAppState((state) => state.now);
   const isLargeText = useIsLargeText();
-  const { title, description, color, countdown } = buildStatusCard(schedule, now, useLocalizer());
+  const { date, title, description, color, countdown } = buildStatusCard(schedule, now, useLocalizer());
   const isStacked = isLargeText || title.length > MAX_INLINE_TITLE_LENGTH;
 
   const countdownText = countdown && (
@@ -31,7 +35,10 @@ export function StatusCard({ schedule }: { schedule: Schedule }): ReactElement {
     </>
   );
   return (
-    <View accessible style={[styles.card, { backgroundColor: colors.surface }]}>
+    <Touchable
+      onPress={() => navigation.navigate('Day', { date })}
+      style={[styles.card, { backgroundColor: colors.surface }]}
+    >
       <View style={styles.row}>
         <View style={[styles.colorBar, { backgroundColor: color ?? colors.control }]} />
         <View style={styles.fill}>
@@ -50,7 +57,7 @@ export function StatusCard({ schedule }: { schedule: Schedule }): ReactElement {
           </View>
         </View>
       )}
-    </View>
+    </Touchable>
   );
 }
 

@@ -25,7 +25,6 @@ export const common = {
   termOver: 'The term is over',
   everyWeek: 'Every week',
   today: 'today',
-  notThisWeek: 'not this week',
   fields: { subject: 'Subject', location: 'Location', teacher: 'Teacher', note: 'Note', color: 'Colour', week: 'Week' },
   discard: {
     title: 'Discard your changes?',

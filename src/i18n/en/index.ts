@@ -3,6 +3,7 @@ import { calendar } from './calendar';
 import { calendarExport } from './calendar-export';
 import { classEditor } from './class-editor';
 import { common } from './common';
+import { day } from './day';
 import { errors } from './errors';
 import { fileImport } from './file-import';
 import { gridImport } from './grid-import';
@@ -28,6 +29,7 @@ export const en = {
   calendarExport,
   classEditor,
   common,
+  day,
   errors,
   fileImport,
   gridImport,

@@ -24,7 +24,6 @@ export const common = {
   termOver: '학기가 끝났어요',
   everyWeek: '매주',
   today: '오늘',
-  notThisWeek: '이번 주 휴강',
   fields: { subject: '과목명', location: '장소', teacher: '선생님', note: '메모', color: '색상', week: '반복' },
   discard: {
     title: '저장하지 않고 나갈까요?',

@@ -22,15 +22,12 @@ export const home = {
     lastClass: '오늘 마지막 수업',
     firstClass: '오늘 첫 수업',
     break: '쉬는 시간 후 다음 수업',
+    freePeriods_other: '공강 {{count}}개 교시 후 수업',
+    freeTime: '공강 후 다음 수업',
     done: '오늘 수업 끝',
     noClasses: '오늘은 수업이 없어요',
     dayOff: '쉬는 날',
     nothingAhead: '예정된 수업이 없어요',
   },
-  rotation: {
-    selector: '표시할 주',
-    currentWeek: '{{letter}} · 이번 주',
-    correct: '{{letter}}주 아닌가요?',
-    corrected: '이번 주를 {{letter}}주로 바꿨어요',
-  },
+  nextTerm: '다음 학기 시간표 만들기',
 };

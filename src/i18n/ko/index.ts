@@ -6,6 +6,7 @@ import { calendar } from './calendar';
 import { calendarExport } from './calendar-export';
 import { classEditor } from './class-editor';
 import { common } from './common';
+import { day } from './day';
 import { errors } from './errors';
 import { fileImport } from './file-import';
 import { gridImport } from './grid-import';
@@ -31,6 +32,7 @@ export const ko: KoreanTranslation<typeof en> = {
   calendarExport,
   classEditor,
   common,
+  day,
   errors,
   fileImport,
   gridImport,

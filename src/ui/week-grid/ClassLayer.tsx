@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { listSubjects } from '@/domain/layout/block-text';
 import type { GridBlock } from '@/domain/layout/week-layout';
 
 import { ClassBlock } from './ClassBlock';
@@ -18,6 +19,7 @@ export function ClassLayer({ blocks, columnNames, onPressBlock }: ClassLayerProp
       key={`${block.columnIndex} ${block.occurrence.sessionId} ${block.occurrence.startMin}`}
       block={block}
       columnName={columnNames[block.columnIndex] ?? ''}
+      subjects={listSubjects(blocks)}
       onPress={onPressBlock}
     />
   ));

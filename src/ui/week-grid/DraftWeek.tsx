@@ -1,18 +1,31 @@
 import { type ReactElement, useState } from 'react';
 
-import { getFirstClassMonday, listDatedColumns } from '@/domain/layout/dated-week';
-import { computeWeekLayout } from '@/domain/layout/week-layout';
-import { describeRotationDay } from '@/domain/text/rotation-text';
-import { describeWeekLetter, describeWeekNumber } from '@/domain/text/week-text';
-import { getWeekday, type IsoDate } from '@/domain/time/date';
+import { listLegibleBlocks } from '@/domain/layout/block-content';
+import { type DatedColumn, getFirstClassMonday, listDatedColumns } from '@/domain/layout/dated-week';
+import { computeWeekLayout, type WeekLayout } from '@/domain/layout/week-layout';
+import { describeWeekLetter, describeWeekNumber, listWeekdayNames } from '@/domain/text/week-text';
+import type { IsoDate } from '@/domain/time/date';
 import type { TimetableDraft } from '@/domain/timetable/app-data';
 import { Tag } from '@/ui/Tag';
 import { useLocalizer } from '@/ui/use-localizer';
 
 import { ClassLayer } from './ClassLayer';
-import { DayHeading } from './DayHeading';
+import { DayHeadings } from './DayHeadings';
+import { DayOffLayer } from './DayOffLayer';
+import { useGridSize } from './grid-context';
 import { WeekBar } from './WeekBar';
 import { WeekGrid } from './WeekGrid';
+
+function DraftLayers({ layout }: { layout: WeekLayout<DatedColumn> }): ReactElement {
+  const localizer = useLocalizer();
+  const blocks = listLegibleBlocks(layout, useGridSize().height);
+  return (
+    <>
+      <DayOffLayer layout={layout} />
+      <ClassLayer blocks={blocks} columnNames={listWeekdayNames(layout.columns, localizer)} />
+    </>
+  );
+}
 
 type DraftWeekProps = { draft: TimetableDraft; today: IsoDate };
 
@@ -23,28 +36,18 @@ export function DraftWeek({ draft: { schedule }, today }: DraftWeekProps): React
   const monday = chosenMonday ?? getFirstClassMonday(schedule, today);
   const tag = describeWeekLetter(schedule, monday, localizer) ?? describeWeekNumber(schedule, monday, localizer);
   const layout = computeWeekLayout(schedule, listDatedColumns(schedule, monday));
-  const headings = layout.columns.map(({ day }) => (
-    <DayHeading
-      key={day.date}
-      date={day.date}
-      isToday={day.date === today}
-      rotationDay={describeRotationDay(schedule, day.rotationIndex, localizer)}
-    />
-  ));
 
   return (
     <>
       <WeekBar
         schedule={schedule}
         monday={monday}
+        today={today}
         onChange={setChosenMonday}
         tag={tag !== null && <Tag label={tag} />}
       />
-      <WeekGrid layout={layout} headings={headings}>
-        <ClassLayer
-          blocks={layout.blocks}
-          columnNames={layout.columns.map(({ day }) => localizer.formatWeekday(getWeekday(day.date), 'long'))}
-        />
+      <WeekGrid layout={layout} headings={<DayHeadings schedule={schedule} columns={layout.columns} today={today} />}>
+        <DraftLayers layout={layout} />
       </WeekGrid>
     </>
   );

@@ -14,6 +14,7 @@ import { useLocalizer } from '@/ui/use-localizer';
 type WeekBarProps = {
   schedule: Schedule;
   monday: IsoDate;
+  today: IsoDate;
   onChange: (monday: IsoDate) => void;
   /** Follows the dates. */
   tag: ReactNode;
@@ -22,9 +23,9 @@ type WeekBarProps = {
 };
 
 /** The dates of the shown week, and the buttons that page. */
-export function WeekBar({ schedule, monday, onChange, tag, action }: WeekBarProps): ReactElement {
+export function WeekBar({ schedule, monday, today, onChange, tag, action }: WeekBarProps): ReactElement {
   const localizer = useLocalizer();
-  const describeWeek = (date: IsoDate): string => describeWeekDates(listDatedColumns(schedule, date), localizer);
+  const describeWeek = (date: IsoDate): string => describeWeekDates(listDatedColumns(schedule, date), today, localizer);
 
   function moveByWeeks(weekCount: number): void {
     const nextMonday = addDays(monday, weekCount * DAYS_PER_WEEK);

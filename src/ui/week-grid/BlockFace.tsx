@@ -1,0 +1,81 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+
+import {
+  BLOCK_MARGIN,
+  type BlockContent,
+  type BlockMark,
+  getBlockColors,
+  MARK_SIZE,
+  TEST_PILL_HEIGHT,
+} from '@/domain/layout/block-content';
+import { MIN_FONT_SIZE } from '@/domain/layout/block-text';
+import type { Occurrence } from '@/domain/schedule/types';
+import { FONT_FAMILIES, RADII } from '@/ui/theme/tokens';
+import { useColors } from '@/ui/theme/use-colors';
+
+import { FittedLines } from './FittedLines';
+
+const MARK_ICONS = { test: Pencil, changed: ArrowLeftRight, added: Plus, note: StickyNote };
+
+function MarkIcon({ mark, color }: { mark: BlockMark; color: string }): ReactElement {
+  const Glyph = MARK_ICONS[mark];
+  return <Glyph color={color} size={MARK_SIZE} strokeWidth={2.75} />;
+}
+
+/** The visible part of a class block. */
+export function BlockFace({ occurrence, content }: { occurrence: Occurrence; content: BlockContent }): ReactElement {
+  const colors = useColors();
+  const { caption, subject, location, testLabel, marks, padding, isLocationChanged } = content;
+  const { fill, text: color } = getBlockColors(occurrence, colors);
+  const isCancelled = occurrence.status === 'cancelled';
+  return (
+    <View
+      style={[
+        styles.block,
+        { backgroundColor: fill, paddingTop: padding.top, paddingRight: padding.right },
+        isCancelled && [styles.cancelled, { borderColor: colors.control }],
+      ]}
+    >
+      <FittedLines text={caption} weight="medium" color={color} />
+      <FittedLines text={subject} weight="bold" color={color} decoration={isCancelled ? 'line-through' : 'none'} />
+      <FittedLines
+        text={location}
+        weight="medium"
+        color={color}
+        decoration={isLocationChanged ? 'underline' : 'none'}
+      />
+      {testLabel !== null && (
+        <View style={[styles.pill, { backgroundColor: color }]}>
+          <Text allowFontScaling={false} style={[styles.pillText, { color: fill }]}>
+            {testLabel}
+          </Text>
+        </View>
+      )}
+      {marks.length > 0 && (
+        <View style={styles.marks}>
+          {marks.map((mark) => (
+            <MarkIcon key={mark} mark={mark} color={color} />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { flex: 1, justifyContent: 'center', margin: BLOCK_MARGIN, borderRadius: RADII.block, overflow: 'hidden' },
+  cancelled: { borderWidth: 1, borderStyle: 'dashed' },
+  pill: { alignSelf: 'center', marginTop: 1, paddingHorizontal: 5, borderRadius: RADII.pill },
+  pillText: {
+    fontFamily: FONT_FAMILIES.bold,
+    fontSize: MIN_FONT_SIZE,
+    lineHeight: TEST_PILL_HEIGHT - 1,
+    includeFontPadding: false,
+  },
+  marks: { position: 'absolute', top: 2, right: 3, flexDirection: 'row', gap: 1 },
+});
