@@ -22,6 +22,7 @@ export function createStandIns(): Adapters {
     clock,
     deepLinkListener: createDeepLinkListener(),
     deviceInfo: createDeviceInfo(),
+    errorLog: { logError: (operationName, error) => console.error(`${operationName} failed`, error) },
     filePicker: createFilePicker(),
     haptics: { playLightImpact: () => void navigator.vibrate?.(10) },
     imageExporter: createImageExporter(),

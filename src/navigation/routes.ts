@@ -45,7 +45,7 @@ export type RouteParams = {
   WidgetHelp: undefined;
   CalendarExport: undefined;
   /** `text` is the content of a backup file that the user has already chosen. */
-  Backup: { text: string } | undefined;
+  Backup: { text?: string; opensRecovery?: boolean } | undefined;
 };
 
 const SHEET_ROUTE_NAMES = [

@@ -3,6 +3,7 @@ import type { Clipboard } from './clipboard';
 import type { Clock } from './clock';
 import type { DeepLinkListener } from './deep-link-listener';
 import type { DeviceInfo } from './device-info';
+import type { ErrorLog } from './error-log';
 import type { FilePicker } from './file-picker';
 import type { Haptics } from './haptics';
 import type { ImageExporter } from './image-exporter';
@@ -21,6 +22,7 @@ export type Adapters = {
   clock: Clock;
   deepLinkListener: DeepLinkListener;
   deviceInfo: DeviceInfo;
+  errorLog: ErrorLog;
   filePicker: FilePicker;
   haptics: Haptics;
   imageExporter: ImageExporter;

@@ -9,7 +9,7 @@ import { createI18n } from '@/i18n/create-i18n';
 import { createLocalizer } from '@/i18n/create-localizer';
 import type { Adapters } from '@/platform/adapters';
 
-import type { AppState, StateStore } from './app-state';
+import { type AppState, canReplaceOutputs, type StateStore } from './app-state';
 import { createEditActions, type EditActions } from './edit-actions';
 import { startMinuteTimer } from './minute-timer';
 import { createStorageSync } from './persistence';
@@ -20,11 +20,13 @@ export type AppStore = EditActions & {
   state: StateStore;
   i18n: I18n;
   reminders: ReminderSync;
-  /** Reads storage unless it is already loaded. It never rejects: the outcome is `loadStatus`. */
+  /** Reads storage unless it is loaded, and writes any change. The outcome is `loadStatus` and `hasUnsavedData`. */
   loadState: () => Promise<void>;
   /** Resolves when storage, reminders and widgets have processed the current state. */
   syncAll: () => Promise<void>;
   clearFailures: () => void;
+  /** Ends the offer of the recovery copy. */
+  finishRecovery: () => void;
   /** Follows the clock, the locale and the foreground state. Returns a function that stops following them. */
   watchDevice: () => () => void;
 };
@@ -36,6 +38,8 @@ export function createAppStore(adapters: Adapters): AppStore {
   const state = createStore<AppState>(() => ({
     data: createInitialData(i18n.t('common.defaultTimetableName'), clock.getNow()),
     loadStatus: 'loading',
+    hasUnsavedData: false,
+    hasPendingRecovery: false,
     failedJobs: [],
     now: clock.getNow(),
     localizer: createLocalizer(i18n, locale),
@@ -50,8 +54,12 @@ export function createAppStore(adapters: Adapters): AppStore {
   }
 
   state.subscribe((current, previous) => {
-    const hasLoaded = current.loadStatus === 'loaded' && previous.loadStatus !== 'loaded';
-    if (hasLoaded || current.data !== previous.data) void syncAll();
+    const hasChanged = (select: (value: AppState) => unknown): boolean => select(current) !== select(previous);
+    const haveTimetablesChanged = hasChanged(({ data }) => data.timetables) || hasChanged(canReplaceOutputs);
+    if (hasChanged(({ data }) => data) || hasChanged(({ hasPendingRecovery }) => hasPendingRecovery))
+      void syncStorage();
+    if (haveTimetablesChanged || hasChanged(({ data }) => data.settings)) void reminders.syncReminders();
+    if (haveTimetablesChanged || hasChanged(({ data }) => data.settings.activeTimetableId)) void syncWidgets();
   });
 
   function updateNow(): void {
@@ -74,6 +82,7 @@ export function createAppStore(adapters: Adapters): AppStore {
     loadState: syncStorage,
     syncAll,
     clearFailures: () => state.setState({ failedJobs: [] }),
+    finishRecovery: () => state.setState({ hasPendingRecovery: false }),
     ...createEditActions(state),
     watchDevice() {
       const stopMinuteTimer = startMinuteTimer(clock, updateNow);

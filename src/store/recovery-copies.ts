@@ -23,14 +23,14 @@ export function getRecoveryEntries(copy: RecoveryCopy): StorageEntries {
 }
 
 /** Returns the newest copy first. Rejects when storage cannot be read. */
-export async function listRecoveryCopies(storage: KeyValueStorage, isUnreadable: boolean): Promise<RecoveryCopy[]> {
+export async function listRecoveryCopies(storage: KeyValueStorage, mayBeDamaged: boolean): Promise<RecoveryCopy[]> {
   const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(RECOVERY_KEY_PREFIX));
   const texts = await storage.getMany(keys);
   const copies = keys
     .sort()
     .reverse()
     .map((key) => ({ createdAt: key.slice(RECOVERY_KEY_PREFIX.length), text: texts[key] ?? '' }));
-  if (!isUnreadable) return copies;
+  if (!mayBeDamaged) return copies;
 
   const entries = await storage.getMany([...STORAGE_KEYS]);
   return decodeStorage(entries).isDamaged ? [{ createdAt: null, text: JSON.stringify(entries) }, ...copies] : copies;

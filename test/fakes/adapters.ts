@@ -1,6 +1,7 @@
 import { NOW } from '@test/support/builders';
 
 import { createFakeDeepLinkListener } from './deep-link-listener';
+import { createFakeErrorLog } from './error-log';
 import { createFakeFilePicker } from './file-picker';
 import { createFakeImageExporter } from './image-exporter';
 import { createFakePhotoLibrary } from './photo-library';
@@ -49,6 +50,7 @@ export function createFakeAdapters({ now = NOW, platform = 'ios', languageTag = 
       getAppVersion: () => '1.2.3',
       openAppSettings: jest.fn(async () => {}),
     },
+    errorLog: createFakeErrorLog(),
     filePicker: createFakeFilePicker(),
     haptics: { playLightImpact: jest.fn() },
     imageExporter: createFakeImageExporter(),

@@ -13,7 +13,7 @@ export const SECTION_NAMES = ['timetables', 'sessions', 'settings', 'vacations',
 export type SectionName = (typeof SECTION_NAMES)[number];
 
 /** Its `schedule` has no sessions and no vacation yet. */
-export type TimetableEntry = Pick<Timetable, 'id' | 'name' | 'kind' | 'label' | 'createdAt' | 'schedule'>;
+export type TimetableEntry = Pick<Timetable, 'id' | 'name' | 'kind' | 'label' | 'createdAt' | 'handover' | 'schedule'>;
 
 /** `usualRange` keeps a class in periods recoverable when the record of its timetable is lost. */
 export type SessionEntry = {

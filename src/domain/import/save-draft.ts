@@ -1,47 +1,66 @@
-import type { Result } from '@/domain/common/result';
-import { listSessions } from '@/domain/schedule/schedule';
 import { getTimetableTitle } from '@/domain/text/timetable-text';
+import { getLocalDate, type IsoDate } from '@/domain/time/date';
 import type { AppData, Timetable, TimetableDraft } from '@/domain/timetable/app-data';
+import type { EditResult } from '@/domain/timetable/edit-error';
 import { MAX_NAME_LENGTH } from '@/domain/timetable/limits';
-import { moveRemindersToActiveTimetable } from '@/domain/timetable/settings-edits';
-import { addTimetable, type TimetableError } from '@/domain/timetable/timetable-edits';
+import { type StartOptions, startTimetable } from '@/domain/timetable/new-timetable';
 
 import { shortenText } from './import-text';
-
-type SaveResult = Result<AppData, TimetableError>;
 
 /** Ignores letter case and the Unicode normalization form. */
 export function isSameName(first: string, second: string): boolean {
   return first.normalize().toLowerCase() === second.normalize().toLowerCase();
 }
 
-/** Returns the imported timetables that an import named `name` can replace. An own timetable is never replaced. */
-export function listReplaceableTimetables(data: AppData, name: string): Timetable[] {
-  return data.timetables.filter((timetable) => timetable.kind === 'imported' && isSameName(timetable.name, name));
+/** Returns the first day of `draft` when it is still ahead, or else the end of the vacation of `previous`. */
+export function findImportStartDate(
+  { schedule }: TimetableDraft,
+  previous: Timetable | undefined,
+  today: IsoDate,
+): IsoDate | null {
+  const { startDate } = schedule.term;
+  return startDate !== null && startDate > today ? startDate : (previous?.schedule.vacation?.resumeDate ?? null);
 }
 
-/** Without own classes, moving reminders to a new timetable turns no reminder off. */
-export function hasOwnSessions(data: AppData): boolean {
-  return data.timetables.some(({ id, kind }) => kind === 'own' && listSessions(data, id).length > 0);
-}
-
-export function addOwnTimetable(data: AppData, draft: TimetableDraft, movesReminders: boolean, now: Date): SaveResult {
-  const result = addTimetable(data, draft, { kind: 'own', label: null }, now);
-  return result.ok && movesReminders ? { ok: true, value: moveRemindersToActiveTimetable(result.value) } : result;
+export function addOwnTimetable(
+  data: AppData,
+  draft: TimetableDraft,
+  options: StartOptions,
+  now: Date,
+): EditResult<AppData> {
+  return startTimetable(data, draft, { ...options, baseline: draft.schedule }, now);
 }
 
 /** When an imported timetable has the same name and `label`, the new label gets a number, as in `Child (2)`. */
+function getUniqueLabel({ timetables }: AppData, name: string, label: string | null): string | null {
+  const usedTitles = timetables
+    .filter((other) => other.kind === 'imported' && isSameName(other.name, name))
+    .map(getTimetableTitle);
+  let uniqueLabel = label;
+  for (let number = 2; usedTitles.includes(uniqueLabel ?? name); number++) {
+    const suffix = ` (${number})`;
+    uniqueLabel = shortenText(label ?? name, MAX_NAME_LENGTH - suffix.length) + suffix;
+  }
+  return uniqueLabel;
+}
+
+/** The timetable does not remind until the user turns that on. A child's next term starts after that child's vacation. */
 export function addImportedTimetable(
   data: AppData,
   draft: TimetableDraft,
   label: string | null,
   now: Date,
-): SaveResult {
-  const usedTitles = listReplaceableTimetables(data, draft.name).map(getTimetableTitle);
-  let uniqueLabel = label;
-  for (let number = 2; usedTitles.includes(uniqueLabel ?? draft.name); number++) {
-    const suffix = ` (${number})`;
-    uniqueLabel = shortenText(label ?? draft.name, MAX_NAME_LENGTH - suffix.length) + suffix;
-  }
-  return addTimetable(data, draft, { kind: 'imported', label: uniqueLabel }, now);
+): EditResult<AppData> {
+  const previous = data.timetables.find((other) => label !== null && other.label === label && other.schedule.vacation);
+  const options = {
+    startDate: findImportStartDate(draft, previous, getLocalDate(now)),
+    previousTimetableId: null,
+    isReminded: false,
+  };
+  const fields = {
+    kind: 'imported',
+    label: getUniqueLabel(data, draft.name, label),
+    baseline: draft.schedule,
+  } as const;
+  return startTimetable(data, draft, { ...options, ...fields }, now);
 }

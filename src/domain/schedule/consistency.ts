@@ -13,7 +13,7 @@ function isRotationConsistent({ anchors, length, schoolWeekdays }: Rotation): bo
   return anchors.length > 0 && isAscending && hasWeekdays && anchors.every(({ index }) => index < length);
 }
 
-function isWithinRotation(recurrence: Recurrence, rotation: Rotation | null): boolean {
+export function isWithinRotation(recurrence: Recurrence, rotation: Rotation | null): boolean {
   const hasIndex = (unit: Rotation['unit'], index: number): boolean =>
     rotation?.unit === unit && index < rotation.length;
   switch (recurrence.kind) {

@@ -1,5 +1,6 @@
 import type { Weekday } from '@/domain/time/date';
 import { compareStarts, createTimeRange, getEndMin, type TimeRange } from '@/domain/time/minutes';
+import { MAX_DURATION_MIN, MIN_DURATION_MIN } from '@/domain/timetable/limits';
 
 import type { BellSchedule, PeriodSpan, PeriodTimes, Schedule, SessionTime } from './types';
 
@@ -58,4 +59,12 @@ export function matchPeriods({ startMin, durationMin }: TimeRange, periods: Peri
   const ranges = firstIndex >= 0 && firstIndex <= lastIndex ? resolveTime(span, periods) : [];
   const isExact = ranges.length === 1 && ranges[0]!.startMin === startMin && ranges[0]!.durationMin === durationMin;
   return isExact ? span : { kind: 'clock', startMin, durationMin };
+}
+
+/** Returns a valid clock time for `time` outside any date: its range in the first bell schedule that holds it. */
+export function getUsualRange({ bellSchedules }: Schedule, time: SessionTime): TimeRange {
+  let range: TimeRange | undefined = time.kind === 'clock' ? time : undefined;
+  for (const { periods } of bellSchedules) range ??= resolveTime(time, periods)[0];
+  const { startMin = 0, durationMin = MIN_DURATION_MIN } = range ?? {};
+  return { startMin, durationMin: Math.min(durationMin, MAX_DURATION_MIN) };
 }

@@ -11,6 +11,9 @@ export type TimetableDraft = { name: string; schedule: Schedule };
 
 export type DeletedSession = { session: ClassSession; deletedAt: string };
 
+/** Records that starting a term moved the last day of `timetableId` from `originalEndDate` to `endDate`. */
+export type Handover = { timetableId: string; originalEndDate: IsoDate | null; endDate: IsoDate };
+
 export type Timetable = TimetableDraft & {
   id: string;
   kind: 'own' | 'imported';
@@ -22,6 +25,7 @@ export type Timetable = TimetableDraft & {
   lastResumeDate: IsoDate | null;
   /** The schedule as its link or file last gave it. What differs from it was added by this user. */
   baseline: Schedule | null;
+  handover: Handover | null;
 };
 
 /** Everything that the app stores. It is immutable: each edit returns a new value that shares the unchanged parts. */
@@ -48,6 +52,7 @@ export function createTimetable({ name, schedule }: TimetableDraft, now: Date): 
     deletedSessions: [],
     lastResumeDate: null,
     baseline: null,
+    handover: null,
   };
 }
 

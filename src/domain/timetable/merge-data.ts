@@ -1,5 +1,10 @@
-import { type AppData, findTimetable, type Timetable } from './app-data';
+import { EMPTY_SCHEDULE } from '@/domain/schedule/empty-schedule';
+
+import { type AppData, findTimetable, getActiveTimetable, type Timetable } from './app-data';
+import { addDaysOff } from './days-off';
 import { isSameContent } from './same-content';
+import { updateTimetable } from './timetable-edits';
+import { setVacation } from './vacation';
 
 type MergeInput = {
   /** The empty data that was shown while storage was unreadable. */
@@ -10,9 +15,41 @@ type MergeInput = {
   stored: AppData;
 };
 
+/**
+ * Term dates, days off and a vacation that were set on the placeholder, while it had no class, were meant for the
+ * timetable that could not be read. This moves them there.
+ */
+function moveBreaksToStored({ base, edited, stored }: MergeInput): MergeInput {
+  const [original] = base.timetables;
+  const placeholder = original && findTimetable(edited, original.id);
+  if (!placeholder || placeholder === original || placeholder.schedule.sessions.length > 0)
+    return { base, edited, stored };
+
+  const { term, daysOff, vacation } = placeholder.schedule;
+  const target = getActiveTimetable(stored);
+  const schedule = {
+    ...daysOff.reduce(addDaysOff, target.schedule),
+    term: term.startDate || term.endDate ? term : target.schedule.term,
+  };
+  const storedWithDaysOff = updateTimetable(stored, target.id, { schedule });
+  const remainder = { ...placeholder.schedule, term: EMPTY_SCHEDULE.term, daysOff: [], vacation: null };
+  const hasOtherEdits = !isSameContent(original, { ...placeholder, schedule: remainder });
+  return {
+    base,
+    edited: {
+      ...edited,
+      timetables: edited.timetables.filter((timetable) => hasOtherEdits || timetable !== placeholder),
+    },
+    stored: vacation
+      ? setVacation(storedWithDaysOff, target.id, vacation.startDate, vacation.resumeDate)
+      : storedWithDaysOff,
+  };
+}
+
 /** Three-way merge that keeps all of `stored` and adds each timetable and setting that the user changed in `edited`. */
-export function mergeData({ base, edited, stored }: MergeInput): AppData {
-  if (edited === base) return stored;
+export function mergeData(input: MergeInput): AppData {
+  if (input.edited === input.base) return input.stored;
+  const { base, edited, stored } = moveBreaksToStored(input);
 
   // A backup that was restored into `edited` can repeat the timetables of `stored`, or only their identifiers.
   const isStored = (timetable: Timetable): boolean =>

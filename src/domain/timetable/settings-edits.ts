@@ -10,15 +10,6 @@ export function setTimetableReminded(data: AppData, timetableId: string, isRemin
   return updateSettings(data, { remindTimetableIds: isReminded ? [...otherIds, timetableId] : otherIds });
 }
 
-/** Makes the active timetable the only own timetable that raises reminders. Imported timetables keep their setting. */
-export function moveRemindersToActiveTimetable(data: AppData): AppData {
-  const { activeTimetableId, remindTimetableIds } = data.settings;
-  const importedIds = data.timetables
-    .filter(({ id, kind }) => kind === 'imported' && id !== activeTimetableId && remindTimetableIds.includes(id))
-    .map(({ id }) => id);
-  return updateSettings(data, { remindTimetableIds: [...importedIds, activeTimetableId] });
-}
-
 export function activateTimetable(data: AppData, timetableId: string): AppData {
   const { activeTimetableId, recentTimetableIds } = data.settings;
   if (timetableId === activeTimetableId) return data;

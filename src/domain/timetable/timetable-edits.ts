@@ -1,14 +1,17 @@
+import { isScheduleConsistent } from '@/domain/schedule/consistency';
+import { addDays, type IsoDate } from '@/domain/time/date';
+
 import {
   type AppData,
   createTimetable,
   findTimetable,
   getTimetable,
+  type Handover,
   type Timetable,
   type TimetableDraft,
 } from './app-data';
 import type { EditResult } from './edit-error';
 import { MAX_TIMETABLE_COUNT } from './limits';
-import { renewSessionIds } from './session-edits';
 import { activateTimetable, removeDanglingIds, setTimetableReminded } from './settings-edits';
 
 export function updateTimetable(data: AppData, timetableId: string, changes: Partial<Omit<Timetable, 'id'>>): AppData {
@@ -30,28 +33,55 @@ export function addTimetable(
   return { ok: true, value: activateTimetable({ ...data, timetables: [...data.timetables, timetable] }, timetable.id) };
 }
 
-/** Adds an own copy of `sourceId` and makes it active. */
-export function duplicateTimetable(data: AppData, sourceId: string, name: string, now: Date): EditResult<AppData> {
-  return addTimetable(data, { name, schedule: renewSessionIds(getTimetable(data, sourceId).schedule) }, {}, now);
+/** Leaves a last day that is not `fromDate`, because the user has chosen that one since. */
+function moveTermEnd(data: AppData, timetableId: string, fromDate: IsoDate | null, endDate: IsoDate | null): AppData {
+  const schedule = findTimetable(data, timetableId)?.schedule;
+  if (!schedule || schedule.term.endDate !== fromDate) return data;
+  const editedSchedule = { ...schedule, term: { ...schedule.term, endDate } };
+  return isScheduleConsistent(editedSchedule) ? updateTimetable(data, timetableId, { schedule: editedSchedule }) : data;
 }
 
-/** Removes the timetable. If it was active, the one that was active before it takes over. */
-export function deleteTimetable(data: AppData, timetableId: string): EditResult<AppData> {
-  const timetables = data.timetables.filter(({ id }) => id !== timetableId);
+export function applyHandover(data: AppData, { timetableId, originalEndDate, endDate }: Handover): AppData {
+  return moveTermEnd(data, timetableId, originalEndDate, endDate);
+}
+
+/** Returns the handover up to the first day of `timetable`. Taking it back later would restart an old term's reminders. */
+function findOpenHandover({ handover }: Timetable, today: IsoDate): Handover | null {
+  return handover && today <= addDays(handover.endDate, 1) ? handover : null;
+}
+
+/** Removes the timetable and takes back its open handover. If it was active, the one used before it becomes active. */
+export function deleteTimetable(data: AppData, timetableId: string, today: IsoDate): EditResult<AppData> {
+  const timetable = findTimetable(data, timetableId);
+  if (!timetable) return { ok: false, error: { code: 'timetableNotFound' } };
+  const timetables = data.timetables.filter((other) => other !== timetable);
   if (timetables.length === 0) return { ok: false, error: { code: 'lastTimetable' } };
-  return { ok: true, value: removeDanglingIds({ ...data, timetables }) };
+  const remainingData = removeDanglingIds({ ...data, timetables });
+  const handover = findOpenHandover(timetable, today);
+  if (!handover) return { ok: true, value: remainingData };
+  return {
+    ok: true,
+    value: moveTermEnd(remainingData, handover.timetableId, handover.endDate, handover.originalEndDate),
+  };
 }
 
 /** Copies the deleted timetable from `previousData` back into `data`, and keeps every other edit made since. */
-export function restoreTimetable(data: AppData, previousData: AppData, timetableId: string): EditResult<AppData> {
+export function restoreTimetable(
+  data: AppData,
+  previousData: AppData,
+  timetableId: string,
+  today: IsoDate,
+): EditResult<AppData> {
   if (findTimetable(data, timetableId)) return { ok: true, value: data };
   if (data.timetables.length >= MAX_TIMETABLE_COUNT) return { ok: false, error: { code: 'tooManyTimetables' } };
   const timetable = getTimetable(previousData, timetableId);
   const index = previousData.timetables.indexOf(timetable);
   const { activeTimetableId, remindTimetableIds } = previousData.settings;
+  const handover = findOpenHandover(timetable, today);
+  const { timetables } = handover ? applyHandover(data, handover) : data;
   const restoredData = {
     ...setTimetableReminded(data, timetableId, remindTimetableIds.includes(timetableId)),
-    timetables: [...data.timetables.slice(0, index), timetable, ...data.timetables.slice(index)],
+    timetables: [...timetables.slice(0, index), timetable, ...timetables.slice(index)],
   };
   const wasActive = activeTimetableId === timetableId;
   return { ok: true, value: wasActive ? activateTimetable(restoredData, timetableId) : restoredData };

@@ -30,7 +30,10 @@ export function BackupScreen({ route }: ScreenProps<'Backup'>): ReactElement {
   const backupExport = useShareBackup();
   const backupPicker = useBackupPicker(route.params?.text);
   const recovery = useRecoveryCopies();
-  const [openCopy, setOpenCopy] = useState<RecoveryCopy | null>(null);
+  const [chosenCopy, setChosenCopy] = useState<RecoveryCopy | 'newest' | null>(
+    route.params?.opensRecovery ? 'newest' : null,
+  );
+  const openCopy = chosenCopy === 'newest' ? recovery.copies?.[0] : chosenCopy;
   const isRestorePrimary = isDataEmpty(data);
 
   return (
@@ -65,11 +68,11 @@ export function BackupScreen({ route }: ScreenProps<'Backup'>): ReactElement {
               onPress={backupPicker.pickBackup}
             />
           </ActionCard>
-          <RecoveryList copies={recovery.copies} onRetry={recovery.loadCopies} onOpenCopy={setOpenCopy} />
+          <RecoveryList copies={recovery.copies} onRetry={recovery.loadCopies} onOpenCopy={setChosenCopy} />
         </ScreenBody>
       </Screen>
       {backupPicker.backup && <RestoreSheet backup={backupPicker.backup} onClose={backupPicker.clearResult} />}
-      {openCopy && <RecoverySheet copy={openCopy} onDelete={recovery.deleteCopy} onClose={() => setOpenCopy(null)} />}
+      {openCopy && <RecoverySheet copy={openCopy} onDelete={recovery.deleteCopy} onClose={() => setChosenCopy(null)} />}
       {backupPicker.errorMessage !== null && (
         <Dialog
           title={t('backup.restore.failed')}

@@ -5,31 +5,29 @@ import { addSalvagedData } from '@/domain/formats/backup/restore';
 import { salvageStorage } from '@/domain/formats/storage/salvage';
 import { describeEditError } from '@/domain/text/edit-error-text';
 import type { AppData } from '@/domain/timetable/app-data';
-import { useAppNavigation } from '@/navigation/routes';
 import { useAdapters } from '@/platform/adapters-context';
 import { useAppStore, useToday } from '@/store/hooks';
 import { getRecoveryEntries, type RecoveryCopy } from '@/store/recovery-copies';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Sheet, type SheetRef } from '@/ui/sheet/Sheet';
-import { useShowToast } from '@/ui/toast/ToastProvider';
 import { useLocalizer } from '@/ui/use-localizer';
 import { useShareTextFile } from '@/ui/use-share-text-file';
 import { useSubmitOnce } from '@/ui/use-submit-once';
 
 import { DeleteCopyButton } from './DeleteCopyButton';
 import { SalvageSummary } from './SalvageSummary';
+import { useFinishRestore } from './use-finish-restore';
 
 type RecoverySheetProps = { copy: RecoveryCopy; onDelete: (createdAt: string) => void; onClose: () => void };
 
 export function RecoverySheet({ copy, onDelete, onClose }: RecoverySheetProps): ReactElement {
   const { t } = useTranslation();
   const localizer = useLocalizer();
-  const navigation = useAppNavigation();
   const { clock } = useAdapters();
   const { tryEdit } = useAppStore();
   const { shareFile, status } = useShareTextFile();
-  const showToast = useShowToast();
+  const finishRestore = useFinishRestore();
   const submitOnce = useSubmitOnce();
   const today = useToday();
   const sheetRef = useRef<SheetRef>(null);
@@ -44,8 +42,7 @@ export function RecoverySheet({ copy, onDelete, onClose }: RecoverySheetProps): 
       setErrorMessage(describeEditError(error, localizer));
       return false;
     }
-    showToast({ message: t('backup.recovery.done') });
-    navigation.popToTop();
+    void finishRestore(t('backup.recovery.done'));
     return true;
   }
 

@@ -4,25 +4,23 @@ import { useTranslation } from 'react-i18next';
 import type { Backup } from '@/domain/formats/backup/backup-file';
 import { describeContents, formatTimestamp } from '@/domain/formats/backup/backup-text';
 import { isDataEmpty, restoreBackup } from '@/domain/formats/backup/restore';
-import { useAppNavigation } from '@/navigation/routes';
 import { useAppStore, useToday } from '@/store/hooks';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Sheet, type SheetRef } from '@/ui/sheet/Sheet';
 import { Text } from '@/ui/Text';
 import { TextButton } from '@/ui/TextButton';
-import { useShowToast } from '@/ui/toast/ToastProvider';
 import { useLocalizer } from '@/ui/use-localizer';
 import { useSubmitOnce } from '@/ui/use-submit-once';
 
 import { TimetableList } from './TimetableList';
+import { useFinishRestore } from './use-finish-restore';
 
 export function RestoreSheet({ backup, onClose }: { backup: Backup; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const localizer = useLocalizer();
-  const navigation = useAppNavigation();
   const { state, applyEdit } = useAppStore();
-  const showToast = useShowToast();
+  const finishRestore = useFinishRestore();
   const submitOnce = useSubmitOnce();
   const today = useToday();
   const sheetRef = useRef<SheetRef>(null);
@@ -32,8 +30,7 @@ export function RestoreSheet({ backup, onClose }: { backup: Backup; onClose: () 
 
   function confirmRestore(): boolean {
     applyEdit((data) => restoreBackup(data, backup.data, today));
-    showToast({ message: t('backup.restore.done') });
-    navigation.popToTop();
+    void finishRestore(t('backup.restore.done'));
     return true;
   }
 

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { listSessions } from '@/domain/schedule/schedule';
 import { describeTimetable, getTimetableTitle } from '@/domain/text/timetable-text';
 import type { AppData } from '@/domain/timetable/app-data';
 import { ColorDot } from '@/ui/ColorDot';
@@ -19,14 +18,14 @@ export function TimetableList({ data }: { data: AppData }): ReactElement {
   return (
     <View style={[styles.card, { backgroundColor: colors.surface }]}>
       {data.timetables.map((timetable) => {
-        const sessions = listSessions(data, timetable.id);
+        const sessions = timetable.schedule.sessions;
         const classColors = [...new Set(sessions.map(({ color }) => color))].slice(0, MAX_DOT_COUNT);
         return (
           <ListRow
             key={timetable.id}
             isEmphasized
             title={getTimetableTitle(timetable)}
-            description={describeTimetable(data, timetable, t)}
+            description={describeTimetable(timetable, t)}
             trailing={
               <View style={styles.dots}>
                 {classColors.map((color) => (

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@/platform/adapters-context';
-import { useAppState } from '@/store/hooks';
+import { useAppState, useAppStore } from '@/store/hooks';
 import { deleteRecoveryCopy, listRecoveryCopies, type RecoveryCopy } from '@/store/recovery-copies';
 import { useShowToast } from '@/ui/toast/ToastProvider';
 
@@ -17,17 +17,20 @@ export function useRecoveryCopies(): RecoveryCopies {
   const { t } = useTranslation();
   const { storage } = useAdapters();
   const showToast = useShowToast();
-  const isUnreadable = useAppState((state) => state.loadStatus === 'unreadable');
+  const { finishRecovery } = useAppStore();
+  const hasPendingRecovery = useAppState((state) => state.hasPendingRecovery);
   const [copies, setCopies] = useState<RecoveryCopy[] | null>([]);
 
   const loadCopies = useCallback(async () => {
-    setCopies(await listRecoveryCopies(storage, isUnreadable).catch(() => null));
-  }, [storage, isUnreadable]);
+    setCopies(await listRecoveryCopies(storage, hasPendingRecovery).catch(() => null));
+  }, [storage, hasPendingRecovery]);
 
   useEffect(() => void loadCopies(), [loadCopies]);
 
   async function deleteCopy(createdAt: string): Promise<void> {
-    await deleteRecoveryCopy(storage, createdAt).catch(() => showToast({ message: t('backup.recovery.deleteFailed') }));
+    await deleteRecoveryCopy(storage, createdAt).then(finishRecovery, () =>
+      showToast({ message: t('backup.recovery.deleteFailed') }),
+    );
     await loadCopies();
   }
 

@@ -26,7 +26,7 @@ export function SendScreen({ navigation }: ScreenProps<'Send'>): ReactElement {
   const canFitFooter = useCanFitTallFooter();
   const header = <ScreenHeader title={t('share.title')} />;
 
-  if (draft.sessions.length === 0) {
+  if (draft.schedule.sessions.length === 0) {
     return (
       <Screen header={header}>
         <EmptyState icon={Send} title={t('share.empty.title')} message={t('share.empty.message')}>

@@ -15,7 +15,9 @@ import { reminders } from './reminders';
 import { settings } from './settings';
 import { share } from './share';
 import { shareImage } from './share-image';
+import { storage } from './storage';
 import { timetables } from './timetables';
+import { update } from './update';
 import { vacation } from './vacation';
 import { viewer } from './viewer';
 import { wallpaper } from './wallpaper';
@@ -41,7 +43,9 @@ export const en = {
   settings,
   share,
   shareImage,
+  storage,
   timetables,
+  update,
   vacation,
   viewer,
   wallpaper,

@@ -47,17 +47,6 @@ export const linkImport = {
     replaced: '{{title}} replaced',
     noneSelected: 'Tick at least one class.',
   },
-  sameName: {
-    title: 'You already have “{{name}}”',
-    message: 'Replace it if this is an update. Its reminders stay as they are.',
-    replace: 'Replace “{{title}}”',
-    keepBoth: 'Keep both',
-  },
-  moveReminders: {
-    title: 'Move your reminders?',
-    message: 'You keep your other timetables. This one can remind you instead.',
-    decline: 'Leave reminders as they are',
-  },
   review: {
     tabs: 'View',
     week: 'Week',

@@ -18,7 +18,9 @@ import { reminders } from './reminders';
 import { settings } from './settings';
 import { share } from './share';
 import { shareImage } from './share-image';
+import { storage } from './storage';
 import { timetables } from './timetables';
+import { update } from './update';
 import { vacation } from './vacation';
 import { viewer } from './viewer';
 import { wallpaper } from './wallpaper';
@@ -44,7 +46,9 @@ export const ko: KoreanTranslation<typeof en> = {
   settings,
   share,
   shareImage,
+  storage,
   timetables,
+  update,
   vacation,
   viewer,
   wallpaper,

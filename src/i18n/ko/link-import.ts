@@ -47,17 +47,6 @@ export const linkImport = {
     replaced: '{{title}} 업데이트됨',
     noneSelected: '수업을 하나 이상 선택해 주세요.',
   },
-  sameName: {
-    title: '‘{{name}}’ 시간표가 이미 있어요',
-    message: '바뀐 시간표를 받았다면 덮어써 주세요. 알림 설정은 그대로 유지돼요.',
-    replace: '‘{{title}}’ 덮어쓰기',
-    keepBoth: '따로 저장하기',
-  },
-  moveReminders: {
-    title: '이 시간표로 알림을 받을까요?',
-    message: '기존 시간표는 그대로 두고 알림만 옮겨요.',
-    decline: '알림은 그대로 두기',
-  },
   review: {
     tabs: '보기',
     week: '시간표',

@@ -5,6 +5,7 @@ import { createAppLifecycle } from './app-lifecycle';
 import { createClipboard } from './clipboard';
 import { createDeepLinkListener } from './deep-link-listener';
 import { createDeviceInfo } from './device-info';
+import { errorLog } from './error-log';
 import { createFilePicker } from './file-picker';
 import { createHaptics } from './haptics';
 import { createImageExporter } from './image-exporter';
@@ -24,6 +25,7 @@ export function createNativeAdapters(): Adapters {
     clock: createZoneCorrectedClock(),
     deepLinkListener: createDeepLinkListener(),
     deviceInfo: createDeviceInfo(),
+    errorLog,
     filePicker: createFilePicker(),
     haptics: createHaptics(),
     imageExporter: createImageExporter(),

@@ -1,5 +1,5 @@
 import { createId } from '@/domain/common/id';
-import { isScheduleEmpty } from '@/domain/schedule/empty-schedule';
+import { EMPTY_SCHEDULE, isScheduleEmpty } from '@/domain/schedule/empty-schedule';
 import type { IsoDate } from '@/domain/time/date';
 import type { AppData } from '@/domain/timetable/app-data';
 import type { EditResult } from '@/domain/timetable/edit-error';
@@ -39,8 +39,11 @@ function selectMissingTimetables(salvagedData: AppData, data: AppData): AppData 
 
 /** Returns what `data` was on a fresh install. A merge keeps only the timetables and settings that differ from it. */
 function getMergeBase(data: AppData): AppData {
+  const placeholders = data.timetables.filter(
+    ({ schedule }) => data.timetables.length === 1 && schedule.sessions.length === 0,
+  );
   return {
-    timetables: isDataEmpty(data) ? data.timetables : [],
+    timetables: placeholders.map((timetable) => ({ ...timetable, schedule: EMPTY_SCHEDULE })),
     settings: createDefaultSettings(data.timetables),
     wallpaper: DEFAULT_WALLPAPER_CONFIG,
   };
@@ -52,7 +55,11 @@ export function addSalvagedData(data: AppData, salvagedData: AppData, today: Iso
   const activeTimetableId = addedData.timetables[0]?.id;
   if (activeTimetableId === undefined) return { ok: false, error: { code: 'alreadyPresent' } };
 
-  const mergedData = mergeData({ base: getMergeBase(data), edited: data, stored: addedData });
+  const mergedData = mergeData({
+    base: getMergeBase(data),
+    edited: data,
+    stored: updateSettings(addedData, { activeTimetableId }),
+  });
   if (mergedData.timetables.length > MAX_TIMETABLE_COUNT) return { ok: false, error: { code: 'tooManyTimetables' } };
   const activatedData = removeDanglingIds(updateSettings(mergedData, { activeTimetableId }));
   return { ok: true, value: endExpiredVacations(activatedData, today) };

@@ -13,6 +13,7 @@ export const DATA_FORMAT_V1: DataFormat = {
     kind,
     label,
     createdAt,
+    handover: null,
     schedule: mapCalendarV1(calendar),
   })),
   sessionSchema: sessionSchemaV1.transform((record) => ({

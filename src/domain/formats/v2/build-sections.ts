@@ -1,8 +1,7 @@
 import type * as z from 'zod';
 
-import { resolveTime } from '@/domain/schedule/session-time';
-import type { ClassSession, Schedule } from '@/domain/schedule/types';
-import type { TimeRange } from '@/domain/time/minutes';
+import { getUsualRange } from '@/domain/schedule/session-time';
+import type { ClassSession } from '@/domain/schedule/types';
 import type { AppData, Timetable } from '@/domain/timetable/app-data';
 
 import { buildCalendarRecord } from './calendar-record';
@@ -25,21 +24,12 @@ type SectionRecords = {
   baselines: z.infer<typeof baselineRecordSchema>[];
 };
 
-/** The clock time that is stored with a class whose periods no bell schedule holds. */
-const UNHELD_RANGE = { startMin: 0, durationMin: 5 };
-
-function getUsualRange({ bellSchedules }: Schedule, { time }: ClassSession): TimeRange {
-  let range: TimeRange | undefined = time.kind === 'clock' ? time : undefined;
-  for (const { periods } of bellSchedules) range ??= resolveTime(time, periods)[0];
-  return range ? { startMin: range.startMin, durationMin: Math.min(range.durationMin, 300) } : UNHELD_RANGE;
-}
-
 function buildStoredSessionRecord(
   { id, schedule }: Timetable,
   session: ClassSession,
   deletedAt: string | null,
 ): SectionRecords['sessions'][number] {
-  return { ...buildSessionRecord(session), ...getUsualRange(schedule, session), timetableId: id, deletedAt };
+  return { ...buildSessionRecord(session), ...getUsualRange(schedule, session.time), timetableId: id, deletedAt };
 }
 
 function listSessionRecords(timetable: Timetable): SectionRecords['sessions'] {
@@ -61,8 +51,16 @@ function listBaselineRecords({ id: timetableId, baseline }: Timetable): SectionR
   return [{ timetableId, ...buildCalendarRecord(baseline), sessions: baseline.sessions.map(buildSessionRecord) }];
 }
 
-function listTimetableRecords({ id, name, kind, label, createdAt, schedule }: Timetable): SectionRecords['timetables'] {
-  return [{ id, name, kind, label, createdAt, ...buildCalendarRecord(schedule) }];
+function listTimetableRecords({
+  id,
+  name,
+  kind,
+  label,
+  createdAt,
+  handover,
+  schedule,
+}: Timetable): SectionRecords['timetables'] {
+  return [{ id, name, kind, label, createdAt, handover, ...buildCalendarRecord(schedule) }];
 }
 
 /** Each function returns what one timetable contributes to that section. */

@@ -16,6 +16,7 @@ export const timetableRecordSchema = calendarRecordSchema.extend({
   kind: z.enum(['own', 'imported']),
   label: nameSchema.nullable(),
   createdAt: timestampSchema,
+  handover: z.object({ timetableId: idSchema, originalEndDate: dateSchema.nullable(), endDate: dateSchema }).nullable(),
 });
 
 /** A stored class in periods also has its usual clock time. */
@@ -40,12 +41,13 @@ export const baselineRecordSchema = calendarRecordSchema.extend({
 export const DATA_FORMAT_V2: DataFormat = {
   version: 2,
   allowsOverlap: true,
-  timetableSchema: timetableRecordSchema.transform(({ id, name, kind, label, createdAt, ...calendar }) => ({
+  timetableSchema: timetableRecordSchema.transform(({ id, name, kind, label, createdAt, handover, ...calendar }) => ({
     id,
     name,
     kind,
     label,
     createdAt,
+    handover,
     schedule: mapCalendarRecord(calendar),
   })),
   sessionSchema: storedSessionRecordSchema.transform((record) => ({

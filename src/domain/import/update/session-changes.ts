@@ -1,0 +1,109 @@
+import isEqual from 'fast-deep-equal';
+
+import { resolveDay } from '@/domain/schedule/resolve-day';
+import { findBellSchedule, getUsualRange, resolveTime } from '@/domain/schedule/session-time';
+import type { ClassSession, OccurrenceOverride, Schedule } from '@/domain/schedule/types';
+import { joinText } from '@/domain/text/join-text';
+import type { Localizer } from '@/domain/text/localizer';
+import { describeRotationDay, getRotationSymbol } from '@/domain/text/rotation-text';
+import { findOverride } from '@/domain/timetable/occurrence-edits';
+
+/** One row of the list of differences. `previousText` is struck through before `text`. */
+export type ChangeRow = {
+  status: 'added' | 'changed' | 'removed';
+  dayText: string;
+  timeText: string;
+  title: string;
+  previousText: string;
+  text: string;
+  /** Null for a change that is not of a class. */
+  color: string | null;
+};
+
+/** Returns `Mon` and `09:00`, where the day can also be `Mon A`, `Day 3` or `11 March`. */
+export function describePlacement(
+  { recurrence, time }: ClassSession,
+  schedule: Schedule,
+  localizer: Localizer,
+): Pick<ChangeRow, 'dayText' | 'timeText'> {
+  const periods = findBellSchedule(schedule, recurrence.kind === 'weekday' ? recurrence.weekday : null)?.periods ?? [];
+  const timeText = localizer.formatTime((resolveTime(time, periods)[0] ?? getUsualRange(schedule, time)).startMin);
+  if (recurrence.kind === 'singleDate') return { dayText: localizer.formatDate(recurrence.date, 'dayMonth'), timeText };
+  if (recurrence.kind === 'rotationDay')
+    return { dayText: describeRotationDay(schedule, recurrence.rotationIndex, localizer) ?? '', timeText };
+  const letters = recurrence.rotationIndexes?.map((index) => getRotationSymbol(schedule, index)).join('/');
+  return { dayText: joinText([localizer.formatWeekday(recurrence.weekday, 'short'), letters], ' '), timeText };
+}
+
+function describeTime({ time }: ClassSession, schedule: Schedule, localizer: Localizer): string {
+  return localizer.formatTimeRange(getUsualRange(schedule, time));
+}
+
+function describeCourseDates({ recurrence }: ClassSession, { formatDate }: Localizer): string {
+  const ranges = recurrence.kind === 'singleDate' ? null : recurrence.dateRanges;
+  const bounds = ranges?.length ? [ranges[0]!.startDate, ranges.at(-1)!.endDate] : [];
+  return bounds.map((date) => formatDate(date, 'dayMonth')).join('–');
+}
+
+function describeOverride(
+  override: OccurrenceOverride,
+  schedule: Schedule,
+  { translate, formatTimeRange }: Localizer,
+): string {
+  const { isCancelled, isTest, subject, location, teacher, note, time } = override;
+  if (isCancelled) return translate('update.cancelled');
+  const timeText =
+    time &&
+    formatTimeRange(resolveTime(time, resolveDay(schedule, override.date).periods)[0] ?? getUsualRange(schedule, time));
+  return joinText([isTest ? translate('update.test') : null, subject, timeText, location, teacher, note]);
+}
+
+/** Returns the classes, and the dates of classes, that differ between `before` and `after`. */
+export function listSessionChanges(before: Schedule, after: Schedule, localizer: Localizer): ChangeRow[] {
+  function createRow(status: ChangeRow['status'], session: ClassSession, schedule: Schedule): ChangeRow {
+    const { subject: title, location: text, color } = session;
+    return { status, ...describePlacement(session, schedule, localizer), title, previousText: '', text, color };
+  }
+
+  function listUsualChanges(previous: ClassSession, session: ClassSession): ChangeRow[] {
+    if (isEqual({ ...previous, overrides: [] }, { ...session, overrides: [] })) return [];
+    const listParts = (version: ClassSession, schedule: Schedule): string[] => [
+      describePlacement(version, schedule, localizer).dayText,
+      describeTime(version, schedule, localizer),
+      describeCourseDates(version, localizer),
+      version.location,
+      version.teacher,
+    ];
+    const [previousParts, parts] = [listParts(previous, before), listParts(session, after)];
+    const previousText = joinText(previousParts.filter((part, index) => part !== parts[index]));
+    const text = joinText(parts.filter((part, index) => part !== previousParts[index]));
+    if (previousText || text) return [{ ...createRow('changed', session, after), previousText, text }];
+    // The same time can be written as periods or as a clock time, which is no change.
+    if (isEqual({ ...previous, overrides: [], time: null }, { ...session, overrides: [], time: null })) return [];
+    return [{ ...createRow('changed', session, after), text: localizer.translate('update.otherDetails') }];
+  }
+
+  function listDatedChanges(previous: ClassSession, session: ClassSession): ChangeRow[] {
+    const dates = [...new Set([...previous.overrides, ...session.overrides].map(({ date }) => date))].sort();
+    return dates.flatMap((date) => {
+      const [previousOverride, override] = [findOverride(previous, date), findOverride(session, date)];
+      const previousText = previousOverride ? describeOverride(previousOverride, before, localizer) : '';
+      const text = override ? describeOverride(override, after, localizer) : localizer.translate('update.asUsual');
+      const dayText = localizer.formatDate(date, 'dayMonth');
+      return previousText === text ? [] : { ...createRow('changed', session, after), dayText, previousText, text };
+    });
+  }
+
+  const previousSessions = new Map(before.sessions.map((session) => [session.id, session]));
+  const remainingIds = new Set(after.sessions.map(({ id }) => id));
+  return [
+    ...after.sessions.flatMap((session) => {
+      const previous = previousSessions.get(session.id);
+      if (!previous) return createRow('added', session, after);
+      return [...listUsualChanges(previous, session), ...listDatedChanges(previous, session)];
+    }),
+    ...before.sessions
+      .filter(({ id }) => !remainingIds.has(id))
+      .map((session) => createRow('removed', session, before)),
+  ];
+}

@@ -1,0 +1,29 @@
+import { isSameName } from '@/domain/import/save-draft';
+import type { AppData, Timetable, TimetableDraft } from '@/domain/timetable/app-data';
+
+import { getSimilarity } from './match-sessions';
+
+export type UpdateTarget = {
+  timetable: Timetable;
+  /** True when most classes are the same. */
+  isSimilar: boolean;
+  hasSameName: boolean;
+};
+
+const MIN_SIMILARITY = 0.5;
+
+/** Two children often share a term name, so it counts for less than their classes. */
+const SAME_NAME_SCORE = 0.25;
+
+/** Returns the timetables that came from a link or a file, with the best match for `draft` first. */
+export function listUpdateTargets({ timetables }: AppData, draft: TimetableDraft): UpdateTarget[] {
+  return timetables
+    .filter(({ kind, baseline }) => kind === 'imported' || baseline !== null)
+    .map((timetable) => {
+      const similarity = getSimilarity(timetable.baseline ?? timetable.schedule, draft.schedule);
+      const hasSameName = isSameName(timetable.name, draft.name);
+      const score = similarity + (hasSameName ? SAME_NAME_SCORE : 0);
+      return { timetable, isSimilar: similarity >= MIN_SIMILARITY, hasSameName, score };
+    })
+    .sort((first, second) => second.score - first.score);
+}

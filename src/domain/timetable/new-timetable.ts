@@ -1,0 +1,92 @@
+import { EMPTY_SCHEDULE, isScheduleEmpty } from '@/domain/schedule/empty-schedule';
+import type { Schedule, Term } from '@/domain/schedule/types';
+import { addDays, DAYS_PER_WEEK, getLocalDate, getMonday, type IsoDate } from '@/domain/time/date';
+
+import { type AppData, getActiveTimetable, type Timetable, type TimetableDraft } from './app-data';
+import type { EditResult } from './edit-error';
+import { removeDanglingIds, setTimetableReminded } from './settings-edits';
+import { addTimetable, applyHandover, updateTimetable } from './timetable-edits';
+
+// The rule for reminders: adding, updating or deleting a timetable changes no other timetable's. The one exception is a
+// handover, which the user chooses and which deleting the new term in time takes back.
+
+/** What the user chooses for a timetable that is added beside others. */
+export type StartOptions = {
+  /** Null leaves the first day as it is. */
+  startDate: IsoDate | null;
+  /** The timetable whose term ends on the day before `startDate`. */
+  previousTimetableId: string | null;
+  isReminded: boolean;
+};
+
+type NewTimetableFields = Partial<Pick<Timetable, 'kind' | 'label' | 'baseline'>>;
+
+/** Returns the timetable with classes that a new own term would follow: the active one, or else a reminded own one. */
+export function findPreviousTerm(data: AppData): Timetable | undefined {
+  const remindedTimetables = data.timetables.filter(({ id }) => data.settings.remindTimetableIds.includes(id));
+  return [getActiveTimetable(data), ...remindedTimetables.reverse()].find(
+    ({ kind, schedule }) => kind === 'own' && schedule.sessions.length > 0,
+  );
+}
+
+/** Returns the first day of the term after `schedule`: the end of its vacation, or the Monday after its last day. */
+export function suggestNextTermStart({ vacation, term }: Schedule, today: IsoDate): IsoDate {
+  const lastDate = term.endDate !== null && term.endDate > today ? term.endDate : today;
+  return vacation?.resumeDate ?? addDays(getMonday(lastDate), DAYS_PER_WEEK);
+}
+
+/** Returns true when `term` starts before `startDate` and would still run on it. */
+export function canHandOver(term: Term, startDate: IsoDate): boolean {
+  return (
+    (term.startDate === null || term.startDate < startDate) && (term.endDate === null || term.endDate >= startDate)
+  );
+}
+
+/** Returns a schedule with the periods of `source` and nothing else. */
+export function copyPeriods({ bellSchedules, firstPeriodNumber, prefersHourRows }: Schedule): Schedule {
+  return { ...EMPTY_SCHEDULE, bellSchedules, firstPeriodNumber, prefersHourRows };
+}
+
+function startTerm(schedule: Schedule, startDate: IsoDate): Schedule {
+  const { endDate } = schedule.term;
+  return { ...schedule, term: { startDate, endDate: endDate !== null && endDate >= startDate ? endDate : null } };
+}
+
+/** Adds `draft` as the active timetable, and applies `options`. */
+export function startTimetable(
+  data: AppData,
+  draft: TimetableDraft,
+  { startDate, previousTimetableId, isReminded, ...fields }: StartOptions & NewTimetableFields,
+  now: Date,
+): EditResult<AppData> {
+  // A term that has already begun needs no first day, and without one a plain week keeps its short link.
+  const schedule =
+    startDate !== null && startDate > getLocalDate(now) ? startTerm(draft.schedule, startDate) : draft.schedule;
+  const result = addTimetable(data, { ...draft, schedule }, fields, now);
+  if (!result.ok) return result;
+
+  const timetableId = result.value.settings.activeTimetableId;
+  const addedData = setTimetableReminded(result.value, timetableId, isReminded);
+  const previous = data.timetables.find(({ id }) => id === previousTimetableId);
+  if (!previous || startDate === null || !canHandOver(previous.schedule.term, startDate))
+    return { ok: true, value: addedData };
+  const handover = {
+    timetableId: previous.id,
+    originalEndDate: previous.schedule.term.endDate,
+    endDate: addDays(startDate, -1),
+  };
+  return { ok: true, value: applyHandover(updateTimetable(addedData, timetableId, { handover }), handover) };
+}
+
+/** Removes the timetable of a fresh install, if it is still untouched, once it has been joined by the first import. */
+export function removeUntouchedTimetable(data: AppData, defaultName: string): AppData {
+  const [first, ...otherTimetables] = data.timetables;
+  const isUntouched =
+    first?.name === defaultName &&
+    first.label === null &&
+    first.deletedSessions.length === 0 &&
+    isScheduleEmpty(first.schedule);
+  return isUntouched && otherTimetables.length === 1
+    ? removeDanglingIds({ ...data, timetables: otherTimetables })
+    : data;
+}
