@@ -12,7 +12,7 @@ import { addTimetable, applyHandover, updateTimetable } from './timetable-edits'
 
 /** What the user chooses for a timetable that is added beside others. */
 export type StartOptions = {
-  /** Null leaves the first day as it is. */
+  /** Null starts it today, and stores no first day. */
   startDate: IsoDate | null;
   /** The timetable whose term ends on the day before `startDate`. */
   previousTimetableId: string | null;
@@ -59,21 +59,19 @@ export function startTimetable(
   { startDate, previousTimetableId, isReminded, ...fields }: StartOptions & NewTimetableFields,
   now: Date,
 ): EditResult<AppData> {
-  // A term that has already begun needs no first day, and without one a plain week keeps its short link.
-  const schedule =
-    startDate !== null && startDate > getLocalDate(now) ? startTerm(draft.schedule, startDate) : draft.schedule;
+  const schedule = startDate === null ? draft.schedule : startTerm(draft.schedule, startDate);
   const result = addTimetable(data, { ...draft, schedule }, fields, now);
   if (!result.ok) return result;
 
   const timetableId = result.value.settings.activeTimetableId;
   const addedData = setTimetableReminded(result.value, timetableId, isReminded);
+  const firstDate = startDate ?? getLocalDate(now);
   const previous = data.timetables.find(({ id }) => id === previousTimetableId);
-  if (!previous || startDate === null || !canHandOver(previous.schedule.term, startDate))
-    return { ok: true, value: addedData };
+  if (!previous || !canHandOver(previous.schedule.term, firstDate)) return { ok: true, value: addedData };
   const handover = {
     timetableId: previous.id,
     originalEndDate: previous.schedule.term.endDate,
-    endDate: addDays(startDate, -1),
+    endDate: addDays(firstDate, -1),
   };
   return { ok: true, value: applyHandover(updateTimetable(addedData, timetableId, { handover }), handover) };
 }

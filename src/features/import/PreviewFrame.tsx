@@ -2,8 +2,11 @@ import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import type { Timetable, TimetableDraft } from '@/domain/timetable/app-data';
-import { nameSchema } from '@/domain/timetable/schemas';
+import { nameSchema } from '@/domain/formats/v2/values';
+import { canUpdate, listUpdateTargets } from '@/domain/import/update/update-targets';
+import type { AppData, Timetable, TimetableDraft } from '@/domain/timetable/app-data';
+import { findPreviousTerm } from '@/domain/timetable/new-timetable';
+import { useAppStore } from '@/store/hooks';
 import { Button } from '@/ui/Button';
 import { DiscardGuard } from '@/ui/DiscardGuard';
 import { Screen } from '@/ui/screen/Screen';
@@ -12,70 +15,106 @@ import { ScrollingFooter, useCanFitTallFooter } from '@/ui/screen/ScrollingFoote
 import { Sheet } from '@/ui/sheet/Sheet';
 import { useColors } from '@/ui/theme/use-colors';
 
-import { MoveRemindersDialog } from './MoveRemindersDialog';
-import { SameNameDialog } from './SameNameDialog';
+import { OwnTermSheet } from './OwnTermSheet';
 import { SaveControls } from './SaveControls';
+import { UpdateReview } from './UpdateReview';
 import { useSaveDraft } from './use-save-draft';
 
 type PreviewFrameProps = PropsWithChildren<{
   draft: TimetableDraft;
   /** The kind of timetable that the primary button saves. */
   defaultKind: Timetable['kind'];
-  /** Returns true when `draft` can be saved. Otherwise it shows the reason. */
+  /** Returns true when `draft` can be saved, and otherwise shows the reason. Without it `draft` needs no review. */
   validateDraft?: () => boolean;
   isDraftEdited?: boolean;
 }>;
 
-/** The screen around a previewed draft, with the label field and both ways to save it. */
+function hasLikelyTarget(data: AppData, draft: TimetableDraft): boolean {
+  return listUpdateTargets(data, draft).some(({ isSimilar, hasSameName }) => isSimilar || hasSameName);
+}
+
+/** The screen around a previewed draft, which saves it as a new timetable or as the update of a stored one. */
 export function PreviewFrame({
   draft,
   defaultKind,
-  validateDraft = () => true,
+  validateDraft,
   isDraftEdited = false,
   children,
 }: PreviewFrameProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const canFitFooter = useCanFitTallFooter();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { state } = useAppStore();
+  // The data from when the screen opened, so that the choices do not change while it slides out after a save.
+  const [data] = useState(() => state.getState().data);
+  const [updateOffer, setUpdateOffer] = useState<'pending' | 'shown' | 'declined'>(() =>
+    !validateDraft && hasLikelyTarget(data, draft) ? 'shown' : 'pending',
+  );
+  const [openSheet, setOpenSheet] = useState<'controls' | 'ownTerm' | null>(null);
   const [labelText, setLabelText] = useState('');
   const label = nameSchema.safeParse(labelText).data ?? null;
-  const draftSaver = useSaveDraft(draft, label);
+  const draftSaver = useSaveDraft(draft);
+  const previousTerm = findPreviousTerm(data);
+
+  /** Closes the inputs, and returns whether `draft` is valid. */
+  function finishReview(): boolean {
+    Keyboard.dismiss();
+    setOpenSheet(null);
+    return validateDraft?.() ?? true;
+  }
 
   function saveDraft(kind: Timetable['kind']): void {
-    Keyboard.dismiss();
-    setIsSheetOpen(false);
-    if (validateDraft()) draftSaver.requestSave(kind);
+    if (!finishReview()) return;
+    if (updateOffer === 'pending' && hasLikelyTarget(data, draft)) setUpdateOffer('shown');
+    else if (kind === 'imported') draftSaver.saveAsImported(label);
+    else if (previousTerm) setOpenSheet('ownTerm');
+    else draftSaver.saveAsOwn();
+  }
+
+  function showUpdate(): void {
+    if (finishReview()) setUpdateOffer('shown');
   }
 
   const controls = (
-    <SaveControls defaultKind={defaultKind} label={labelText} onChangeLabel={setLabelText} onSave={saveDraft} />
+    <SaveControls
+      defaultKind={defaultKind}
+      label={labelText}
+      onChangeLabel={setLabelText}
+      onSave={saveDraft}
+      onUpdate={data.timetables.some(canUpdate) ? showUpdate : undefined}
+    />
   );
   const footer = (
     <ScrollingFooter>
-      {canFitFooter ? controls : <Button label={t('linkImport.continue')} onPress={() => setIsSheetOpen(true)} />}
+      {canFitFooter ? controls : <Button label={t('linkImport.continue')} onPress={() => setOpenSheet('controls')} />}
     </ScrollingFooter>
   );
+
   return (
     <>
-      <Screen header={<ScreenHeader title={t('linkImport.preview.title')} />} footer={footer}>
-        <View style={[styles.content, { borderColor: colors.line }]}>{children}</View>
-      </Screen>
-      {isSheetOpen && (
-        <Sheet title={t('common.save')} onClose={() => setIsSheetOpen(false)}>
+      {updateOffer === 'shown' ? (
+        <UpdateReview
+          data={data}
+          draft={draft}
+          onReplace={draftSaver.saveAsUpdate}
+          onKeepBoth={() => setUpdateOffer('declined')}
+        />
+      ) : (
+        <Screen header={<ScreenHeader title={t('linkImport.preview.title')} />} footer={footer}>
+          <View style={[styles.content, { borderColor: colors.line }]}>{children}</View>
+        </Screen>
+      )}
+      {openSheet === 'controls' && (
+        <Sheet title={t('common.save')} onClose={() => setOpenSheet(null)}>
           {controls}
         </Sheet>
       )}
-      {draftSaver.dialogName === 'moveReminders' && (
-        <MoveRemindersDialog onSave={draftSaver.saveAsOwn} onDismiss={draftSaver.closeDialog} />
-      )}
-      {draftSaver.dialogName === 'sameName' && (
-        <SameNameDialog
-          name={draft.name}
-          label={label}
-          onReplace={draftSaver.saveAsReplacement}
-          onKeepBoth={draftSaver.saveAsImported}
-          onDismiss={draftSaver.closeDialog}
+      {openSheet === 'ownTerm' && previousTerm && (
+        <OwnTermSheet
+          draft={draft}
+          previous={previousTerm}
+          onSave={draftSaver.saveAsOwn}
+          onClose={() => setOpenSheet(null)}
         />
       )}
       <DiscardGuard hasUnsavedChanges={!draftSaver.isSaved && (isDraftEdited || label !== null)} />

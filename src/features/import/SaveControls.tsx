@@ -13,17 +13,21 @@ type SaveControlsProps = {
   label: string;
   onChangeLabel: (label: string) => void;
   onSave: (kind: Timetable['kind']) => void;
+  /** Undefined when no stored timetable can be updated. */
+  onUpdate?: () => void;
 };
 
-export function SaveControls({ defaultKind, label, onChangeLabel, onSave }: SaveControlsProps): ReactElement {
+export function SaveControls({ defaultKind, label, onChangeLabel, onSave, onUpdate }: SaveControlsProps): ReactElement {
   const { t } = useTranslation();
   const [isLabelShown, setIsLabelShown] = useState(defaultKind === 'imported');
+  const updateButton = onUpdate && <Button label={t('update.offer')} variant="text" onPress={onUpdate} />;
 
   if (!isLabelShown) {
     return (
       <View style={styles.buttons}>
         <Button label={t('linkImport.preview.useAsOwn')} onPress={() => onSave('own')} />
         <Button label={t('linkImport.preview.saveSeparate')} variant="text" onPress={() => setIsLabelShown(true)} />
+        {updateButton}
       </View>
     );
   }
@@ -46,6 +50,7 @@ export function SaveControls({ defaultKind, label, onChangeLabel, onSave }: Save
         ) : (
           <Button label={t('linkImport.preview.useAsOwn')} variant="text" onPress={() => onSave('own')} />
         )}
+        {updateButton}
       </View>
     </>
   );

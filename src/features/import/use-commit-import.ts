@@ -2,31 +2,33 @@ import { usePreventRemoveContext, useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Result } from '@/domain/common/result';
+import { undoUpdate } from '@/domain/import/update/update-plan';
+import { describeEditError } from '@/domain/text/edit-error-text';
 import { getTimetableTitle } from '@/domain/text/timetable-text';
-import { type AppData, getTimetable } from '@/domain/timetable/app-data';
-import { updateSettings } from '@/domain/timetable/settings-edits';
-import { describeTimetableError, type TimetableError } from '@/domain/timetable/timetable-edits';
+import { type AppData, findTimetable, getActiveTimetable, type Timetable } from '@/domain/timetable/app-data';
+import type { EditResult } from '@/domain/timetable/edit-error';
+import { removeUntouchedTimetable } from '@/domain/timetable/new-timetable';
+import { activateTimetable } from '@/domain/timetable/settings-edits';
 import { useAppNavigation } from '@/navigation/routes';
 import { useAppStore } from '@/store/hooks';
 import { useShowToast } from '@/ui/toast/ToastProvider';
+import { useLocalizer } from '@/ui/use-localizer';
 import { useSubmitOnce } from '@/ui/use-submit-once';
 
-/** Stores a draft and makes its timetable active. */
-type ImportEdit = (data: AppData) => Result<AppData, TimetableError>;
-/** Reverts an `ImportEdit` that replaced a timetable of `previousData`. */
-type UndoEdit = (data: AppData, previousData: AppData) => AppData;
+/** Adds or updates a timetable, and makes it active. */
+type ImportEdit = (data: AppData) => EditResult<AppData>;
 
 /**
  * `commitImport` applies `edit` once, confirms it and leaves the import. It goes home, unless a link interrupted a form
  * with unsaved changes: then it returns to that form, whose timetable stays active.
  */
-export function useCommitImport(): { commitImport: (edit: ImportEdit, undoEdit?: UndoEdit) => void; isSaved: boolean } {
+export function useCommitImport(): { commitImport: (edit: ImportEdit) => void; isSaved: boolean } {
   const { t } = useTranslation();
+  const localizer = useLocalizer();
   const navigation = useAppNavigation();
   const route = useRoute();
   const { preventedRoutes } = usePreventRemoveContext();
-  const { state, applyEdit } = useAppStore();
+  const { state, applyEdit, tryEdit } = useAppStore();
   const showToast = useShowToast();
   const submitOnce = useSubmitOnce();
   const [popCount, setPopCount] = useState<number | null>(null);
@@ -36,30 +38,40 @@ export function useCommitImport(): { commitImport: (edit: ImportEdit, undoEdit?:
     if (popCount !== null) navigation.pop(popCount);
   }, [navigation, popCount]);
 
-  function applyImport(edit: ImportEdit, undoEdit?: UndoEdit): boolean {
+  function tryEditOrShowError(edit: ImportEdit): boolean {
+    const error = tryEdit(edit);
+    if (error) showToast({ message: describeEditError(error, localizer) });
+    return !error;
+  }
+
+  function confirmImport(previousData: AppData, timetable: Timetable): void {
+    const replacedTimetable = findTimetable(previousData, timetable.id);
+    showToast({
+      message: t(replacedTimetable ? 'linkImport.preview.replaced' : 'linkImport.preview.saved', {
+        title: getTimetableTitle(timetable),
+      }),
+      action: replacedTimetable && {
+        label: t('common.undo'),
+        onPress: () => tryEditOrShowError((data) => undoUpdate(data, replacedTimetable, timetable)),
+      },
+    });
+  }
+
+  function applyImport(edit: ImportEdit): boolean {
     const previousData = state.getState().data;
-    const result = edit(previousData);
-    if (!result.ok) {
-      showToast({ message: describeTimetableError(result.error, t) });
-      return false;
-    }
+    if (!tryEditOrShowError(edit)) return false;
+    confirmImport(previousData, getActiveTimetable(state.getState().data));
 
     const { routes, index } = navigation.getState();
     const formIndex = routes.map(({ key }) => key !== route.key && key in preventedRoutes).lastIndexOf(true);
-    const { activeTimetableId } = (formIndex === -1 ? result.value : previousData).settings;
-    applyEdit(() => updateSettings(result.value, { activeTimetableId }));
+    applyEdit((data) =>
+      formIndex === -1
+        ? removeUntouchedTimetable(data, t('common.defaultTimetableName'))
+        : activateTimetable(data, previousData.settings.activeTimetableId),
+    );
     setPopCount(index - Math.max(formIndex, 0));
-
-    const title = getTimetableTitle(getTimetable(result.value, result.value.settings.activeTimetableId));
-    showToast({
-      message: t(undoEdit ? 'linkImport.preview.replaced' : 'linkImport.preview.saved', { title }),
-      action: undoEdit && { label: t('common.undo'), onPress: () => applyEdit((data) => undoEdit(data, previousData)) },
-    });
     return true;
   }
 
-  return {
-    commitImport: (edit, undoEdit) => submitOnce(() => applyImport(edit, undoEdit)),
-    isSaved: popCount !== null,
-  };
+  return { commitImport: (edit) => submitOnce(() => applyImport(edit)), isSaved: popCount !== null };
 }

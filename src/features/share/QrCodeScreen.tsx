@@ -36,7 +36,7 @@ export function QrCodeScreen({ navigation }: ScreenProps<'QrCode'>): ReactElemen
           {draft.name}
         </CompactText>
         <CompactText variant="label" color="textSecondary" align="center">
-          {t('common.classCount', { count: draft.sessions.length })}
+          {t('common.classCount', { count: draft.schedule.sessions.length })}
         </CompactText>
         <QrCodeCard text={link} accessibleName={t('share.qrCode.accessibleName', { name: draft.name })} />
         <Text variant="label" color="textSecondary" align="center">

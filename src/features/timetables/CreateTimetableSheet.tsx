@@ -1,91 +1,119 @@
+import Bell from 'lucide-react-native/icons/bell';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
 
-import { createEmptyDraft, type Timetable } from '@/domain/timetable/app-data';
-import { MAX_NAME_LENGTH } from '@/domain/timetable/limits';
-import { nameSchema } from '@/domain/timetable/schemas';
-import { moveRemindersToActiveTimetable } from '@/domain/timetable/settings-edits';
-import {
-  addTimetable,
-  describeTimetableError,
-  duplicateTimetable,
-  type TimetableError,
-} from '@/domain/timetable/timetable-edits';
-import { useAdapters } from '@/platform/adapters-context';
-import { useAppStore } from '@/store/hooks';
+import { nameSchema } from '@/domain/formats/v2/values';
+import { describeEditError } from '@/domain/text/edit-error-text';
+import { getTimetableTitle } from '@/domain/text/timetable-text';
+import type { IsoDate } from '@/domain/time/date';
+import type { EditError } from '@/domain/timetable/edit-error';
+import type { ScreenProps } from '@/navigation/routes';
+import { useToday } from '@/store/hooks';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Sheet, type SheetRef } from '@/ui/sheet/Sheet';
 import { SwitchRow } from '@/ui/SwitchRow';
-import { TextField } from '@/ui/TextField';
+import { FirstDaySheet, TermStartFields } from '@/ui/TermStartFields';
+import { useLocalizer } from '@/ui/use-localizer';
 import { useSubmitOnce } from '@/ui/use-submit-once';
 
-type CreateTimetableSheetProps = {
-  /** The timetable to duplicate. Without it the new timetable is empty. */
-  source?: Timetable;
-  onCreate: () => void;
-  onClose: () => void;
-};
+import { NameFields } from './NameFields';
+import { type NewTimetableKind, useNewTimetableForm } from './use-new-timetable-form';
 
-export function CreateTimetableSheet({ source, onCreate, onClose }: CreateTimetableSheetProps): ReactElement {
+const TITLE_KEYS = {
+  empty: 'timetables.newTitle',
+  nextTerm: 'timetables.nextTermTitle',
+  duplicate: 'timetables.duplicateTitle',
+} as const;
+
+type CreateTimetableSheetProps = { request: NewTimetableKind; onCreate?: () => void; onClose: () => void };
+
+export function CreateTimetableSheet({ request, onCreate, onClose }: CreateTimetableSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { clock } = useAdapters();
-  const { applyEdit, tryEdit } = useAppStore();
+  const localizer = useLocalizer();
+  const today = useToday();
   const submitOnce = useSubmitOnce();
   const sheetRef = useRef<SheetRef>(null);
-  const [name, setName] = useState('');
-  const [movesReminders, setMovesReminders] = useState(true);
+  const { previous, values, setValues, saveTimetable } = useNewTimetableForm(request);
+  const [isPickingDate, setIsPickingDate] = useState(false);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const [error, setError] = useState<TimetableError | null>(null);
-  const parsedName = nameSchema.safeParse(name);
+  const [error, setError] = useState<EditError | null>(null);
+  const name = nameSchema.safeParse(values.name).data;
 
-  function createTimetable(): boolean {
+  function submitForm(): boolean {
     setIsSubmitted(true);
-    if (!parsedName.success) return false;
-    const addError = tryEdit((data) =>
-      source
-        ? duplicateTimetable(data, source.id, parsedName.data, clock.getNow())
-        : addTimetable(data, createEmptyDraft(parsedName.data), { kind: 'own', label: null }, clock.getNow()),
-    );
-    setError(addError);
-    if (addError) return false;
-    if (movesReminders) applyEdit(moveRemindersToActiveTimetable);
+    if (name === undefined) return false;
+    const saveError = saveTimetable(name);
+    setError(saveError);
+    if (saveError) return false;
     sheetRef.current?.close();
-    onCreate();
+    onCreate?.();
     return true;
   }
 
+  function openDatePicker(): void {
+    Keyboard.dismiss();
+    setIsPickingDate(true);
+  }
+
+  function closeDatePicker(startDate: IsoDate | null): void {
+    setValues({ startDate });
+    setIsPickingDate(false);
+  }
+
   return (
-    <Sheet
-      ref={sheetRef}
-      title={t(source ? 'timetables.duplicateTitle' : 'timetables.newTitle')}
-      footer={
-        <>
-          {error && <Banner message={describeTimetableError(error, t)} />}
-          <Button label={t('timetables.create')} onPress={() => submitOnce(createTimetable)} />
-        </>
-      }
-      hasUnsavedChanges={name !== ''}
-      onClose={onClose}
-    >
-      <TextField
-        autoFocus
-        size="large"
-        label={t('timetables.name')}
-        placeholder={t('timetables.namePlaceholder')}
-        returnKeyType="done"
-        maxLength={MAX_NAME_LENGTH}
-        value={name}
-        onChangeText={setName}
-        onSubmitEditing={() => submitOnce(createTimetable)}
-        error={isSubmitted && !parsedName.success ? t('errors.nameRequired') : null}
-      />
-      <SwitchRow
-        title={t('timetables.moveReminders')}
-        description={t('timetables.moveRemindersDescription')}
-        isOn={movesReminders}
-        onChange={setMovesReminders}
-      />
-    </Sheet>
+    <>
+      <Sheet
+        ref={sheetRef}
+        title={t(TITLE_KEYS[request.kind])}
+        footer={
+          <>
+            {error && <Banner message={describeEditError(error, localizer)} />}
+            <Button label={t('timetables.create')} onPress={() => submitOnce(submitForm)} />
+          </>
+        }
+        hasUnsavedChanges={values.name !== ''}
+        onClose={onClose}
+      >
+        <NameFields
+          name={values.name}
+          label={values.label}
+          hasNameError={isSubmitted && name === undefined}
+          onChange={setValues}
+          onSubmit={() => submitOnce(submitForm)}
+        />
+        <View>
+          <TermStartFields
+            value={values}
+            previous={previous}
+            today={today}
+            onChange={setValues}
+            onPickDate={openDatePicker}
+          />
+          {request.kind !== 'duplicate' && previous && previous.schedule.bellSchedules.length > 0 && (
+            <SwitchRow
+              icon={ListOrdered}
+              title={t('timetables.copiesPeriods')}
+              description={t('timetables.copiesPeriodsDescription', { name: getTimetableTitle(previous) })}
+              isOn={values.copiesPeriods}
+              onChange={(copiesPeriods) => setValues({ copiesPeriods })}
+            />
+          )}
+          <SwitchRow
+            icon={Bell}
+            title={t('timetables.reminds')}
+            isOn={values.isReminded}
+            onChange={(isReminded) => setValues({ isReminded })}
+          />
+        </View>
+      </Sheet>
+      {isPickingDate && <FirstDaySheet value={values.startDate} today={today} onClose={closeDatePicker} />}
+    </>
   );
+}
+
+export function NextTermSheet({ navigation }: ScreenProps<'NextTerm'>): ReactElement {
+  return <CreateTimetableSheet request={{ kind: 'nextTerm' }} onClose={navigation.goBack} />;
 }

@@ -6,6 +6,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { describeDayAtGlance } from '@/domain/text/day-glance';
+import { joinText } from '@/domain/text/join-text';
 import { describeTimetable, getTimetableTitle } from '@/domain/text/timetable-text';
 import type { Timetable } from '@/domain/timetable/app-data';
 import { useAppState } from '@/store/hooks';
@@ -13,6 +15,7 @@ import { Icon } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';
 import { ListRow } from '@/ui/ListRow';
 import { useIsLargeText } from '@/ui/use-font-scale';
+import { useLocalizer } from '@/ui/use-localizer';
 
 type TimetableRowProps = {
   timetable: Timetable;
@@ -33,12 +36,18 @@ export function TimetableRow({
 }: TimetableRowProps): ReactElement {
   const { t } = useTranslation();
   const isLargeText = useIsLargeText();
-  const data = useAppState((state) => state.data);
-  const isActive = data.settings.activeTimetableId === timetable.id;
+  const localizer = useLocalizer();
+  const now = useAppState((state) => state.now);
+  const isActive = useAppState(({ data }) => data.settings.activeTimetableId === timetable.id);
+  const canDelete = useAppState(({ data }) => data.timetables.length > 1);
+  const { name, label, schedule } = timetable;
   const title = getTimetableTitle(timetable);
   const rowProps = {
     title,
-    description: describeTimetable(data, timetable, t),
+    description:
+      isEditing || schedule.sessions.length === 0
+        ? describeTimetable(timetable, t)
+        : joinText([label && name, describeDayAtGlance(schedule, now, localizer)], '\n'),
     isEmphasized: isActive,
   };
 
@@ -58,7 +67,7 @@ export function TimetableRow({
     <View style={styles.actions}>
       <IconButton icon={Pencil} size={20} label={t('timetables.renameAction', { title })} onPress={onRename} />
       <IconButton icon={Copy} size={20} label={t('timetables.duplicateAction', { title })} onPress={onDuplicate} />
-      {data.timetables.length > 1 && (
+      {canDelete && (
         <IconButton
           icon={Trash}
           size={20}

@@ -44,7 +44,7 @@ export const linkImport = {
     saveSeparate: 'Save as separate timetable',
     useAsOwn: 'Use as my own',
     saved: '{{title}} saved',
-    replaced: '{{title}} replaced',
+    replaced: '{{title}} is up to date',
     noneSelected: 'Tick at least one class.',
   },
   review: {

@@ -13,6 +13,7 @@ export const update = {
   removals: 'Not in the new version. Keep these?',
   additions: 'What you added stays',
   status: { added: 'New', changed: 'Changed', removed: 'Removed' },
+  previously: 'was {{text}}',
   cancelled: 'Cancelled',
   test: 'Test',
   asUsual: 'As usual',

@@ -12,6 +12,7 @@ export const update = {
   removals: '새 시간표에는 없어요. 남겨 둘까요?',
   additions: '내가 추가한 내용은 그대로 남아요',
   status: { added: '추가', changed: '변경', removed: '삭제' },
+  previously: '이전: {{text}}',
   cancelled: '휴강',
   test: '시험',
   asUsual: '평소대로',

@@ -105,6 +105,7 @@ export function salvageRecords(format: DataFormat, input: SalvageInput): Salvage
         label: null,
         ...identity,
         createdAt: now.toISOString(),
+        handover: null,
         schedule,
       };
       ownEntries = ownEntries.map(convertToClockTime);

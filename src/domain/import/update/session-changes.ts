@@ -28,7 +28,8 @@ export function describePlacement(
 ): Pick<ChangeRow, 'dayText' | 'timeText'> {
   const periods = findBellSchedule(schedule, recurrence.kind === 'weekday' ? recurrence.weekday : null)?.periods ?? [];
   const timeText = localizer.formatTime((resolveTime(time, periods)[0] ?? getUsualRange(schedule, time)).startMin);
-  if (recurrence.kind === 'singleDate') return { dayText: localizer.formatDate(recurrence.date, 'dayMonth'), timeText };
+  if (recurrence.kind === 'singleDate')
+    return { dayText: localizer.formatDate(recurrence.date, 'dayShortMonth'), timeText };
   if (recurrence.kind === 'rotationDay')
     return { dayText: describeRotationDay(schedule, recurrence.rotationIndex, localizer) ?? '', timeText };
   const letters = recurrence.rotationIndexes?.map((index) => getRotationSymbol(schedule, index)).join('/');
@@ -42,7 +43,7 @@ function describeTime({ time }: ClassSession, schedule: Schedule, localizer: Loc
 function describeCourseDates({ recurrence }: ClassSession, { formatDate }: Localizer): string {
   const ranges = recurrence.kind === 'singleDate' ? null : recurrence.dateRanges;
   const bounds = ranges?.length ? [ranges[0]!.startDate, ranges.at(-1)!.endDate] : [];
-  return bounds.map((date) => formatDate(date, 'dayMonth')).join('–');
+  return bounds.map((date) => formatDate(date, 'dayShortMonth')).join('–');
 }
 
 function describeOverride(
@@ -89,7 +90,7 @@ export function listSessionChanges(before: Schedule, after: Schedule, localizer:
       const [previousOverride, override] = [findOverride(previous, date), findOverride(session, date)];
       const previousText = previousOverride ? describeOverride(previousOverride, before, localizer) : '';
       const text = override ? describeOverride(override, after, localizer) : localizer.translate('update.asUsual');
-      const dayText = localizer.formatDate(date, 'dayMonth');
+      const dayText = localizer.formatDate(date, 'dayShortMonth');
       return previousText === text ? [] : { ...createRow('changed', session, after), dayText, previousText, text };
     });
   }

@@ -15,10 +15,15 @@ const MIN_SIMILARITY = 0.5;
 /** Two children often share a term name, so it counts for less than their classes. */
 const SAME_NAME_SCORE = 0.25;
 
-/** Returns the timetables that came from a link or a file, with the best match for `draft` first. */
+/** Returns true for a timetable that came from a link or a file. */
+export function canUpdate({ kind, baseline }: Timetable): boolean {
+  return kind === 'imported' || baseline !== null;
+}
+
+/** Returns the timetables that can be updated, with the best match for `draft` first. */
 export function listUpdateTargets({ timetables }: AppData, draft: TimetableDraft): UpdateTarget[] {
   return timetables
-    .filter(({ kind, baseline }) => kind === 'imported' || baseline !== null)
+    .filter(canUpdate)
     .map((timetable) => {
       const similarity = getSimilarity(timetable.baseline ?? timetable.schedule, draft.schedule);
       const hasSameName = isSameName(timetable.name, draft.name);

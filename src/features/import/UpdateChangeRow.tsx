@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { ChangeRow } from '@/domain/import/update/session-changes';
+import { joinText } from '@/domain/text/join-text';
+import { Tag } from '@/ui/Tag';
+import { Text } from '@/ui/Text';
+import { RADII } from '@/ui/theme/tokens';
+import { useColors } from '@/ui/theme/use-colors';
+import { useIsLargeText } from '@/ui/use-font-scale';
+
+export function UpdateChangeRow({ change }: { change: ChangeRow }): ReactElement {
+  const { status, dayText, timeText, title, previousText, text, color } = change;
+  const { t } = useTranslation();
+  const colors = useColors();
+  const isLargeText = useIsLargeText();
+  const isRemoved = status === 'removed';
+  const statusText = t(`update.status.${status}`);
+  const spokenPreviousText = previousText && t('update.previously', { text: previousText });
+
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={joinText([statusText, title, dayText, timeText, text, spokenPreviousText], ', ')}
+      style={styles.row}
+    >
+      {!isLargeText && (
+        <View style={styles.placement}>
+          <Text variant="captionBold">{dayText}</Text>
+          <Text variant="caption" color="textSecondary">
+            {timeText}
+          </Text>
+        </View>
+      )}
+      <View style={[styles.colorBar, { backgroundColor: color && !isRemoved ? color : colors.line }]} />
+      <View style={styles.text}>
+        {isLargeText && <Text variant="caption">{joinText([statusText, joinText([dayText, timeText], ' ')])}</Text>}
+        <Text variant="bodyBold" color={isRemoved ? 'textSecondary' : 'text'} style={isRemoved && styles.struckThrough}>
+          {title}
+        </Text>
+        {(previousText !== '' || text !== '') && (
+          <Text variant="caption" color="textSecondary">
+            <Text variant="caption" color="textSecondary" style={styles.struckThrough}>
+              {previousText}
+            </Text>
+            {previousText === '' ? text : ` ${text}`}
+          </Text>
+        )}
+      </View>
+      {!isLargeText && <Tag label={statusText} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 7 },
+  placement: { width: 62 },
+  colorBar: { width: 4, alignSelf: 'stretch', marginVertical: 3, borderRadius: RADII.pill },
+  text: { flex: 1 },
+  struckThrough: { textDecorationLine: 'line-through' },
+});

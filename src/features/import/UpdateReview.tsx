@@ -1,0 +1,133 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { mergeSchedules } from '@/domain/import/update/merge-schedules';
+import { keepRemovals, planUpdate, type Removal, type UpdatePlan } from '@/domain/import/update/update-plan';
+import { summarizeUpdate } from '@/domain/import/update/update-summary';
+import { listUpdateTargets } from '@/domain/import/update/update-targets';
+import { joinText } from '@/domain/text/join-text';
+import { getTimetableTitle } from '@/domain/text/timetable-text';
+import type { AppData, TimetableDraft } from '@/domain/timetable/app-data';
+import { useToday } from '@/store/hooks';
+import { Button } from '@/ui/Button';
+import { Chip } from '@/ui/Chip';
+import { ChipGroup } from '@/ui/ChipGroup';
+import { Screen } from '@/ui/screen/Screen';
+import { ScreenHeader } from '@/ui/screen/ScreenHeader';
+import { ScrollingFooter } from '@/ui/screen/ScrollingFooter';
+import { SegmentedControl } from '@/ui/SegmentedControl';
+import { CompactText } from '@/ui/Text';
+import { MAX_CONTENT_WIDTH, PAGE_MARGIN } from '@/ui/theme/tokens';
+import { useLocalizer } from '@/ui/use-localizer';
+import { DraftWeek } from '@/ui/week-grid/DraftWeek';
+
+import { UpdateChangeList } from './UpdateChangeList';
+
+type UpdateReviewProps = {
+  data: AppData;
+  draft: TimetableDraft;
+  onReplace: (plan: UpdatePlan, keptRemovals: Removal[]) => void;
+  onKeepBoth: () => void;
+};
+
+/** Shows what `draft` would change in a stored timetable. `data` has at least one that can be updated. */
+export function UpdateReview({ data, draft, onReplace, onKeepBoth }: UpdateReviewProps): ReactElement {
+  const { t } = useTranslation();
+  const localizer = useLocalizer();
+  const today = useToday();
+  const [targetIndex, setTargetIndex] = useState(0);
+  const [tab, setTab] = useState<'changes' | 'week'>('changes');
+  const [keepChoices, setKeepChoices] = useState<Record<string, boolean>>({});
+
+  const targets = listUpdateTargets(data, draft);
+  const { timetable, isSimilar } = targets[targetIndex]!;
+  const title = getTimetableTitle(timetable);
+  const plan = planUpdate(timetable, draft);
+  const summary = summarizeUpdate(plan, localizer);
+  const keptRemovals = plan.removals.filter(({ key, isKeptByDefault }) => keepChoices[key] ?? isKeptByDefault);
+  const changeCount = summary.changes.length + plan.removals.length - keptRemovals.length;
+
+  function selectTarget(index: number): void {
+    setTargetIndex(index);
+    setKeepChoices({});
+  }
+
+  const replaceProps = {
+    label: t(changeCount > 0 ? 'update.replace' : 'update.open', { title }),
+    onPress: () => onReplace(plan, keptRemovals),
+  };
+  const keepBothProps = { label: t('update.keepBoth'), onPress: onKeepBoth };
+  // When only the name matches, the link is more likely another child's than a newer version.
+  const footer = (
+    <ScrollingFooter>
+      <View style={styles.buttons}>
+        <Button {...(isSimilar ? replaceProps : keepBothProps)} />
+        <Button {...(isSimilar ? keepBothProps : replaceProps)} variant="text" />
+      </View>
+    </ScrollingFooter>
+  );
+
+  const heading = (
+    <View style={styles.heading}>
+      <View>
+        <CompactText role="heading" variant="title" numberOfLines={2}>
+          {title}
+        </CompactText>
+        <CompactText variant="caption" color="textSecondary">
+          {joinText([
+            timetable.label && timetable.name,
+            changeCount > 0 ? t('update.changeCount', { count: changeCount }) : t('update.noChanges'),
+          ])}
+        </CompactText>
+      </View>
+      {targets.length > 1 && (
+        <ChipGroup label={t('update.target')} layout="scroll">
+          {targets.map((target, index) => (
+            <Chip
+              key={target.timetable.id}
+              label={joinText([target.timetable.label, target.timetable.name])}
+              isSelected={index === targetIndex}
+              onPress={() => selectTarget(index)}
+            />
+          ))}
+        </ChipGroup>
+      )}
+      <SegmentedControl
+        accessibleName={t('update.tabs')}
+        options={(['changes', 'week'] as const).map((value) => ({ value, label: t(`update.${value}`) }))}
+        value={tab}
+        onChange={setTab}
+      />
+    </View>
+  );
+
+  return (
+    <Screen header={<ScreenHeader title={t('update.title')} />} footer={footer}>
+      {tab === 'changes' ? (
+        <UpdateChangeList
+          {...summary}
+          header={heading}
+          plan={plan}
+          keptRemovals={keptRemovals}
+          onChangeKept={({ key }, isKept) => setKeepChoices({ ...keepChoices, [key]: isKept })}
+        />
+      ) : (
+        <>
+          <View style={styles.weekHeading}>{heading}</View>
+          <DraftWeek
+            draft={{ name: draft.name, schedule: mergeSchedules(keepRemovals(plan, keptRemovals)) }}
+            today={today}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: 12, paddingBottom: 6 },
+  weekHeading: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', paddingHorizontal: PAGE_MARGIN },
+  // The text button has no fill, so its own padding serves as the footer's.
+  buttons: { gap: 2, marginBottom: -8 },
+});
