@@ -22,6 +22,7 @@ import { SettingsScreen } from '@/features/settings/SettingsScreen';
 import { QrCodeScreen } from '@/features/share/QrCodeScreen';
 import { SendScreen } from '@/features/share/SendScreen';
 import { ShareImageScreen } from '@/features/share/ShareImageScreen';
+import { NextTermSheet } from '@/features/timetables/CreateTimetableSheet';
 import { TimetablesSheet } from '@/features/timetables/TimetablesSheet';
 import { DaysOffScreen } from '@/features/vacation/DaysOffScreen';
 import { VacationScreen } from '@/features/vacation/VacationScreen';
@@ -96,6 +97,7 @@ export function Navigator(): ReactElement {
           <Stack.Screen name="Day" getComponent={() => DaySheet} />
           <Stack.Screen name="RotationIndex" getComponent={() => RotationIndexSheet} />
           <Stack.Screen name="Timetables" getComponent={() => TimetablesSheet} />
+          <Stack.Screen name="NextTerm" getComponent={() => NextTermSheet} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
