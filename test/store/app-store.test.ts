@@ -1,43 +1,54 @@
-import {
-  buildData,
-  buildSchedule,
-  buildSession,
-  buildSessionDraft,
-  buildTimetable,
-  NOW,
-  TIMETABLE_ID,
-} from '@test/support/builders';
+import { buildData, buildDaysOff, buildSession, buildSessionDraft, TIMETABLE_ID } from '@test/support/builders';
 import { launchStore } from '@test/support/launch-store';
 
-import { getRotationWeek } from '@/domain/schedule/rotation';
-import { deleteSession } from '@/domain/timetable/session-deletion';
-import { addSessions } from '@/domain/timetable/session-edits';
+import { addDays } from '@/domain/time/date';
+import { addDaysOff } from '@/domain/timetable/days-off';
+import { addSessions, removeSession } from '@/domain/timetable/session-edits';
 
-const FRIDAY_SESSION = buildSession({ weekday: 5 });
-
-/** Week A starts on 22 February, and the days off on Monday 1 March. Today is 10 March. */
-function launchAfterDaysOff(endDate) {
-  const timetable = buildTimetable({
-    weekRotation: { anchorDate: '2027-02-22', pausesOverBreaks: true },
-    excludedDateRanges: [{ startDate: '2027-03-01', endDate }],
-  });
-  return launchStore({ data: buildData({ timetables: [timetable], sessions: [buildSession(), FRIDAY_SESSION] }) });
+function buildLongSessions(sessionCount) {
+  return Array.from({ length: sessionCount }, () => buildSession({ date: '2020-01-01', note: '가'.repeat(500) }));
 }
 
-const getCurrentWeek = (data) => getRotationWeek(buildSchedule(data, TIMETABLE_ID), '2027-03-10');
+const addClass = (schedule) => addSessions(schedule, [buildSessionDraft()]);
 
-test('adding a Saturday class keeps the letter that follows a break from Monday to Friday', async () => {
-  const { store, getData } = await launchAfterDaysOff('2027-03-05');
+test('refuses an edit that grows a stored value past 1.8 MB', async () => {
+  const { store } = await launchStore({ data: buildData({ sessions: buildLongSessions(1100) }) });
 
-  store.tryEdit((data) => addSessions(data, TIMETABLE_ID, [buildSessionDraft({ weekday: 6 })]));
-
-  expect(getCurrentWeek(getData())).toBe('B');
+  expect(store.editSchedule(TIMETABLE_ID, addClass).error).toEqual({ code: 'storageFull' });
 });
 
-test('deleting the only class of a past short week keeps the current letter', async () => {
-  const { store, getData } = await launchAfterDaysOff('2027-03-04');
+test('accepts an edit that shrinks a stored value which is past 1.8 MB', async () => {
+  const sessions = buildLongSessions(1100);
+  const { store } = await launchStore({ data: buildData({ sessions }) });
 
-  store.applyEdit((data) => deleteSession(data, FRIDAY_SESSION.id, NOW));
+  expect(store.editSchedule(TIMETABLE_ID, (schedule) => removeSession(schedule, sessions[0].id)).ok).toBe(true);
+});
 
-  expect(getCurrentWeek(getData())).toBe('A');
+describe('with 401 ranges of days off, as version 1 allowed', () => {
+  const data = buildData({
+    daysOff: Array.from({ length: 401 }, (_, index) => buildDaysOff(addDays('2020-01-01', index))),
+  });
+
+  test('refuses another range', async () => {
+    const { store } = await launchStore({ data });
+
+    const { error } = store.editSchedule(TIMETABLE_ID, (schedule) => addDaysOff(schedule, buildDaysOff('2027-03-11')));
+
+    expect(error).toEqual({ code: 'limitExceeded', limit: 'daysOff' });
+  });
+
+  test('accepts a class', async () => {
+    expect((await launchStore({ data })).store.editSchedule(TIMETABLE_ID, addClass).ok).toBe(true);
+  });
+});
+
+test('a wallpaper edit neither plans reminders nor writes the snapshot', async () => {
+  const { store, adapters } = await launchStore({ data: buildData({ sessions: [buildSession()] }) });
+  const spies = [jest.spyOn(adapters.scheduler, 'getPermissions'), jest.spyOn(adapters.widgetBridge, 'writeSnapshot')];
+  spies.forEach((spy) => spy.mockClear());
+
+  store.applyEdit((data) => ({ ...data, wallpaper: { ...data.wallpaper, theme: 'mono' } }));
+  await new Promise((resolve) => setTimeout(resolve));
+
+  expect(spies.flatMap((spy) => spy.mock.calls)).toEqual([]);
 });

@@ -1,11 +1,15 @@
 import { createFakeAdapters } from '@test/fakes/adapters';
-import { buildData, buildSession, buildSessionDraft, NOW } from '@test/support/builders';
+import { allowLoggedErrors } from '@test/fakes/error-log';
+import { buildData, buildSession, buildSessionDraft, NOW, TIMETABLE_ID } from '@test/support/builders';
 import { launchStore } from '@test/support/launch-store';
 
 import { restoreBackup } from '@/domain/formats/backup/restore';
-import { encodeStorage } from '@/domain/formats/storage/storage-format';
+import { decodeStorage, encodeStorage } from '@/domain/formats/storage/storage-format';
+import { EMPTY_SCHEDULE } from '@/domain/schedule/empty-schedule';
 import { deleteSession } from '@/domain/timetable/session-deletion';
 import { addSessions } from '@/domain/timetable/session-edits';
+import { updateSettings } from '@/domain/timetable/settings-edits';
+import { setVacation } from '@/domain/timetable/vacation';
 
 const MATH = buildSession();
 const DATA = buildData({ sessions: [MATH] });
@@ -13,14 +17,15 @@ const RECOVERY_KEY = `recovery.${NOW.toISOString()}`;
 
 /** Launches with `DATA` in storage, except for the raw values in `entries`. */
 function launchWithStorage({ entries = {}, isReadFailing = false }) {
+  if (isReadFailing) allowLoggedErrors();
   const adapters = createFakeAdapters();
   Object.assign(adapters.storage, { entries: { ...encodeStorage(DATA), ...entries }, isReadFailing });
   return launchStore({ adapters });
 }
 
 async function addArtClass(store) {
-  store.tryEdit((data) =>
-    addSessions(data, data.settings.activeTimetableId, [buildSessionDraft({ subject: 'Art', weekday: 2 })]),
+  store.editSchedule(store.state.getState().data.settings.activeTimetableId, (schedule) =>
+    addSessions(schedule, [buildSessionDraft({ subject: 'Art', weekday: 2 })]),
   );
   await store.syncAll();
 }
@@ -32,7 +37,9 @@ async function restoreStoredData(store) {
 
 async function listSubjectsAfterRestart(adapters) {
   const { getData } = await launchStore({ adapters });
-  return getData().sessions.map(({ subject }) => subject);
+  return getData()
+    .timetables.flatMap(({ schedule }) => schedule.sessions)
+    .map(({ subject }) => subject);
 }
 
 test('a fresh install keeps its timetable id across a restart', async () => {
@@ -49,17 +56,18 @@ test('writes an edit as one transaction of the changed keys', async () => {
 
   await addArtClass(store);
 
-  expect(setMany.mock.calls).toEqual([[{ schemaVersion: '1', sessions: expect.stringContaining('Art') }]]);
+  expect(setMany.mock.calls).toEqual([[{ schemaVersion: '2', sessions: expect.stringContaining('Art') }]]);
 });
 
 test('purges a class that was deleted just before the app was killed', async () => {
-  const { adapters } = await launchStore({ data: deleteSession(DATA, MATH.id, NOW) });
+  const { adapters } = await launchStore({ data: deleteSession(DATA, TIMETABLE_ID, MATH.id, NOW) });
 
   expect(adapters.storage.entries.sessions).toBe('[]');
 });
 
 describe('when a write fails', () => {
   async function launchWithFailedWrite() {
+    allowLoggedErrors();
     const app = await launchStore({ data: DATA });
     app.adapters.storage.isWriteFailing = true;
     await addArtClass(app.store);
@@ -71,8 +79,15 @@ describe('when a write fails', () => {
 
     expect(store.state.getState()).toMatchObject({
       failedJobs: ['storage'],
-      data: { sessions: [MATH, { subject: 'Art' }] },
+      hasUnsavedData: true,
+      data: { timetables: [{ schedule: { sessions: [MATH, { subject: 'Art' }] } }] },
     });
+  });
+
+  test('logs the exception', async () => {
+    const { adapters } = await launchWithFailedWrite();
+
+    expect(adapters.errorLog.logError).toHaveBeenCalledWith('storage', new Error('setMany failed'));
   });
 
   test('the next synchronisation stores the edit', async () => {
@@ -89,12 +104,15 @@ describe.each([
   ['the read fails', { isReadFailing: true }],
   ['sessions are not JSON', { entries: { sessions: '[{"subj' } }],
   ['timetables do not match their schema', { entries: { timetables: '[{"id":1}]' } }],
-  ['the schema version is newer', { entries: { schemaVersion: '2' } }],
+  ['the schema version is newer', { entries: { schemaVersion: '3' } }],
 ])('when %s', (_condition, storageOptions) => {
   test('shows an empty timetable', async () => {
     const { store } = await launchWithStorage(storageOptions);
 
-    expect(store.state.getState()).toMatchObject({ loadStatus: 'unreadable', data: { sessions: [] } });
+    expect(store.state.getState()).toMatchObject({
+      loadStatus: 'unreadable',
+      data: { timetables: [{ schedule: EMPTY_SCHEDULE }] },
+    });
   });
 
   test('writes nothing', async () => {
@@ -142,6 +160,16 @@ describe('after a failed read', () => {
     expect(getData().wallpaper.photoUri).toBe('photo.jpg');
   });
 
+  test('a vacation goes to the timetable that now loads', async () => {
+    const { store, adapters, getData } = await launchWithStorage({ isReadFailing: true });
+    adapters.storage.isReadFailing = false;
+
+    store.applyEdit((data) => setVacation(data, data.settings.activeTimetableId, '2027-03-10', '2027-03-22'));
+    await store.syncAll();
+
+    expect(getData()).toEqual(setVacation(DATA, TIMETABLE_ID, '2027-03-10', '2027-03-22'));
+  });
+
   test('another failed read fails the write of the first edit', async () => {
     const { store, adapters } = await launchWithStorage({ isReadFailing: true });
 
@@ -163,5 +191,43 @@ test.each(['sessions', 'settings'])('the first edit copies unparsable %s to a re
 test.each(['settings', 'vacations', 'wallpaper'])('invalid %s never discard classes', async (key) => {
   const { getData } = await launchWithStorage({ entries: { [key]: '42' } });
 
-  expect(getData().sessions).toEqual([MATH]);
+  expect(getData().timetables[0].schedule.sessions).toEqual([MATH]);
+});
+
+test('damaged settings are rewritten by an edit that does not change them', async () => {
+  const { store, adapters } = await launchWithStorage({ entries: { settings: '{broken' } });
+
+  await addArtClass(store);
+
+  expect(decodeStorage(adapters.storage.entries).isDamaged).toBe(false);
+});
+
+describe('after a settings edit on damaged classes', () => {
+  async function launchAndEdit() {
+    const { adapters } = await launchStore({ data: DATA });
+    adapters.storage.entries.sessions += 'x';
+    const app = await launchStore({ adapters });
+    app.store.applyEdit((data) => updateSettings(data, { leadMin: 5 }));
+    await app.store.syncAll();
+    return app;
+  }
+
+  test('the reminders stay', async () => {
+    expect((await launchAndEdit()).adapters.scheduler.reminders[0]).toMatchObject({ title: 'Math' });
+  });
+
+  test('the recovery is still pending after a restart', async () => {
+    const { store } = await launchStore({ adapters: (await launchAndEdit()).adapters });
+
+    expect(store.state.getState().hasPendingRecovery).toBe(true);
+  });
+
+  test('a finished recovery is not offered after a restart', async () => {
+    const { store, adapters } = await launchAndEdit();
+
+    store.finishRecovery();
+    await store.syncAll();
+
+    expect((await launchStore({ adapters })).store.state.getState().hasPendingRecovery).toBe(false);
+  });
 });

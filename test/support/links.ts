@@ -1,4 +1,4 @@
-import { deflateSync } from 'node:zlib';
+import { deflateSync, inflateSync } from 'node:zlib';
 
 import fc from 'fast-check';
 
@@ -28,4 +28,8 @@ export function buildIncompressibleSessions(sessionCount) {
   return fc
     .sample(fc.tuple(text, text), { seed: 1, numRuns: sessionCount })
     .map(([subject, location], index) => buildSession({ subject, location, startMin: index * 5, durationMin: 5 }));
+}
+
+export function readPayload(link) {
+  return inflateSync(Buffer.from(link.split('#')[1], 'base64url')).toString();
 }

@@ -1,7 +1,7 @@
 import { buildData, buildTimetable, NOW } from '@test/support/builders';
 import { buildDraft } from '@test/support/links';
 
-import { addImportedTimetable, listReplaceableTimetables } from '@/domain/import/save-draft';
+import { addImportedTimetable } from '@/domain/import/save-draft';
 
 function buildParentData(labels) {
   const importedTimetables = labels.map((label, index) =>
@@ -9,14 +9,6 @@ function buildParentData(labels) {
   );
   return buildData({ timetables: [buildTimetable(), ...importedTimetables] });
 }
-
-test('lists the imported timetables of a name in any letter case, and no own timetable', () => {
-  expect(listReplaceableTimetables(buildParentData(['Older']), 'SPRING')).toMatchObject([{ label: 'Older' }]);
-});
-
-test('lists no timetable of another name', () => {
-  expect(listReplaceableTimetables(buildParentData(['Older']), 'Autumn')).toEqual([]);
-});
 
 test.each([
   ['Younger', ['Older'], 'Younger'],
@@ -28,4 +20,12 @@ test.each([
   const { value } = addImportedTimetable(buildParentData(existingLabels), buildDraft(), label, NOW);
 
   expect(value.timetables.at(-1).label).toBe(expected);
+});
+
+test("a child's next term starts when that child's vacation ends", () => {
+  const vacation = { startDate: '2027-03-10', resumeDate: '2027-03-22' };
+
+  const { value } = addImportedTimetable(buildData({ label: 'Older', vacation }), buildDraft(), 'Older', NOW);
+
+  expect(value.timetables[1].schedule.term.startDate).toBe('2027-03-22');
 });

@@ -1,43 +1,64 @@
-import { buildSessionDraft } from '@test/support/builders';
-import fc from 'fast-check';
+import {
+  buildBellSchedule,
+  buildRotation,
+  buildSchedule,
+  buildSession,
+  buildSessionDraft,
+} from '@test/support/builders';
 
-import { findOverlappingSession, hasOverlap } from '@/domain/schedule/overlap';
+import { findOverlap } from '@/domain/schedule/overlap';
 
-const MATH = buildSessionDraft();
+const FIRST_HALF = [{ startDate: '2027-03-01', endDate: '2027-04-25' }];
+const SECOND_HALF = [{ startDate: '2027-04-26', endDate: '2027-06-20' }];
+const BY_WEEK = { rotation: buildRotation() };
+const BY_DAY = { rotation: buildRotation({ unit: 'day', length: 6 }) };
+const LATE_MONDAY = {
+  bellSchedules: [
+    buildBellSchedule(['08:00-08:50']),
+    buildBellSchedule(['09:30-10:10'], { id: 'late', weekdays: [1] }),
+  ],
+};
 
-test('returns the session that the candidate starts within', () => {
-  expect(findOverlappingSession({ ...MATH, startMin: 570 }, [MATH])).toBe(MATH);
-});
+function findPairOverlap(storedFields, candidateFields, scheduleFields) {
+  return findOverlap(
+    buildSchedule({ ...scheduleFields, sessions: [buildSession(storedFields)] }),
+    buildSessionDraft(candidateFields),
+  );
+}
 
-test('returns undefined when the candidate starts at the end minute of another session', () => {
-  expect(findOverlappingSession({ ...MATH, startMin: 590 }, [MATH])).toBeUndefined();
-});
-
-test('returns undefined on another weekday', () => {
-  expect(findOverlappingSession({ ...MATH, weekday: 2 }, [MATH])).toBeUndefined();
+test.each([
+  ['intersecting times on one weekday', {}, { startMin: 570 }, {}],
+  ['an every-week class and a week B class', {}, { rotationIndexes: [1] }, BY_WEEK],
+  ['a course and a class of the whole term', { dateRanges: FIRST_HALF }, {}, {}],
+  ['a club and a rotation day that falls on its weekday', { rotationIndex: 3 }, {}, BY_DAY],
+  ['a club and a period that is late on its weekday', { periods: [0] }, {}, LATE_MONDAY],
+])('finds an overlap between %s', (_, storedFields, candidateFields, scheduleFields) => {
+  expect(findPairOverlap(storedFields, candidateFields, scheduleFields).session.subject).toBe('Math');
 });
 
 test.each([
-  ['A', 'B', false],
-  ['A', 'A', true],
-  ['B', null, true],
-])('weeks %s and %s at the same time overlap: %s', (firstWeek, secondWeek, expected) => {
-  expect(hasOverlap([firstWeek, secondWeek].map((rotationWeek) => ({ ...MATH, rotationWeek })))).toBe(expected);
+  ['back-to-back classes', {}, { startMin: 590 }, {}],
+  ['different weekdays', {}, { weekday: 2 }, {}],
+  ['weeks A and B', { rotationIndexes: [0] }, { rotationIndexes: [1] }, BY_WEEK],
+  ['different rotation days', { rotationIndex: 0 }, { rotationIndex: 1 }, BY_DAY],
+  ['consecutive courses', { dateRanges: FIRST_HALF }, { dateRanges: SECOND_HALF }, {}],
+  [
+    'courses whose ranges share no Monday',
+    { dateRanges: FIRST_HALF },
+    { dateRanges: [{ startDate: '2027-04-20', endDate: '2027-06-20' }] },
+    {},
+  ],
+  [
+    'a club and a rotation day that never falls on its weekday',
+    { rotationIndex: 3 },
+    {},
+    { rotation: buildRotation({ unit: 'day', length: 5 }) },
+  ],
+  ['a one-date class and a repeating one', {}, { date: '2027-03-15' }, {}],
+])('finds no overlap between %s', (_, storedFields, candidateFields, scheduleFields) => {
+  expect(findPairOverlap(storedFields, candidateFields, scheduleFields)).toBeNull();
 });
 
-test('hasOverlap agrees with a comparison of every pair', () => {
-  const slot = fc.record({
-    weekday: fc.integer({ min: 1, max: 2 }),
-    startMin: fc.integer({ min: 0, max: 1100 }),
-    durationMin: fc.integer({ min: 5, max: 300 }),
-    rotationWeek: fc.constantFrom('A', 'B', null),
-  });
-
-  fc.assert(
-    fc.property(fc.array(slot, { maxLength: 7 }), (slots) => {
-      const expected = slots.some((candidate, index) => findOverlappingSession(candidate, slots.slice(index + 1)));
-      expect(hasOverlap(slots)).toBe(expected);
-    }),
-    { seed: 1, numRuns: 1000 },
-  );
+test('names the weekday and week of the overlap', () => {
+  expect(findPairOverlap({ rotationIndexes: [1] }, {}, BY_WEEK)).toMatchObject({ weekday: 1, rotationIndex: 1 });
 });

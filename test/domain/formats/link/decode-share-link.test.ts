@@ -1,6 +1,7 @@
 import { deflateRawSync, gzipSync } from 'node:zlib';
 
-import { BASE_URL, buildDraft, buildLink, buildPayloadLink } from '@test/support/links';
+import { buildBellSchedule, buildDaysOff, buildRotation, buildSessionDraft } from '@test/support/builders';
+import { BASE_URL, buildDraft, buildLink, buildPayloadLink, readPayload } from '@test/support/links';
 import { Inflate } from 'pako';
 
 import { decodeShareLink } from '@/domain/formats/link/decode-share-link';
@@ -15,10 +16,12 @@ const VERSION_1_LINK =
 test('decodes a version 1 link with every optional field', () => {
   expect(decodeShareLink(VERSION_1_LINK).value).toMatchObject({
     name: 'Spring',
-    sessions: [{ weekday: 1, startMin: 540, durationMin: 50, subject: 'Math', location: 'Room 3', rotationWeek: 'B' }],
-    periods: [{ startMin: 540, durationMin: 50 }],
-    weekRotation: { anchorDate: '2027-03-08', pausesOverBreaks: true },
-    excludedDateRanges: [{ startDate: '2027-03-29', endDate: '2027-04-09' }],
+    schedule: {
+      sessions: [buildSessionDraft({ rotationIndexes: [1], periods: [0] })],
+      bellSchedules: [buildBellSchedule(['09:00-09:50'])],
+      rotation: buildRotation({ pausesOverBreaks: true, schoolWeekdays: [1] }),
+      daysOff: [buildDaysOff('2027-03-29', '2027-04-09')],
+    },
   });
 });
 
@@ -30,7 +33,7 @@ test.each([
   ['after another URL with a long fragment', `https://example.org/#${'a'.repeat(200)} ${LINK}`],
   ['with unknown keys and trailing elements', buildPayloadLink({ ...PAYLOAD, s: [[...MATH, null, 1]], z: 1 })],
 ])('decodes a link %s', (_, text) => {
-  expect(decodeShareLink(text)).toEqual({ ok: true, value: buildDraft() });
+  expect(decodeShareLink(text)).toMatchObject({ ok: true, value: buildDraft({ sessions: [buildSessionDraft()] }) });
 });
 
 test.each([
@@ -60,7 +63,7 @@ test.each([
 test.each([
   ['noFragment', 'a URL without a fragment', BASE_URL],
   ['corrupt', 'a link without its checksum', LINK.slice(0, -4)],
-  ['newerVersion', 'version 2', buildPayloadLink({ ...PAYLOAD, v: 2 })],
+  ['newerVersion', 'version 3', buildPayloadLink({ ...PAYLOAD, v: 3 })],
   ['tooLarge', 'a fragment over 16 KiB', `#${'A'.repeat(16 * 1024 + 1)}`],
   ['tooLarge', 'a payload over 256 KiB', buildPayloadLink({ ...PAYLOAD, z: ' '.repeat(256 * 1024) })],
 ])('returns %s for %s', (error, _, text) => {
@@ -73,4 +76,16 @@ test('keeps at most 256 KiB of a 10 MB payload', () => {
   decodeShareLink(buildPayloadLink({ ...PAYLOAD, z: ' '.repeat(10_000_000) }));
 
   expect(onData.mock.calls.reduce((byteCount, [chunk]) => byteCount + chunk.length, 0)).toBe(256 * 1024);
+});
+
+test.each([
+  ['a class without a time', { s: [['Math', '', '#86CBFA', null, null, null, 1]] }],
+  ['a class in a missing period', { s: [['Math', '', '#86CBFA', [0, 0], null, null, 1]] }],
+  ['a rotation without an anchor', { r: ['day', 6, [1], true, []] }],
+  ['a day with missing bell times', { d: [['2027-03-15', '4']] }],
+  ['a last day before the first', { t: ['2027-03-15', '2027-03-01'] }],
+])('rejects a version 2 payload with %s', (_, fields) => {
+  const payload = JSON.parse(readPayload(buildLink({ term: { startDate: '2027-03-01', endDate: null } })));
+
+  expect(decodeShareLink(buildPayloadLink({ ...payload, ...fields })).error).toBe('corrupt');
 });

@@ -1,12 +1,10 @@
-import { buildData, buildLocalizer, buildSession, buildTimetable, NOW } from '@test/support/builders';
+import { buildBellSchedule, buildData, buildLocalizer, buildRotation, buildSession, NOW } from '@test/support/builders';
 import fc from 'fast-check';
 
 import { describeLosses } from '@/domain/formats/backup/backup-text';
-import { findConsistencyError } from '@/domain/formats/backup/consistency';
 import { addSalvagedData } from '@/domain/formats/backup/restore';
 import { salvageStorage } from '@/domain/formats/storage/salvage';
-import { encodeStorage } from '@/domain/formats/storage/storage-format';
-import { appDataSchema } from '@/domain/timetable/app-data';
+import { decodeStorage, encodeStorage } from '@/domain/formats/storage/storage-format';
 
 const SESSIONS = ['Math', 'Art', 'Music'].map((subject, index) =>
   buildSession({ subject, weekday: index + 1, note: '{"id":"x"} }{' }),
@@ -18,7 +16,7 @@ function salvageEntries(changedEntries) {
 }
 
 function listSubjects({ data }) {
-  return data.sessions.map(({ subject }) => subject);
+  return data.timetables[0].schedule.sessions.map(({ subject }) => subject);
 }
 
 test('keeps the classes before the point where the text is cut off', () => {
@@ -35,10 +33,13 @@ test('keeps the classes on both sides of a corrupted one', () => {
   ]);
 });
 
-test('names each invalid or overlapping class that it leaves out', () => {
-  const sessions = [...SESSIONS, buildSession({ subject: 'Latin', weekday: 9 }), buildSession({ subject: 'Drama' })];
+test('names each invalid class that it leaves out', () => {
+  const sessions = [
+    buildSession({ subject: 'Latin', weekday: 9 }),
+    buildSession({ subject: 'Drama', rotationIndex: 3 }),
+  ];
 
-  const { losses } = salvageEntries({ sessions: JSON.stringify(sessions) });
+  const { losses } = salvageEntries(encodeStorage(buildData({ sessions })));
 
   expect(describeLosses(losses, buildLocalizer())).toEqual([
     '2 classes are invalid or overlap another (Latin, Drama).',
@@ -48,20 +49,25 @@ test('names each invalid or overlapping class that it leaves out', () => {
 test('rebuilds a missing timetable for its classes', () => {
   const { data, losses } = salvageEntries({ timetables: null });
 
-  expect(data).toMatchObject({ timetables: [{ name: 'Recovered' }], sessions: SESSIONS });
+  expect(data).toMatchObject({ timetables: [{ name: 'Recovered', schedule: { sessions: SESSIONS } }] });
   expect(losses.timetableCount).toBe(1);
 });
 
 test('keeps the name of a timetable whose periods are invalid', () => {
-  const { data } = salvageEntries({ timetables: JSON.stringify([buildTimetable({ periods: 'invalid' })]) });
+  const { data } = salvageEntries({
+    timetables: ENTRIES.timetables.replace('"bellSchedules":[]', '"bellSchedules":0'),
+  });
 
-  expect(data.timetables).toMatchObject([{ name: 'Spring', periods: [] }]);
+  expect(data.timetables).toMatchObject([{ name: 'Spring', schedule: { bellSchedules: [] } }]);
 });
 
 test('gives a rebuilt timetable the rotation that its A classes need', () => {
-  const { data } = salvageEntries({ timetables: '[', sessions: JSON.stringify([buildSession({ rotationWeek: 'A' })]) });
+  const { data } = salvageEntries({
+    ...encodeStorage(buildData({ sessions: [buildSession({ rotationIndexes: [0] })] })),
+    timetables: '[',
+  });
 
-  expect(data.timetables[0].weekRotation.anchorDate).toBe('2027-03-08');
+  expect(data.timetables[0].schedule.rotation).toEqual(buildRotation());
 });
 
 test('returns no data when nothing is valid', () => {
@@ -69,15 +75,23 @@ test('returns no data when nothing is valid', () => {
 });
 
 test('gives storable data after any span of the stored text is removed', () => {
-  const currentData = buildData({ timetables: [buildTimetable({ name: 'Autumn' })], sessions: SESSIONS });
+  const currentData = buildData({ name: 'Autumn', sessions: SESSIONS });
 
   fc.assert(
     fc.property(fc.constantFrom('timetables', 'sessions', 'settings'), fc.nat(), fc.nat(300), (key, offset, length) => {
       const startIndex = offset % ENTRIES[key].length;
       const text = ENTRIES[key].slice(0, startIndex) + ENTRIES[key].slice(startIndex + length);
       const { value } = addSalvagedData(currentData, salvageEntries({ [key]: text }).data, '2027-03-10');
-      expect(findConsistencyError(appDataSchema.parse(value))).toBeNull();
+      expect(decodeStorage(encodeStorage(value)).isDamaged).toBe(false);
     }),
     { seed: 1, numRuns: 300 },
   );
+});
+
+test('keeps the time of a class whose periods are lost', () => {
+  const fields = { bellSchedules: [buildBellSchedule(['08:10-08:55'])], sessions: [buildSession({ periods: [0] })] };
+
+  const { data } = salvageEntries({ ...encodeStorage(buildData(fields)), timetables: null });
+
+  expect(data.timetables[0].schedule.sessions[0].time).toEqual({ kind: 'clock', startMin: 490, durationMin: 45 });
 });
