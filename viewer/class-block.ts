@@ -1,70 +1,62 @@
-import { fitBlockText } from '@/domain/layout/block-text';
-import { getBlockTextColor } from '@/domain/layout/color';
-import type { FittedText, Size } from '@/domain/layout/fit-text';
-import type { GridBlock } from '@/domain/layout/week-layout';
-import type { SessionDraft } from '@/domain/schedule/types';
+import { type BlockContent, getBlockColors } from '@/domain/layout/block-content';
+import type { Occurrence } from '@/domain/schedule/types';
 import { joinText } from '@/domain/text/join-text';
 import type { Localizer } from '@/domain/text/localizer';
-import { describeSession } from '@/domain/text/session-text';
+import { describeOccurrence, describeReplacedDetails, listOccurrenceTags } from '@/domain/text/occurrence-text';
+import { getWeekday, type IsoDate } from '@/domain/time/date';
+import { DARK_COLORS, LIGHT_COLORS } from '@/ui/theme/tokens';
 
 import { showDialog } from './dialog';
-import { createColorBar, createElement, positionElement } from './dom';
+import { createColorBar, createElement, createLines } from './dom';
+import { createIcon } from './icons';
 
-/** The inset of `.block-content` and the space beside its text, on both sides. */
-const TEXT_INSET = 7;
-const WIDE_COLUMN_WIDTH = 130;
-const WIDE_COLUMN_FONT_SCALE = 1.2;
+type ClassBlock = { element: HTMLElement; showContent: (content: BlockContent) => void };
 
-type ClassBlock = { session: SessionDraft; element: HTMLElement; fitText: (gridSize: Size) => void };
-
-function createLines(tagName: 'b' | 'span', { lines, fontSize, lineHeight }: FittedText): HTMLElement {
-  const element = createElement(tagName, {}, lines.join('\n'));
-  element.style.fontSize = `${fontSize}px`;
-  element.style.lineHeight = `${lineHeight}px`;
-  return element;
-}
-
-function showClassDialog(session: SessionDraft, localizer: Localizer): void {
-  const { translate, formatWeekday, formatTimeRange, formatDuration } = localizer;
-  const week = session.rotationWeek && translate('common.rotationWeek', { letter: session.rotationWeek });
+function showClassDialog(occurrence: Occurrence, date: IsoDate, localizer: Localizer): void {
+  const { formatDate, formatTimeRange, formatDuration } = localizer;
+  const { subject, location, durationMin, color } = occurrence;
+  const details = joinText([location, formatDuration(durationMin), ...listOccurrenceTags(occurrence, localizer)]);
+  const replacedText = describeReplacedDetails(occurrence, localizer);
   const text = createElement(
     'div',
     {},
-    createElement('p', {}, `${formatWeekday(session.weekday, 'long')} ${formatTimeRange(session)}`),
-    createElement(
-      'p',
-      { class: 'secondary-text' },
-      joinText([session.location, formatDuration(session.durationMin), week]),
-    ),
+    createElement('p', {}, joinText([formatDate(date, 'full'), formatTimeRange(occurrence)])),
+    createElement('p', { class: 'secondary-text' }, details),
+    replacedText && createElement('s', { class: 'secondary-text' }, replacedText),
   );
-  showDialog(
-    session.subject,
-    [createElement('div', { class: 'class-details' }, createColorBar(session.color), text)],
-    localizer,
-  );
+  showDialog(subject, [createElement('div', { class: 'class-details' }, createColorBar(color), text)], localizer);
 }
 
-/** A block opens its class's full text, which the block itself may have to truncate. */
-export function createClassBlock({ session, ...rect }: GridBlock, localizer: Localizer): ClassBlock {
-  const blockContent = createElement('span', { class: 'block-content' });
-  blockContent.style.background = session.color;
-  blockContent.style.color = getBlockTextColor(session.color);
-  const element = createElement(
-    'button',
-    { type: 'button', class: 'block', 'aria-label': describeSession(session, localizer) },
-    blockContent,
-  );
-  element.addEventListener('click', () => showClassDialog(session, localizer));
+/** A block opens its class's full text, which the block itself may have to shorten. */
+export function createClassBlock(occurrence: Occurrence, date: IsoDate, localizer: Localizer): ClassBlock {
+  const face = createElement('span', { class: `block-content ${occurrence.status}` });
+  for (const [scheme, colors] of Object.entries({ light: LIGHT_COLORS, dark: DARK_COLORS })) {
+    const { fill, text } = getBlockColors(occurrence, colors);
+    face.style.setProperty(`--${scheme}-block-fill`, fill);
+    face.style.setProperty(`--${scheme}-block-text`, text);
+  }
+  const accessibleName = describeOccurrence(occurrence, localizer.formatWeekday(getWeekday(date), 'long'), localizer);
+  const element = createElement('button', { type: 'button', class: 'block', 'aria-label': accessibleName }, face);
+  element.addEventListener('click', () => showClassDialog(occurrence, date, localizer));
 
-  function fitText(gridSize: Size): void {
-    const box = { width: rect.width * gridSize.width - TEXT_INSET, height: rect.height * gridSize.height - TEXT_INSET };
-    const { subject, location } = fitBlockText(
-      session,
-      box,
-      box.width >= WIDE_COLUMN_WIDTH ? WIDE_COLUMN_FONT_SCALE : 1,
+  function showContent({
+    caption,
+    subject,
+    location,
+    testLabel,
+    marks,
+    padding,
+    isLocationChanged,
+  }: BlockContent): void {
+    face.style.padding = `${padding.top}px ${padding.right}px 0 0`;
+    face.replaceChildren(
+      createLines('span', caption),
+      createLines('b', subject),
+      createLines(isLocationChanged ? 'u' : 'span', location),
+      createElement('b', { class: 'test-pill' }, testLabel),
+      createElement('span', { class: 'marks' }, ...marks.map(createIcon)),
     );
-    blockContent.replaceChildren(createLines('b', subject), createLines('span', location));
   }
 
-  return { session, element: positionElement(element, rect), fitText };
+  return { element, showContent };
 }

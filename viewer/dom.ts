@@ -1,4 +1,7 @@
+import type { FittedText } from '@/domain/layout/fit-text';
 import type { GridRect } from '@/domain/layout/week-layout';
+
+import { createIcon, type IconName } from './icons';
 
 type Child = Node | string | null | undefined | false;
 
@@ -31,4 +34,18 @@ export function createButton(label: string, className: string, onClick: () => vo
   const button = createElement('button', { type: 'button', class: `button ${className}` }, label);
   button.addEventListener('click', onClick);
   return button;
+}
+
+export function createIconButton(icon: IconName, label: string, onClick: () => void): HTMLElement {
+  const button = createButton('', 'icon-button', onClick);
+  button.setAttribute('aria-label', label);
+  button.append(createIcon(icon));
+  return button;
+}
+
+export function createLines(tagName: 'b' | 'span' | 'u', { lines, fontSize, lineHeight }: FittedText): HTMLElement {
+  const element = createElement(tagName, { class: 'lines' }, lines.join('\n'));
+  element.style.fontSize = `${fontSize}px`;
+  element.style.lineHeight = `${lineHeight}px`;
+  return element;
 }

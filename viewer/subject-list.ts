@@ -1,34 +1,54 @@
-import { describeTimeAndLocation } from '@/domain/import/draft-summary';
-import type { SessionDraft } from '@/domain/schedule/types';
+import { groupByKey } from '@/domain/common/group-by-key';
+import { listDatedColumns } from '@/domain/layout/dated-week';
+import type { Occurrence, ResolvedDay, Schedule } from '@/domain/schedule/types';
+import { joinText } from '@/domain/text/join-text';
 import type { Localizer } from '@/domain/text/localizer';
+import { listOccurrenceTags } from '@/domain/text/occurrence-text';
+import { describeRotationDay, describeRotationWeek } from '@/domain/text/rotation-text';
+import { getWeekday, type IsoDate } from '@/domain/time/date';
 
 import { createColorBar, createElement } from './dom';
 
-type SessionGroup = [SessionDraft, ...SessionDraft[]];
+type Entry = { subject: string; color: string; dayName: string; details: string };
 
-function groupSessions(sessions: SessionDraft[], getKey: (session: SessionDraft) => string): SessionGroup[] {
-  const groups = new Map<string, SessionGroup>();
-  for (const session of sessions) {
-    const key = getKey(session);
-    const group = groups.get(key);
-    if (group) group.push(session);
-    else groups.set(key, [session]);
-  }
-  return [...groups.values()];
+function createEntry(
+  schedule: Schedule,
+  { date, rotationIndex }: ResolvedDay,
+  occurrence: Occurrence,
+  localizer: Localizer,
+): Entry {
+  return {
+    subject: occurrence.subject,
+    color: occurrence.color,
+    dayName:
+      describeRotationDay(schedule, rotationIndex, localizer) ?? localizer.formatWeekday(getWeekday(date), 'short'),
+    details: joinText([
+      localizer.formatTimeRange(occurrence),
+      occurrence.location,
+      describeRotationWeek(schedule, rotationIndex, localizer),
+      ...listOccurrenceTags(occurrence, localizer),
+    ]),
+  };
 }
 
-function createSubjectItem(sessions: SessionGroup, localizer: Localizer): HTMLElement {
-  const lines = groupSessions(sessions, (session) => describeTimeAndLocation(session, localizer)).map((group) => {
-    const weekdays = group.map(({ weekday }) => localizer.formatWeekday(weekday, 'short')).join(', ');
-    return createElement('p', { class: 'caption' }, `${weekdays} ${describeTimeAndLocation(group[0], localizer)}`);
+function createSubjectItem(subject: string, entries: Entry[]): HTMLElement {
+  const lines = [...groupByKey(entries, ({ details }) => details)].map(([details, group]) => {
+    const dayNames = new Set(group.map(({ dayName }) => dayName));
+    return createElement('p', { class: 'caption' }, joinText([[...dayNames].join(', '), details]));
   });
-  const text = createElement('div', {}, createElement('h3', {}, sessions[0].subject), ...lines);
-  return createElement('li', { class: 'class-details' }, createColorBar(sessions[0].color), text);
+  const text = createElement('div', {}, createElement('h3', {}, subject), ...lines);
+  return createElement('li', { class: 'class-details' }, createColorBar(entries[0]!.color), text);
 }
 
-/** Lists each subject in full, with its exact times and rooms. */
-export function createSubjectList(sessions: SessionDraft[], localizer: Localizer): HTMLElement {
-  const items = groupSessions(sessions, ({ subject }) => subject).map((group) => createSubjectItem(group, localizer));
+/** Lists each subject of the weeks of `mondays` in full, with its exact times and rooms. */
+export function createSubjectList(schedule: Schedule, mondays: IsoDate[], localizer: Localizer): HTMLElement | null {
+  const entries = mondays
+    .flatMap((monday) => listDatedColumns(schedule, monday))
+    .flatMap(({ day }) => day.occurrences.map((occurrence) => createEntry(schedule, day, occurrence, localizer)));
+  if (entries.length === 0) return null;
+  const items = [...groupByKey(entries, ({ subject }) => subject)].map(([subject, group]) =>
+    createSubjectItem(subject, group),
+  );
   const heading = createElement('h2', {}, localizer.translate('viewer.subjects'));
   return createElement('section', { class: 'subjects' }, heading, createElement('ul', {}, ...items));
 }

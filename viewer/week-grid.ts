@@ -1,64 +1,69 @@
-import { computeWeekLayout, getRowLabel, type GridRow } from '@/domain/layout/week-layout';
-import { getDayStatus } from '@/domain/schedule/day-status';
-import { listOccurrences } from '@/domain/schedule/occurrences';
-import { filterByRotationWeek, getRotationWeek } from '@/domain/schedule/rotation';
+import { fitBlockContent, listLegibleBlocks } from '@/domain/layout/block-content';
+import { listSubjects } from '@/domain/layout/block-text';
+import { findCurrentBlock, listDatedColumns } from '@/domain/layout/dated-week';
+import { fitPanelLabel, listDayOffPanels } from '@/domain/layout/day-off-panels';
+import { computeWeekLayout } from '@/domain/layout/week-layout';
 import type { Schedule } from '@/domain/schedule/types';
-import type { Localizer } from '@/domain/text/localizer';
-import { getLocalDate, getWeekday } from '@/domain/time/date';
-import { getMinuteOfDay } from '@/domain/time/minutes';
-import type { RotationWeek } from '@/domain/timetable/schemas';
+import { describeClosure, describeDayHeading } from '@/domain/text/day-text';
+import type { IsoDate } from '@/domain/time/date';
 
 import { createClassBlock } from './class-block';
-import { createElement, positionElement } from './dom';
+import { createElement, createLines, positionElement } from './dom';
+import { createDayHeading, createRow } from './grid-frame';
 import { watchGridSize } from './grid-size';
 import { type PageContext, watchClock } from './page-context';
 
-/** Screen readers skip the axes, because each block names its own day and time. */
-function createRow(row: GridRow, localizer: Localizer): HTMLElement {
-  const { number, time } = getRowLabel(row, localizer);
-  const label = createElement('div', { class: 'row-label' }, number && createElement('b', {}, number), time);
-  const element = createElement('div', { class: `grid-row ${row.kind}`, 'aria-hidden': 'true' }, label);
-  return positionElement(element, { ...row, left: 0, width: 1 });
-}
-
 export function createWeekGrid(
   schedule: Schedule,
-  week: RotationWeek | null,
+  monday: IsoDate,
+  today: IsoDate,
   { localizer, signal }: PageContext,
 ): HTMLElement {
-  const layout = computeWeekLayout(filterByRotationWeek(schedule.sessions, week), schedule.timetable.periods);
-  const blocks = layout.blocks.map((block) => createClassBlock(block, localizer));
-  const weekdays = layout.columns.map(({ weekday }) => ({
-    weekday,
-    element: createElement('span', {}, localizer.formatWeekday(weekday, 'short')),
+  const layout = computeWeekLayout(schedule, listDatedColumns(schedule, monday));
+  const { columns, rows } = layout;
+  const classBlocks = layout.blocks.map(({ occurrence, columnIndex }) =>
+    createClassBlock(occurrence, columns[columnIndex]!.day.date, localizer),
+  );
+  const panels = listDayOffPanels(layout).map((panel) => ({
+    ...panel,
+    label: positionElement(createElement('div', { class: 'day-off-label' }), panel.labelRect),
   }));
 
   const header = createElement(
     'div',
-    { class: 'grid-header', 'aria-hidden': 'true' },
-    ...weekdays.map(({ element }) => element),
+    { class: 'grid-header' },
+    ...columns.map(({ day }) =>
+      createDayHeading(describeDayHeading(schedule, day, today, localizer), day.date === today),
+    ),
   );
   const body = createElement(
     'div',
     { class: 'grid-body' },
-    ...layout.rows.map((row) => createRow(row, localizer)),
-    ...layout.columns.map((column) =>
+    ...rows.map((row) => createRow(row, localizer)),
+    ...columns.map((column) =>
       positionElement(createElement('div', { class: 'grid-column' }), { ...column, top: 0, height: 1 }),
     ),
-    ...blocks.map(({ element }) => element),
+    ...panels.flatMap(({ rect, label }) => [positionElement(createElement('div', { class: 'day-off' }), rect), label]),
+    ...classBlocks.map(({ element }) => element),
   );
+
   watchGridSize(body, layout.totalWeight, signal, (gridSize) => {
-    for (const block of blocks) block.fitText(gridSize);
+    const blockContext = { gridSize, subjects: listSubjects(layout.blocks), fontScale: 1, localizer };
+    for (const [index, block] of listLegibleBlocks(layout, gridSize.height).entries()) {
+      const { element, showContent } = classBlocks[index]!;
+      positionElement(element, block);
+      showContent(fitBlockContent(block, blockContext));
+    }
+    for (const panel of panels) {
+      const text = fitPanelLabel(describeClosure(panel.closure, localizer), panel, gridSize);
+      panel.label.replaceChildren(createLines('b', text));
+    }
   });
 
   watchClock(signal, (now) => {
-    const today = getLocalDate(now);
-    const isCurrentWeek = getRotationWeek(schedule, today) === week;
-    const status = getDayStatus(listOccurrences(schedule, today), getMinuteOfDay(now));
-    const currentSession = isCurrentWeek && status.phase === 'inClass' ? status.current : null;
-    for (const { element, weekday } of weekdays)
-      element.classList.toggle('today', isCurrentWeek && weekday === getWeekday(today));
-    for (const { element, session } of blocks) element.classList.toggle('current', session === currentSession);
+    const currentBlock = findCurrentBlock(layout, now);
+    for (const [index, { element }] of classBlocks.entries())
+      element.classList.toggle('current', layout.blocks[index] === currentBlock);
   });
 
   return createElement(

@@ -1,53 +1,88 @@
-import { getRotationWeek } from '@/domain/schedule/rotation';
+import {
+  getFirstClassMonday,
+  getOpeningMonday,
+  listDatedColumns,
+  listRotationMondays,
+} from '@/domain/layout/dated-week';
 import type { Schedule } from '@/domain/schedule/types';
-import { getLocalDate } from '@/domain/time/date';
-import { ROTATION_WEEKS, type RotationWeek } from '@/domain/timetable/schemas';
+import type { Localizer } from '@/domain/text/localizer';
+import { describeWeekDates, describeWeekTag } from '@/domain/text/week-text';
+import { addDays, DAYS_PER_WEEK, getLocalDate, getMonday, type IsoDate } from '@/domain/time/date';
+import { getMinuteOfDay } from '@/domain/time/minutes';
 
-import { createElement } from './dom';
+import { createButton, createElement, createIconButton } from './dom';
 import { type PageContext, watchClock } from './page-context';
+import { createSubjectList } from './subject-list';
 import { createWeekGrid } from './week-grid';
 
-/** Returns one grid, or a selector and the grids of weeks A and B. The screen shows one of those, and print both. */
-export function createWeeks(schedule: Schedule, context: PageContext): HTMLElement[] {
-  if (!schedule.weekRotation) return [createWeekGrid(schedule, null, context)];
+function createTitleParts(schedule: Schedule, monday: IsoDate, today: IsoDate, localizer: Localizer): HTMLElement[] {
+  const dates = createElement('h2', {}, describeWeekDates(listDatedColumns(schedule, monday), today, localizer));
+  const tag = describeWeekTag(schedule, monday, localizer);
+  return tag === null ? [dates] : [dates, createElement('b', { class: 'tag' }, tag)];
+}
 
-  const { translate } = context.localizer;
-  let chosenWeek: RotationWeek | null = null;
-  const weeks = ROTATION_WEEKS.map((letter) => ({
-    letter,
-    input: createElement('input', { type: 'radio', name: 'week' }),
-    label: createElement('span'),
-    section: createElement(
-      'section',
-      { class: 'week' },
-      createElement('h2', {}, translate('common.rotationWeek', { letter })),
-      createWeekGrid(schedule, letter, context),
-    ),
-  }));
+/** The screen shows the week of `monday`. Print and the subject list also have the weeks that complete a rotation. */
+function createWeekContent(schedule: Schedule, monday: IsoDate, today: IsoDate, context: PageContext): HTMLElement {
+  const mondays = listRotationMondays(schedule, monday);
+  const printedWeeks = mondays
+    .slice(1)
+    .map((laterMonday) =>
+      createElement(
+        'section',
+        { class: 'printed-week' },
+        createElement(
+          'div',
+          { class: 'week-title' },
+          ...createTitleParts(schedule, laterMonday, today, context.localizer),
+        ),
+        createWeekGrid(schedule, laterMonday, today, context),
+      ),
+    );
+  const subjectList = createSubjectList(schedule, mondays, context.localizer);
+  return createElement('div', {}, createWeekGrid(schedule, monday, today, context), ...printedWeeks, subjectList);
+}
 
-  function updateWeeks(): void {
-    const currentWeek = getRotationWeek(schedule, getLocalDate(new Date()));
-    for (const { letter, input, label, section } of weeks) {
-      input.checked = letter === (chosenWeek ?? currentWeek);
-      label.textContent = translate(letter === currentWeek ? 'home.rotation.currentWeek' : 'common.rotationWeek', {
-        letter,
-      });
-      section.classList.toggle('shown', input.checked);
-    }
-  }
+/** Pages through dated weeks. Until the reader pages, it shows the first week in which a class is still to come. */
+export function createWeeks(schedule: Schedule, { localizer, signal }: PageContext): HTMLElement {
+  const { translate } = localizer;
+  let chosenMonday: IsoDate | null = null;
+  let shown = { monday: '', today: '' };
+  let weekController = new AbortController();
+  signal.addEventListener('abort', () => weekController.abort());
 
-  for (const { letter, input } of weeks) {
-    input.addEventListener('change', () => {
-      chosenWeek = letter;
-      updateWeeks();
-    });
-  }
-  watchClock(context.signal, updateWeeks);
-
-  const selector = createElement(
-    'div',
-    { class: 'week-selector', role: 'radiogroup', 'aria-label': translate('home.rotation.selector') },
-    ...weeks.map(({ input, label }) => createElement('label', {}, input, label)),
+  const getCurrentMonday = (now: Date): IsoDate => getOpeningMonday(schedule, getLocalDate(now), getMinuteOfDay(now));
+  const title = createElement('div', { class: 'week-title', 'aria-live': 'polite' });
+  const todayButton = createButton(translate('week.today'), 'today-button', () =>
+    chooseWeek(getCurrentMonday(new Date())),
   );
-  return [selector, ...weeks.map(({ section }) => section)];
+  const container = createElement('div');
+
+  function updateWeek(now: Date): void {
+    const today = getLocalDate(now);
+    const currentMonday = getCurrentMonday(now);
+    const monday = chosenMonday ?? getFirstClassMonday(schedule, currentMonday);
+    if (monday === shown.monday && today === shown.today) return;
+    shown = { monday, today };
+    weekController.abort();
+    weekController = new AbortController();
+    todayButton.hidden = monday === currentMonday || monday === getMonday(today);
+    title.replaceChildren(...createTitleParts(schedule, monday, today, localizer));
+    container.replaceChildren(createWeekContent(schedule, monday, today, { localizer, signal: weekController.signal }));
+  }
+
+  function chooseWeek(monday: IsoDate): void {
+    chosenMonday = monday;
+    updateWeek(new Date());
+  }
+
+  watchClock(signal, updateWeek);
+  const bar = createElement(
+    'div',
+    { class: 'week-bar' },
+    title,
+    todayButton,
+    createIconButton('previous', translate('week.previous'), () => chooseWeek(addDays(shown.monday, -DAYS_PER_WEEK))),
+    createIconButton('next', translate('week.next'), () => chooseWeek(addDays(shown.monday, DAYS_PER_WEEK))),
+  );
+  return createElement('div', {}, bar, container);
 }

@@ -1,16 +1,16 @@
-/* The font files are large, so `swap` shows the text in the system font until they have loaded. */
+/* `swap` shows the text in the system font until the files have loaded. */
 @font-face {
-  font-family: Pretendard;
+  font-family: 'Weekglass Sans';
   font-weight: 500;
   font-display: swap;
-  src: url('../../assets/fonts/Pretendard-Medium.otf');
+  src: url('../fonts/WeekglassSans-Medium.woff2');
 }
 
 @font-face {
-  font-family: Pretendard;
+  font-family: 'Weekglass Sans';
   font-weight: 700;
   font-display: swap;
-  src: url('../../assets/fonts/Pretendard-Bold.otf');
+  src: url('../fonts/WeekglassSans-Bold.woff2');
 }
 
 :root {
@@ -74,7 +74,7 @@ body {
   background: var(--background);
   color: var(--text);
   font:
-    500 1rem/1.375 Pretendard,
+    500 1rem/1.375 'Weekglass Sans',
     system-ui,
     sans-serif;
   overflow-wrap: anywhere;
@@ -103,6 +103,13 @@ button {
   background: none;
   font: inherit;
   cursor: pointer;
+}
+
+svg {
+  fill: none;
+  stroke: currentColor;
+  stroke-linecap: round;
+  stroke-linejoin: round;
 }
 
 :focus-visible {

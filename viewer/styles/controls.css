@@ -26,47 +26,27 @@
   }
 }
 
-:is(.button, .block, .week-selector label):active {
+:is(.button, .block):active {
   opacity: 0.7;
 }
 
-.week-selector {
-  display: flex;
-  border-radius: var(--radius-button);
-  background: var(--surface);
+.button[hidden] {
+  display: none;
 }
 
-.week-selector label {
-  position: relative;
-  display: grid;
-  flex: 1;
+.today-button,
+.icon-button {
+  flex: none;
+  min-width: var(--touch-size);
   min-height: var(--touch-size);
-  padding: 3px;
-}
-
-.week-selector input {
-  position: absolute;
-  width: 100%;
-  height: 100%;
-  border-radius: var(--radius-button);
-  background: none;
-  appearance: none;
-  cursor: pointer;
-}
-
-.week-selector span {
-  display: grid;
-  place-items: center;
-  border-radius: calc(var(--radius-button) - 3px);
-  color: var(--text-secondary);
+  padding: 0 8px;
   font-size: 0.875rem;
 }
 
-.week-selector :checked + span {
-  background: var(--background);
-  box-shadow: 0 1px 3px rgb(0 0 0 / 16%);
+.icon-button svg {
+  width: 20px;
   color: var(--text);
-  font-weight: 700;
+  stroke-width: 1.9;
 }
 
 dialog {

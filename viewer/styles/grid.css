@@ -1,8 +1,8 @@
 .grid {
   --axis-width: 38px;
   --min-row-height: var(--touch-size);
-  /* The height of the title, status card, weekdays and actions. */
-  --reserved-height: 310px;
+  /* The height of the title, status card, week bar, headings and actions. */
+  --reserved-height: 360px;
   /* On a phone the grid extends into the page margins, as in the app. */
   margin: 0 calc(4px - var(--page-margin)) 0 calc(-1 * var(--page-margin));
   padding-left: var(--axis-width);
@@ -18,18 +18,31 @@
   font-size: 13px;
 }
 
-.grid-header span {
-  width: min(100%, 52px);
-  padding: 3px 0;
-  border-radius: var(--radius-pill);
+.day-heading {
+  display: grid;
+  place-content: start center;
+  justify-items: center;
   text-align: center;
+}
+
+.day-of-month {
+  min-width: 32px;
+  padding: 1px 4px;
+  border-radius: var(--radius-pill);
+  color: var(--text);
+  font-size: 16px;
+}
+
+.day-caption {
+  color: var(--accent);
+  font-size: 12px;
 }
 
 .grid-body {
   position: relative;
   height: clamp(
     var(--total-weight) * var(--min-row-height),
-    var(--viewport-height) - var(--reserved-height) - var(--selector-height, 0px),
+    var(--viewport-height) - var(--reserved-height),
     var(--total-weight) * 92px
   );
 }
@@ -77,6 +90,23 @@
   padding-top: 3px;
 }
 
+.lines {
+  text-align: center;
+  white-space: pre;
+}
+
+.day-off {
+  border: 1.5px solid transparent;
+  border-radius: calc(var(--radius-block) + 2px);
+  background: var(--surface) padding-box;
+}
+
+.day-off-label {
+  display: grid;
+  place-content: center;
+  color: var(--text-secondary);
+}
+
 .block {
   border-radius: calc(var(--radius-block) + 2px);
 }
@@ -87,23 +117,66 @@
 }
 
 .block-content {
+  --block-fill: var(--light-block-fill);
+  --block-text: var(--light-block-text);
   position: absolute;
   inset: 2px 1px 1px 2px;
   display: flex;
   flex-direction: column;
   align-items: center;
   justify-content: center;
-  min-height: 3px;
   overflow: hidden;
   border-radius: var(--radius-block);
-  white-space: pre;
+  background: var(--block-fill);
+  color: var(--block-text);
+}
+
+.block-content.cancelled {
+  border: 1px dashed var(--control);
+}
+
+.cancelled b {
+  text-decoration: line-through;
+}
+
+.test-pill:not(:empty) {
+  margin-top: 1px;
+  padding: 0 5px;
+  border-radius: var(--radius-pill);
+  background: var(--block-text);
+  color: var(--block-fill);
+  font-size: 10px;
+  line-height: 13px;
+}
+
+.marks {
+  position: absolute;
+  inset: 2px 3px auto auto;
+  display: flex;
+  gap: 1px;
+}
+
+.marks svg {
+  width: 11px;
+  stroke-width: 2.75;
+}
+
+@media screen and (prefers-color-scheme: dark) {
+  .block-content {
+    --block-fill: var(--dark-block-fill);
+    --block-text: var(--dark-block-text);
+  }
 }
 
 @media screen {
-  .grid-header .today {
+  .today {
+    color: var(--accent);
+    font-weight: 700;
+  }
+
+  .today .day-of-month {
     background: var(--accent);
     color: var(--on-accent);
-    font-weight: 700;
   }
 
   .block.current {
@@ -121,7 +194,7 @@
   .grid {
     --axis-width: 52px;
     --min-row-height: 56px;
-    --reserved-height: 230px;
+    --reserved-height: 285px;
     margin: 0;
   }
 

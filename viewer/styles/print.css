@@ -23,7 +23,7 @@
 
   .actions,
   .status-card,
-  .week-selector,
+  .week-bar .button,
   dialog[open],
   footer {
     display: none;
@@ -33,13 +33,16 @@
     font-size: 1.8rem;
   }
 
-  .timetable-page .week,
-  .week h2 {
-    display: block;
-    margin-top: 10px;
+  .week-bar,
+  .printed-week {
+    margin: 10px 0 0;
   }
 
-  .week,
+  .printed-week {
+    display: block;
+  }
+
+  .printed-week,
   .grid,
   .subjects {
     break-inside: avoid;

@@ -64,12 +64,35 @@
   background: var(--accent);
 }
 
-.week {
-  --selector-height: 54px;
+.week-bar,
+.week-title {
+  display: flex;
+  align-items: center;
 }
 
-.week:not(.shown),
-.week h2 {
+.week-bar {
+  margin: -8px -12px 0 0;
+}
+
+.week-title {
+  flex: 1;
+  flex-wrap: wrap;
+  column-gap: 8px;
+}
+
+.week-title h2 {
+  font-size: 0.9375rem;
+}
+
+.tag {
+  padding: 3px 9px;
+  border-radius: var(--radius-pill);
+  background: var(--accent-surface);
+  color: var(--accent);
+  font-size: 0.75rem;
+}
+
+.printed-week {
   display: none;
 }
 
@@ -132,8 +155,8 @@ footer {
     flex: 0 0 min(420px, 56%);
   }
 
-  .week-selector {
-    width: 18rem;
+  .week-title h2 {
+    font-size: 1.1875rem;
   }
 
   footer {

@@ -1,3 +1,4 @@
+import { groupByKey } from '@/domain/common/group-by-key';
 import { getDayStatus } from '@/domain/schedule/day-status';
 import { findNextOccurrence } from '@/domain/schedule/next-occurrence';
 import { resolveDay } from '@/domain/schedule/resolve-day';
@@ -11,6 +12,7 @@ import {
   getMonday,
   getWeekday,
   type IsoDate,
+  listDates,
   MONDAY_TO_FRIDAY,
   WEEKDAYS,
 } from '@/domain/time/date';
@@ -20,6 +22,9 @@ import type { ColumnContent, GridBlock, WeekLayout } from './week-layout';
 
 /** `occurrences` is everything that the column draws, which includes cancelled and suspended classes. */
 export type DatedColumn = ColumnContent & { day: ResolvedDay };
+
+/** Covers the longest rotation with a summer break in it. */
+const MAX_ROTATION_WEEK_COUNT = 20;
 
 function listWeekDays(schedule: Schedule, monday: IsoDate): ResolvedDay[] {
   return WEEKDAYS.map((weekday) => resolveDay(schedule, addDays(monday, weekday - 1)));
@@ -81,6 +86,16 @@ export function getOpeningMonday(schedule: Schedule, today: IsoDate, minute: num
 export function getFirstClassMonday(schedule: Schedule, today: IsoDate): IsoDate {
   const next = findNextOccurrence(schedule, today) ?? findNextOccurrence(schedule, schedule.term.startDate ?? today);
   return getMonday(next?.date ?? today);
+}
+
+/** Returns `monday`, followed by the next weeks in which the other weeks or days of the rotation are held. */
+export function listRotationMondays(schedule: Schedule, monday: IsoDate): IsoDate[] {
+  const endDate = addDays(monday, MAX_ROTATION_WEEK_COUNT * DAYS_PER_WEEK);
+  const heldDays = listDates({ startDate: monday, endDate })
+    .map((date) => resolveDay(schedule, date))
+    .filter(({ rotationIndex, closure, occurrences }) => rotationIndex !== null && !closure && occurrences.length > 0);
+  const firstDays = [...groupByKey(heldDays, ({ rotationIndex }) => rotationIndex).values()].map((days) => days[0]!);
+  return [...new Set([monday, ...firstDays.map(({ date }) => getMonday(date))])];
 }
 
 /** Returns the block of the class that is in progress at `now`, or else of the next class of that day. */

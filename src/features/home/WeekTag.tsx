@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { Schedule } from '@/domain/schedule/types';
-import { describeWeekLetter, describeWeekNumber } from '@/domain/text/week-text';
+import { describeWeekLetter, describeWeekTag } from '@/domain/text/week-text';
 import type { IsoDate } from '@/domain/time/date';
 import { useAppNavigation } from '@/navigation/routes';
 import { Tag, TagButton } from '@/ui/Tag';
@@ -11,9 +11,8 @@ import { useLocalizer } from '@/ui/use-localizer';
 export function WeekTag({ schedule, monday }: { schedule: Schedule; monday: IsoDate }): ReactElement | null {
   const navigation = useAppNavigation();
   const localizer = useLocalizer();
-  const letterText = describeWeekLetter(schedule, monday, localizer);
-  if (letterText !== null)
-    return <TagButton label={letterText} onPress={() => navigation.navigate('RotationIndex', { date: monday })} />;
-  const numberText = describeWeekNumber(schedule, monday, localizer);
-  return numberText === null ? null : <Tag label={numberText} />;
+  const label = describeWeekTag(schedule, monday, localizer);
+  if (label === null) return null;
+  if (describeWeekLetter(schedule, monday, localizer) === null) return <Tag label={label} />;
+  return <TagButton label={label} onPress={() => navigation.navigate('RotationIndex', { date: monday })} />;
 }

@@ -1,7 +1,6 @@
 export const viewer = {
   grid: 'Timetable',
   subjects: 'Subjects',
-  rotation: 'A/B weeks',
   print: 'Print',
   openInApp: 'Open in the app',
   getApp: 'Get the app',

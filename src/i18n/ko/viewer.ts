@@ -1,7 +1,6 @@
 export const viewer = {
   grid: '시간표',
   subjects: '과목',
-  rotation: 'A/B 격주',
   print: '인쇄',
   openInApp: '앱에서 열기',
   getApp: '앱 다운로드',

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { listLegibleBlocks } from '@/domain/layout/block-content';
 import { type DatedColumn, getFirstClassMonday, listDatedColumns } from '@/domain/layout/dated-week';
 import { computeWeekLayout, type WeekLayout } from '@/domain/layout/week-layout';
-import { describeWeekLetter, describeWeekNumber, listWeekdayNames } from '@/domain/text/week-text';
+import { describeWeekTag, listWeekdayNames } from '@/domain/text/week-text';
 import type { IsoDate } from '@/domain/time/date';
 import type { TimetableDraft } from '@/domain/timetable/app-data';
 import { Tag } from '@/ui/Tag';
@@ -34,7 +34,7 @@ export function DraftWeek({ draft: { schedule }, today }: DraftWeekProps): React
   const localizer = useLocalizer();
   const [chosenMonday, setChosenMonday] = useState<IsoDate | null>(null);
   const monday = chosenMonday ?? getFirstClassMonday(schedule, today);
-  const tag = describeWeekLetter(schedule, monday, localizer) ?? describeWeekNumber(schedule, monday, localizer);
+  const tag = describeWeekTag(schedule, monday, localizer);
   const layout = computeWeekLayout(schedule, listDatedColumns(schedule, monday));
 
   return (

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getRowLabel, type GridRow } from '@/domain/layout/week-layout';
-import { MINUTES_PER_DAY } from '@/domain/time/minutes';
+import { getDayPeriodLabel } from '@/domain/text/week-text';
 import { CompactText } from '@/ui/Text';
 import { useColors } from '@/ui/theme/use-colors';
 import { useLocalizer } from '@/ui/use-localizer';
@@ -13,9 +13,8 @@ import { getRectStyle } from './grid-context';
 function RowLabel({ row, width }: { row: GridRow; width: number }): ReactElement {
   const localizer = useLocalizer();
   const { number, time } = getRowLabel(row, localizer);
-  const dayPeriod = localizer.translate(row.startMin < MINUTES_PER_DAY / 2 ? 'calendar.am' : 'calendar.pm');
-  // Periods are in the school day, but any other 9:00 could be in the morning or the evening.
-  const dayPeriodText = !localizer.uses24HourClock && (row.kind === 'hour' || row.kind === 'extra') && (
+  const dayPeriod = getDayPeriodLabel(row, localizer);
+  const dayPeriodText = dayPeriod !== null && (
     <CompactText variant="small" color="textSecondary">
       {dayPeriod}
     </CompactText>
