@@ -15,6 +15,7 @@ import { ImportScreen } from '@/features/import/ImportScreen';
 import { IncomingLinkHandler } from '@/features/import/IncomingLinkHandler';
 import { LinkImportScreen } from '@/features/import/LinkImportScreen';
 import { ScannerScreen } from '@/features/import/ScannerScreen';
+import { DayTimesSheet } from '@/features/periods/DayTimesSheet';
 import { PeriodsScreen } from '@/features/periods/PeriodsScreen';
 import { QuickFillScreen } from '@/features/quick-fill/QuickFillScreen';
 import { PrivacyScreen } from '@/features/settings/PrivacyScreen';
@@ -96,6 +97,7 @@ export function Navigator(): ReactElement {
           <Stack.Screen name="ClassEditor" getComponent={() => ClassEditorSheet} />
           <Stack.Screen name="Day" getComponent={() => DaySheet} />
           <Stack.Screen name="RotationIndex" getComponent={() => RotationIndexSheet} />
+          <Stack.Screen name="DayTimes" getComponent={() => DayTimesSheet} />
           <Stack.Screen name="Timetables" getComponent={() => TimetablesSheet} />
           <Stack.Screen name="NextTerm" getComponent={() => NextTermSheet} />
         </Stack.Group>

@@ -24,8 +24,8 @@ export type RouteParams = {
   /** The sheet that creates the term after the active timetable's. */
   NextTerm: undefined;
   Timetables: undefined;
-  /** With `continuesToQuickFill`, saving the periods opens quick fill. */
-  Periods: { continuesToQuickFill: boolean } | undefined;
+  /** With `continuesToQuickFill`, saving the periods opens quick fill. `newTimesDate` starts other times for that date. */
+  Periods: { continuesToQuickFill?: boolean; newTimesDate?: IsoDate } | undefined;
   QuickFill: undefined;
   Wallpaper: undefined;
   Send: undefined;

@@ -1,70 +1,77 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Divider } from 'react-native-paper';
 
+import type { OrphanPolicy } from '@/domain/timetable/periods/period-edits';
 import type { ScreenProps } from '@/navigation/routes';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { DiscardGuard } from '@/ui/DiscardGuard';
-import { PeriodForm } from '@/ui/periods/PeriodForm';
-import { PeriodFormSheets } from '@/ui/periods/PeriodFormSheets';
-import { Screen } from '@/ui/screen/Screen';
-import { ScreenBody, ScreenFooter } from '@/ui/screen/ScreenContent';
-import { ScreenHeader } from '@/ui/screen/ScreenHeader';
-import { SwitchRow } from '@/ui/SwitchRow';
+import { ScreenFooter } from '@/ui/screen/ScreenContent';
 import { CompactText } from '@/ui/Text';
-import { useSubmitOnce } from '@/ui/use-submit-once';
+import { useEditToast } from '@/ui/toast/use-edit-toast';
 
-import { RotationFields } from './RotationFields';
-import { useScheduleForm } from './use-schedule-form';
+import { OrphanDialog } from './OrphanDialog';
+import { PeriodsEditor } from './PeriodsEditor';
+import { usePeriodsDraft } from './use-periods-draft';
+
+const EFFECTS = ['moved', 'unheld', 'orphaned'] as const;
 
 export function PeriodsScreen({ navigation, route }: ScreenProps<'Periods'>): ReactElement {
   const { t } = useTranslation();
-  const continuesToQuickFill = route.params?.continuesToQuickFill ?? false;
-  const form = useScheduleForm(continuesToQuickFill);
-  const submitOnce = useSubmitOnce();
+  const showEditToast = useEditToast();
+  const { continuesToQuickFill, newTimesDate } = route.params ?? {};
+  const { draft, setDraft, bellDrafts, sessionCounts, hasChanges, isSaved, errorMessage, saveDraft } =
+    usePeriodsDraft(newTimesDate);
+  const [isOrphanDialogOpen, setIsOrphanDialogOpen] = useState(false);
+  const effectsText = EFFECTS.filter((effect) => sessionCounts[effect] > 0)
+    .map((effect) => t(`periods.effects.${effect}`, { count: sessionCounts[effect] }))
+    .join('\n');
 
   // The screen leaves one render after the save, when `DiscardGuard` no longer blocks it.
   useEffect(() => {
-    if (!form.isSaved) return;
+    if (!isSaved) return;
     if (continuesToQuickFill) navigation.replace('QuickFill');
     else navigation.goBack();
-  }, [form.isSaved, continuesToQuickFill, navigation]);
+  }, [isSaved, continuesToQuickFill, navigation]);
+
+  function submitDraft(orphanPolicy: OrphanPolicy): void {
+    setIsOrphanDialogOpen(false);
+    const outcome = isSaved ? null : saveDraft(orphanPolicy);
+    if (outcome && hasChanges && !continuesToQuickFill) showEditToast(outcome, t('periods.saved'));
+  }
 
   const footer = (
     <ScreenFooter>
-      {form.errorMessage !== null && <Banner message={form.errorMessage} />}
-      {form.errorMessage === null && form.movedSessionCount > 0 && (
-        <CompactText variant="caption" color="textSecondary" align="center">
-          {t('periods.movedClasses', { count: form.movedSessionCount })}
+      {errorMessage !== null && <Banner message={errorMessage} />}
+      {errorMessage === null && effectsText !== '' && (
+        <CompactText aria-live="polite" variant="caption" color="textSecondary" align="center">
+          {effectsText}
         </CompactText>
       )}
       <Button
         label={t(continuesToQuickFill ? 'periods.continue' : 'common.save')}
-        onPress={() => submitOnce(form.saveForm)}
+        onPress={() => (sessionCounts.orphaned > 0 ? setIsOrphanDialogOpen(true) : submitDraft('keepTime'))}
       />
     </ScreenFooter>
   );
 
   return (
     <>
-      <Screen header={<ScreenHeader title={t('timetables.periods')} />} footer={footer}>
-        <ScreenBody>
-          <RotationFields setup={form.rotation} sessions={form.sessions} onChange={form.setRotation} />
-          <Divider />
-          {!continuesToQuickFill && (
-            <SwitchRow
-              title={t('periods.switch.title')}
-              description={t(form.usesPeriods ? 'periods.switch.on' : 'periods.switch.off')}
-              isOn={form.usesPeriods}
-              onChange={form.setUsesPeriods}
-            />
-          )}
-          {form.usesPeriods && <PeriodForm form={form.periodForm} />}
-        </ScreenBody>
-      </Screen>
-      <PeriodFormSheets form={form.periodForm} />
-      <DiscardGuard hasUnsavedChanges={form.hasChanges && !form.isSaved} />
+      <PeriodsEditor
+        initialId={bellDrafts.at(newTimesDate ? -1 : 0)!.id}
+        draft={draft}
+        bellDrafts={bellDrafts}
+        footer={footer}
+        onChange={setDraft}
+      />
+      {isOrphanDialogOpen && (
+        <OrphanDialog
+          count={sessionCounts.orphaned}
+          onChoose={submitDraft}
+          onCancel={() => setIsOrphanDialogOpen(false)}
+        />
+      )}
+      <DiscardGuard hasUnsavedChanges={hasChanges && !isSaved} />
     </>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { getLunchIndex, type PeriodPattern } from '@/domain/timetable/periods/period-pattern';
-import { changePattern, type PeriodSetup } from '@/domain/timetable/periods/period-setup';
+import { listHeldPeriods } from '@/domain/schedule/session-time';
+import type { PeriodPattern } from '@/domain/timetable/periods/period-pattern';
+import { changePattern, getLunchIndex, type PeriodSetup } from '@/domain/timetable/periods/period-setup';
 import { Stepper } from '@/ui/Stepper';
 import { useLocalizer } from '@/ui/use-localizer';
 
@@ -15,22 +15,25 @@ type PatternStepperProps = {
 };
 
 export function PatternStepper({ field, step, setup, onChange, onPressValue }: PatternStepperProps): ReactElement {
-  const { t } = useTranslation();
-  const { formatTime } = useLocalizer();
-  const { pattern, firstNumber } = setup;
-  const value = field === 'lunchIndex' ? getLunchIndex(pattern) : pattern[field];
-  const maxValue = field === 'lunchIndex' ? pattern.periodCount - 1 : Infinity;
+  const { translate, formatTime } = useLocalizer();
+  const heldPeriods = listHeldPeriods(setup.periods);
+  const value = field === 'lunchIndex' ? getLunchIndex(setup) : setup.pattern[field];
+  const maxValue = field === 'lunchIndex' ? heldPeriods.length - 1 : Infinity;
+  const labelKey = field === 'periodCount' && !setup.isUsual ? 'lastPeriod' : field;
+  const formatPeriod = (index: number): string => translate('common.period', { number: setup.firstNumber + index });
 
   function formatValue(): string {
-    switch (field) {
+    switch (labelKey) {
       case 'startMin':
         return formatTime(value);
       case 'periodCount':
         return String(value);
+      case 'lastPeriod':
+        return value > 0 ? formatPeriod(value - 1) : translate('periods.notHeld');
       case 'lunchIndex':
-        return value > 0 ? t('common.period', { number: firstNumber + value - 1 }) : t('periods.noLunch');
+        return value > 0 ? formatPeriod(heldPeriods[value - 1]!.index) : translate('periods.noLunch');
       default:
-        return t('calendar.minutes', { minutes: value });
+        return translate('calendar.minutes', { minutes: value });
     }
   }
 
@@ -40,7 +43,7 @@ export function PatternStepper({ field, step, setup, onChange, onPressValue }: P
 
   return (
     <Stepper
-      label={t(`periods.pattern.${field}`)}
+      label={translate(`periods.pattern.${labelKey}`)}
       value={value}
       valueText={formatValue()}
       step={step}

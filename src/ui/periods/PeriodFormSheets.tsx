@@ -11,8 +11,10 @@ import { PatternStepper } from './PatternStepper';
 import { PeriodSheet } from './PeriodSheet';
 import type { PeriodFormState } from './use-period-form';
 
-/** The sheet that `PeriodForm` has opened, if any. */
-export function PeriodFormSheets({ form }: { form: PeriodFormState }): ReactElement | null {
+type PeriodFormSheetsProps = { form: PeriodFormState; offersNotHeld?: boolean };
+
+/** The sheet that `PatternFields` or `PeriodList` has opened, if any. */
+export function PeriodFormSheets({ form, offersNotHeld = false }: PeriodFormSheetsProps): ReactElement | null {
   const { setup, setSetup, openSheet, setOpenSheet } = form;
   const { t } = useTranslation();
   const showToast = useShowToast();
@@ -28,7 +30,15 @@ export function PeriodFormSheets({ form }: { form: PeriodFormState }): ReactElem
 
   if (!openSheet) return null;
   if (openSheet.kind === 'period') {
-    return <PeriodSheet setup={setup} index={openSheet.index} onChange={setSetup} onClose={handleClose} />;
+    return (
+      <PeriodSheet
+        setup={setup}
+        index={openSheet.index}
+        offersNotHeld={offersNotHeld}
+        onChange={setSetup}
+        onClose={handleClose}
+      />
+    );
   }
   if (openSheet.field === 'startMin') {
     return (

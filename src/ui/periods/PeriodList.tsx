@@ -1,26 +1,32 @@
+import Plus from 'lucide-react-native/icons/plus';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getGapBefore } from '@/domain/timetable/periods/period-pattern';
+import { listHeldPeriods } from '@/domain/schedule/session-time';
+import { describePeriodOverlap } from '@/domain/text/period-text';
+import { appendPeriod } from '@/domain/timetable/periods/period-changes';
+import { listGaps } from '@/domain/timetable/periods/period-pattern';
 import type { PeriodSetup } from '@/domain/timetable/periods/period-setup';
+import { Button } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
 import { ListRow } from '@/ui/ListRow';
-import { CompactText } from '@/ui/Text';
+import { CompactText, Text } from '@/ui/Text';
 import { RADII } from '@/ui/theme/tokens';
 import { useColors } from '@/ui/theme/use-colors';
 import { useLocalizer } from '@/ui/use-localizer';
 
-type PeriodListProps = { setup: PeriodSetup; onPressPeriod: (index: number) => void };
+import type { PeriodFormState } from './use-period-form';
 
 /** Marks lunch, or a break that is longer than the usual one, before the period at `index`. */
-function GapRow({ setup, index }: { setup: PeriodSetup; index: number }): ReactElement | null {
+function GapRow({ setup: { periods, pattern }, index }: { setup: PeriodSetup; index: number }): ReactElement | null {
   const { t } = useTranslation();
   const colors = useColors();
-  const minutes = getGapBefore(setup.periods, index);
-  const isLunch = index === setup.pattern.lunchIndex;
-  if (!minutes || (!isLunch && minutes <= setup.pattern.breakMin)) return null;
+  const heldIndex = listHeldPeriods(periods).findIndex((period) => period.index === index);
+  const minutes = listGaps(periods)[heldIndex - 1]?.durationMin;
+  const isLunch = heldIndex === pattern.lunchIndex;
+  if (!minutes || (!isLunch && minutes <= pattern.breakMin)) return null;
   return (
     <View style={[styles.gap, { backgroundColor: colors.surface }]}>
       {isLunch && <Icon icon={Utensils} color="textSecondary" size={14} />}
@@ -31,21 +37,29 @@ function GapRow({ setup, index }: { setup: PeriodSetup; index: number }): ReactE
   );
 }
 
-export function PeriodList({ setup, onPressPeriod }: PeriodListProps): ReactElement {
+export function PeriodList({ form: { setup, setSetup, setOpenSheet } }: { form: PeriodFormState }): ReactElement {
   const { t } = useTranslation();
-  const { formatTimeRange } = useLocalizer();
+  const localizer = useLocalizer();
+  const extendedSetup = appendPeriod(setup);
   return (
     <View>
+      <Text variant="caption" color="textSecondary">
+        {t('periods.listHint')}
+      </Text>
       {setup.periods.map((period, index) => (
         <Fragment key={index}>
-          <GapRow setup={setup} index={index} />
+          {setup.isUsual && <GapRow setup={setup} index={index} />}
           <ListRow
             title={t('common.period', { number: setup.firstNumber + index })}
-            value={formatTimeRange(period)}
-            onPress={() => onPressPeriod(index)}
+            description={describePeriodOverlap(setup, index, localizer) ?? undefined}
+            value={period ? localizer.formatTimeRange(period) : t('periods.notHeld')}
+            onPress={() => setOpenSheet({ kind: 'period', index })}
           />
         </Fragment>
       ))}
+      {extendedSetup && (
+        <Button variant="text" icon={Plus} label={t('periods.add')} onPress={() => setSetup(extendedSetup)} />
+      )}
     </View>
   );
 }

@@ -5,9 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { joinText } from '@/domain/text/join-text';
+import { describePeriodOverlap } from '@/domain/text/period-text';
 import { getEndMin, type TimeRange } from '@/domain/time/minutes';
+import { insertPeriodBefore, removePeriod } from '@/domain/timetable/periods/period-changes';
 import { MINUTE_STEP } from '@/domain/timetable/periods/period-pattern';
-import { insertPeriodBefore, type PeriodSetup, removePeriod } from '@/domain/timetable/periods/period-setup';
+import type { PeriodSetup } from '@/domain/timetable/periods/period-setup';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { TimeSheet } from '@/ui/pickers/TimeSheet';
@@ -26,24 +28,25 @@ const TIME_FIELDS = ['startMin', 'durationMin'] as const;
 type PeriodSheetProps = {
   setup: PeriodSetup;
   index: number;
+  offersNotHeld: boolean;
   onChange: (setup: PeriodSetup) => void;
   onClose: () => void;
 };
 
-export function PeriodSheet({ setup, index, onChange, onClose }: PeriodSheetProps): ReactElement {
+export function PeriodSheet({ setup, index, offersNotHeld, onChange, onClose }: PeriodSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { formatTime, formatDuration } = useLocalizer();
+  const localizer = useLocalizer();
   const sheetRef = useRef<SheetRef>(null);
   const submitOnce = useSubmitOnce();
-  const { values, movedPeriodCount, errorMessage, isAllowed, setValues } = usePeriodAdjustment(setup, index, onChange);
+  const { values, hasLaterPeriods, errorMessage, isAllowed, setValues } = usePeriodAdjustment(setup, index, onChange);
   const [pickedField, setPickedField] = useState<keyof TimeRange | null>(null);
   // The length is shown and picked as an end time.
   const shownMinutes = { startMin: values.startMin, durationMin: getEndMin(values) };
-  const reducedSetup = removePeriod(setup, index);
-  const extendedSetup = insertPeriodBefore(setup, index);
+  const reducedSetup = setup.isUsual ? removePeriod(setup, index) : null;
+  const extendedSetup = setup.isUsual ? insertPeriodBefore(setup, index) : null;
   // Decided once, because a change of the sheet's height would move the steppers from under the finger.
   const [offersInsertion] = useState(extendedSetup !== null);
-  const movedText = movedPeriodCount > 0 ? t('periods.sheet.movedPeriods', { count: movedPeriodCount }) : null;
+  const lengthText = values.isHeld ? localizer.formatDuration(values.durationMin) : t('periods.notHeld');
 
   function submitSetup(changedSetup: PeriodSetup | null): void {
     submitOnce(() => {
@@ -54,7 +57,8 @@ export function PeriodSheet({ setup, index, onChange, onClose }: PeriodSheetProp
   }
 
   function applyPickedTime(minute: number): void {
-    setValues(pickedField === 'startMin' ? { startMin: minute } : { durationMin: minute - values.startMin });
+    const changes = pickedField === 'startMin' ? { startMin: minute } : { durationMin: minute - values.startMin };
+    setValues({ ...changes, isHeld: true });
     setPickedField(null);
   }
 
@@ -87,22 +91,30 @@ export function PeriodSheet({ setup, index, onChange, onClose }: PeriodSheetProp
               key={field}
               label={t(`periods.sheet.${field}`)}
               value={values[field]}
-              valueText={formatTime(shownMinutes[field])}
+              valueText={localizer.formatTime(shownMinutes[field])}
               step={MINUTE_STEP}
-              isAllowed={(value) => isAllowed({ [field]: value })}
-              onChange={(value) => setValues({ [field]: value })}
+              isAllowed={(value) => isAllowed({ [field]: value, isHeld: true })}
+              onChange={(value) => setValues({ [field]: value, isHeld: true })}
               onPressValue={() => setPickedField(field)}
             />
           ))}
         </View>
         <Text variant="caption" color="textSecondary" align="right">
-          {joinText([movedText, formatDuration(values.durationMin)])}
+          {joinText([describePeriodOverlap(setup, index, localizer), lengthText])}
         </Text>
-        {index < setup.periods.length - 1 && (
+        {hasLaterPeriods && (
           <SwitchRow
             title={t('periods.sheet.shiftLater')}
             isOn={values.shiftsLaterPeriods}
             onChange={(shiftsLaterPeriods) => setValues({ shiftsLaterPeriods })}
+          />
+        )}
+        {offersNotHeld && (
+          <SwitchRow
+            title={t('periods.notHeld')}
+            description={t('periods.sheet.notHeldDescription')}
+            isOn={!values.isHeld}
+            onChange={(isOn) => setValues({ isHeld: !isOn })}
           />
         )}
         {offersInsertion && (

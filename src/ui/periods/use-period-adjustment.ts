@@ -1,16 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { TimeRange } from '@/domain/time/minutes';
 import { MAX_DURATION_MIN, MIN_DURATION_MIN } from '@/domain/timetable/limits';
-import { adjustPeriod, type PeriodSetup } from '@/domain/timetable/periods/period-setup';
-import { type Period, timeRangeSchema } from '@/domain/timetable/schemas';
+import { adjustPeriod, listLaterIndexes, suggestPeriodTime } from '@/domain/timetable/periods/period-changes';
+import type { PeriodSetup } from '@/domain/timetable/periods/period-setup';
+import { timeRangeSchema } from '@/domain/timetable/schemas';
 
-type Adjustment = Period & { shiftsLaterPeriods: boolean };
+type Adjustment = TimeRange & { isHeld: boolean; shiftsLaterPeriods: boolean };
 
 type PeriodAdjustment = {
   values: Adjustment;
-  /** The number of other periods that the adjustment has moved. */
-  movedPeriodCount: number;
+  hasLaterPeriods: boolean;
   errorMessage: string | null;
   isAllowed: (changes: Partial<Adjustment>) => boolean;
   setValues: (changes: Partial<Adjustment>) => void;
@@ -24,19 +25,22 @@ export function usePeriodAdjustment(
 ): PeriodAdjustment {
   const { t } = useTranslation();
   const [initialSetup] = useState(setup);
-  const { startMin, durationMin } = initialSetup.periods[index]!;
-  // A new day is entered from top to bottom. Stored periods have classes, so by default only one of them changes.
-  const isNewDay = initialSetup.periods.every(({ original }) => original === null);
-  const [values, setAllValues] = useState({ startMin, durationMin, shiftsLaterPeriods: isNewDay });
+  const [values, setAllValues] = useState({
+    ...suggestPeriodTime(setup, index),
+    isHeld: setup.periods[index] !== null,
+    // By default, no time that the user has entered moves.
+    shiftsLaterPeriods: index >= setup.lastEnteredIndex,
+  });
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   function getAdjustedSetup(changes: Partial<Adjustment>): PeriodSetup | null {
-    const { shiftsLaterPeriods, ...range } = { ...values, ...changes };
-    return adjustPeriod(initialSetup, index, range, shiftsLaterPeriods);
+    const { isHeld, shiftsLaterPeriods, ...range } = { ...values, ...changes };
+    return adjustPeriod(initialSetup, index, isHeld ? range : null, shiftsLaterPeriods);
   }
 
-  function describeError(adjustment: Adjustment): string {
-    return timeRangeSchema.shape.durationMin.safeParse(adjustment.durationMin).success
+  function describeError({ isHeld, durationMin }: Adjustment): string {
+    if (!isHeld) return t('periods.errors.noneHeld');
+    return timeRangeSchema.shape.durationMin.safeParse(durationMin).success
       ? t('periods.errors.outsideDay')
       : t('periods.errors.invalidDuration', { min: MIN_DURATION_MIN, max: MAX_DURATION_MIN });
   }
@@ -49,12 +53,9 @@ export function usePeriodAdjustment(
     onChange(adjustedSetup);
   }
 
-  const movedPeriods = getAdjustedSetup({})?.periods.filter(
-    (period, otherIndex) => otherIndex !== index && period.startMin !== initialSetup.periods[otherIndex]?.startMin,
-  );
   return {
     values,
-    movedPeriodCount: movedPeriods?.length ?? 0,
+    hasLaterPeriods: listLaterIndexes(initialSetup.periods, index).length > 0,
     errorMessage,
     isAllowed: (changes) => getAdjustedSetup(changes) !== null,
     setValues,

@@ -12,7 +12,7 @@ export type PeriodFormState = {
   setOpenSheet: (openSheet: OpenSheet) => void;
 };
 
-/** Holds the state that `PeriodForm` and `PeriodFormSheets` share. `setup` is always valid. */
+/** Holds the state that `PeriodForm` and `PeriodFormSheets` share. Check `describeSetupError` before storing it. */
 export function usePeriodForm(createInitialSetup: () => PeriodSetup): PeriodFormState {
   const [setup, setSetup] = useState(createInitialSetup);
   const [openSheet, setOpenSheet] = useState<OpenSheet>(null);

@@ -1,16 +1,22 @@
-import { getEndMin } from '@/domain/time/minutes';
-import type { Period } from '@/domain/timetable/schemas';
+import { listHeldPeriods } from '@/domain/schedule/session-time';
+import type { PeriodTimes } from '@/domain/schedule/types';
+import { createTimeRange, getEndMin, type TimeRange } from '@/domain/time/minutes';
+import { MAX_PERIOD_COUNT } from '@/domain/timetable/limits';
 
 /** The regular shape of a school day. */
 export type PeriodPattern = {
   startMin: number;
   durationMin: number;
   breakMin: number;
-  /** The index of the first period after lunch. Zero means no lunch. */
+  /** The index, among the held periods in time order, of the first one after lunch. Zero means no lunch. */
   lunchIndex: number;
   lunchMin: number;
+  /** No period from this index on is held. */
   periodCount: number;
 };
+
+/** A held period. It has a length, or a gap before it, only where that deviates from the pattern. */
+export type PatternEntry = { index: number; durationMin?: number; gapMin?: number };
 
 export const DEFAULT_PERIOD_PATTERN: PeriodPattern = {
   startMin: 540,
@@ -24,7 +30,10 @@ export const DEFAULT_PERIOD_PATTERN: PeriodPattern = {
 /** The increment of the time and length steppers. */
 export const MINUTE_STEP = 5;
 
-const MIN_INFERRED_LUNCH_MIN = 25;
+const TYPICAL_LUNCH_MINUTE = 765;
+const MAX_LUNCH_DISTANCE_MIN = 120;
+/** A gap of exactly the length of whole periods is more often a deleted period, so it has to be closer. */
+const MAX_PERIOD_SIZED_LUNCH_DISTANCE_MIN = 30;
 
 /** Returns the most frequent of `values`, and the smallest one in a tie. */
 export function findMode(values: readonly number[]): number | undefined {
@@ -34,59 +43,68 @@ export function findMode(values: readonly number[]): number | undefined {
   )[0];
 }
 
-/** Returns the minutes between the period at `index` and the previous one, or undefined unless both exist. */
-export function getGapBefore(periods: readonly Period[], index: number): number | undefined {
-  const period = periods[index];
-  const previous = periods[index - 1];
-  return period && previous && period.startMin - getEndMin(previous);
+/** Returns the time after each held period but the last, in time order. An overlap has a negative length. */
+export function listGaps(periods: PeriodTimes): TimeRange[] {
+  const heldPeriods = listHeldPeriods(periods);
+  return heldPeriods.slice(1).map((next, index) => createTimeRange(getEndMin(heldPeriods[index]!), next.startMin));
 }
 
-/** Returns the pattern that most of `periods` follow. The longest gap is lunch if it exceeds the usual break. */
-export function inferPattern(periods: readonly Period[]): PeriodPattern {
+/** Lunch is not stored. It is the gap above the usual break that is longest, less its distance from `lunchMinute`. */
+function findLunchGap(gaps: TimeRange[], pattern: PeriodPattern, lunchMinute: number): TimeRange | undefined {
+  const getDistance = (gap: TimeRange): number => Math.max(0, gap.startMin - lunchMinute, lunchMinute - getEndMin(gap));
+  const getScore = (gap: TimeRange): number => gap.durationMin - getDistance(gap);
+  const candidates = gaps.filter((gap) => {
+    const excessMin = gap.durationMin - pattern.breakMin;
+    const isPeriodSized = excessMin % (pattern.durationMin + pattern.breakMin) === 0;
+    const maxDistanceMin = isPeriodSized ? MAX_PERIOD_SIZED_LUNCH_DISTANCE_MIN : MAX_LUNCH_DISTANCE_MIN;
+    return excessMin > 0 && getDistance(gap) <= maxDistanceMin;
+  });
+  return candidates.sort((first, second) => getScore(second) - getScore(first))[0];
+}
+
+/** Returns the pattern that most of `periods` follow, with lunch near `lunchMinute`, or without it for null. */
+export function inferPattern(periods: PeriodTimes, lunchMinute: number | null = TYPICAL_LUNCH_MINUTE): PeriodPattern {
   const defaults = DEFAULT_PERIOD_PATTERN;
-  const gaps = periods.flatMap((_, index) => getGapBefore(periods, index) ?? []);
-  const breakMin = findMode(gaps) ?? defaults.breakMin;
-  const longestGap = Math.max(0, ...gaps);
-  const hasLunch = longestGap > breakMin && longestGap >= MIN_INFERRED_LUNCH_MIN;
-  return {
-    startMin: periods[0]?.startMin ?? defaults.startMin,
-    durationMin: findMode(periods.map(({ durationMin }) => durationMin)) ?? defaults.durationMin,
-    breakMin,
-    lunchIndex: hasLunch ? gaps.indexOf(longestGap) + 1 : 0,
-    lunchMin: hasLunch ? longestGap : defaults.lunchMin,
+  const heldPeriods = listHeldPeriods(periods);
+  const gaps = listGaps(periods);
+  const pattern = {
+    startMin: heldPeriods[0]?.startMin ?? defaults.startMin,
+    durationMin: findMode(heldPeriods.map(({ durationMin }) => durationMin)) ?? defaults.durationMin,
+    breakMin: findMode(gaps.map(({ durationMin }) => Math.max(0, durationMin))) ?? defaults.breakMin,
+    lunchIndex: 0,
+    lunchMin: defaults.lunchMin,
     periodCount: periods.length,
   };
+  const lunchGap = lunchMinute === null ? undefined : findLunchGap(gaps, pattern, lunchMinute);
+  return lunchGap ? { ...pattern, lunchIndex: gaps.indexOf(lunchGap) + 1, lunchMin: lunchGap.durationMin } : pattern;
 }
 
-/** Returns `lunchIndex`, or 0 when no period follows lunch. */
-export function getLunchIndex({ lunchIndex, periodCount }: PeriodPattern): number {
-  return lunchIndex < periodCount ? lunchIndex : 0;
+/** Returns the held `periods` in time order, followed by those that a higher `periodCount` would add. */
+export function listPatternEntries(periods: PeriodTimes, pattern: PeriodPattern): PatternEntry[] {
+  const gaps = listGaps(periods);
+  const heldEntries = listHeldPeriods(periods).map(({ index, durationMin }, heldIndex) => {
+    const gapMin = heldIndex === pattern.lunchIndex ? undefined : gaps[heldIndex - 1]?.durationMin;
+    return {
+      index,
+      durationMin: durationMin === pattern.durationMin ? undefined : durationMin,
+      gapMin: gapMin === pattern.breakMin ? undefined : gapMin,
+    };
+  });
+  return [...heldEntries, ...listRegularEntries().slice(pattern.periodCount)];
 }
 
-function getPatternGap(pattern: PeriodPattern, index: number): number {
-  return index === pattern.lunchIndex ? pattern.lunchMin : pattern.breakMin;
+export function listRegularEntries(): PatternEntry[] {
+  return Array.from({ length: MAX_PERIOD_COUNT }, (_, index) => ({ index }));
 }
 
-/** Returns `value` if the user adjusted it, which means that it differs from `patternValue`. */
-function getAdjustedValue(value: number | undefined, patternValue: number): number | undefined {
-  return value === patternValue ? undefined : value;
-}
-
-/** Generates the periods of `pattern`, and keeps each length and break that deviates from the pattern in `previous`. */
-export function generatePeriods(
-  pattern: PeriodPattern,
-  previous: { pattern: PeriodPattern; periods: readonly Period[] } = { pattern, periods: [] },
-): Period[] {
-  const periods: Period[] = [];
-  for (let index = 0; index < pattern.periodCount; index++) {
-    const adjustedDuration = getAdjustedValue(previous.periods[index]?.durationMin, previous.pattern.durationMin);
-    const adjustedGap = getAdjustedValue(getGapBefore(previous.periods, index), getPatternGap(previous.pattern, index));
-    const gapMin = index === pattern.lunchIndex ? pattern.lunchMin : (adjustedGap ?? pattern.breakMin);
-    const precedingPeriod = periods.at(-1);
-    periods.push({
-      startMin: precedingPeriod ? getEndMin(precedingPeriod) + gapMin : pattern.startMin,
-      durationMin: adjustedDuration ?? pattern.durationMin,
-    });
+export function generatePeriods(pattern: PeriodPattern, entries: readonly PatternEntry[]): PeriodTimes {
+  const periods: PeriodTimes = Array.from({ length: pattern.periodCount }, () => null);
+  let previous: TimeRange | null = null;
+  for (const [heldIndex, entry] of entries.filter(({ index }) => index < pattern.periodCount).entries()) {
+    const gapMin = heldIndex === pattern.lunchIndex ? pattern.lunchMin : (entry.gapMin ?? pattern.breakMin);
+    const startMin: number = previous ? getEndMin(previous) + gapMin : pattern.startMin;
+    previous = { startMin, durationMin: entry.durationMin ?? pattern.durationMin };
+    periods[entry.index] = previous;
   }
   return periods;
 }

@@ -1,114 +1,105 @@
-import { getEndMin } from '@/domain/time/minutes';
-import { type Period, periodsSchema } from '@/domain/timetable/schemas';
+import { listHeldPeriods } from '@/domain/schedule/session-time';
+import type { PeriodTimes } from '@/domain/schedule/types';
+import { areRangesOverlapping } from '@/domain/time/minutes';
+import { MAX_PERIOD_COUNT } from '@/domain/timetable/limits';
+import { timeRangeSchema } from '@/domain/timetable/schemas';
 
 import {
   DEFAULT_PERIOD_PATTERN,
   generatePeriods,
-  getGapBefore,
   inferPattern,
+  listGaps,
+  listPatternEntries,
+  listRegularEntries,
+  type PatternEntry,
   type PeriodPattern,
 } from './period-pattern';
 
-/** `original` is the stored period that this one replaces, or null for an added period. */
-export type EditedPeriod = Period & { original: Period | null };
-
-/** The state of the period form. */
+/** The form state of one bell schedule's times. Periods may overlap until it is saved, so any order of entry works. */
 export type PeriodSetup = {
+  periods: PeriodTimes;
   pattern: PeriodPattern;
-  periods: EditedPeriod[];
-  /** The periods that a lower `periodCount` removed. They regain their classes when the count rises again. */
-  truncatedPeriods?: EditedPeriod[];
-  /** 0 for an imported grid that has a period 0, and otherwise 1. */
+  /** A change of `pattern` leaves these alone, so reverting it restores `periods` exactly. */
+  entries: PatternEntry[];
+  /**
+   * Identifies the period at each index through insertions and deletions. A stored period has its stored index. There
+   * are always `MAX_PERIOD_COUNT`, so a period regains its classes when the count is lowered and raised again.
+   */
+  periodIds: number[];
+  /** The periods after this index have generated times, which the user has not entered or stored. */
+  lastEnteredIndex: number;
+  /** The usual bell schedule determines which periods exist. Another one only determines which of them are held. */
+  isUsual: boolean;
   firstNumber: number;
 };
 
-/** A shorter gap is a break, and is too short for another period. */
-const MIN_INSERTION_GAP_MIN = 15;
+const INITIAL_PERIOD_IDS = Array.from({ length: MAX_PERIOD_COUNT }, (_, index) => index);
 /** With this length the maximum period count ends by midnight. */
 const SHORT_DURATION_MIN = 40;
 
-/** Returns the form state for `storedPeriods`, or for the default school day when there are none. */
-export function createSetup(storedPeriods: readonly Period[]): PeriodSetup {
-  if (storedPeriods.length === 0) return createDefaultSetup(DEFAULT_PERIOD_PATTERN.periodCount, 1);
-  const periods = storedPeriods.map((period) => ({ ...period, original: period }));
-  return { pattern: inferPattern(periods), periods, firstNumber: 1 };
+export function arePeriodsValid(periods: PeriodTimes): boolean {
+  const heldPeriods = periods.filter((period) => period !== null);
+  const isCountValid = heldPeriods.length > 0 && periods.length <= MAX_PERIOD_COUNT;
+  return isCountValid && heldPeriods.every((period) => timeRangeSchema.safeParse(period).success);
+}
+
+function analyzePeriods(
+  periods: PeriodTimes,
+  isUsual: boolean,
+  lunchMinute?: number | null,
+): Pick<PeriodSetup, 'periods' | 'pattern' | 'entries'> {
+  const lastHeldIndex = Math.max(-1, ...listHeldPeriods(periods).map(({ index }) => index));
+  const pattern = { ...inferPattern(periods, lunchMinute), periodCount: isUsual ? periods.length : lastHeldIndex + 1 };
+  return { periods, pattern, entries: listPatternEntries(periods, pattern) };
+}
+
+export function createSetup(storedPeriods: PeriodTimes, { firstNumber = 1, isUsual = true } = {}): PeriodSetup {
+  return {
+    ...analyzePeriods(storedPeriods, isUsual),
+    periodIds: INITIAL_PERIOD_IDS,
+    lastEnteredIndex: MAX_PERIOD_COUNT,
+    isUsual,
+    firstNumber,
+  };
 }
 
 export function createDefaultSetup(periodCount: number, firstNumber: number): PeriodSetup {
   const pattern = { ...DEFAULT_PERIOD_PATTERN, periodCount };
-  if (!arePeriodsValid(generatePeriods(pattern))) pattern.durationMin = SHORT_DURATION_MIN;
-  return { pattern, periods: generatePeriods(pattern).map((period) => ({ ...period, original: null })), firstNumber };
+  const entries = listRegularEntries();
+  if (!arePeriodsValid(generatePeriods(pattern, entries))) pattern.durationMin = SHORT_DURATION_MIN;
+  return { ...createSetup(generatePeriods(pattern, entries), { firstNumber }), pattern, entries, lastEnteredIndex: -1 };
 }
 
-/** Returns `periods` in their stored form. */
-export function stripOriginals(periods: readonly EditedPeriod[]): Period[] {
-  return periods.map(({ startMin, durationMin }) => ({ startMin, durationMin }));
-}
-
-function arePeriodsValid(periods: readonly Period[]): boolean {
-  return periods.length > 0 && periodsSchema.safeParse(periods).success;
-}
-
-function replacePeriods(setup: PeriodSetup, periods: EditedPeriod[]): PeriodSetup | null {
-  return arePeriodsValid(periods) ? { ...setup, pattern: inferPattern(periods), periods } : null;
+/** Returns `setup` with `periods` and the pattern that they follow. Lunch stays where it is. */
+export function replacePeriods(setup: PeriodSetup, periods: PeriodTimes): PeriodSetup {
+  const lunchGap = listGaps(setup.periods)[setup.pattern.lunchIndex - 1];
+  const lunchMinute = lunchGap ? lunchGap.startMin + lunchGap.durationMin / 2 : null;
+  return { ...setup, ...analyzePeriods(periods, setup.isUsual, lunchMinute) };
 }
 
 /** Returns null when the resulting periods would be invalid. */
 export function changePattern(setup: PeriodSetup, changes: Partial<PeriodPattern>): PeriodSetup | null {
   const pattern = { ...setup.pattern, ...changes };
-  const knownPeriods = [...setup.periods, ...(setup.truncatedPeriods ?? [])];
-  const truncatedPeriods = knownPeriods.slice(pattern.periodCount);
-  const periods = generatePeriods(pattern, setup).map((period, index) => ({
-    ...period,
-    original: knownPeriods[index]?.original ?? null,
-  }));
-  return arePeriodsValid(periods) ? { ...setup, pattern, periods, truncatedPeriods } : null;
+  const generatedPeriods = generatePeriods(pattern, setup.entries);
+  const periods = setup.isUsual ? generatedPeriods : setup.periods.map((_, index) => generatedPeriods[index] ?? null);
+  return arePeriodsValid(periods) && pattern.periodCount <= periods.length ? { ...setup, pattern, periods } : null;
 }
 
-/**
- * Sets the period at `index` to `range`, and pushes the other periods as far as needed to avoid an overlap. With
- * `shiftsLaterPeriods` the later periods keep their gaps. Returns null when a period would leave the day.
- */
-export function adjustPeriod(
-  setup: PeriodSetup,
-  index: number,
-  range: Period,
-  shiftsLaterPeriods: boolean,
-): PeriodSetup | null {
-  const periods = setup.periods.map((period) => ({ ...period }));
-  const target = periods[index];
-  if (!target) throw new RangeError(`index must be below ${periods.length}, received ${index}`);
-  const shiftMin = shiftsLaterPeriods ? getEndMin(range) - getEndMin(target) : 0;
-  target.startMin = range.startMin;
-  target.durationMin = range.durationMin;
-
-  let earliestStartMin = getEndMin(range);
-  for (const period of periods.slice(index + 1)) {
-    period.startMin = Math.max(period.startMin + shiftMin, earliestStartMin);
-    earliestStartMin = getEndMin(period);
-  }
-  let latestEndMin = range.startMin;
-  for (const period of periods.slice(0, index).reverse()) {
-    period.startMin = Math.min(period.startMin, latestEndMin - period.durationMin);
-    latestEndMin = period.startMin;
-  }
-  return replacePeriods(setup, periods);
+/** Drops every deviation from the pattern. The same periods are held, in the same order. */
+export function spaceEvenly(setup: PeriodSetup): PeriodSetup {
+  return changePattern({ ...setup, entries: setup.entries.map(({ index }) => ({ index })) }, {}) ?? setup;
 }
 
-/** Adds a period in the free time before the one at `index`. Returns null when that gap is too short. */
-export function insertPeriodBefore(setup: PeriodSetup, index: number): PeriodSetup | null {
-  const { pattern, periods } = setup;
-  const nextStartMin = periods[index]?.startMin ?? 0;
-  const gapMin = getGapBefore(periods, index) ?? nextStartMin;
-  if (gapMin < MIN_INSERTION_GAP_MIN) return null;
-  const durationMin = Math.min(pattern.durationMin, gapMin);
-  const startMin = nextStartMin - Math.min(durationMin + pattern.breakMin, gapMin);
-  const period = { startMin, durationMin, original: null };
-  return replacePeriods(setup, [...periods.slice(0, index), period, ...periods.slice(index)]);
+/** Returns the pattern's `lunchIndex`, or 0 when no period follows lunch. */
+export function getLunchIndex({ pattern, periods }: PeriodSetup): number {
+  return pattern.lunchIndex < listHeldPeriods(periods).length ? pattern.lunchIndex : 0;
 }
 
-/** Returns null for the only period. */
-export function removePeriod(setup: PeriodSetup, index: number): PeriodSetup | null {
-  const periods = setup.periods.filter((_, otherIndex) => otherIndex !== index);
-  return replacePeriods(setup, periods);
+/** Returns the index of the first other period that intersects the one at `index`. */
+export function findOverlappedIndex(periods: PeriodTimes, index: number): number | null {
+  const period = periods[index];
+  const otherIndex = periods.findIndex(
+    (other, candidateIndex) => candidateIndex !== index && period && other && areRangesOverlapping(period, other),
+  );
+  return otherIndex < 0 ? null : otherIndex;
 }
