@@ -1,36 +1,63 @@
+import Merge from 'lucide-react-native/icons/merge';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { PresetEdit, SubjectPreset } from '@/domain/timetable/quick-fill/subject-presets';
+import {
+  adoptMergeTarget,
+  findMergeTarget,
+  type PresetEdit,
+  type SubjectPreset,
+} from '@/domain/timetable/quick-fill/subject-presets';
 import { getSubjectChanges } from '@/domain/timetable/subjects';
+import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { LocationField, SubjectField } from '@/ui/ClassTextFields';
 import { ColorGrid } from '@/ui/pickers/ColorGrid';
 import { Sheet, type SheetRef } from '@/ui/sheet/Sheet';
 import { Text } from '@/ui/Text';
+import { useSubmitOnce } from '@/ui/use-submit-once';
 
-type EditSubjectSheetProps = { preset: SubjectPreset; onSave: (edit: PresetEdit) => void; onClose: () => void };
+type EditSubjectSheetProps = {
+  preset: SubjectPreset;
+  presets: SubjectPreset[];
+  onSave: (edit: PresetEdit) => void;
+  onClose: () => void;
+};
 
-export function EditSubjectSheet({ preset, onSave, onClose }: EditSubjectSheetProps): ReactElement {
+export function EditSubjectSheet({ preset, presets, onSave, onClose }: EditSubjectSheetProps): ReactElement {
   const { t } = useTranslation();
   const sheetRef = useRef<SheetRef>(null);
   const [subject, setSubject] = useState(preset.subject);
   const [location, setLocation] = useState(preset.location);
   const [color, setColor] = useState(preset.color);
   const editedPreset = { ...preset, subject: subject.trim(), location: location.trim(), color };
+  const edit = { original: preset, edited: editedPreset };
+  const mergeTarget = findMergeTarget(presets, edit);
+  const hasChanges = Object.keys(getSubjectChanges(preset, editedPreset)).length > 0;
+  const submitOnce = useSubmitOnce();
 
   function saveSubject(): void {
-    if (editedPreset.subject === '') return;
-    onSave({ original: preset, edited: editedPreset });
-    sheetRef.current?.close();
+    submitOnce(() => {
+      if (editedPreset.subject === '') return false;
+      if (hasChanges) onSave(adoptMergeTarget(presets, edit));
+      sheetRef.current?.close();
+      return true;
+    });
   }
 
   return (
     <Sheet
       ref={sheetRef}
       title={t('quickFill.edit.title')}
-      footer={<Button label={t('common.save')} onPress={saveSubject} />}
-      hasUnsavedChanges={Object.keys(getSubjectChanges(preset, editedPreset)).length > 0}
+      footer={
+        <>
+          {mergeTarget && (
+            <Banner tone="accent" icon={Merge} message={t('quickFill.edit.merge', { subject: mergeTarget.subject })} />
+          )}
+          <Button label={t('common.save')} onPress={saveSubject} />
+        </>
+      }
+      hasUnsavedChanges={hasChanges}
       onClose={onClose}
     >
       <SubjectField

@@ -1,73 +1,101 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 
 import type { GridRect } from '@/domain/layout/week-layout';
-import type { WeeklySlot } from '@/domain/schedule/overlap';
+import type { Schedule } from '@/domain/schedule/types';
 import { joinText } from '@/domain/text/join-text';
-import { hasPresetInSlot } from '@/domain/timetable/quick-fill/cell-tap';
-import type { PeriodCell } from '@/domain/timetable/quick-fill/period-cells';
+import { describeCellSession, type PlacedCell } from '@/domain/timetable/quick-fill/cell-layout';
+import { hasPresetInSlot, type Slot } from '@/domain/timetable/quick-fill/slots';
 import type { SubjectPreset } from '@/domain/timetable/quick-fill/subject-presets';
 import { Icon } from '@/ui/Icon';
+import { CompactText } from '@/ui/Text';
 import { RADII } from '@/ui/theme/tokens';
 import { useColors } from '@/ui/theme/use-colors';
 import { useLocalizer } from '@/ui/use-localizer';
 import { getRectStyle } from '@/ui/week-grid/grid-context';
 
-/** Every prop is a primitive or stable, so that a tap re-renders only the cells that it changes. */
 type CellProps = GridRect &
-  WeeklySlot & { periodNumber: number; contentText: string; isChecked: boolean; onPress: (slot: WeeklySlot) => void };
+  Slot & {
+    columnName: string;
+    periodNumber: number;
+    contentText: string;
+    isHeld: boolean;
+    /** The period's start, on a day with other times than the rows show. */
+    shownStartMin: number | null;
+    isChecked: boolean;
+    onPress: (slot: Slot) => void;
+  };
 
+/** The React Compiler does not memoize the elements of a list, and a tap changes one cell of up to 192. */
 const Cell = memo(function Cell(props: CellProps): ReactElement {
-  const { weekday, startMin, durationMin, rotationWeek, periodNumber, contentText, isChecked, onPress, ...rect } =
-    props;
-  const { t } = useTranslation();
+  const { weekday, rotationIndex, periodIndex, contentText, isHeld, shownStartMin, onPress } = props;
   const colors = useColors();
-  const { formatWeekday } = useLocalizer();
-  const nameParts = [formatWeekday(weekday, 'long'), t('common.period', { number: periodNumber }), contentText];
+  const { translate, formatShortTime } = useLocalizer();
+  const isEmpty = contentText === '';
+  const timeText = shownStartMin === null ? '' : formatShortTime(shownStartMin);
+  const caption = isEmpty && !isHeld ? translate('periods.notHeld') : timeText;
+  const periodName = translate('common.period', { number: props.periodNumber });
   return (
     <Pressable
       role="checkbox"
-      aria-label={joinText(nameParts, ', ')}
-      aria-checked={isChecked}
-      onPress={() => onPress({ weekday, startMin, durationMin, rotationWeek })}
+      aria-label={joinText([props.columnName, periodName, caption, contentText], ', ')}
+      aria-checked={props.isChecked}
+      onPress={() => onPress({ weekday, rotationIndex, periodIndex })}
       style={({ pressed }) => [
-        getRectStyle(rect),
+        getRectStyle(props),
         styles.cell,
+        isEmpty && !isHeld && { backgroundColor: colors.surface },
         pressed && [styles.pressed, { backgroundColor: colors.accent }],
       ]}
     >
-      {contentText === '' && <Icon icon={Plus} color="control" size={16} />}
+      {isEmpty && caption !== '' && (
+        <CompactText variant="small" color="textSecondary" align="center">
+          {caption}
+        </CompactText>
+      )}
+      {isEmpty && isHeld && <Icon icon={Plus} color="control" size={16} />}
     </Pressable>
   );
 });
 
 type PeriodCellLayerProps = {
-  cells: PeriodCell[];
+  schedule: Schedule;
+  cells: PlacedCell[];
+  columnNames: string[];
   selectedPreset: SubjectPreset | undefined;
-  onPressCell: (slot: WeeklySlot) => void;
+  onPressCell: (slot: Slot) => void;
 };
 
 /** Makes each period of each day a checkbox for `selectedPreset`. */
-export function PeriodCellLayer({ cells, selectedPreset, onPressCell }: PeriodCellLayerProps): ReactElement[] {
-  return cells.map(({ rect, slot, periodNumber, sessions }) => (
+export function PeriodCellLayer({
+  schedule,
+  cells,
+  columnNames,
+  selectedPreset,
+  onPressCell,
+}: PeriodCellLayerProps): ReactElement[] {
+  const localizer = useLocalizer();
+  return cells.map((cell) => (
     <Cell
-      key={`${slot.weekday}-${periodNumber}`}
-      {...rect}
-      {...slot}
-      periodNumber={periodNumber}
+      key={`${cell.columnIndex} ${cell.slot.periodIndex}`}
+      {...cell.rect}
+      {...cell.slot}
+      columnName={columnNames[cell.columnIndex] ?? ''}
+      periodNumber={schedule.firstPeriodNumber + cell.slot.periodIndex}
       contentText={joinText(
-        sessions.flatMap(({ subject, location }) => [subject, location]),
+        cell.sessions.flatMap((session) => [session.subject, describeCellSession(schedule, cell, session, localizer)]),
         ', ',
       )}
-      isChecked={selectedPreset !== undefined && hasPresetInSlot(sessions, slot, selectedPreset)}
+      isHeld={cell.range !== null}
+      shownStartMin={cell.showsTime && cell.range ? cell.range.startMin : null}
+      isChecked={selectedPreset !== undefined && hasPresetInSlot(schedule, cell, selectedPreset)}
       onPress={onPressCell}
     />
   ));
 }
 
 const styles = StyleSheet.create({
-  cell: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.block },
-  pressed: { opacity: 0.25 },
+  cell: { alignItems: 'center', justifyContent: 'center' },
+  pressed: { opacity: 0.25, borderRadius: RADII.block },
 });

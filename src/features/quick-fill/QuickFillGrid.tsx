@@ -1,51 +1,58 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { computeWeekLayout } from '@/domain/layout/week-layout';
-import type { WeeklySlot } from '@/domain/schedule/overlap';
-import { filterByRotationWeek } from '@/domain/schedule/rotation';
+import type { DayType } from '@/domain/schedule/recurrence';
 import type { Schedule } from '@/domain/schedule/types';
-import { MONDAY_TO_FRIDAY, WEEKDAYS } from '@/domain/time/date';
-import { listPeriodCells } from '@/domain/timetable/quick-fill/period-cells';
+import { describePatternColumn } from '@/domain/text/rotation-text';
+import { computeCellLayout } from '@/domain/timetable/quick-fill/cell-layout';
+import type { Slot } from '@/domain/timetable/quick-fill/slots';
 import type { SubjectPreset } from '@/domain/timetable/quick-fill/subject-presets';
-import type { RotationWeek } from '@/domain/timetable/schemas';
+import { useToday } from '@/store/hooks';
+import { useLocalizer } from '@/ui/use-localizer';
+import { useScaledWidth } from '@/ui/use-scaled-width';
 import { ClassLayer } from '@/ui/week-grid/ClassLayer';
+import { ColumnHeading } from '@/ui/week-grid/ColumnHeading';
 import { WeekGrid } from '@/ui/week-grid/WeekGrid';
 
-import { AlternatingClassLayer } from './AlternatingClassLayer';
 import { PeriodCellLayer } from './PeriodCellLayer';
 
-type QuickFillGridProps = {
+/** The screen width per column, at the default text size, that a heading such as `Wed` needs. */
+const MIN_WIDTH_FOR_SHORT_HEADING = 40;
+
+export type QuickFillGridProps = {
   schedule: Schedule;
-  rotationWeek: RotationWeek | null;
-  showsWeekend: boolean;
+  days: DayType[];
   selectedPreset: SubjectPreset | undefined;
-  onPressCell: (slot: WeeklySlot) => void;
+  onPressCell: (slot: Slot) => void;
 };
 
-export function QuickFillGrid({
-  schedule,
-  rotationWeek,
-  showsWeekend,
-  selectedPreset,
-  onPressCell,
-}: QuickFillGridProps): ReactElement {
-  const { sessions, timetable } = schedule;
-  const weekdays = showsWeekend ? WEEKDAYS : MONDAY_TO_FRIDAY;
-  const layout = useMemo(
-    () => computeWeekLayout(filterByRotationWeek(sessions, rotationWeek), timetable.periods, weekdays),
-    [sessions, rotationWeek, timetable.periods, weekdays],
-  );
-  const cells = useMemo(() => listPeriodCells(layout, sessions, rotationWeek), [layout, sessions, rotationWeek]);
+export function QuickFillGrid({ schedule, days, selectedPreset, onPressCell }: QuickFillGridProps): ReactElement {
+  const localizer = useLocalizer();
+  const today = useToday();
+  const headingStyle = useScaledWidth() / days.length < MIN_WIDTH_FOR_SHORT_HEADING ? 'narrow' : 'short';
+  const layout = computeCellLayout(schedule, days, today, localizer);
+  const columnNames = days.map((day) => describePatternColumn(schedule, day, 'long', localizer));
+  const headings = days.map((day, index) => (
+    <ColumnHeading
+      key={index}
+      label={describePatternColumn(schedule, day, headingStyle, localizer)}
+      accessibleName={columnNames[index]!}
+    />
+  ));
 
   return (
-    <WeekGrid layout={layout}>
+    <WeekGrid layout={layout} headings={headings}>
       {/* Each cell names its own classes for screen readers. */}
       <View aria-hidden style={StyleSheet.absoluteFill}>
-        <ClassLayer blocks={layout.blocks} />
-        {rotationWeek === null && <AlternatingClassLayer cells={cells} />}
+        <ClassLayer blocks={layout.blocks} columnNames={columnNames} />
       </View>
-      <PeriodCellLayer cells={cells} selectedPreset={selectedPreset} onPressCell={onPressCell} />
+      <PeriodCellLayer
+        schedule={schedule}
+        cells={layout.cells}
+        columnNames={columnNames}
+        selectedPreset={selectedPreset}
+        onPressCell={onPressCell}
+      />
     </WeekGrid>
   );
 }

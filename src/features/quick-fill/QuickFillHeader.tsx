@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { CellChange } from '@/domain/timetable/quick-fill/cell-tap';
 import { useAppNavigation } from '@/navigation/routes';
 import { IconButton } from '@/ui/IconButton';
 import { CompactText } from '@/ui/Text';
@@ -12,7 +11,8 @@ import { useAnnouncement } from '@/ui/use-announcement';
 
 type QuickFillHeaderProps = {
   subjectLabel: string | undefined;
-  recentChange: CellChange | null;
+  /** Replaces the hint, because a toast would cover the last row of cells. */
+  changeMessage: string | null;
   canUndo: boolean;
   onUndo: () => void;
 };
@@ -22,14 +22,9 @@ function SubjectName({ label }: { label: string }): ReactElement {
   return <CompactText variant="labelBold">{label}</CompactText>;
 }
 
-export function QuickFillHeader({ subjectLabel, recentChange, canUndo, onUndo }: QuickFillHeaderProps): ReactElement {
+export function QuickFillHeader({ subjectLabel, changeMessage, canUndo, onUndo }: QuickFillHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  // A toast would cover the last row of cells, so the message replaces the hint.
-  const changeMessage =
-    recentChange && recentChange.outcome !== 'filled'
-      ? t(`quickFill.${recentChange.outcome}`, { subject: recentChange.removed[0]?.subject ?? '' })
-      : null;
   useAnnouncement(changeMessage);
 
   const hint = subjectLabel ? (

@@ -1,46 +1,68 @@
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import type { WeeklySlot } from '@/domain/schedule/overlap';
-import { getRotationWeek } from '@/domain/schedule/rotation';
-import { getPresetLabel, type PresetEdit } from '@/domain/timetable/quick-fill/subject-presets';
-import { useActiveSchedule, useToday } from '@/store/hooks';
-import { DiscardGuard } from '@/ui/DiscardGuard';
+import { getActiveTimetable } from '@/domain/timetable/app-data';
+import { type CellChange, planCellTap } from '@/domain/timetable/quick-fill/cell-tap';
+import { hasRotationDays } from '@/domain/timetable/quick-fill/columns';
+import { applyChange, findLostDetails, type LostDetails } from '@/domain/timetable/quick-fill/session-change';
+import type { Slot } from '@/domain/timetable/quick-fill/slots';
+import {
+  findMergeTarget,
+  getPresetLabel,
+  type PresetEdit,
+  savePresetEdit,
+} from '@/domain/timetable/quick-fill/subject-presets';
+import { useAppState, useAppStore, useToday } from '@/store/hooks';
 import { Screen } from '@/ui/screen/Screen';
-import { MAX_CONTENT_WIDTH } from '@/ui/theme/tokens';
-import { WEEKS_WITH_EVERY_WEEK, WeekSelector } from '@/ui/WeekSelector';
 
 import { AddSubjectsSheet } from './AddSubjectsSheet';
 import { EditSubjectSheet } from './EditSubjectSheet';
-import { RemoveClassDialog, UnusedSubjectsDialog } from './QuickFillDialogs';
-import { QuickFillGrid } from './QuickFillGrid';
 import { QuickFillHeader } from './QuickFillHeader';
+import { QuickFillPages } from './QuickFillPages';
+import { RemoveClassDialog } from './RemoveClassDialog';
 import { SubjectBar } from './SubjectBar';
-import { useCellEdits } from './use-cell-edits';
+import { UnusedSubjectsGuard } from './UnusedSubjectsGuard';
+import { useEditHistory } from './use-edit-history';
 import { useSubjectPresets } from './use-subject-presets';
 
+/** It does not subscribe to the schedule, so that a tap renders only the grid. */
 export function QuickFillScreen(): ReactElement {
   const { t } = useTranslation();
-  const schedule = useActiveSchedule();
+  const { state } = useAppStore();
   const today = useToday();
-  const { presets, unusedPresets, selectedPreset, selectPreset, addPreset, editPreset } = useSubjectPresets(
-    schedule.sessions,
-  );
-  const { tapCell, ...edits } = useCellEdits(schedule.timetable.id, presets);
-  const [rotationWeek, setRotationWeek] = useState(() => getRotationWeek(schedule, today));
+  const { presets, typedPresets, selectedPreset, selectPreset, addPreset, editPreset } = useSubjectPresets();
+  const { recentMessage, canUndo, commitEdit, undoLastEdit } = useEditHistory();
+  const opensOnRotationDays = useAppState(({ data }) => hasRotationDays(getActiveTimetable(data).schedule));
+  const [pageIndex, setPageIndex] = useState(opensOnRotationDays ? 0 : null);
   const [showsWeekend, setShowsWeekend] = useState(false);
+  const [pendingTap, setPendingTap] = useState<{ change: CellChange; details: LostDetails } | null>(null);
   const [openSheet, setOpenSheet] = useState<'add' | 'edit' | null>(presets.length === 0 ? 'add' : null);
   const closeSheet = (): void => setOpenSheet(null);
 
-  const handleCellPress = useCallback(
-    (slot: WeeklySlot) => (selectedPreset ? tapCell(slot, selectedPreset) : setOpenSheet('add')),
-    [selectedPreset, tapCell],
-  );
+  function commitTap(change: CellChange): void {
+    const { outcome, removed } = change;
+    const message = outcome === 'filled' ? null : t(`quickFill.${outcome}`, { subject: removed[0]?.subject ?? '' });
+    commitEdit((schedule) => applyChange(schedule, change), { message });
+  }
+
+  function handleCellPress(slot: Slot): void {
+    if (!selectedPreset) return setOpenSheet('add');
+    const change = planCellTap(getActiveTimetable(state.getState().data).schedule, slot, selectedPreset, today);
+    const details = findLostDetails(change, presets);
+    if (details) setPendingTap({ change, details });
+    else commitTap(change);
+  }
+
+  function resolvePendingTap(isConfirmed: boolean): void {
+    if (pendingTap && isConfirmed) commitTap(pendingTap.change);
+    setPendingTap(null);
+  }
 
   function handlePresetEdit(edit: PresetEdit): void {
-    edits.editSessions(edit);
-    editPreset(edit);
+    const outcome = findMergeTarget(presets, edit) ? 'merged' : 'edited';
+    const message = t(`quickFill.${outcome}`, { subject: edit.edited.subject });
+    const revertPresets = editPreset(edit);
+    if (!commitEdit((schedule) => savePresetEdit(schedule, edit), { message, onUndo: revertPresets })) revertPresets();
   }
 
   return (
@@ -49,9 +71,9 @@ export function QuickFillScreen(): ReactElement {
         header={
           <QuickFillHeader
             subjectLabel={selectedPreset && getPresetLabel(selectedPreset, presets)}
-            recentChange={edits.recentChange}
-            canUndo={edits.canUndo}
-            onUndo={edits.undoLastChange}
+            changeMessage={recentMessage}
+            canUndo={canUndo}
+            onUndo={undoLastEdit}
           />
         }
         footer={
@@ -62,25 +84,15 @@ export function QuickFillScreen(): ReactElement {
             onSelect={selectPreset}
             onAdd={() => setOpenSheet('add')}
             onEdit={() => setOpenSheet('edit')}
-            onToggleWeekend={() => setShowsWeekend(!showsWeekend)}
+            onToggleWeekend={pageIndex === null ? () => setShowsWeekend(!showsWeekend) : undefined}
           />
         }
       >
-        {schedule.weekRotation && (
-          <View style={styles.weekSelector}>
-            <WeekSelector
-              accessibleName={t('quickFill.weekSelector')}
-              weeks={WEEKS_WITH_EVERY_WEEK}
-              value={rotationWeek}
-              onChange={setRotationWeek}
-            />
-          </View>
-        )}
-        <QuickFillGrid
-          schedule={schedule}
-          rotationWeek={rotationWeek}
+        <QuickFillPages
+          pageIndex={pageIndex}
           showsWeekend={showsWeekend}
           selectedPreset={selectedPreset}
+          onChangePage={setPageIndex}
           onPressCell={handleCellPress}
         />
       </Screen>
@@ -88,19 +100,10 @@ export function QuickFillScreen(): ReactElement {
         <AddSubjectsSheet presets={presets} onAdd={addPreset} onSelect={selectPreset} onClose={closeSheet} />
       )}
       {openSheet === 'edit' && selectedPreset && (
-        <EditSubjectSheet preset={selectedPreset} onSave={handlePresetEdit} onClose={closeSheet} />
+        <EditSubjectSheet preset={selectedPreset} presets={presets} onSave={handlePresetEdit} onClose={closeSheet} />
       )}
-      {edits.pendingTap && <RemoveClassDialog session={edits.pendingTap.session} onResolve={edits.resolvePendingTap} />}
-      <DiscardGuard
-        hasUnsavedChanges={unusedPresets.length > 0}
-        renderDialog={(handlers) => (
-          <UnusedSubjectsDialog labels={unusedPresets.map((preset) => getPresetLabel(preset, presets))} {...handlers} />
-        )}
-      />
+      {pendingTap && <RemoveClassDialog details={pendingTap.details} onResolve={resolvePendingTap} />}
+      <UnusedSubjectsGuard presets={presets} typedPresets={typedPresets} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  weekSelector: { maxWidth: MAX_CONTENT_WIDTH, paddingHorizontal: 12, paddingVertical: 2 },
-});

@@ -29,7 +29,8 @@ type SubjectBarProps = {
   onSelect: (preset: SubjectPreset) => void;
   onAdd: () => void;
   onEdit: () => void;
-  onToggleWeekend: () => void;
+  /** Absent while the columns are rotation days. */
+  onToggleWeekend?: () => void;
 };
 
 export function SubjectBar({
@@ -74,12 +75,14 @@ export function SubjectBar({
             onPress={onEdit}
           />
         )}
-        <TextButton
-          size="small"
-          icon={showsIcons ? weekendIcon : undefined}
-          label={t(showsWeekend ? 'quickFill.hideWeekend' : 'quickFill.showWeekend')}
-          onPress={onToggleWeekend}
-        />
+        {onToggleWeekend && (
+          <TextButton
+            size="small"
+            icon={showsIcons ? weekendIcon : undefined}
+            label={t(showsWeekend ? 'quickFill.hideWeekend' : 'quickFill.showWeekend')}
+            onPress={onToggleWeekend}
+          />
+        )}
       </View>
     </View>
   );

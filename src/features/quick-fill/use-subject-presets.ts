@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
-import type { SessionDraft } from '@/domain/schedule/types';
+import { isRepeating } from '@/domain/schedule/recurrence';
+import { getActiveTimetable } from '@/domain/timetable/app-data';
 import {
   applyPresetEdit,
   isSamePreset,
@@ -8,39 +9,45 @@ import {
   type PresetEdit,
   type SubjectPreset,
 } from '@/domain/timetable/quick-fill/subject-presets';
+import { useAppStore } from '@/store/hooks';
 
 type SubjectPresets = {
   presets: SubjectPreset[];
-  /** The presets that were typed on this screen and have no class. Only classes are stored. */
-  unusedPresets: SubjectPreset[];
+  /** The presets that were typed on this screen. Only those that get a class are stored. */
+  typedPresets: SubjectPreset[];
   selectedPreset: SubjectPreset | undefined;
   selectPreset: (preset: SubjectPreset) => void;
   addPreset: (preset: SubjectPreset) => void;
-  editPreset: (edit: PresetEdit) => void;
+  /** Returns the function that reverts the edit. */
+  editPreset: (edit: PresetEdit) => () => void;
 };
 
-/** Reads the presets from `sessions` once, so that the chips keep their order and outlive their last class. */
-export function useSubjectPresets(sessions: SessionDraft[]): SubjectPresets {
-  const [presets, setPresets] = useState(() => listPresets(sessions));
-  const [addedPresets, setAddedPresets] = useState<SubjectPreset[]>([]);
-  const [selectedPreset, selectPreset] = useState(presets[0]);
-
-  function addPreset(preset: SubjectPreset): void {
-    setPresets((previous) => listPresets([...previous, preset]));
-    setAddedPresets((previous) => listPresets([...previous, preset]));
-  }
-
-  function editPreset(edit: PresetEdit): void {
-    const applyEditToPresets = (items: SubjectPreset[]): SubjectPreset[] =>
-      listPresets(items.map((item) => applyPresetEdit(item, edit)));
-    setPresets(applyEditToPresets);
-    setAddedPresets(applyEditToPresets);
-    selectPreset(edit.edited);
-  }
-
-  const usedPresets = listPresets(sessions);
-  const unusedPresets = addedPresets.filter(
-    (preset) => !usedPresets.some((usedPreset) => isSamePreset(usedPreset, preset)),
+/** Reads the presets from the classes once, so that the chips keep their order and outlive their last class. */
+export function useSubjectPresets(): SubjectPresets {
+  const { state } = useAppStore();
+  // An edit can make two entries equal. Both stay, so that undoing it separates them again.
+  const [entries, setEntries] = useState(() =>
+    listPresets(getActiveTimetable(state.getState().data).schedule.sessions.filter(isRepeating)),
   );
-  return { presets, unusedPresets, selectedPreset, selectPreset, addPreset, editPreset };
+  const [storedCount] = useState(entries.length);
+  const [selectedEntry, selectPreset] = useState(entries[0]);
+  const presets = listPresets(entries);
+
+  function editPreset(edit: PresetEdit): () => void {
+    setEntries(entries.map((entry) => applyPresetEdit(entry, edit)));
+    selectPreset(edit.edited);
+    return () => {
+      setEntries((laterEntries) => [...entries, ...laterEntries.slice(entries.length)]);
+      selectPreset(edit.original);
+    };
+  }
+
+  return {
+    presets,
+    typedPresets: listPresets(entries.slice(storedCount)),
+    selectedPreset: selectedEntry && presets.find((preset) => isSamePreset(preset, selectedEntry)),
+    selectPreset,
+    addPreset: (preset) => setEntries((previous) => [...previous, preset]),
+    editPreset,
+  };
 }

@@ -1,82 +1,106 @@
-import { areSlotsOverlapping, findOverlappingSession, type WeeklySlot } from '@/domain/schedule/overlap';
-import { getOtherRotationWeek } from '@/domain/schedule/rotation';
-import type { ClassSession, Schedule, SessionDraft } from '@/domain/schedule/types';
-import { areRangesOverlapping, getEndMin, type TimeRange } from '@/domain/time/minutes';
-import { MIN_DURATION_MIN } from '@/domain/timetable/limits';
-import { type Period, ROTATION_WEEKS } from '@/domain/timetable/schemas';
-import { createSession } from '@/domain/timetable/session-edits';
+import isEqual from 'fast-deep-equal';
+
+import { createId } from '@/domain/common/id';
+import type { Schedule } from '@/domain/schedule/types';
+import { addDays, compareDates, type DateRange, type IsoDate } from '@/domain/time/date';
+import { compareStartDates } from '@/domain/timetable/days-off';
 import { isSameSubject } from '@/domain/timetable/subjects';
 
+import { listPeriodCells } from './period-cells';
 import type { SessionChange } from './session-change';
-import { isSamePreset, type SubjectPreset } from './subject-presets';
+import {
+  createRecurrence,
+  hasPresetInSlot,
+  listDaySessions,
+  listWeekIndexes,
+  type RepeatingSession,
+  setWeekIndexes,
+  type Slot,
+} from './slots';
+import type { SubjectPreset } from './subject-presets';
+import { cancelMovedOccurrences, restrictToWeeks, subtractSlot } from './subtract-slot';
 
 export type CellChange = SessionChange & { outcome: 'filled' | 'replaced' | 'cleared' };
 
-const MERGE_FIELDS = ['weekday', 'startMin', 'durationMin', 'subject', 'location', 'teacher', 'color', 'note'] as const;
+/** `dateRanges` needs bounds, so a term without one is taken to extend this far from today. */
+const UNBOUNDED_TERM_DAY_COUNT = 366;
 
-/** Returns true when `preset` occupies `slot` in each week that the slot covers. */
-export function hasPresetInSlot(sessions: readonly SessionDraft[], slot: WeeklySlot, preset: SubjectPreset): boolean {
-  const presetSessions = listSessionsInSlot(sessions, slot).filter((session) => isSamePreset(session, preset));
-  const weeks = slot.rotationWeek ? [slot.rotationWeek] : ROTATION_WEEKS;
-  return weeks.every((rotationWeek) => findOverlappingSession({ ...slot, rotationWeek }, presetSessions));
-}
-
-export function listSessionsInSlot<Session extends WeeklySlot>(
-  sessions: readonly Session[],
-  slot: WeeklySlot,
-): Session[] {
-  return sessions.filter((session) => areSlotsOverlapping(session, slot));
-}
-
-/** Returns the parts of `session` before and after `slot`, without the breaks that separate them from it. */
-function listRemainders(session: TimeRange, slot: TimeRange, periods: readonly Period[]): TimeRange[] {
-  const coveredPeriods = periods.filter((period) => areRangesOverlapping(period, session));
-  const previousPeriod = coveredPeriods.filter(({ startMin }) => startMin < slot.startMin).at(-1);
-  const nextPeriod = coveredPeriods.find(({ startMin }) => startMin > slot.startMin);
-  const headEndMin = previousPeriod ? getEndMin(previousPeriod) : slot.startMin;
-  const tailStartMin = nextPeriod?.startMin ?? getEndMin(slot);
-  return [
-    { startMin: session.startMin, durationMin: headEndMin - session.startMin },
-    { startMin: tailStartMin, durationMin: getEndMin(session) - tailStartMin },
-  ].filter(({ durationMin }) => durationMin >= MIN_DURATION_MIN);
-}
-
-/** Returns what is left of `session` outside `slot`: its other week and its other periods. The first keeps the `id`. */
-function subtractSlot(session: ClassSession, slot: WeeklySlot, periods: readonly Period[]): ClassSession[] {
-  const rotationWeek = session.rotationWeek ?? slot.rotationWeek;
-  const parts = listRemainders(session, slot, periods).map((range) => ({ ...session, ...range, rotationWeek }));
-  if (session.rotationWeek === null && slot.rotationWeek !== null) {
-    parts.unshift({ ...session, rotationWeek: getOtherRotationWeek(slot.rotationWeek) });
+/** Returns the dates of the term that none of `courses` takes, or null when they take none or all. */
+function listFreeDateRanges({ term }: Schedule, courses: RepeatingSession[], today: IsoDate): DateRange[] | null {
+  const takenRanges = courses.flatMap(({ recurrence }) => recurrence.dateRanges ?? []).sort(compareStartDates);
+  if (takenRanges.length === 0) return null;
+  const endDate = term.endDate ?? addDays(today, UNBOUNDED_TERM_DAY_COUNT);
+  let startDate = term.startDate ?? addDays(today, -UNBOUNDED_TERM_DAY_COUNT);
+  const gaps: DateRange[] = [];
+  for (const range of takenRanges) {
+    gaps.push({ startDate, endDate: addDays(range.startDate, -1) });
+    if (range.endDate >= startDate) startDate = addDays(range.endDate, 1);
   }
-  return parts.map((part, index) => (index === 0 ? part : createSession(part, session.timetableId)));
+  const freeRanges = [...gaps, { startDate, endDate }].filter((range) => range.startDate <= range.endDate);
+  return freeRanges.length > 0 ? freeRanges : null;
 }
 
-/** Returns the session that equals `session` in the other week. The two are stored as one every-week session. */
-function findOtherWeekDuplicate(session: SessionDraft, sessions: readonly ClassSession[]): ClassSession | undefined {
-  if (session.rotationWeek === null || session.excludedDates.length > 0) return undefined;
-  const otherWeek = getOtherRotationWeek(session.rotationWeek);
-  return sessions.find(
-    (other) => other.rotationWeek === otherWeek && MERGE_FIELDS.every((field) => other[field] === session[field]),
+/** A class that only changes its room or weeks keeps the details, dates and overrides of `previous`. */
+function inheritDetails(schedule: Schedule, session: RepeatingSession, previous: RepeatingSession): RepeatingSession {
+  const { overrides } = restrictToWeeks(schedule, previous, listWeekIndexes(schedule, session.recurrence));
+  const isPartOfPrevious = previous.time.kind === 'periods' && previous.time.firstIndex < previous.time.lastIndex;
+  return {
+    ...session,
+    teacher: previous.teacher || session.teacher,
+    note: previous.note,
+    recurrence: { ...session.recurrence, dateRanges: previous.recurrence.dateRanges },
+    overrides: isPartOfPrevious ? cancelMovedOccurrences(overrides) : overrides,
+  };
+}
+
+/** Returns the session that equals `session` in other weeks than that of `slot`. */
+function findOtherWeekDuplicate(
+  schedule: Schedule,
+  session: RepeatingSession,
+  slot: Slot,
+): RepeatingSession | undefined {
+  const getContent = ({ subject, location, teacher, color, note, time, recurrence }: RepeatingSession): unknown[] => [
+    [subject, location, teacher, color, note],
+    [time, recurrence.dateRanges],
+  ];
+  const sameWeekSessions = listDaySessions(schedule, slot);
+  return listDaySessions(schedule, { ...slot, rotationIndex: null }).find(
+    (other) => !sameWeekSessions.includes(other) && isEqual(getContent(other), getContent(session)),
   );
 }
 
-/** Returns the change for a tap on `slot`: it clears a slot that holds `preset`, and otherwise writes `preset` to it. */
-export function planCellTap({ timetable, sessions }: Schedule, slot: WeeklySlot, preset: SubjectPreset): CellChange {
-  const removed = listSessionsInSlot(sessions, slot);
-  const remainders = removed.flatMap((session) => subtractSlot(session, slot, timetable.periods));
-  if (hasPresetInSlot(removed, slot, preset)) return { outcome: 'cleared', removed, added: remainders };
+function mergeWeeks(schedule: Schedule, first: RepeatingSession, second: RepeatingSession): RepeatingSession {
+  const parts = [first, second].map((part) =>
+    restrictToWeeks(schedule, part, listWeekIndexes(schedule, part.recurrence)),
+  );
+  const overrides = parts.flatMap((part) => part.overrides).sort(compareDates);
+  const weekIndexes = parts.flatMap(({ recurrence }) => listWeekIndexes(schedule, recurrence));
+  return setWeekIndexes(schedule, { ...first, overrides }, weekIndexes);
+}
 
-  const outcome = removed.length > 0 ? 'replaced' : 'filled';
-  // A class that only changes its room or weeks keeps its own details.
-  const previousSession = removed.find(({ subject }) => isSameSubject(subject, preset.subject));
-  const details = {
-    teacher: previousSession?.teacher || preset.teacher,
-    note: previousSession?.note ?? '',
-    excludedDates: previousSession?.excludedDates ?? [],
+/**
+ * Returns the change for a tap on `slot`: it clears a slot that shows `preset`, and otherwise writes `preset` to it. A
+ * course that the slot does not show on `today` stays, and the new class takes the dates that it leaves free.
+ */
+export function planCellTap(schedule: Schedule, slot: Slot, preset: SubjectPreset, today: IsoDate): CellChange {
+  const { sessions: removed, hiddenSessions } = listPeriodCells(schedule, slot, today)[slot.periodIndex]!;
+  const remainders = removed.flatMap((session) => subtractSlot(schedule, session, slot));
+  if (hasPresetInSlot(schedule, { slot, sessions: removed }, preset))
+    return { outcome: 'cleared', removed, added: remainders };
+
+  const newSession: RepeatingSession = {
+    id: createId(),
+    ...preset,
+    note: '',
+    recurrence: { ...createRecurrence(slot), dateRanges: listFreeDateRanges(schedule, hiddenSessions, today) },
+    time: { kind: 'periods', firstIndex: slot.periodIndex, lastIndex: slot.periodIndex },
+    overrides: [],
   };
-  const session = createSession({ ...preset, ...slot, ...details }, timetable.id);
-  const duplicate = findOtherWeekDuplicate(session, sessions);
+  const previous = removed.find(({ subject }) => isSameSubject(subject, preset.subject));
+  const session = previous ? inheritDetails(schedule, newSession, previous) : newSession;
+  const duplicate = findOtherWeekDuplicate(schedule, session, slot);
+  const outcome = removed.length > 0 ? 'replaced' : 'filled';
   return duplicate
-    ? { outcome, removed: [...removed, duplicate], added: [...remainders, { ...duplicate, rotationWeek: null }] }
+    ? { outcome, removed: [...removed, duplicate], added: [...remainders, mergeWeeks(schedule, duplicate, session)] }
     : { outcome, removed, added: [...remainders, session] };
 }

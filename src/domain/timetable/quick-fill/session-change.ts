@@ -1,40 +1,61 @@
-import type { Result } from '@/domain/common/result';
-import { listSessions } from '@/domain/schedule/schedule';
-import type { ClassSession } from '@/domain/schedule/types';
-import type { AppData } from '@/domain/timetable/app-data';
-import { type SessionError, validateSession } from '@/domain/timetable/session-validation';
+import isEqual from 'fast-deep-equal';
+
+import type { Schedule } from '@/domain/schedule/types';
+import type { EditResult } from '@/domain/timetable/edit-error';
+import { findOverride } from '@/domain/timetable/occurrence-edits';
+import { validateSession } from '@/domain/timetable/session-validation';
 import { isSameSubject } from '@/domain/timetable/subjects';
 
+import type { RepeatingSession } from './slots';
 import type { SubjectPreset } from './subject-presets';
 
-/** A reversible edit. A modified session is in both lists under the same `id`. */
-export type SessionChange = { removed: ClassSession[]; added: ClassSession[] };
+/** A modified session is in both lists under the same `id`. */
+export type SessionChange = { removed: RepeatingSession[]; added: RepeatingSession[] };
 
-export function invertChange({ removed, added }: SessionChange): SessionChange {
-  return { removed: added, added: removed };
-}
+/** What a deleted class has that tapping its subject again would not restore. An empty text is not lost. */
+export type LostDetails = { subject: string; teacher: string; note: string; hasDates: boolean; overrideCount: number };
 
 /** Applies all of the change, or none of it. */
-export function applyChange(data: AppData, { removed, added }: SessionChange): Result<AppData, SessionError> {
-  const removedIds = new Set(removed.map(({ id }) => id));
-  const sessions = data.sessions.filter(({ id }) => !removedIds.has(id));
+export function applyChange(schedule: Schedule, { removed, added }: SessionChange): EditResult<Schedule> {
+  const sessions = schedule.sessions.filter(({ id }) => !removed.some((session) => session.id === id));
   for (const session of added) {
-    const result = validateSession(session, listSessions({ sessions }, session.timetableId));
+    const result = validateSession({ ...schedule, sessions }, session);
     if (!result.ok) return result;
-    sessions.push(session);
   }
-  return { ok: true, value: { ...data, sessions } };
+  return { ok: true, value: { ...schedule, sessions: [...sessions, ...added] } };
 }
 
-/** Returns a session that the change deletes with a note, or with a teacher that none of `presets` would restore. */
-export function findSessionLosingDetails(
+function getLostDetails(
+  session: RepeatingSession,
+  added: RepeatingSession[],
+  presets: readonly SubjectPreset[],
+): LostDetails {
+  const {
+    subject,
+    teacher,
+    note,
+    overrides,
+    recurrence: { dateRanges },
+  } = session;
+  const hasSubject = (other: SubjectPreset): boolean => isSameSubject(other.subject, subject);
+  const successors = added.filter(hasSubject);
+  return {
+    subject,
+    teacher: [...successors, ...presets.filter(hasSubject)].some((other) => other.teacher === teacher) ? '' : teacher,
+    note: successors.some((other) => other.note === note) ? '' : note,
+    hasDates: dateRanges !== null && !successors.some(({ recurrence }) => isEqual(recurrence.dateRanges, dateRanges)),
+    overrideCount: overrides.filter(({ date }) => !successors.some((other) => findOverride(other, date))).length,
+  };
+}
+
+/** Returns the details of the first session that loses any in the change. */
+export function findLostDetails(
   { removed, added }: SessionChange,
   presets: readonly SubjectPreset[],
-): ClassSession | undefined {
-  return removed.find(({ subject, note, teacher }) => {
-    const hasSubject = (other: SubjectPreset): boolean => isSameSubject(other.subject, subject);
-    const isNoteKept = added.some((other) => hasSubject(other) && other.note === note);
-    const isTeacherKept = [...added, ...presets].some((other) => hasSubject(other) && other.teacher === teacher);
-    return (note !== '' && !isNoteKept) || (teacher !== '' && !isTeacherKept);
-  });
+): LostDetails | undefined {
+  return removed
+    .map((session) => getLostDetails(session, added, presets))
+    .find(
+      ({ teacher, note, hasDates, overrideCount }) => teacher !== '' || note !== '' || hasDates || overrideCount > 0,
+    );
 }

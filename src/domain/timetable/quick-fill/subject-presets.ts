@@ -1,5 +1,5 @@
+import type { Schedule } from '@/domain/schedule/types';
 import { joinText } from '@/domain/text/join-text';
-import type { AppData } from '@/domain/timetable/app-data';
 import {
   getSubjectChanges,
   isSameSubject,
@@ -16,7 +16,7 @@ export function getPresetKey({ subject, location }: SubjectPreset): string {
 }
 
 export function isSamePreset(first: SubjectPreset, second: SubjectPreset): boolean {
-  return getPresetKey(first) === getPresetKey(second);
+  return first.location === second.location && isSameSubject(first.subject, second.subject);
 }
 
 /** Returns each distinct pair of subject and location, with the teacher and colour of its first occurrence. */
@@ -51,9 +51,23 @@ export function applyPresetEdit<Item extends SubjectDetails>(item: Item, { origi
   return isSamePreset(item, original) ? editedItem : { ...editedItem, location: item.location, teacher: item.teacher };
 }
 
-export function savePresetEdit(data: AppData, timetableId: string, edit: PresetEdit): AppData {
-  const sessions = data.sessions.map((session) =>
-    session.timetableId === timetableId ? applyPresetEdit(session, edit) : session,
-  );
-  return { ...data, sessions };
+/** Returns a preset of the other subject whose name the edit takes. */
+export function findMergeTarget(
+  presets: readonly SubjectPreset[],
+  { original, edited }: PresetEdit,
+): SubjectPreset | undefined {
+  if (isSameSubject(original.subject, edited.subject)) return undefined;
+  return presets.find(({ subject }) => isSameSubject(subject, edited.subject));
+}
+
+/** A merged subject takes the spelling of the other one and, unless the edit chose a colour, its colour. */
+export function adoptMergeTarget(presets: readonly SubjectPreset[], edit: PresetEdit): PresetEdit {
+  const { original, edited } = edit;
+  const target = findMergeTarget(presets, edit) ?? edited;
+  const color = edited.color === original.color ? target.color : edited.color;
+  return { original, edited: { ...edited, subject: target.subject, color } };
+}
+
+export function savePresetEdit(schedule: Schedule, edit: PresetEdit): Schedule {
+  return { ...schedule, sessions: schedule.sessions.map((session) => applyPresetEdit(session, edit)) };
 }
