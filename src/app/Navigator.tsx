@@ -18,6 +18,7 @@ import { ScannerScreen } from '@/features/import/ScannerScreen';
 import { DayTimesSheet } from '@/features/periods/DayTimesSheet';
 import { PeriodsScreen } from '@/features/periods/PeriodsScreen';
 import { QuickFillScreen } from '@/features/quick-fill/QuickFillScreen';
+import { SchoolYearScreen } from '@/features/school-year/SchoolYearScreen';
 import { PrivacyScreen } from '@/features/settings/PrivacyScreen';
 import { SettingsScreen } from '@/features/settings/SettingsScreen';
 import { QrCodeScreen } from '@/features/share/QrCodeScreen';
@@ -25,7 +26,6 @@ import { SendScreen } from '@/features/share/SendScreen';
 import { ShareImageScreen } from '@/features/share/ShareImageScreen';
 import { NextTermSheet } from '@/features/timetables/CreateTimetableSheet';
 import { TimetablesSheet } from '@/features/timetables/TimetablesSheet';
-import { DaysOffScreen } from '@/features/vacation/DaysOffScreen';
 import { VacationScreen } from '@/features/vacation/VacationScreen';
 import { WallpaperScreen } from '@/features/wallpaper/WallpaperScreen';
 import { WidgetHelpScreen } from '@/features/widgets/WidgetHelpScreen';
@@ -87,7 +87,7 @@ export function Navigator(): ReactElement {
         <Stack.Screen name="ImportPreview" getComponent={() => ImportPreviewScreen} />
         <Stack.Screen name="FileImport" getComponent={() => FileImportScreen} />
         <Stack.Screen name="Vacation" getComponent={() => VacationScreen} />
-        <Stack.Screen name="SchoolYear" getComponent={() => DaysOffScreen} />
+        <Stack.Screen name="SchoolYear" getComponent={() => SchoolYearScreen} />
         <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
         <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
         <Stack.Screen name="WidgetHelp" getComponent={() => WidgetHelpScreen} />

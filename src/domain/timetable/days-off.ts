@@ -1,22 +1,17 @@
 import type { DaysOff, Schedule } from '@/domain/schedule/types';
-import { addDays, areDateRangesOverlapping, type DateRange, type IsoDate } from '@/domain/time/date';
+import type { DateRange } from '@/domain/time/date';
+import { compareStartDates, subtractDateRange } from '@/domain/time/date-ranges';
 
 import { optionalNameSchema } from './schemas';
 
-export function compareStartDates(first: DateRange, second: DateRange): number {
-  return Number(first.startDate > second.startDate) - Number(first.startDate < second.startDate);
-}
-
 /** Opens the dates of `range`. Days off that extend past it keep their other dates. */
 export function removeDaysOff(schedule: Schedule, range: DateRange): Schedule {
-  const daysOff = schedule.daysOff.flatMap((other) => {
-    if (!areDateRangesOverlapping(other, range)) return other;
-    return [
-      { ...other, endDate: addDays(range.startDate, -1) },
-      { ...other, startDate: addDays(range.endDate, 1) },
-    ].filter(({ startDate, endDate }) => startDate <= endDate);
-  });
-  return { ...schedule, daysOff };
+  return { ...schedule, daysOff: subtractDateRange(schedule.daysOff, range) };
+}
+
+/** Removes one element of `daysOff`. Its dates stay closed where another one, such as a past vacation, covers them. */
+export function deleteDaysOffEntry(schedule: Schedule, entry: DaysOff): Schedule {
+  return { ...schedule, daysOff: schedule.daysOff.filter((other) => other !== entry) };
 }
 
 /** Closes the dates of `range` under its name, which replaces the name of those that are already off. */

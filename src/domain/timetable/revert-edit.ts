@@ -1,7 +1,7 @@
 import type { DaysOff, Schedule } from '@/domain/schedule/types';
 import { compareDates } from '@/domain/time/date';
+import { compareStartDates } from '@/domain/time/date-ranges';
 
-import { compareStartDates } from './days-off';
 import type { EditResult } from './edit-error';
 import { findSession, isSamePlacement } from './session-edits';
 import { validateSession } from './session-validation';

@@ -1,4 +1,4 @@
-import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -30,9 +30,8 @@ export function VacationScreen({ navigation }: ScreenProps<'Vacation'>): ReactEl
   const timetable = useActiveTimetable();
   /** A new key remounts the calendar on the month of the date that the switch has chosen. */
   const [calendarKey, setCalendarKey] = useState(0);
-  const { vacation, daysOff } = timetable.schedule;
+  const { vacation } = timetable.schedule;
   const summary = describeVacation(timetable.schedule, today, useLocalizer());
-  const dayOffCount = daysOff.filter(({ endDate }) => endDate >= today).length;
   useAnnouncement(summary?.title);
 
   function toggleVacation(isOn: boolean): void {
@@ -72,11 +71,9 @@ export function VacationScreen({ navigation }: ScreenProps<'Vacation'>): ReactEl
         <View>
           {vacation && <EveningReminderRow vacation={vacation} />}
           <ListRow
-            icon={CalendarOff}
-            title={t('vacation.daysOff.title')}
-            description={
-              dayOffCount > 0 ? t('vacation.daysOff.upcoming', { number: dayOffCount }) : t('vacation.daysOff.hint')
-            }
+            icon={CalendarRange}
+            title={t('schoolYear.title')}
+            description={t('vacation.schoolYearHint')}
             onPress={() => navigation.navigate('SchoolYear')}
           />
         </View>

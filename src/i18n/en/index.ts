@@ -12,6 +12,7 @@ import { linkImport } from './link-import';
 import { periods } from './periods';
 import { quickFill } from './quick-fill';
 import { reminders } from './reminders';
+import { schoolYear } from './school-year';
 import { settings } from './settings';
 import { share } from './share';
 import { shareImage } from './share-image';
@@ -40,6 +41,7 @@ export const en = {
   periods,
   quickFill,
   reminders,
+  schoolYear,
   settings,
   share,
   shareImage,

@@ -15,6 +15,7 @@ import { linkImport } from './link-import';
 import { periods } from './periods';
 import { quickFill } from './quick-fill';
 import { reminders } from './reminders';
+import { schoolYear } from './school-year';
 import { settings } from './settings';
 import { share } from './share';
 import { shareImage } from './share-image';
@@ -43,6 +44,7 @@ export const ko: KoreanTranslation<typeof en> = {
   periods,
   quickFill,
   reminders,
+  schoolYear,
   settings,
   share,
   shareImage,

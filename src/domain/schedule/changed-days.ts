@@ -1,0 +1,49 @@
+import type { IsoDate } from '@/domain/time/date';
+
+import type { DatedOccurrence } from './next-occurrence';
+import { resolveDay } from './resolve-day';
+import type { BellSchedule, Occurrence, ResolvedDay, Schedule } from './types';
+
+export type ChangedDay = {
+  day: ResolvedDay;
+  /** The bell times that this date has instead of those of its weekday. */
+  bellSchedule: BellSchedule | null;
+  /** The classes that are cancelled, changed or added on this date, or that have a note for it. */
+  changedOccurrences: Occurrence[];
+};
+
+/** Returns, ascending, each date that has an override or a one-date class. */
+function listExceptionalDays(schedule: Schedule): ResolvedDay[] {
+  const entries = schedule.sessions.flatMap(({ recurrence, overrides }): { date: IsoDate }[] =>
+    recurrence.kind === 'singleDate' ? [recurrence] : overrides,
+  );
+  const dates = new Set([...schedule.dayOverrides, ...entries].map(({ date }) => date));
+  return [...dates].sort().map((date) => resolveDay(schedule, date));
+}
+
+/** Returns, ascending, the dates that differ from their usual day by more than a test. */
+export function listChangedDays(schedule: Schedule): ChangedDay[] {
+  const retimedDates = new Set(
+    schedule.dayOverrides.flatMap(({ date, bellScheduleId }) => (bellScheduleId === null ? [] : date)),
+  );
+  return listExceptionalDays(schedule)
+    .map((day) => ({
+      day,
+      bellSchedule: retimedDates.has(day.date) ? day.bellSchedule : null,
+      changedOccurrences: [...day.occurrences, ...day.cancelledOccurrences].filter(
+        ({ status, dateNote, isTest }) => status !== 'usual' || (dateNote !== '' && !isTest),
+      ),
+    }))
+    .filter(
+      ({ day, bellSchedule, changedOccurrences }) => day.sourceDate || bellSchedule || changedOccurrences.length > 0,
+    );
+}
+
+/** Returns the tests from `fromDate` on, in time order. */
+export function listTests(schedule: Schedule, fromDate: IsoDate): DatedOccurrence[] {
+  return listExceptionalDays(schedule)
+    .filter(({ date }) => date >= fromDate)
+    .flatMap(({ date, occurrences }) =>
+      occurrences.filter(({ isTest }) => isTest).map((occurrence) => ({ date, occurrence })),
+    );
+}

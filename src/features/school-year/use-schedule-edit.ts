@@ -1,0 +1,21 @@
+import { describeEditError } from '@/domain/text/edit-error-text';
+import type { ScheduleEdit } from '@/domain/timetable/schedule-edits';
+import { useAppState, useAppStore } from '@/store/hooks';
+import { useShowToast } from '@/ui/toast/ToastProvider';
+import { useEditToast } from '@/ui/toast/use-edit-toast';
+import { useLocalizer } from '@/ui/use-localizer';
+
+/** Returns a function that edits the active schedule and shows a refusal. With `undoMessage` it also offers Undo. */
+export function useScheduleEdit(): (edit: ScheduleEdit, undoMessage?: string) => void {
+  const localizer = useLocalizer();
+  const timetableId = useAppState((state) => state.data.settings.activeTimetableId);
+  const { editSchedule } = useAppStore();
+  const showToast = useShowToast();
+  const showEditToast = useEditToast();
+
+  return (edit, undoMessage) => {
+    const outcome = editSchedule(timetableId, edit);
+    if (undoMessage !== undefined) showEditToast(outcome, undoMessage);
+    else if (!outcome.ok) showToast({ message: describeEditError(outcome.error, localizer) });
+  };
+}
