@@ -6,6 +6,7 @@ import type { ScheduleLimitName } from './limits';
 /** `conflict` is an undo that refers to a period, rotation day or bell schedule that has since been removed. */
 export type EditError =
   | { code: 'subjectRequired' | 'invalidDuration' | 'pastMidnight' | 'notFound' | 'conflict' }
+  | { code: 'weekdayRequired' | 'neverMeets' | 'periodNotHeld' }
   | { code: 'tooManyTimetables' | 'lastTimetable' | 'timetableNotFound' | 'alreadyPresent' | 'storageFull' }
   | { code: 'textTooLong'; field: 'subject' | 'location' | 'teacher' | 'note'; maxLength: number }
   | { code: 'limitExceeded'; limit: ScheduleLimitName }

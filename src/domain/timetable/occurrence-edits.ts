@@ -2,7 +2,7 @@ import type { ClassSession, OccurrenceKey, OccurrenceOverride, Schedule } from '
 import { compareDates, type IsoDate } from '@/domain/time/date';
 
 import type { EditResult } from './edit-error';
-import { findSession } from './session-edits';
+import { findSession, getMovedFrom, removeSession } from './session-edits';
 import { validateOverride } from './session-validation';
 
 export type OverrideChanges = Partial<Omit<OccurrenceOverride, 'date'>>;
@@ -41,4 +41,18 @@ export function setOverride(schedule: Schedule, key: OccurrenceKey, fields: Over
 export function updateOverride(schedule: Schedule, key: OccurrenceKey, changes: OverrideChanges): EditResult<Schedule> {
   const session = findSession(schedule, key.sessionId);
   return setOverride(schedule, key, { ...(session && findOverride(session, key.date)), ...changes });
+}
+
+/** Returns the one-date class to which the occurrence `key` was moved. */
+export function findMovedSession({ sessions }: Schedule, key: OccurrenceKey): ClassSession | undefined {
+  return sessions.find((session) => {
+    const movedFrom = getMovedFrom(session);
+    return movedFrom?.sessionId === key.sessionId && movedFrom.date === key.date;
+  });
+}
+
+/** Makes the occurrence `key` the usual class again, on its own date. */
+export function resetOccurrence(schedule: Schedule, key: OccurrenceKey): EditResult<Schedule> {
+  const movedSession = findMovedSession(schedule, key);
+  return setOverride(movedSession ? removeSession(schedule, movedSession.id) : schedule, key, {});
 }

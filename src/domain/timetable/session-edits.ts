@@ -1,11 +1,12 @@
 import isEqual from 'fast-deep-equal';
 
 import { createId } from '@/domain/common/id';
-import type { ClassSession, Schedule, SessionDraft } from '@/domain/schedule/types';
+import { isRepeating } from '@/domain/schedule/recurrence';
+import type { ClassSession, OccurrenceKey, Schedule, SessionDraft } from '@/domain/schedule/types';
 
 import type { EditResult } from './edit-error';
 import { validateDraft, validateSession } from './session-validation';
-import { isSameSubject, type SubjectDetails } from './subjects';
+import { isSameSubject, SUBJECT_FIELDS, type SubjectField } from './subjects';
 
 export function createSession(draft: SessionDraft): ClassSession {
   const { subject, location, teacher, color, note, recurrence, time, overrides } = draft;
@@ -32,12 +33,35 @@ export function addSessions(schedule: Schedule, drafts: readonly SessionDraft[])
   return { ok: true, value: editedSchedule };
 }
 
-/** Applies `changes`, and copies the resulting `sharedFields` to the other sessions of the original subject. */
+export function getMovedFrom({ recurrence }: SessionDraft): OccurrenceKey | undefined {
+  return recurrence.kind === 'singleDate' ? recurrence.movedFrom : undefined;
+}
+
+/**
+ * Returns the other sessions that a subject-wide edit of `field` reaches. A one-date class, such as an exam, keeps a
+ * location or teacher that no repeating class of the subject has.
+ */
+export function listSubjectSiblings(
+  { sessions }: Schedule,
+  session: ClassSession,
+  field: SubjectField,
+): ClassSession[] {
+  const subjectSessions = sessions.filter(({ subject }) => isSameSubject(subject, session.subject));
+  const usualValues = new Set([session, ...subjectSessions.filter(isRepeating)].map((other) => other[field]));
+  return subjectSessions.filter(
+    (other) => other.id !== session.id && (field === 'subject' || field === 'color' || usualValues.has(other[field])),
+  );
+}
+
+/**
+ * Applies `changes`, and copies the resulting `sharedFields` to the other sessions of the original subject. A moved
+ * occurrence follows the session in each detail that it had not changed.
+ */
 export function updateSession(
   schedule: Schedule,
   sessionId: string,
   changes: Partial<SessionDraft>,
-  sharedFields: readonly (keyof SubjectDetails)[] = [],
+  sharedFields: readonly SubjectField[] = [],
 ): EditResult<Schedule> {
   const original = findSession(schedule, sessionId);
   if (!original) return { ok: false, error: { code: 'notFound' } };
@@ -46,11 +70,16 @@ export function updateSession(
   const result = isSamePlacement(original, candidate) ? validateDraft(candidate) : validateSession(schedule, candidate);
   if (!result.ok) return result;
 
-  const sharedValues = Object.fromEntries(sharedFields.map((field) => [field, result.value[field]]));
+  const siblings = new Map(
+    sharedFields.map((field) => [field, new Set(listSubjectSiblings(schedule, original, field))]),
+  );
   const sessions = schedule.sessions.map((session) => {
     if (session.id === sessionId) return result.value;
-    const isInScope = sharedFields.length > 0 && isSameSubject(session.subject, original.subject);
-    return isInScope ? { ...session, ...sharedValues } : session;
+    const isMovedOccurrence = getMovedFrom(session)?.sessionId === sessionId;
+    const entries = SUBJECT_FIELDS.filter((field) => session[field] !== result.value[field])
+      .filter((field) => siblings.get(field)?.has(session) || (isMovedOccurrence && session[field] === original[field]))
+      .map((field) => [field, result.value[field]] as const);
+    return entries.length > 0 ? { ...session, ...Object.fromEntries(entries) } : session;
   });
   return { ok: true, value: { ...schedule, sessions } };
 }

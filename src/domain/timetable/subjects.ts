@@ -1,10 +1,12 @@
 import { CLASS_COLORS } from '@/domain/layout/color';
 import type { ClassDetails } from '@/domain/schedule/types';
 
-const SUBJECT_FIELDS = ['subject', 'location', 'teacher', 'color'] as const;
+export const SUBJECT_FIELDS = ['subject', 'location', 'teacher', 'color'] as const;
 
 /** The fields that the classes of one subject usually share. */
 export type SubjectDetails = Pick<ClassDetails, (typeof SUBJECT_FIELDS)[number]>;
+
+export type SubjectField = keyof SubjectDetails;
 
 export function normalizeSubject(subject: string): string {
   return subject.trim().toLowerCase();

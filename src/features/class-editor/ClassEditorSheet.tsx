@@ -1,120 +1,77 @@
-import Palette from 'lucide-react-native/icons/palette';
-import StickyNote from 'lucide-react-native/icons/sticky-note';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { useStore } from 'zustand';
 
+import type { IsoDate } from '@/domain/time/date';
+import { getActiveTimetable } from '@/domain/timetable/app-data';
+import { createFormTarget, isOccurrenceEdit } from '@/domain/timetable/class-form/form-target';
 import type { ScreenProps } from '@/navigation/routes';
-import { useActiveSchedule } from '@/store/hooks';
-import { Banner } from '@/ui/Banner';
+import { useAppStore, useToday } from '@/store/hooks';
 import { Button } from '@/ui/Button';
-import { ColorDot } from '@/ui/ColorDot';
-import { ListRow } from '@/ui/ListRow';
 import { Sheet, type SheetRef } from '@/ui/sheet/Sheet';
 import { TextButton } from '@/ui/TextButton';
-import { useSubmitOnce } from '@/ui/use-submit-once';
 
-import { DayFields } from './DayFields';
-import { type PickerName, PickerSheet } from './PickerSheet';
+import { ConfirmSaveDialog } from './ConfirmSaveDialog';
+import { createFormStore, FormStoreContext, hasUnsavedChanges } from './form-store';
+import { FormError } from './FormError';
+import { PickerSheets } from './PickerSheets';
+import { ScopeControl } from './ScopeControl';
+import { ScopeFields } from './ScopeFields';
 import { SubjectFields } from './SubjectFields';
-import { SubjectScopeSwitch } from './SubjectScopeSwitch';
-import { TimeFields } from './TimeFields';
 import { useClassActions } from './use-class-actions';
-import { type ClassFormValues, useClassForm } from './use-class-form';
-import { useSubjectScope } from './use-subject-scope';
 
 export function ClassEditorSheet({ navigation, route }: ScreenProps<'ClassEditor'>): ReactElement {
   const { t } = useTranslation();
-  // The schedule from when the sheet opened, so that the form does not change while it slides out after a save.
-  const [schedule] = useState(useActiveSchedule());
-  const session = schedule.sessions.find(({ id }) => id === route.params?.sessionId);
-  const { values, hasChanges, setValues } = useClassForm(schedule, session, route.params);
-  const subjectScope = useSubjectScope(schedule.sessions, session, values);
-  const { saveClass, deleteClass } = useClassActions(session?.id);
-  const submitOnce = useSubmitOnce();
+  const appStore = useAppStore();
+  const today = useToday();
+  // The timetable from when the sheet opened, so that the form does not change while it slides out after a save.
+  const [timetable] = useState(() => getActiveTimetable(appStore.state.getState().data));
+  const [store] = useState(() =>
+    createFormStore(createFormTarget(timetable.schedule, { ...route.params, date: route.params?.date ?? today })),
+  );
+  const { session, scopes, canReset } = useStore(store, (state) => state.target);
+  const isOccurrence = useStore(store, ({ target, values }) => isOccurrenceEdit(target, values.scope));
+  const hasChanges = useStore(store, hasUnsavedChanges);
   const sheetRef = useRef<SheetRef>(null);
-  const [saveError, setSaveError] = useState<string | null>(null);
-  const [pickerName, setPickerName] = useState<PickerName | null>(null);
-  const timeError = values.durationMin > 0 ? null : t('classEditor.endBeforeStart');
-  const errorMessage = timeError ?? saveError;
-
-  function handleChange(changes: Partial<ClassFormValues>): void {
-    setValues(changes);
-    setSaveError(null);
-  }
-
-  function handleSave(): boolean {
-    if (timeError !== null) return false;
-    const message = saveClass(values, subjectScope?.isOn ?? false);
-    setSaveError(message);
-    if (message === null) sheetRef.current?.close();
-    return message === null;
-  }
-
-  function handleDelete(): boolean {
-    if (session) deleteClass(session);
+  const shownDateRef = useRef<IsoDate | null>(null);
+  const { saveClass, deleteClass, resetClass, confirmation } = useClassActions(store, timetable.id, (shownDate) => {
+    shownDateRef.current = shownDate;
     sheetRef.current?.close();
-    return true;
+  });
+
+  function leaveEditor(): void {
+    if (shownDateRef.current === null) navigation.goBack();
+    else navigation.popTo('Home', { shownDate: shownDateRef.current });
   }
 
-  function openPicker(name: PickerName): void {
-    Keyboard.dismiss();
-    setPickerName(name);
-  }
-
+  const newClassTitle = t(scopes[0] === 'date' ? 'classEditor.addOnceTitle' : 'common.addClass');
   return (
-    <>
+    <FormStoreContext value={store}>
       <Sheet
         ref={sheetRef}
-        title={t(session ? 'classEditor.editTitle' : 'common.addClass')}
+        title={session ? t('classEditor.editTitle') : newClassTitle}
         action={
-          session && (
-            <TextButton
-              icon={Trash}
-              color="danger"
-              label={t('common.delete')}
-              onPress={() => submitOnce(handleDelete)}
-            />
-          )
+          isOccurrence
+            ? canReset && <TextButton icon={RotateCcw} label={t('classEditor.reset')} onPress={resetClass} />
+            : session && <TextButton icon={Trash} color="danger" label={t('common.delete')} onPress={deleteClass} />
         }
         footer={
           <>
-            {errorMessage !== null && <Banner message={errorMessage} />}
-            <Button label={t('common.save')} onPress={() => submitOnce(handleSave)} />
+            <FormError />
+            <Button label={t('common.save')} onPress={saveClass} />
           </>
         }
         hasUnsavedChanges={hasChanges}
-        onClose={navigation.goBack}
+        onClose={leaveEditor}
       >
-        <SubjectFields values={values} onChange={handleChange} isNewClass={!session} sessions={schedule.sessions} />
-        {subjectScope?.hasChanges && <SubjectScopeSwitch scope={subjectScope} />}
-        <DayFields values={values} onChange={handleChange} allowsSeveralDays={!session} />
-        <TimeFields values={values} onChange={handleChange} schedule={schedule} onOpenPicker={openPicker} />
-        <View>
-          <ListRow
-            icon={Palette}
-            title={t('common.fields.color')}
-            trailing={<ColorDot color={values.color} size={24} />}
-            onPress={() => openPicker('color')}
-          />
-          <ListRow
-            icon={StickyNote}
-            title={t('common.fields.note')}
-            value={values.note.trim() || undefined}
-            onPress={() => openPicker('note')}
-          />
-        </View>
+        {scopes.length > 1 && <ScopeControl />}
+        <SubjectFields />
+        <ScopeFields />
       </Sheet>
-      {pickerName && (
-        <PickerSheet
-          name={pickerName}
-          values={values}
-          subjectScope={subjectScope}
-          onChange={handleChange}
-          onClose={() => setPickerName(null)}
-        />
-      )}
-    </>
+      <PickerSheets />
+      {confirmation && <ConfirmSaveDialog {...confirmation} />}
+    </FormStoreContext>
   );
 }

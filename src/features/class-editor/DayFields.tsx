@@ -1,63 +1,61 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { DAYS_PER_WEEK, type Weekday, WEEKDAYS } from '@/domain/time/date';
+import { toggleNumber } from '@/domain/common/toggle-number';
+import { toggleRotationWeek } from '@/domain/timetable/class-form/form-values';
 import { Chip } from '@/ui/Chip';
-import { ChipGroup } from '@/ui/ChipGroup';
-import { MIN_TOUCH_SIZE } from '@/ui/theme/tokens';
-import { useLocalizer } from '@/ui/use-localizer';
-import { useScaledWidth } from '@/ui/use-scaled-width';
+import { RotationChips } from '@/ui/RotationChips';
+import { WeekdayChips } from '@/ui/WeekdayChips';
 
-import type { ClassFieldsProps } from './use-class-form';
+import { useFormField, useFormState } from './form-store';
 
-const MIN_WIDTH_FOR_ONE_LINE = 290;
-const TWO_LINE_COLUMN_COUNT = 4;
-
-type DayFieldsProps = ClassFieldsProps & { allowsSeveralDays: boolean };
-
-export function DayFields({ values, onChange, allowsSeveralDays }: DayFieldsProps): ReactElement {
+export function DayFields(): ReactElement {
   const { t } = useTranslation();
-  const { formatWeekday } = useLocalizer();
-  const columnCount = useScaledWidth() < MIN_WIDTH_FOR_ONE_LINE ? TWO_LINE_COLUMN_COUNT : DAYS_PER_WEEK;
+  const { schedule, session } = useFormState((state) => state.target);
+  const setValues = useFormState((state) => state.setValues);
+  const [weekdays] = useFormField('weekdays');
+  const [rotationDays] = useFormField('rotationDays');
+  const [rotationWeeks, setRotationWeeks] = useFormField('rotationWeeks');
+  const { unit, length = 0 } = schedule.rotation ?? {};
+  // A new class can be added on several days at once.
+  const role = session ? 'radio' : 'checkbox';
 
-  function getNextWeekdays(pressedWeekday: Weekday): Weekday[] {
-    if (!allowsSeveralDays) return [pressedWeekday];
-    const otherWeekdays = values.weekdays.filter((weekday) => weekday !== pressedWeekday);
-    return values.weekdays.includes(pressedWeekday) ? otherWeekdays : [...otherWeekdays, pressedWeekday];
+  function selectDay<Day extends number>(days: Day[], day: Day): Day[] {
+    return session ? [day] : toggleNumber(days, day);
   }
 
   return (
     <>
-      <ChipGroup label={t('classEditor.day')}>
-        <View style={styles.line}>
-          <View style={styles.weekdays}>
-            {WEEKDAYS.map((weekday) => (
-              <Chip
-                key={weekday}
-                role={allowsSeveralDays ? 'checkbox' : 'radio'}
-                columnCount={columnCount}
-                label={formatWeekday(weekday, 'short')}
-                accessibleName={formatWeekday(weekday, 'long')}
-                isSelected={values.weekdays.includes(weekday)}
-                onPress={() => onChange({ weekdays: getNextWeekdays(weekday) })}
-              />
-            ))}
-          </View>
-        </View>
-      </ChipGroup>
+      {unit === 'day' && (
+        <RotationChips
+          schedule={schedule}
+          label={t('classEditor.rotationDay')}
+          role={role}
+          selectedIndexes={rotationDays}
+          onPress={(index) => setValues({ rotationDays: selectDay(rotationDays, index), weekdays: [] })}
+        />
+      )}
+      <WeekdayChips
+        label={t(unit === 'day' ? 'classEditor.orWeekday' : 'classEditor.day')}
+        role={role}
+        selectedWeekdays={weekdays}
+        onPress={(weekday) => setValues({ weekdays: selectDay(weekdays, weekday), rotationDays: [] })}
+      />
+      {unit === 'week' && (
+        <RotationChips
+          schedule={schedule}
+          label={t('common.fields.week')}
+          role={length > 2 ? 'checkbox' : 'radio'}
+          selectedIndexes={rotationWeeks ?? []}
+          onPress={(index) => setRotationWeeks(length > 2 ? toggleRotationWeek(rotationWeeks, index, length) : [index])}
+        >
+          <Chip
+            label={t('common.everyWeek')}
+            isSelected={rotationWeeks === null}
+            onPress={() => setRotationWeeks(null)}
+          />
+        </RotationChips>
+      )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  line: { width: '100%' },
-  // On a 320 pt screen the chips extend into the page margins to keep their touch targets.
-  weekdays: {
-    width: '100%',
-    minWidth: DAYS_PER_WEEK * MIN_TOUCH_SIZE,
-    alignSelf: 'center',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-  },
-});

@@ -1,61 +1,43 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import type { ClassSession } from '@/domain/schedule/types';
-import { MAX_TEACHER_LENGTH } from '@/domain/timetable/limits';
-import { isSameSubject, listSubjects } from '@/domain/timetable/subjects';
-import { Chip } from '@/ui/Chip';
-import { ChipGroup } from '@/ui/ChipGroup';
-import { LocationField, SubjectField } from '@/ui/ClassTextFields';
-import { TextField } from '@/ui/TextField';
+import { LocationField, SubjectField, TeacherField } from '@/ui/ClassTextFields';
 import { useIsLargeText } from '@/ui/use-font-scale';
 
-import type { ClassFieldsProps } from './use-class-form';
+import { useFormField, useFormState } from './form-store';
+import { SharedTextSwitch } from './SharedTextSwitch';
+import { SubjectChips } from './SubjectChips';
 
-type SubjectFieldsProps = ClassFieldsProps & { isNewClass: boolean; sessions: ClassSession[] };
+const FIELD_COMPONENTS = { subject: SubjectField, location: LocationField, teacher: TeacherField };
 
-export function SubjectFields({ values, onChange, isNewClass, sessions }: SubjectFieldsProps): ReactElement {
-  const { t } = useTranslation();
+function FormTextField({
+  name,
+  autoFocus,
+}: {
+  name: keyof typeof FIELD_COMPONENTS;
+  autoFocus?: boolean;
+}): ReactElement {
+  const [value, setValue] = useFormField(name);
+  const Field = FIELD_COMPONENTS[name];
+  return <Field autoFocus={autoFocus} value={value} onChangeText={setValue} />;
+}
+
+export function SubjectFields(): ReactElement {
   const isLargeText = useIsLargeText();
-
-  function selectSubject(subject: string): void {
-    Keyboard.dismiss();
-    onChange({ subject });
-  }
-
+  const isNewClass = useFormState((state) => state.target.session === undefined);
   return (
     <>
-      <SubjectField autoFocus={isNewClass} value={values.subject} onChangeText={(subject) => onChange({ subject })} />
-      {isNewClass && sessions.length > 0 && (
-        <ChipGroup layout="scroll">
-          {listSubjects(sessions).map(({ subject, color }) => (
-            <Chip
-              key={subject}
-              label={subject}
-              dotColor={color}
-              isSelected={isSameSubject(subject, values.subject)}
-              onPress={() => selectSubject(subject)}
-            />
-          ))}
-        </ChipGroup>
-      )}
+      <FormTextField name="subject" autoFocus={isNewClass} />
+      {isNewClass && <SubjectChips />}
       <View style={isLargeText ? styles.stack : styles.row}>
         <View style={!isLargeText && styles.column}>
-          <LocationField value={values.location} onChangeText={(location) => onChange({ location })} />
+          <FormTextField name="location" />
         </View>
         <View style={!isLargeText && styles.column}>
-          <TextField
-            label={t('common.fields.teacher')}
-            placeholder={t('common.optional')}
-            autoCapitalize="words"
-            returnKeyType="done"
-            maxLength={MAX_TEACHER_LENGTH}
-            value={values.teacher}
-            onChangeText={(teacher) => onChange({ teacher })}
-          />
+          <FormTextField name="teacher" />
         </View>
       </View>
+      <SharedTextSwitch />
     </>
   );
 }

@@ -1,63 +1,111 @@
-import { useTranslation } from 'react-i18next';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
-import { getUsualPeriods, matchPeriods } from '@/domain/schedule/session-time';
-import type { ClassSession, SessionDraft } from '@/domain/schedule/types';
+import { describeOverlapDays } from '@/domain/text/course-text';
 import { describeEditError } from '@/domain/text/edit-error-text';
-import { deleteSession, purgeSession, restoreSession } from '@/domain/timetable/session-deletion';
-import { addSessions, updateSession } from '@/domain/timetable/session-edits';
-import { useAdapters } from '@/platform/adapters-context';
-import { useActiveTimetable, useAppStore } from '@/store/hooks';
-import { useShowToast } from '@/ui/toast/ToastProvider';
+import { joinText } from '@/domain/text/join-text';
+import type { IsoDate } from '@/domain/time/date';
+import { findTimetable } from '@/domain/timetable/app-data';
+import { createFormTarget, type FormTarget, getDateToShow } from '@/domain/timetable/class-form/form-target';
+import { cancelCollisions, planSave, type SavePlan } from '@/domain/timetable/class-form/plan-save';
+import { listSharedFields } from '@/domain/timetable/class-form/shared-fields';
+import type { EditError } from '@/domain/timetable/edit-error';
+import { resetOccurrence } from '@/domain/timetable/occurrence-edits';
+import { useAppStore, useToday } from '@/store/hooks';
+import { useEditToast } from '@/ui/toast/use-edit-toast';
 import { useLocalizer } from '@/ui/use-localizer';
+import { useSubmitOnce } from '@/ui/use-submit-once';
 
-import type { ClassFormValues } from './use-class-form';
+import type { ConfirmSaveDialogProps, SaveAnswer } from './ConfirmSaveDialog';
+import type { FormStore } from './form-store';
+import { useDeleteSession } from './use-delete-session';
 
 type ClassActions = {
-  /** Updates the edited session, or adds one session per weekday. Returns an error message, or null on success. */
-  saveClass: (values: ClassFormValues, appliesToSubject: boolean) => string | null;
-  deleteClass: (session: ClassSession) => void;
+  saveClass: () => void;
+  deleteClass: () => void;
+  /** Makes the edited date the usual class again. */
+  resetClass: () => void;
+  /** The question that the last `saveClass` is waiting on. */
+  confirmation: ConfirmSaveDialogProps | null;
 };
 
-export function useClassActions(editedSessionId: string | undefined): ClassActions {
-  const { t } = useTranslation();
+/** `onFinish` follows the first action that succeeds. It receives the date to which home has to page, if any. */
+export function useClassActions(
+  store: FormStore,
+  timetableId: string,
+  onFinish: (shownDate: IsoDate | null) => void,
+): ClassActions {
   const localizer = useLocalizer();
-  const { clock } = useAdapters();
-  const { applyEdit, tryEdit, editSchedule } = useAppStore();
-  const { id: timetableId, schedule } = useActiveTimetable();
-  const showToast = useShowToast();
+  const today = useToday();
+  const { state, editSchedule } = useAppStore();
+  const showEditToast = useEditToast();
+  const deleteSession = useDeleteSession(timetableId);
+  const submitOnce = useSubmitOnce();
+  const [unconfirmedPlan, setUnconfirmedPlan] = useState<SavePlan | null>(null);
 
-  function saveClass({ weekdays, ...fields }: ClassFormValues, appliesToSubject: boolean): string | null {
-    const drafts = weekdays.map((weekday): SessionDraft => ({
-      overrides: [],
-      ...fields,
-      time: matchPeriods(fields, getUsualPeriods(schedule)),
-      recurrence: { kind: 'weekday', weekday, rotationIndexes: null, dateRanges: null },
-    }));
-    const [firstDraft] = drafts;
-    if (!firstDraft) return t(fields.subject.trim() ? 'errors.weekdayRequired' : 'errors.subjectRequired');
-    const outcome = editSchedule(timetableId, (current) =>
-      editedSessionId
-        ? updateSession(current, editedSessionId, firstDraft, appliesToSubject ? ['color'] : [])
-        : addSessions(current, drafts),
+  /** An Undo can change the schedule while the editor is open. */
+  function getCurrentTarget(): FormTarget {
+    const { schedule, request } = store.getState().target;
+    return createFormTarget(findTimetable(state.getState().data, timetableId)?.schedule ?? schedule, request);
+  }
+
+  function showError(error: EditError): false {
+    const { target, values } = store.getState();
+    const days =
+      error.code === 'overlap' ? describeOverlapDays(target.schedule, error, values, today, localizer) : null;
+    store.setState({ saveError: joinText([describeEditError(error, localizer), days], ' ') });
+    return false;
+  }
+
+  function saveClass(answer?: SaveAnswer): boolean {
+    const form = store.getState();
+    const result = planSave(getCurrentTarget(), form.values, listSharedFields(form));
+    setUnconfirmedPlan(null);
+    if (!result.ok) return showError(result.error);
+    const plan = { ...result.value, orphanedDates: result.value.orphanedDates.filter((date) => date >= today) };
+    if (!answer && plan.collisions.length + plan.orphanedDates.length > 0) {
+      Keyboard.dismiss();
+      setUnconfirmedPlan(plan);
+      return false;
+    }
+    const outcome = editSchedule(timetableId, () =>
+      answer === 'cancelCollisions' ? cancelCollisions(plan, form.values.date) : plan.schedule,
     );
-    return outcome.ok ? null : describeEditError(outcome.error, localizer);
+    if (!outcome.ok) return showError(outcome.error);
+    onFinish(plan.shownDate);
+    return true;
   }
 
-  function restoreClass({ id, subject }: ClassSession): void {
-    const error = tryEdit((data) => restoreSession(data, timetableId, id));
-    if (error)
-      showToast({ message: t('classEditor.undoFailed', { subject, reason: describeEditError(error, localizer) }) });
+  function deleteClass(): true {
+    const { session } = getCurrentTarget();
+    if (session) deleteSession(session);
+    onFinish(null);
+    return true;
   }
 
-  function deleteClass(session: ClassSession): void {
-    applyEdit((data) => deleteSession(data, timetableId, session.id, clock.getNow()));
-    showToast({
-      id: session.id,
-      message: t('common.deleted', { name: session.subject }),
-      action: { label: t('common.undo'), onPress: () => restoreClass(session) },
-      onClose: () => applyEdit((data) => purgeSession(data, timetableId, session.id)),
-    });
+  function resetClass(): true {
+    const target = getCurrentTarget();
+    const { session, date } = target;
+    if (session)
+      showEditToast(
+        editSchedule(timetableId, (schedule) => resetOccurrence(schedule, { sessionId: session.id, date })),
+        localizer.translate('classEditor.resetDone', {
+          subject: session.subject,
+          date: localizer.formatDate(date, 'short', today),
+        }),
+      );
+    onFinish(getDateToShow(target, date));
+    return true;
   }
 
-  return { saveClass, deleteClass };
+  return {
+    saveClass: () => submitOnce(saveClass),
+    deleteClass: () => submitOnce(deleteClass),
+    resetClass: () => submitOnce(resetClass),
+    confirmation: unconfirmedPlan && {
+      plan: unconfirmedPlan,
+      onAnswer: (answer) => submitOnce(() => saveClass(answer)),
+      onCancel: () => setUnconfirmedPlan(null),
+    },
+  };
 }

@@ -3,6 +3,8 @@ export const errors = {
   weekdayRequired: 'Choose at least one day.',
   nameRequired: 'Enter a name.',
   overlap: 'Overlaps {{subject}} {{time}}.',
+  neverMeets: 'This class would never meet. Check its day, period and weeks.',
+  periodNotHeld: 'That period is not held on this date. Choose another time.',
   pastMidnight: 'A class has to end by midnight.',
   invalidDuration: 'A class lasts between {{min}} and {{max}} minutes.',
   textTooLong: '{{field}} can have up to {{max}} characters.',

@@ -3,6 +3,8 @@ export const errors = {
   weekdayRequired: '요일을 하나 이상 골라 주세요.',
   nameRequired: '이름을 입력해 주세요.',
   overlap: '{{subject}} {{time}} 수업과 시간이 겹쳐요.',
+  neverMeets: '이대로는 수업하는 날이 없어요. 요일, 교시, 주차를 확인해 주세요.',
+  periodNotHeld: '이날은 그 교시가 없어요. 다른 시간을 골라 주세요.',
   pastMidnight: '수업은 자정까지 끝나야 해요.',
   invalidDuration: '수업 시간은 {{min}}분에서 {{max}}분 사이여야 해요.',
   textTooLong: '{{field}} 칸에는 {{max}}자까지 입력할 수 있어요.',
