@@ -11,8 +11,8 @@ import { ListRow } from '@/ui/ListRow';
 import { CHIP_INSET, PAGE_MARGIN } from '@/ui/theme/tokens';
 import { useShowToast } from '@/ui/toast/ToastProvider';
 import { Touchable } from '@/ui/Touchable';
+import { useExclusiveTask } from '@/ui/use-exclusive-task';
 import { useIsLargeText } from '@/ui/use-font-scale';
-import { usePressThrottle } from '@/ui/use-press-throttle';
 
 /** The row opens the share sheet. Copy is its sibling, because screen readers cannot reach a nested button. */
 export function LinkRow({ link }: { link: string }): ReactElement {
@@ -20,10 +20,10 @@ export function LinkRow({ link }: { link: string }): ReactElement {
   const { clipboard, shareSheet } = useAdapters();
   const showToast = useShowToast();
   const isLargeText = useIsLargeText();
-  const throttlePress = usePressThrottle();
+  const runExclusiveTask = useExclusiveTask();
 
   function shareLink(): void {
-    shareSheet.shareText(link).catch(() => showToast({ message: t('share.link.shareFailed') }));
+    runExclusiveTask(() => shareSheet.shareText(link)).catch(() => showToast({ message: t('share.link.shareFailed') }));
   }
 
   function copyLink(): void {
@@ -35,7 +35,7 @@ export function LinkRow({ link }: { link: string }): ReactElement {
 
   return (
     <View style={!isLargeText && styles.row}>
-      <Touchable onPress={() => throttlePress(shareLink)} style={[styles.shareButton, !isLargeText && styles.fill]}>
+      <Touchable onPress={shareLink} style={[styles.shareButton, !isLargeText && styles.fill]}>
         <ListRow
           isEmphasized
           icon={Link}

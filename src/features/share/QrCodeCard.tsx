@@ -11,6 +11,9 @@ export const MAX_QR_TEXT_LENGTH = 1732;
 /** The rest of the card's width is the white quiet zone that scanners need. */
 const CODE_WIDTH_RATIO = 0.86;
 
+/** A link is compressed, so its bytes are close to random, and a search for the best mask or segments gains nothing. */
+const MASK_PATTERN = 2;
+
 /** A QR code that is dark on white in both colour schemes. */
 export function QrCodeCard({ text, accessibleName }: { text: string; accessibleName: string }): ReactElement {
   const [cardSize, handleLayout] = useLayoutSize();
@@ -18,7 +21,14 @@ export function QrCodeCard({ text, accessibleName }: { text: string; accessibleN
     <View accessible role="img" aria-label={accessibleName} onLayout={handleLayout} style={styles.card}>
       <View style={styles.square}>
         {/* A screen has no print damage, so the lowest error correction level, with the largest modules, is enough. */}
-        {cardSize && <QRCode value={text} ecl="L" size={Math.floor(cardSize.width * CODE_WIDTH_RATIO)} />}
+        {cardSize && (
+          <QRCode
+            value={[{ data: text, mode: 'byte' }]}
+            ecl="L"
+            maskPattern={MASK_PATTERN}
+            size={Math.floor(cardSize.width * CODE_WIDTH_RATIO)}
+          />
+        )}
       </View>
     </View>
   );
