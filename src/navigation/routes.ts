@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { ImportFile } from '@/domain/import/decode-file';
+import type { ImportedTimetable } from '@/domain/import/imported-timetable';
 import type { SessionTime } from '@/domain/schedule/types';
 import type { IsoDate } from '@/domain/time/date';
-import type { TimetableDraft } from '@/domain/timetable/app-data';
-import type { ImportNotice } from '@/domain/timetable/timetable-draft';
 
 /** A route without a timetable parameter works on the active timetable. */
 export type RouteParams = {
@@ -37,7 +36,7 @@ export type RouteParams = {
   LinkImport: { text: string };
   FileImport: ImportFile;
   /** The timetable that was read from a file. */
-  ImportPreview: { draft: TimetableDraft; notices: ImportNotice[] };
+  ImportPreview: ImportedTimetable;
   Vacation: undefined;
   SchoolYear: undefined;
   Settings: undefined;

@@ -1,5 +1,8 @@
-import type { SessionDraft } from '@/domain/schedule/types';
-import { isEndingByMidnight, type TimeRange } from '@/domain/time/minutes';
+import { memoize } from '@/domain/common/memoize';
+import type { ClassDetails, SessionDraft } from '@/domain/schedule/types';
+import { replaceLoneSurrogates } from '@/domain/text/surrogates';
+import type { IsoDate } from '@/domain/time/date';
+import { createTimeRange, getEndMin, isEndingByMidnight, type TimeRange } from '@/domain/time/minutes';
 import {
   MAX_DURATION_MIN,
   MAX_LOCATION_LENGTH,
@@ -9,44 +12,59 @@ import {
   MIN_DURATION_MIN,
 } from '@/domain/timetable/limits';
 
-import { normalizeLine, shortenText } from './import-text';
+import { normalizeLine, normalizeText, shortenText } from './import-text';
+import type { AddNotice } from './notice-list';
 import { shortenLocation } from './shorten-location';
 
 /** A class as a file states it. Its text may be too long, and its time may be invalid or taken. */
-export type ClassCandidate = Pick<SessionDraft, 'subject' | 'weekday' | 'startMin' | 'durationMin'> &
-  Partial<SessionDraft>;
+export type ClassCandidate = Pick<SessionDraft, 'subject' | 'recurrence' | 'time'> & Partial<SessionDraft>;
 
-type NormalizedCandidate = Omit<SessionDraft, 'color'>;
+type ClassText = Omit<ClassDetails, 'color'>;
+type TextField = keyof ClassText;
+type CleanText = { text: string; fullText: string };
 
-export const TEXT_FIELDS = ['subject', 'location', 'teacher', 'note'] as const;
+/** The parts of a long class meet at a multiple of this from its start. */
+const SPLIT_STEP_MIN = 5;
 
-export function normalizeCandidate(candidate: ClassCandidate): NormalizedCandidate {
-  return {
-    subject: normalizeLine(candidate.subject),
-    location: normalizeLine(candidate.location ?? ''),
-    teacher: normalizeLine(candidate.teacher ?? ''),
-    note: (candidate.note ?? '').normalize('NFC').trim(),
-    weekday: candidate.weekday,
-    startMin: candidate.startMin,
-    durationMin: candidate.durationMin,
-    rotationWeek: candidate.rotationWeek ?? null,
-    excludedDates: candidate.excludedDates ?? [],
+function cleanField(field: TextField, rawText: string): CleanText {
+  const fullText = replaceLoneSurrogates(field === 'note' ? normalizeText(rawText).trim() : normalizeLine(rawText));
+  if (field === 'location') return { text: shortenLocation(fullText, MAX_LOCATION_LENGTH), fullText };
+  const maxLength = { subject: MAX_SUBJECT_LENGTH, teacher: MAX_TEACHER_LENGTH, note: MAX_NOTE_LENGTH }[field];
+  return { text: shortenText(fullText, maxLength), fullText };
+}
+
+/** Returns a function that fits the text of a class to the limits, and adds a notice for each text that it shortens. */
+export function createTextCleaner(addNotice: AddNotice): (fields: Partial<ClassText>, date?: IsoDate) => ClassText {
+  // A file repeats a few texts thousands of times.
+  const getFieldCleaner = memoize((field: TextField) => memoize((rawText: string) => cleanField(field, rawText)));
+  return (fields, date) => {
+    function getText(field: TextField): string {
+      const { text, fullText } = getFieldCleaner(field)(fields[field] ?? '');
+      if (text !== fullText) addNotice('textShortened', fullText, date);
+      return text;
+    }
+    return {
+      subject: getText('subject'),
+      location: getText('location'),
+      teacher: getText('teacher'),
+      note: getText('note'),
+    };
   };
 }
 
-export function shortenCandidate(candidate: NormalizedCandidate): NormalizedCandidate {
-  return {
-    ...candidate,
-    subject: shortenText(candidate.subject, MAX_SUBJECT_LENGTH),
-    location: shortenLocation(candidate.location, MAX_LOCATION_LENGTH),
-    teacher: shortenText(candidate.teacher, MAX_TEACHER_LENGTH),
-    note: shortenText(candidate.note, MAX_NOTE_LENGTH),
-  };
-}
-
-/** Returns why no class can have this time, or null when it is valid. */
-export function findTimeProblem(range: TimeRange): 'tooShort' | 'tooLong' | 'pastMidnight' | null {
+/** Returns why `range` cannot become one or more classes, or null when it can. */
+export function findTimeProblem(range: TimeRange): 'unreadable' | 'tooShort' | 'pastMidnight' | null {
+  if (![range.startMin, range.durationMin].every((value) => Number.isInteger(value) && value >= 0)) return 'unreadable';
   if (range.durationMin < MIN_DURATION_MIN) return 'tooShort';
-  if (range.durationMin > MAX_DURATION_MIN) return 'tooLong';
   return isEndingByMidnight(range) ? null : 'pastMidnight';
+}
+
+/** Returns `range` as the fewest consecutive ranges, of about equal length, that are within `MAX_DURATION_MIN`. */
+export function splitLongRange(range: TimeRange): TimeRange[] {
+  const partCount = Math.ceil(range.durationMin / MAX_DURATION_MIN);
+  const partMin = Math.ceil(range.durationMin / partCount / SPLIT_STEP_MIN) * SPLIT_STEP_MIN;
+  return Array.from({ length: partCount }, (_, index) => {
+    const startMin = range.startMin + index * partMin;
+    return createTimeRange(startMin, Math.min(startMin + partMin, getEndMin(range)));
+  });
 }

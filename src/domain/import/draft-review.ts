@@ -1,31 +1,36 @@
-import { compareSlots, findOverlappingSession } from '@/domain/schedule/overlap';
-import type { SessionDraft } from '@/domain/schedule/types';
-import type { TimetableDraft } from '@/domain/timetable/app-data';
-import type { ImportNotice } from '@/domain/timetable/timetable-draft';
+import { findOverlap } from '@/domain/schedule/overlap';
+import type { ClassSession, Schedule } from '@/domain/schedule/types';
 
-/** A class of an imported file. The selected candidates of one list never overlap. */
-export type Candidate = { index: number; session: SessionDraft; isSelected: boolean };
+import type { ImportNotice } from './notice-list';
+import { compareSlots } from './session-slot';
 
-/** Returns the sessions of `draft`, selected, and those left out for an overlap, unselected, in time order. */
-export function listCandidates(draft: TimetableDraft, notices: readonly ImportNotice[]): Candidate[] {
-  const selectedCandidates = draft.sessions.map((session) => ({ session, isSelected: true }));
+/** A class of an imported file. The selected repeating candidates of one list never overlap. */
+export type Candidate = { session: ClassSession; isSelected: boolean };
+
+/** Returns the sessions of `schedule`, selected, and those left out for an overlap, unselected, in time order. */
+export function listCandidates(schedule: Schedule, notices: readonly ImportNotice[]): Candidate[] {
+  const selectedCandidates = schedule.sessions.map((session) => ({ session, isSelected: true }));
   const unselectedCandidates = notices
     .filter((notice) => notice.reason === 'overlap')
     .map(({ session }) => ({ session, isSelected: false }));
-  return [...selectedCandidates, ...unselectedCandidates]
-    .sort((first, second) => compareSlots(first.session, second.session))
-    .map((candidate, index) => ({ ...candidate, index }));
+  return [...selectedCandidates, ...unselectedCandidates].sort((first, second) =>
+    compareSlots(schedule, first.session, second.session),
+  );
 }
 
-export function listSelectedSessions(candidates: readonly Candidate[]): SessionDraft[] {
+export function listSelectedSessions(candidates: readonly Candidate[]): ClassSession[] {
   return candidates.filter(({ isSelected }) => isSelected).map(({ session }) => session);
 }
 
 /** Selecting `target` deselects each candidate that overlaps it. Unchanged candidates keep their identity. */
-export function toggleCandidate(candidates: readonly Candidate[], target: Candidate): Candidate[] {
+export function toggleCandidate(
+  schedule: Schedule,
+  candidates: readonly Candidate[],
+  target: ClassSession,
+): Candidate[] {
   return candidates.map((candidate) => {
-    if (candidate.index === target.index) return { ...candidate, isSelected: !candidate.isSelected };
-    const isDisplaced = candidate.isSelected && findOverlappingSession(candidate.session, [target.session]);
+    if (candidate.session.id === target.id) return { ...candidate, isSelected: !candidate.isSelected };
+    const isDisplaced = candidate.isSelected && findOverlap(schedule, target, [candidate.session]);
     return isDisplaced ? { ...candidate, isSelected: false } : candidate;
   });
 }

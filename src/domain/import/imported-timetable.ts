@@ -1,41 +1,47 @@
-import { addToGroup } from '@/domain/common/group-by-key';
+import { createId } from '@/domain/common/id';
 import type { Result } from '@/domain/common/result';
-import { CLASS_COLORS, CLASS_PALETTE } from '@/domain/layout/color';
-import { findOverlappingSession } from '@/domain/schedule/overlap';
-import type { SessionDraft } from '@/domain/schedule/types';
-import type { Weekday } from '@/domain/time/date';
-import { createEmptyDraft, type TimetableDraft } from '@/domain/timetable/app-data';
-import { MAX_NAME_LENGTH, MAX_SESSION_COUNT } from '@/domain/timetable/limits';
-import { sessionDraftSchema } from '@/domain/timetable/schemas';
+import { CLASS_COLORS } from '@/domain/layout/color';
+import { EMPTY_SCHEDULE } from '@/domain/schedule/empty-schedule';
+import { findOverlap } from '@/domain/schedule/overlap';
+import type { ClassSession, Schedule, SessionTime } from '@/domain/schedule/types';
+import type { IsoDate } from '@/domain/time/date';
+import type { TimetableDraft } from '@/domain/timetable/app-data';
+import { findExceededLimit, MAX_NAME_LENGTH, SCHEDULE_LIMITS } from '@/domain/timetable/limits';
+import { classDetailsSchema, nameSchema } from '@/domain/timetable/schemas';
 import { normalizeSubject } from '@/domain/timetable/subjects';
-import type { ImportNotice } from '@/domain/timetable/timetable-draft';
 
-import {
-  type ClassCandidate,
-  findTimeProblem,
-  normalizeCandidate,
-  shortenCandidate,
-  TEXT_FIELDS,
-} from './class-candidate';
+import { type ClassCandidate, createTextCleaner, findTimeProblem, splitLongRange } from './class-candidate';
 import { normalizeLine, shortenText } from './import-text';
-import type { NoticeList } from './notice-list';
+import type { AddNotice, ImportNotice, NoticeList, TitleNotice } from './notice-list';
 
-export type ImportedTimetable = { draft: TimetableDraft; notices: ImportNotice[] };
+export type ImportedTimetable = {
+  draft: TimetableDraft;
+  notices: ImportNotice[];
+  /** The last date of a file that lists only a few weeks. The draft repeats them after it. */
+  repeatsAfterDate?: IsoDate;
+};
 
-export type ImportedTimetableError = { code: 'tooManyClasses' } | { code: 'noClasses'; notices: ImportNotice[] };
+export type ImportedTimetableError = { code: 'tooManyClasses' } | { code: 'noClasses'; notices: TitleNotice[] };
+
+export type ImportResult = Result<ImportedTimetable, ImportedTimetableError>;
 
 /** The timetable is named by the first of these that is not blank. */
 export type NameSources = { title: string | null; fileName: string | null; defaultName: string };
 
 type FileContent = NameSources &
-  Partial<Pick<TimetableDraft, 'periods' | 'weekRotation' | 'excludedDateRanges'>> & {
-    /** Of two candidates that overlap, the earlier one in this array is kept. */
+  Partial<Omit<Schedule, 'sessions'>> & {
+    /** Of two repeating candidates that overlap, the earlier one in this array is kept. */
     candidates: readonly ClassCandidate[];
   };
 
-function chooseName({ title, fileName, defaultName }: NameSources): string {
+export const MAX_SESSION_COUNT = SCHEDULE_LIMITS.repeatingSessions + SCHEDULE_LIMITS.datedChanges;
+
+function chooseName({ title, fileName, defaultName }: NameSources, addNotice: AddNotice): string {
   const baseName = (fileName ?? '').replace(/\.[a-z]+$/i, '').replaceAll('_', ' ');
-  return normalizeLine(title ?? '') || normalizeLine(baseName) || defaultName;
+  const fullName = normalizeLine(title ?? '') || normalizeLine(baseName) || defaultName;
+  const name = shortenText(fullName, MAX_NAME_LENGTH);
+  if (name !== fullName) addNotice('textShortened', fullName);
+  return nameSchema.parse(name);
 }
 
 /** Returns a function that assigns the palette, in order, to distinct subjects. */
@@ -43,58 +49,56 @@ function createColorPicker(): (subject: string) => string {
   const colorsBySubject = new Map<string, string>();
   return (subject) => {
     const key = normalizeSubject(subject);
-    const color =
-      colorsBySubject.get(key) ?? CLASS_COLORS[colorsBySubject.size % CLASS_COLORS.length] ?? CLASS_PALETTE.blue;
+    const color = colorsBySubject.get(key) ?? CLASS_COLORS[colorsBySubject.size % CLASS_COLORS.length]!;
     colorsBySubject.set(key, color);
     return color;
   };
 }
 
-/** Returns a draft that satisfies `timetableDraftSchema`, and adds a notice for everything that it omits or shortens. */
-export function createImportedTimetable(
-  content: FileContent,
-  { notices, addNotice, addOverlap }: NoticeList,
-): Result<ImportedTimetable, ImportedTimetableError> {
-  const { title, fileName, defaultName, candidates, ...timetableFields } = content;
+function splitTime(time: SessionTime): SessionTime[] {
+  return time.kind === 'clock' ? splitLongRange(time).map((range) => ({ kind: 'clock', ...range })) : [time];
+}
+
+/** Returns the distinct valid classes among `candidates`, and stops once there are more than `MAX_SESSION_COUNT`. */
+function createSessions(candidates: readonly ClassCandidate[], addNotice: AddNotice): ClassSession[] {
+  const cleanText = createTextCleaner(addNotice);
   const getSubjectColor = createColorPicker();
-  const sessions: SessionDraft[] = [];
-  // Limits each overlap search to one weekday.
-  const sessionsByWeekday = new Map<Weekday, [SessionDraft, ...SessionDraft[]]>();
-  const candidateKeys = new Set<string>();
-
-  for (const rawCandidate of candidates) {
-    const candidate = normalizeCandidate(rawCandidate);
-    const problem = candidate.subject === '' ? 'unreadable' : findTimeProblem(candidate);
+  const sessionsByKey = new Map<string, ClassSession>();
+  for (const candidate of candidates) {
+    if (sessionsByKey.size > MAX_SESSION_COUNT) break;
+    const { recurrence, overrides = [] } = candidate;
+    const date = recurrence.kind === 'singleDate' ? recurrence.date : undefined;
+    const text = cleanText(candidate, date);
+    const timeProblem = candidate.time.kind === 'clock' ? findTimeProblem(candidate.time) : null;
+    const problem = text.subject === '' ? 'unreadable' : timeProblem;
     if (problem) {
-      addNotice(problem, candidate.subject || candidate.location);
+      addNotice(problem, text.subject || text.location, date);
       continue;
     }
-    const candidateKey = JSON.stringify(candidate);
-    if (candidateKeys.has(candidateKey)) continue;
-    if (candidateKeys.size === MAX_SESSION_COUNT) return { ok: false, error: { code: 'tooManyClasses' } };
-    candidateKeys.add(candidateKey);
-
-    const statedColor = rawCandidate.color && sessionDraftSchema.shape.color.safeParse(rawCandidate.color).data;
-    const session = { ...shortenCandidate(candidate), color: statedColor || getSubjectColor(candidate.subject) };
-    if (!sessionDraftSchema.safeParse(session).success) {
-      addNotice('unreadable', candidate.subject);
-      continue;
+    const statedColor = candidate.color && classDetailsSchema.shape.color.safeParse(candidate.color).data;
+    const color = statedColor || getSubjectColor(text.subject);
+    for (const time of splitTime(candidate.time)) {
+      const draft = { ...text, color, recurrence, time, overrides };
+      sessionsByKey.set(JSON.stringify(draft), { id: createId(), ...draft });
     }
-    for (const field of TEXT_FIELDS) {
-      if (session[field] !== candidate[field]) addNotice('textShortened', candidate[field]);
-    }
-    if (findOverlappingSession(session, sessionsByWeekday.get(session.weekday) ?? [])) {
-      addOverlap(session);
-      continue;
-    }
-    sessions.push(session);
-    addToGroup(sessionsByWeekday, session.weekday, session);
   }
-  if (sessions.length === 0) return { ok: false, error: { code: 'noClasses', notices } };
+  return [...sessionsByKey.values()];
+}
 
-  const fullName = chooseName({ title, fileName, defaultName });
-  const name = shortenText(fullName, MAX_NAME_LENGTH);
-  if (name !== fullName) addNotice('textShortened', fullName);
-  const draft = { ...createEmptyDraft(name), ...timetableFields, sessions };
-  return { ok: true, value: { draft, notices } };
+/** Returns a draft within the limits and without overlaps, and a notice for everything that it omits or shortens. */
+export function createImportedTimetable(content: FileContent, { addNotice, listNotices }: NoticeList): ImportResult {
+  const { title, fileName, defaultName, candidates, ...scheduleFields } = content;
+  const fullSchedule = { ...EMPTY_SCHEDULE, ...scheduleFields, sessions: createSessions(candidates, addNotice) };
+  if (fullSchedule.sessions.length === 0) return { ok: false, error: { code: 'noClasses', notices: listNotices() } };
+  if (findExceededLimit(fullSchedule)) return { ok: false, error: { code: 'tooManyClasses' } };
+
+  const sessions: ClassSession[] = [];
+  const overlapNotices: ImportNotice[] = [];
+  for (const session of fullSchedule.sessions) {
+    if (findOverlap(fullSchedule, session, sessions)) overlapNotices.push({ reason: 'overlap', session });
+    else sessions.push(session);
+  }
+  const name = chooseName({ title, fileName, defaultName }, addNotice);
+  const draft = { name, schedule: { ...fullSchedule, sessions } };
+  return { ok: true, value: { draft, notices: [...overlapNotices, ...listNotices()] } };
 }

@@ -1,27 +1,44 @@
-import type { SessionDraft } from '@/domain/schedule/types';
-import type { ImportNotice } from '@/domain/timetable/timetable-draft';
+import type { ClassSession, DaysOff } from '@/domain/schedule/types';
+import type { IsoDate } from '@/domain/time/date';
 
 import { normalizeLine, shortenText } from './import-text';
 
-export type NoticeReason = Exclude<ImportNotice['reason'], 'overlap'>;
-export type AddNotice = (reason: NoticeReason, title: string) => void;
+export type NoticeReason =
+  | 'allDay'
+  | 'break'
+  | 'cancelled'
+  | 'tooShort'
+  | 'pastMidnight'
+  | 'otherTerm'
+  | 'unreadable'
+  | 'unreadableException'
+  | 'unusedText'
+  | 'textShortened';
 
-export type NoticeList = { notices: ImportNotice[]; addNotice: AddNotice; addOverlap: (session: SessionDraft) => void };
+/** `dates` is ascending, and empty for an entry without a date. */
+export type TitleNotice = { reason: NoticeReason; title: string; dates: IsoDate[] };
+
+/** An entry of a file that the draft omits or shortens. The user can add a `session` or `daysOff` to the draft. */
+export type ImportNotice =
+  TitleNotice | { reason: 'overlap'; session: ClassSession } | { reason: 'daysOff'; daysOff: DaysOff };
+
+export type AddNotice = (reason: NoticeReason, title: string, date?: IsoDate) => void;
+
+export type NoticeList = { addNotice: AddNotice; listNotices: () => TitleNotice[] };
 
 const MAX_TITLE_LENGTH = 160;
 
-/** Collects notices, with each pair of reason and title once. */
+/** Collects one notice for each pair of reason and title. */
 export function createNoticeList(): NoticeList {
-  const notices: ImportNotice[] = [];
-  const keys = new Set<string>();
+  const noticesByKey = new Map<string, TitleNotice>();
   return {
-    notices,
-    addNotice(reason, title) {
+    addNotice(reason, title, date) {
       const key = `${reason} ${title}`;
-      if (keys.has(key)) return;
-      keys.add(key);
-      notices.push({ reason, title: shortenText(normalizeLine(title), MAX_TITLE_LENGTH) });
+      if (!noticesByKey.has(key))
+        noticesByKey.set(key, { reason, title: shortenText(normalizeLine(title), MAX_TITLE_LENGTH), dates: [] });
+      if (date) noticesByKey.get(key)!.dates.push(date);
     },
-    addOverlap: (session) => void notices.push({ reason: 'overlap', session }),
+    listNotices: () =>
+      [...noticesByKey.values()].map((notice) => ({ ...notice, dates: [...new Set(notice.dates)].sort() })),
   };
 }

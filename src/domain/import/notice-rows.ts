@@ -1,45 +1,43 @@
-import { findOverlappingSession } from '@/domain/schedule/overlap';
-import type { SessionDraft } from '@/domain/schedule/types';
-import type { ImportNotice } from '@/domain/timetable/timetable-draft';
+import { groupByKey } from '@/domain/common/group-by-key';
+import { findOverlap } from '@/domain/schedule/overlap';
+import type { ClassSession, DaysOff, Schedule } from '@/domain/schedule/types';
 
-import { type Candidate, listSelectedSessions } from './draft-review';
+import type { Candidate } from './draft-review';
+import type { ImportNotice, TitleNotice } from './notice-list';
 
 type Reason = ImportNotice['reason'] | 'deselected';
 
-type TitleRow = { kind: 'title'; key: string; title: string };
-/** An unselected class. `conflict` is a selected session that overlaps it. */
-type CandidateRow = { kind: 'candidate'; key: string; candidate: Candidate; conflict?: SessionDraft };
+/** `conflict` is a selected session that overlaps the unselected `session`. */
+type Entry = { reason: Reason } & (
+  | { kind: 'title'; notice: TitleNotice }
+  | { kind: 'daysOff'; daysOff: DaysOff }
+  | { kind: 'session'; session: ClassSession; conflict: ClassSession | undefined }
+);
 
-export type NoticeRow = { kind: 'heading'; key: Reason } | TitleRow | CandidateRow;
+export type NoticeRow = { key: string } & (Entry | { kind: 'heading'; reason: Reason });
 
-/** Lists everything that is left out or shortened, under one heading for each reason. Selectable classes come first. */
-export function listNoticeRows(notices: readonly ImportNotice[], candidates: readonly Candidate[]): NoticeRow[] {
-  return [...listCandidateRows(candidates), ...listTitleRows(notices)];
-}
-
-function addHeading(reason: Reason, rows: NoticeRow[]): NoticeRow[] {
-  return rows.length > 0 ? [{ kind: 'heading', key: reason }, ...rows] : [];
-}
-
-function listCandidateRows(candidates: readonly Candidate[]): NoticeRow[] {
-  const selectedSessions = listSelectedSessions(candidates);
-  const rows = candidates
+/**
+ * Lists everything that `selectedSchedule` leaves out or shortens, under one heading for each reason. What the user can
+ * add comes first.
+ */
+export function listNoticeRows(
+  selectedSchedule: Schedule,
+  notices: readonly ImportNotice[],
+  candidates: readonly Candidate[],
+): NoticeRow[] {
+  const sessionRows = candidates
     .filter(({ isSelected }) => !isSelected)
-    .map((candidate): CandidateRow => {
-      const conflict = findOverlappingSession(candidate.session, selectedSessions);
-      return { kind: 'candidate', key: String(candidate.index), candidate, conflict };
+    .map(({ session }): NoticeRow => {
+      const conflict = findOverlap(selectedSchedule, session)?.session;
+      return { kind: 'session', key: session.id, reason: conflict ? 'overlap' : 'deselected', session, conflict };
     });
-  const overlapRows = rows.filter(({ conflict }) => conflict);
-  const deselectedRows = rows.filter(({ conflict }) => !conflict);
-  return [...addHeading('overlap', overlapRows), ...addHeading('deselected', deselectedRows)];
-}
+  const daysOffRows = notices
+    .filter((notice) => notice.reason === 'daysOff')
+    .map((notice, index): NoticeRow => ({ kind: 'daysOff', key: `daysOff-${index}`, ...notice }));
+  const titleRows = notices
+    .filter((notice) => 'title' in notice)
+    .map((notice, index): NoticeRow => ({ kind: 'title', key: `title-${index}`, reason: notice.reason, notice }));
 
-function listTitleRows(notices: readonly ImportNotice[]): NoticeRow[] {
-  const titleNotices = notices.filter((notice) => notice.reason !== 'overlap');
-  return [...new Set(titleNotices.map(({ reason }) => reason))].flatMap((reason) => {
-    const rows = titleNotices
-      .filter((notice) => notice.reason === reason)
-      .map(({ title }, index): TitleRow => ({ kind: 'title', key: `${reason}-${index}`, title }));
-    return addHeading(reason, rows);
-  });
+  const rowsByReason = groupByKey([...sessionRows, ...daysOffRows, ...titleRows], ({ reason }) => reason);
+  return [...rowsByReason].flatMap(([reason, rows]) => [{ kind: 'heading', key: reason, reason }, ...rows]);
 }

@@ -1,13 +1,14 @@
 import Share from 'lucide-react-native/icons/share';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { buildCalendarFile } from '@/domain/formats/calendar-export/calendar-file';
-import { listClassSeries } from '@/domain/formats/calendar-export/class-series';
+import { countOccurrences } from '@/domain/formats/calendar-export/class-series';
 import { getEndDateBounds } from '@/domain/formats/calendar-export/export-range';
-import type { Schedule } from '@/domain/schedule/types';
+import { clampDate, type IsoDate } from '@/domain/time/date';
+import type { Timetable } from '@/domain/timetable/app-data';
 import { useAdapters } from '@/platform/adapters-context';
 import { useToday } from '@/store/hooks';
 import { Banner } from '@/ui/Banner';
@@ -19,33 +20,38 @@ import { useShareTextFile } from '@/ui/use-share-text-file';
 
 import { ExportSummary } from './ExportSummary';
 
-export function ExportForm({ schedule }: { schedule: Schedule }): ReactElement {
+export function ExportForm({ timetable }: { timetable: Timetable }): ReactElement {
+  const { schedule } = timetable;
   const { t } = useTranslation();
   const { clock, deviceInfo } = useAdapters();
   const { shareFile, status } = useShareTextFile();
   const today = useToday();
   const { defaultDate, maxDate } = getEndDateBounds(schedule, today);
-  const [endDate, setEndDate] = useState(defaultDate);
-  const eventCount = useMemo(
-    () => listClassSeries(schedule, { startDate: today, endDate }).reduce((sum, { dates }) => sum + dates.length, 0),
-    [schedule, today, endDate],
-  );
+  const [chosenDate, setChosenDate] = useState<IsoDate | null>(null);
+  const endDate = clampDate(chosenDate ?? defaultDate, today, maxDate);
+  const eventCount = countOccurrences(schedule, { startDate: today, endDate });
 
   function exportCalendar(): Promise<void> {
     return shareFile({ fileName: `weekglass-${today}.ics`, mimeType: 'text/calendar' }, () =>
-      buildCalendarFile(schedule, { endDate, now: clock.getNow(), timeZoneId: deviceInfo.getTimeZoneId() }),
+      buildCalendarFile(timetable, { endDate, now: clock.getNow(), timeZoneId: deviceInfo.getTimeZoneId() }),
     );
   }
 
   return (
     <>
       <ScreenBody>
-        <ExportSummary timetable={schedule.timetable} eventCount={eventCount} endDate={endDate} />
+        <ExportSummary timetable={timetable} eventCount={eventCount} endDate={endDate} />
         <View role="group" aria-label={t('calendarExport.endDate')} style={styles.calendar}>
           <Text variant="caption" color="textSecondary">
             {t('calendarExport.endDate')}
           </Text>
-          <MonthCalendar selection={endDate} minDate={today} maxDate={maxDate} onSelectDate={setEndDate} />
+          <MonthCalendar
+            today={today}
+            selection={endDate}
+            minDate={today}
+            maxDate={maxDate}
+            onSelectDate={setChosenDate}
+          />
         </View>
         <Divider />
         <Text variant="caption" color="textSecondary">

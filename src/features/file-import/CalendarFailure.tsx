@@ -2,7 +2,7 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MAX_SESSION_COUNT } from '@/domain/timetable/limits';
+import { SCHEDULE_LIMITS } from '@/domain/timetable/limits';
 import { useAppNavigation } from '@/navigation/routes';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
@@ -27,7 +27,10 @@ export function CalendarFailure({ error }: { error: CalendarFailureCause }): Rea
       tone="danger"
       icon={CalendarX}
       title={t(`fileImport.errors.${error.code}.title`)}
-      message={t(`fileImport.errors.${error.code}.message`, { maxClasses: MAX_SESSION_COUNT })}
+      message={t(`fileImport.errors.${error.code}.message`, {
+        maxClasses: SCHEDULE_LIMITS.repeatingSessions,
+        maxChanges: SCHEDULE_LIMITS.datedChanges,
+      })}
     >
       {error.code === 'noClasses' && <OmissionSummary notices={error.notices} />}
       {errorMessage !== null && <Banner message={errorMessage} />}

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { groupByKey } from '@/domain/common/group-by-key';
-import { MAX_DURATION_MIN, MIN_DURATION_MIN } from '@/domain/timetable/limits';
-import type { ImportNotice } from '@/domain/timetable/timetable-draft';
+import type { TitleNotice } from '@/domain/import/notice-list';
+import { MIN_DURATION_MIN } from '@/domain/timetable/limits';
 import { Text } from '@/ui/Text';
 import { RADII } from '@/ui/theme/tokens';
 import { useColors } from '@/ui/theme/use-colors';
 
 /** Shows each reason in `notices` with the first event that it applies to. */
-export function OmissionSummary({ notices }: { notices: ImportNotice[] }): ReactElement {
+export function OmissionSummary({ notices }: { notices: TitleNotice[] }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const groups = [...groupByKey(notices, ({ reason }) => reason).values()];
@@ -19,13 +19,10 @@ export function OmissionSummary({ notices }: { notices: ImportNotice[] }): React
     <View style={[styles.card, { backgroundColor: colors.surface }]}>
       {groups.map((group) => {
         const [notice] = group;
-        const title =
-          (notice.reason === 'overlap' ? notice.session.subject : notice.title) || t('linkImport.review.untitled');
+        const title = notice.title || t('importReview.untitled');
         return (
           <View key={notice.reason} accessible>
-            <Text variant="captionBold">
-              {t(`linkImport.review.reasons.${notice.reason}`, { min: MIN_DURATION_MIN, max: MAX_DURATION_MIN })}
-            </Text>
+            <Text variant="captionBold">{t(`importReview.reasons.${notice.reason}`, { min: MIN_DURATION_MIN })}</Text>
             <Text variant="caption" color="textSecondary">
               {group.length > 1 ? t('fileImport.moreTitles', { title, total: group.length - 1 }) : title}
             </Text>

@@ -1,4 +1,4 @@
-import type { Steps } from '@/domain/import/calendar/steps';
+import type { Steps } from '@/domain/import/steps';
 
 type Listeners<Value> = {
   onProgress: (progress: number) => void;

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { FlatList, type FlatListProps, StyleSheet } from 'react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { FlatList, type FlatListProps, StyleSheet, View } from 'react-native';
 
 import { MAX_CONTENT_WIDTH, PAGE_MARGIN } from '@/ui/theme/tokens';
 
@@ -11,19 +11,20 @@ export function ReviewList<Item>(props: FlatListProps<Item>): ReactElement {
       tabIndex={0}
       windowSize={5}
       style={styles.list}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.column, styles.content]}
       {...props}
     />
   );
 }
 
+/** Fixed content that aligns with a `ReviewList`. */
+export function ReviewSection({ children }: PropsWithChildren): ReactElement {
+  return <View style={[styles.column, styles.section]}>{children}</View>;
+}
+
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  content: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
-    paddingHorizontal: PAGE_MARGIN,
-    paddingBottom: 12,
-  },
+  column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', paddingHorizontal: PAGE_MARGIN },
+  content: { paddingBottom: 12 },
+  section: { gap: 6, paddingBottom: 8 },
 });

@@ -1,66 +1,53 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { type Candidate, listCandidates, listSelectedSessions, toggleCandidate } from '@/domain/import/draft-review';
-import { describeEditError } from '@/domain/text/edit-error-text';
+import type { ImportedTimetable } from '@/domain/import/imported-timetable';
+import { acceptDaysOff } from '@/domain/import/offered-days-off';
+import type { ClassSession, DaysOff } from '@/domain/schedule/types';
+import type { IsoDate } from '@/domain/time/date';
 import type { TimetableDraft } from '@/domain/timetable/app-data';
-import { MAX_SESSION_COUNT } from '@/domain/timetable/limits';
-import { nameSchema } from '@/domain/timetable/schemas';
-import type { ImportNotice } from '@/domain/timetable/timetable-draft';
-import { useShowToast } from '@/ui/toast/ToastProvider';
-import { useLocalizer } from '@/ui/use-localizer';
 
-type DraftReview = {
-  name: string;
-  setName: (name: string) => void;
-  nameError: string | null;
+export type DraftReview = {
   candidates: Candidate[];
-  /** Its identity is stable, so that a toggle re-renders only the rows that changed. */
-  toggleSelection: (candidate: Candidate) => void;
-  /** The original draft with the selected sessions. Typing a name does not change it. */
+  toggleSession: (session: ClassSession) => void;
+  acceptedDaysOff: DaysOff[];
+  toggleDaysOff: (daysOff: DaysOff) => void;
+  setEndDate: (endDate: IsoDate | null) => void;
+  /** The imported draft with the user's choices. */
   selectedDraft: TimetableDraft;
-  /** `selectedDraft` with the typed name. */
-  editedDraft: TimetableDraft;
   isEdited: boolean;
-  /** Returns true when `editedDraft` can be saved. Otherwise it shows the reason. */
-  validateDraft: () => boolean;
 };
 
-export function useDraftReview(draft: TimetableDraft, notices: ImportNotice[]): DraftReview {
-  const localizer = useLocalizer();
-  const showToast = useShowToast();
-  const [name, setName] = useState(draft.name);
-  const [isSubmitted, setIsSubmitted] = useState(false);
-  const [initialCandidates] = useState(() => listCandidates(draft, notices));
+/** The user's choice of classes, days off and last day for an imported file. */
+export function useDraftReview({ draft, notices }: ImportedTimetable): DraftReview {
+  const { schedule } = draft;
+  const [initialCandidates] = useState(() => listCandidates(schedule, notices));
   const [candidates, setCandidates] = useState(initialCandidates);
-  const toggleSelection = useCallback(
-    (target: Candidate) => setCandidates((current) => toggleCandidate(current, target)),
-    [],
-  );
-  const selectedDraft = useMemo(() => ({ ...draft, sessions: listSelectedSessions(candidates) }), [draft, candidates]);
-  const parsedName = nameSchema.safeParse(name);
+  const [acceptedDaysOff, setAcceptedDaysOff] = useState<DaysOff[]>([]);
+  const [endDate, setEndDate] = useState(schedule.term.endDate);
 
-  function getSelectionError(): string | null {
-    const selectedCount = selectedDraft.sessions.length;
-    if (selectedCount === 0) return localizer.translate('linkImport.preview.noneSelected');
-    return selectedCount > MAX_SESSION_COUNT ? describeEditError({ code: 'tooManySessions' }, localizer) : null;
+  function toggleSession(session: ClassSession): void {
+    setCandidates((current) => toggleCandidate(schedule, current, session));
   }
 
-  function validateDraft(): boolean {
-    setIsSubmitted(true);
-    const message = getSelectionError();
-    if (message !== null) showToast({ message });
-    return message === null && parsedName.success;
+  function toggleDaysOff(daysOff: DaysOff): void {
+    setAcceptedDaysOff((current) =>
+      current.includes(daysOff) ? current.filter((other) => other !== daysOff) : [...current, daysOff],
+    );
   }
 
+  const selectedSchedule = acceptedDaysOff.reduce(acceptDaysOff, {
+    ...schedule,
+    term: { ...schedule.term, endDate },
+    sessions: listSelectedSessions(candidates),
+  });
   return {
-    name,
-    setName,
-    nameError: isSubmitted && !parsedName.success ? localizer.translate('errors.nameRequired') : null,
     candidates,
-    toggleSelection,
-    selectedDraft,
-    editedDraft: { ...selectedDraft, name: parsedName.data ?? draft.name },
-    isEdited: name !== draft.name || candidates !== initialCandidates,
-    validateDraft,
+    toggleSession,
+    acceptedDaysOff,
+    toggleDaysOff,
+    setEndDate,
+    selectedDraft: { ...draft, schedule: selectedSchedule },
+    isEdited: candidates !== initialCandidates || acceptedDaysOff.length > 0 || endDate !== schedule.term.endDate,
   };
 }

@@ -49,7 +49,8 @@ export const fileImport = {
     },
     tooManyClasses: {
       title: 'Too many classes',
-      message: 'A timetable holds up to {{maxClasses}} classes. Export only your own classes.',
+      message:
+        'A timetable holds up to {{maxClasses}} repeating classes and {{maxChanges}} single dates. Export only your own classes.',
     },
     tooManyOccurrences: {
       title: 'Too many events',

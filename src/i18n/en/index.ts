@@ -8,6 +8,7 @@ import { errors } from './errors';
 import { fileImport } from './file-import';
 import { gridImport } from './grid-import';
 import { home } from './home';
+import { importReview } from './import-review';
 import { linkImport } from './link-import';
 import { periods } from './periods';
 import { quickFill } from './quick-fill';
@@ -37,6 +38,7 @@ export const en = {
   fileImport,
   gridImport,
   home,
+  importReview,
   linkImport,
   periods,
   quickFill,

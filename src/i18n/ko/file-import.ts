@@ -46,7 +46,7 @@ export const fileImport = {
     },
     tooManyClasses: {
       title: '수업이 너무 많아요',
-      message: '시간표 하나에 수업을 {{maxClasses}}개까지 넣을 수 있어요. 내 수업만 내보내 주세요.',
+      message: '시간표 하나에 반복 수업은 {{maxClasses}}개, 하루 일정은 {{maxChanges}}개까지 넣을 수 있어요. 내 수업만 내보내 주세요.',
     },
     tooManyOccurrences: {
       title: '일정이 너무 많아요',

@@ -11,6 +11,7 @@ import { errors } from './errors';
 import { fileImport } from './file-import';
 import { gridImport } from './grid-import';
 import { home } from './home';
+import { importReview } from './import-review';
 import { linkImport } from './link-import';
 import { periods } from './periods';
 import { quickFill } from './quick-fill';
@@ -40,6 +41,7 @@ export const ko: KoreanTranslation<typeof en> = {
   fileImport,
   gridImport,
   home,
+  importReview,
   linkImport,
   periods,
   quickFill,

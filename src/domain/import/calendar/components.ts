@@ -5,7 +5,12 @@ import ICAL from 'ical.js';
 type ComponentText = { name: string; text: string; endIndex: number };
 
 /** A property in jCal (RFC 7265) form. */
-export type Property = [name: string, parameters: { tzid?: string }, valueType: string, ...values: unknown[]];
+export type Property = [
+  name: string,
+  parameters: { tzid?: string; range?: string },
+  valueType: string,
+  ...values: unknown[],
+];
 
 const BOUNDARY_PATTERN = /^\uFEFF?(?:BEGIN:(VCALENDAR|VEVENT|VTIMEZONE)|END:(?:VCALENDAR|VEVENT|VTIMEZONE))/gim;
 
@@ -30,6 +35,14 @@ export function createLinePattern(names: readonly string[]): RegExp {
   return new RegExp(`^(?:${names.join('|')})[;:].*`, 'gim');
 }
 
+/** ical.js rejects lower case, spaces, longer weekday names and a trailing comma, as in `BYDAY=Mon, Wed,`. */
+function normalizeRule(rule: string): string {
+  return rule
+    .toUpperCase()
+    .replace(/ |,(?=;|$)/g, '')
+    .replace(/(?:BYDAY|WKST)=[^;]*/g, (part) => part.replace(/(MO|TU|WE|TH|FR|SA|SU)[A-Z]+/g, '$1'));
+}
+
 const VALUE_TYPES = ICAL.design.icalendar.value;
 const DESIGN_SET = {
   ...ICAL.design.icalendar,
@@ -39,8 +52,7 @@ const DESIGN_SET = {
     date: {},
     'date-time': {},
     period: {},
-    // ical.js rejects lower case, spaces and a trailing comma, as in `BYDAY=Mo, We,`.
-    recur: { fromICAL: (rule: string) => VALUE_TYPES.recur.fromICAL(rule.toUpperCase().replace(/ |,(?=;|$)/g, '')) },
+    recur: { fromICAL: (rule: string) => VALUE_TYPES.recur.fromICAL(normalizeRule(rule)) },
     unknown: VALUE_TYPES.text,
   },
 };

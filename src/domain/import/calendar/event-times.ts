@@ -4,26 +4,24 @@ import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/domain/time/minutes';
 import { type CalendarTime, UTC_ZONE_ID } from './calendar-time';
 import { getDayOfMinute, getWeekdayOfDay } from './epoch';
 import type { CalendarEvent } from './events';
-import { listRuleDays, type RecurrenceRule } from './recurrence';
+import type { RecurrenceRule } from './recurrence';
+import { listRuleDays } from './rule-days';
 import type { ConvertMinute } from './zone-converter';
 
-type ExpansionContext = {
-  today: number;
+export type ExpansionContext = {
+  /** The last day to which a rule is expanded. */
+  horizonDay: number;
   /** The zone of the timetable. Null is the device's zone. */
   zoneId: string | null;
   convertMinute: ConvertMinute;
-  /** The events that have a RECURRENCE-ID. */
-  replacementsByUid: ReadonlyMap<string, CalendarEvent[]>;
 };
 
 /** `startMinutes` are in the zone of the timetable. An open-ended event continues after the last of them. */
-export type EventTimes = { startMinutes: number[]; isOpenEnded: boolean };
+type EventTimes = { startMinutes: number[]; isOpenEnded: boolean };
 
-/** How far after today, or after its start if that is later, a rule is expanded. */
-const HORIZON_DAY_COUNT = 2 * 366;
-/** The whole weeks within the range of `dateSchema`, less a margin for the anchor of A/B weeks. */
-const MIN_DAY = convertDateToDay('2000-01-10');
-const MAX_DAY = convertDateToDay('2099-12-26');
+/** The dates that the formats accept, less a margin for the weeks around a class. */
+const MIN_DAY = convertDateToDay('2000-02-01');
+const MAX_DAY = convertDateToDay('2099-11-30');
 
 function isSupportedDay(day: number): boolean {
   return MIN_DAY <= day && day <= MAX_DAY;
@@ -42,19 +40,19 @@ function getRuleMinuteOfDay({ hour, minute }: RecurrenceRule, startMin: number):
  * weekdays are ahead of UTC, or 0 for a correct rule.
  */
 function findWeekdayOffset({ weekdays }: RecurrenceRule, utcStartDay: number, localStartDay: number): number {
-  const isInRule = (day: number): boolean => weekdays.includes(getWeekdayOfDay(day));
+  const isInRule = (day: number): boolean => weekdays.some(({ weekday }) => weekday === getWeekdayOfDay(day));
   return isInRule(localStartDay) && !isInRule(utcStartDay) ? localStartDay - utcStartDay : 0;
 }
 
 /** DTSTART is an occurrence only if a rule yields it, because registrars set it to the first day of term. */
 export function expandEvent(
   event: CalendarEvent,
-  { today, zoneId, convertMinute, replacementsByUid }: ExpansionContext,
+  replacedTimes: readonly CalendarTime[],
+  { horizonDay, zoneId, convertMinute }: ExpansionContext,
 ): EventTimes {
   const { start, rules, addedTimes, excludedTimes } = event;
   const startDay = getDayOfMinute(start.minute);
   const startMin = start.minute - startDay * MINUTES_PER_DAY;
-  const horizonDay = Math.min(MAX_DAY, Math.max(today, startDay) + HORIZON_DAY_COUNT);
 
   function convertToEventZone(time: CalendarTime): number {
     if (time.isDate) return time.minute + startMin;
@@ -63,8 +61,6 @@ export function expandEvent(
     return convertMinute(time.minute, time.zoneId, start.zoneId);
   }
 
-  const replacements = event.replacedTime ? [] : (replacementsByUid.get(event.uid) ?? []);
-  const replacedTimes = replacements.flatMap(({ replacedTime }) => replacedTime ?? []);
   // An event occurs at most once a day, and exporters often write a wrong time of day in an exception.
   const excludedDays = new Set([...excludedTimes, ...replacedTimes].map(convertToEventZone).map(getDayOfMinute));
 
@@ -80,7 +76,7 @@ export function expandEvent(
     const dayOffset = isUtc ? findWeekdayOffset(rule, startDay, getDayOfMinute(start.minute + startShift)) : 0;
     const minuteOfDay = getRuleMinuteOfDay(rule, startMin);
     const untilDay = rule.until ? getDayOfMinute(convertToEventZone(rule.until) - minuteOfDay) : Infinity;
-    const ruleDays = listRuleDays(rule, startDay + dayOffset, Math.min(untilDay, horizonDay) + dayOffset);
+    const ruleDays = listRuleDays(rule, startDay + dayOffset, Math.min(untilDay, horizonDay, MAX_DAY) + dayOffset);
     isOpenEnded ||= untilDay > horizonDay && ruleDays.length < rule.count;
 
     for (const ruleDay of ruleDays) {

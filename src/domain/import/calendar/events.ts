@@ -1,31 +1,28 @@
-import { decodeHTMLStrict } from 'entities/decode';
 import ICAL from 'ical.js';
 
 import { groupByKey } from '@/domain/common/group-by-key';
-import { ROTATION_WEEKS, type RotationWeek } from '@/domain/timetable/schemas';
 
 import { type CalendarTime, parseCalendarTime } from './calendar-time';
 import { createLinePattern, parseProperties, type Property } from './components';
 import { SECONDS_PER_MINUTE } from './epoch';
+import { type EventDetails, readEventDetails } from './event-details';
 import { parseRule, type RecurrenceRule } from './recurrence';
-
-/** What a Weekglass export states about a class, beyond the standard properties. */
-export type ExportedFields = { rotationWeek: RotationWeek | null; teacher: string; color: string };
 
 export type CalendarEvent = {
   uid: string;
-  title: string;
-  location: string;
-  description: string;
+  details: EventDetails;
   isCancelled: boolean;
   start: CalendarTime;
   end: CalendarTime;
   rules: RecurrenceRule[];
   addedTimes: CalendarTime[];
   excludedTimes: CalendarTime[];
+  /** An RDATE or EXDATE value was ignored. */
+  hasInvalidException: boolean;
   /** The start of the occurrence that this event replaces, in the recurring event with the same `uid`. */
   replacedTime: CalendarTime | null;
-  exportedFields: ExportedFields | null;
+  /** The event also replaces every occurrence after `replacedTime`. */
+  replacesLaterTimes: boolean;
 };
 
 const EVENT_LINE_PATTERN = createLinePattern([
@@ -33,7 +30,8 @@ const EVENT_LINE_PATTERN = createLinePattern([
   ...['dtstart', 'dtend', 'duration', 'rrule', 'rdate', 'exdate', 'recurrence-id'],
 ]);
 
-function parseTimes(properties: readonly Property[] | undefined): CalendarTime[] {
+/** An invalid value gives null. */
+function parseTimes(properties: readonly Property[] | undefined): (CalendarTime | null)[] {
   if (!properties) return [];
   return properties.flatMap((property) =>
     property
@@ -51,33 +49,26 @@ function addDuration(start: CalendarTime, duration: string): CalendarTime {
 
 function createEvent(properties: ReadonlyMap<string, Property[]>): CalendarEvent | null {
   const getValue = (name: string): string => String(properties.get(name)?.[0]?.[3] ?? '').trim();
-  const replacedTime = parseTimes(properties.get('recurrence-id'))[0] ?? null;
+  const [replacedTime] = parseTimes(properties.get('recurrence-id'));
   // The cancellation of one occurrence needs no DTSTART.
-  const start = parseTimes(properties.get('dtstart')).at(-1) ?? replacedTime;
-  if (!start) return null;
+  const start = [replacedTime, ...parseTimes(properties.get('dtstart'))].at(-1);
+  const end = start && [addDuration(start, getValue('duration')), ...parseTimes(properties.get('dtend'))].at(-1);
+  if (!start || !end || replacedTime === null) return null;
 
-  const exportedWeek = getValue('x-weekglass-week');
-  // Registrars' web applications leave HTML entities in text. In a Weekglass export, the user typed them.
-  const getText = (name: string): string => (exportedWeek ? getValue(name) : decodeHTMLStrict(getValue(name)));
+  const addedTimes = parseTimes(properties.get('rdate'));
+  const excludedTimes = parseTimes(properties.get('exdate'));
   return {
     uid: getValue('uid'),
-    title: getText('summary'),
-    location: getText('location'),
-    description: getText('description'),
+    details: readEventDetails(getValue),
     isCancelled: /^cancell?ed$/i.test(getValue('status')),
     start,
-    end: parseTimes(properties.get('dtend')).at(-1) ?? addDuration(start, getValue('duration')),
+    end,
     rules: (properties.get('rrule') ?? []).flatMap((property) => parseRule(property[3]) ?? []),
-    addedTimes: parseTimes(properties.get('rdate')),
-    excludedTimes: parseTimes(properties.get('exdate')),
-    replacedTime,
-    exportedFields: exportedWeek
-      ? {
-          rotationWeek: ROTATION_WEEKS.find((letter) => letter === exportedWeek) ?? null,
-          teacher: getValue('x-weekglass-teacher'),
-          color: getValue('x-weekglass-color'),
-        }
-      : null,
+    addedTimes: addedTimes.filter((time) => time !== null),
+    excludedTimes: excludedTimes.filter((time) => time !== null),
+    hasInvalidException: [...addedTimes, ...excludedTimes].includes(null),
+    replacedTime: replacedTime ?? null,
+    replacesLaterTimes: properties.get('recurrence-id')?.[0]?.[1].range?.toUpperCase() === 'THISANDFUTURE',
   };
 }
 

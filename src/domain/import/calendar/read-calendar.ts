@@ -1,8 +1,8 @@
 import type { AddNotice } from '@/domain/import/notice-list';
+import type { Steps } from '@/domain/import/steps';
 
 import { findPropertyText, splitComponents } from './components';
 import { type CalendarEvent, parseEvent } from './events';
-import type { Steps } from './steps';
 import { type ConvertMinute, createZoneConverter } from './zone-converter';
 
 export type Calendar = {

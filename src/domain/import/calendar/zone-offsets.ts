@@ -29,18 +29,25 @@ function createDefinedZone(definition: string): GetUtcOffset {
   return getUtcOffset;
 }
 
-/** Prefers the device's zone data to `definition`, which is often outdated. Returns null for an unknown zone. */
+function createNamedZone(zoneId: string): GetUtcOffset {
+  // Thunderbird and libical put a vendor path before the name.
+  return createTimeZone(zoneId.replace(/^\/(?:[^A-Z/][^/]*\/|Tzfile\/)*/, '')).getOffsetAtWallClock;
+}
+
+/**
+ * Prefers the device's data for a name such as `Europe/London`, because `definition` is often outdated. Any other name,
+ * such as `GMT` or `EST`, means what `definition` says. Returns null for an unknown zone.
+ */
 export function findZoneOffsets(zoneId: string, definition: string | undefined): GetUtcOffset | null {
   if (zoneId === UTC_ZONE_ID) return () => 0;
-  try {
-    // Thunderbird and libical put a vendor path before the name.
-    return createTimeZone(zoneId.replace(/^\/(?:[^A-Z/][^/]*\/|Tzfile\/)*/, '')).getOffsetAtWallClock;
-  } catch {
-    if (!definition?.includes('TZOFFSETTO')) return null;
+  const factories = [() => createNamedZone(zoneId)];
+  if (definition?.includes('TZOFFSETTO')) factories.push(() => createDefinedZone(definition));
+  for (const createZone of zoneId.includes('/') ? factories : factories.reverse()) {
+    try {
+      return createZone();
+    } catch {
+      continue;
+    }
   }
-  try {
-    return createDefinedZone(definition);
-  } catch {
-    return null;
-  }
+  return null;
 }

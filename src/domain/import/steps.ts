@@ -8,3 +8,10 @@ export function* scaleProgress<Value>(steps: Steps<Value>, startProgress: number
     yield startProgress + step.value * (endProgress - startProgress);
   }
 }
+
+/** Runs `steps` to the end without suspending them. */
+export function runSteps<Value>(steps: Steps<Value>): Value {
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
+}

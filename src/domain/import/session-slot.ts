@@ -1,0 +1,62 @@
+import { resolveDay } from '@/domain/schedule/resolve-day';
+import { findBellSchedule, resolveTime } from '@/domain/schedule/session-time';
+import type { Recurrence, Schedule, SessionDraft } from '@/domain/schedule/types';
+import { joinText } from '@/domain/text/join-text';
+import type { Localizer } from '@/domain/text/localizer';
+import { describeRotationDay, describeRotationWeek } from '@/domain/text/rotation-text';
+import { convertDateToDay, DAYS_PER_WEEK } from '@/domain/time/date';
+import type { TimeRange } from '@/domain/time/minutes';
+
+/** Returns no range for a class whose periods are not held. */
+function listUsualRanges(schedule: Schedule, { recurrence, time }: SessionDraft): TimeRange[] {
+  if (time.kind === 'clock') return [time];
+  if (recurrence.kind === 'singleDate') return resolveTime(time, resolveDay(schedule, recurrence.date).periods);
+  const weekday = recurrence.kind === 'weekday' ? recurrence.weekday : null;
+  return resolveTime(time, findBellSchedule(schedule, weekday)?.periods ?? []);
+}
+
+function getDayRank(recurrence: Recurrence): number {
+  switch (recurrence.kind) {
+    case 'weekday':
+      return recurrence.weekday - 1;
+    case 'rotationDay':
+      return DAYS_PER_WEEK + recurrence.rotationIndex;
+    case 'singleDate':
+      return convertDateToDay(recurrence.date);
+  }
+}
+
+/** Orders weekdays before rotation days before single dates, and the classes of one day by their start. */
+export function compareSlots(schedule: Schedule, first: SessionDraft, second: SessionDraft): number {
+  const getStartMin = (session: SessionDraft): number => listUsualRanges(schedule, session)[0]?.startMin ?? 0;
+  return getDayRank(first.recurrence) - getDayRank(second.recurrence) || getStartMin(first) - getStartMin(second);
+}
+
+function describeDay(schedule: Schedule, recurrence: Recurrence, localizer: Localizer): string | null {
+  switch (recurrence.kind) {
+    case 'weekday':
+      return localizer.formatWeekday(recurrence.weekday, 'short');
+    case 'rotationDay':
+      return `${describeRotationDay(schedule, recurrence.rotationIndex, localizer)} ·`;
+    case 'singleDate':
+      return `${localizer.formatDate(recurrence.date, 'short')} ·`;
+  }
+}
+
+function describeCourseDates(recurrence: Recurrence, { formatDateRange }: Localizer): string | null {
+  const ranges = recurrence.kind === 'singleDate' ? [] : (recurrence.dateRanges ?? []);
+  return ranges[0] ? formatDateRange({ startDate: ranges[0].startDate, endDate: ranges.at(-1)!.endDate }) : null;
+}
+
+/** Returns `Mon 09:00–09:50 · Week A · Room 3 · 1 Mar – 11 Apr`. */
+export function describeSlot(schedule: Schedule, session: SessionDraft, localizer: Localizer): string {
+  const { recurrence, location } = session;
+  const times = listUsualRanges(schedule, session).map(localizer.formatTimeRange).join(', ');
+  const weekIndexes = recurrence.kind === 'weekday' ? (recurrence.rotationIndexes ?? []) : [];
+  return joinText([
+    joinText([describeDay(schedule, recurrence, localizer), times], ' '),
+    weekIndexes.map((index) => describeRotationWeek(schedule, index, localizer)).join(', '),
+    location,
+    describeCourseDates(recurrence, localizer),
+  ]);
+}
