@@ -1,4 +1,3 @@
-import { joinText } from '@/domain/text/join-text';
 import type { TimetableDraft } from '@/domain/timetable/app-data';
 
 import { createBrand, createGetAppButton, createOpenInAppLink } from './app-links';

@@ -1,4 +1,4 @@
-import { buildLocalizer, buildSchedule, buildSession } from '@test/support/builders';
+import { buildBellSchedule, buildDaysOff, buildLocalizer, buildSchedule, buildSession } from '@test/support/builders';
 
 import { buildStatusCard } from '@/domain/text/status-card';
 
@@ -49,10 +49,36 @@ test('calls the following day tomorrow', () => {
 });
 
 test('gives the date of a class that is a week or more away', () => {
-  const excludedDateRanges = [{ startDate: '2027-03-08', endDate: '2027-03-19' }];
+  const daysOff = [buildDaysOff('2027-03-08', '2027-03-19')];
 
-  expect(getCard('2027-03-08T09:10', { excludedDateRanges })).toMatchObject({
+  expect(getCard('2027-03-08T09:10', { daysOff })).toMatchObject({
     title: 'Day off',
     description: 'Next: Math, Mon 22 March at 09:00',
   });
+});
+
+describe('between two classes', () => {
+  const bellSchedules = [buildBellSchedule(['09:00-09:50', '10:00-10:50', '11:00-11:50', '12:00-12:50'])];
+
+  test.each([
+    [1, 'Up next after the break'],
+    [2, 'After a free period'],
+    [3, 'After 2 free periods'],
+  ])('before the period at index %i it reads %s', (periodIndex, expectedDescription) => {
+    const sessions = [buildSession({ periods: [0] }), buildSession({ periods: [periodIndex] })];
+
+    expect(getCard('2027-03-08T09:55', { bellSchedules, sessions }).description).toBe(expectedDescription);
+  });
+
+  test('a gap of hours without periods is free time', () => {
+    const sessions = [buildSession(), buildSession({ startMin: 840 })];
+
+    expect(getCard('2027-03-08T09:55', { sessions }).description).toBe('Free until then');
+  });
+});
+
+test("names the date's room and its test", () => {
+  const sessions = [buildSession({ overrides: [{ date: '2027-03-08', location: 'Hall', isTest: true }] })];
+
+  expect(getCard('2027-03-08T08:00', { sessions }).title).toBe('Math · Hall · Test · Changed');
 });

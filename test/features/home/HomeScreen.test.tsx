@@ -1,9 +1,9 @@
 import { createFakeAdapters } from '@test/fakes/adapters';
-import { buildData, buildSession, buildTimetable } from '@test/support/builders';
+import { buildData, buildSession, TIMETABLE_ID } from '@test/support/builders';
 import { advanceTime, pressControl, renderApp } from '@test/support/render-app';
 import { act, screen } from '@testing-library/react-native';
 
-import * as blockText from '@/domain/layout/block-text';
+import * as blockContent from '@/domain/layout/block-content';
 
 const CHEMISTRY = buildSession({ subject: 'Chemistry', location: 'Lab 2', weekday: 3, startMin: 660 });
 
@@ -31,6 +31,16 @@ test('marks each hour row as AM or PM on a 12-hour clock', async () => {
   expect(screen.getAllByText('PM', { includeHiddenElements: true })).not.toHaveLength(0);
 });
 
+test('puts the day period before the hour in Korean', async () => {
+  await renderApp({
+    data: buildData({ sessions: [buildSession()] }),
+    adapters: createFakeAdapters({ languageTag: 'ko-KR', uses24HourClock: false }),
+  });
+
+  const labels = screen.getAllByText(/^(오전|9)$/, { includeHiddenElements: true });
+  expect(labels.slice(0, 2).map(({ children }) => children[0])).toEqual(['오전', '9']);
+});
+
 test('follows a language change on return to the foreground', async () => {
   const { adapters } = await renderApp({ data: buildData({ sessions: [CHEMISTRY] }) });
 
@@ -52,25 +62,25 @@ describe('clock', () => {
   });
 
   test('does not render the blocks again when the minute changes', async () => {
-    const fitBlockText = jest.spyOn(blockText, 'fitBlockText');
+    const fitBlockContent = jest.spyOn(blockContent, 'fitBlockContent');
     const { adapters } = await renderApp({ data: buildData({ sessions: [CHEMISTRY] }) });
-    expect(fitBlockText).toHaveBeenCalled();
-    fitBlockText.mockClear();
+    expect(fitBlockContent).toHaveBeenCalled();
+    fitBlockContent.mockClear();
 
     adapters.clock.now = new Date('2027-03-10T11:51');
     await advanceTime(60_000);
 
-    expect(fitBlockText).not.toHaveBeenCalled();
+    expect(fitBlockContent).not.toHaveBeenCalled();
   });
 
   test('moves the today marker at midnight', async () => {
     const adapters = createFakeAdapters({ now: new Date('2027-03-10T23:59') });
-    await renderApp({ data: buildData({ sessions: [CHEMISTRY] }), adapters });
+    await renderApp({ data: buildData({ sessions: [buildSession({ weekday: 5 })] }), adapters });
 
     adapters.clock.now = new Date('2027-03-11T00:00');
     await advanceTime(60_000);
 
-    expect(screen.getByLabelText('Thursday, today')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Thursday 11 March, today')).toBeOnTheScreen();
   });
 
   test('reads the clock on return to the foreground', async () => {
@@ -83,56 +93,39 @@ describe('clock', () => {
   });
 });
 
-test('marks a class on a day off in this week', async () => {
-  const timetable = buildTimetable({ excludedDateRanges: [{ startDate: '2027-03-10', endDate: '2027-03-10' }] });
-  await renderApp({ data: buildData({ timetables: [timetable], sessions: [CHEMISTRY] }) });
-
-  expect(screen.getByRole('button', { name: /^Chemistry.*not this week$/ })).toBeOnTheScreen();
-});
-
-describe('A/B weeks', () => {
-  const data = buildData({
-    timetables: [buildTimetable({ weekRotation: { anchorDate: '2027-03-08', pausesOverBreaks: false } })],
-    sessions: [
-      buildSession({ subject: 'Art', rotationWeek: 'A' }),
-      buildSession({ subject: 'Biology', rotationWeek: 'B' }),
-    ],
+describe('edits', () => {
+  const data = buildData({ sessions: [buildSession(), CHEMISTRY] });
+  const moveMath = (schedule) => ({
+    ...schedule,
+    sessions: schedule.sessions.with(0, { ...schedule.sessions[0], location: 'Hall' }),
   });
 
-  test('has no week selector without a rotation', async () => {
-    await renderApp({ data: buildData({ sessions: [CHEMISTRY] }) });
+  test('render only the block that changed', async () => {
+    const { store } = await renderApp({ data });
+    const fitBlockContent = jest.spyOn(blockContent, 'fitBlockContent').mockClear();
 
-    expect(screen.queryByLabelText('Week shown')).toBeNull();
+    await act(async () => store.editSchedule(TIMETABLE_ID, moveMath));
+
+    expect(fitBlockContent).toHaveBeenCalledTimes(1);
   });
 
-  test('shows only the classes of the current week', async () => {
-    await renderApp({ data });
+  test('render no block until home is in view again', async () => {
+    const { store } = await renderApp({ data });
+    await pressControl('Settings');
+    const fitBlockContent = jest.spyOn(blockContent, 'fitBlockContent').mockClear();
 
-    expect(screen.getByText('Art')).toBeOnTheScreen();
-    expect(screen.queryByText('Biology')).toBeNull();
-  });
+    await act(async () => store.editSchedule(TIMETABLE_ID, moveMath));
+    expect(fitBlockContent).not.toHaveBeenCalled();
 
-  test('shows the other week on request', async () => {
-    await renderApp({ data });
-
-    await pressControl('Week B', 'radio');
-
-    expect(screen.getByText('Biology')).toBeOnTheScreen();
-  });
-
-  test('corrects the current week in one tap', async () => {
-    await renderApp({ data });
-
-    await pressControl('Not week A?');
-
-    expect(screen.getByRole('radio', { name: 'B · this week' })).toBeChecked();
+    await pressControl('Back');
+    expect(screen.getByText('Hall')).toBeOnTheScreen();
   });
 });
 
-test('does not mark classes as cancelled when the whole week is off', async () => {
-  const excludedDateRanges = [{ startDate: '2027-03-08', endDate: '2027-04-04' }];
-  await renderApp({
-    data: buildData({ timetables: [buildTimetable({ excludedDateRanges })], sessions: [buildSession()] }),
-  });
-  expect(screen.getByRole('button', { name: /^Math, Monday/ })).not.toHaveAccessibleName(/not this week/);
+test('renders each block once at launch', async () => {
+  const fitBlockContent = jest.spyOn(blockContent, 'fitBlockContent').mockClear();
+
+  await renderApp({ data: buildData({ sessions: [buildSession(), CHEMISTRY] }) });
+
+  expect(fitBlockContent).toHaveBeenCalledTimes(2);
 });
