@@ -1,18 +1,21 @@
-import { buildData, buildSession, buildSessionDraft, NOW, TIMETABLE_ID } from '@test/support/builders';
+import { buildData, buildSchedule, buildSession, buildSessionDraft, NOW, TIMETABLE_ID } from '@test/support/builders';
 
+import { updateSchedule } from '@/domain/timetable/schedule-edits';
 import { deleteSession, purgeSession, restoreSession } from '@/domain/timetable/session-deletion';
 import { addSessions, updateSession } from '@/domain/timetable/session-edits';
 
 const MATH = buildSession({ teacher: 'Head of maths', note: 'Bring workbook' });
 const DATA = buildData({ sessions: [MATH] });
 
-function addSession(data, overrides) {
-  return addSessions(data, TIMETABLE_ID, [buildSessionDraft(overrides)]);
+function addSession(data, fields) {
+  return updateSchedule(data, TIMETABLE_ID, (schedule) => addSessions(schedule, [buildSessionDraft(fields)]));
 }
 
 describe('addSessions', () => {
   test('trims text', () => {
-    expect(addSession(buildData(), { subject: ' Art ' }).value.sessions[0].subject).toBe('Art');
+    expect(addSessions(buildSchedule(), [buildSessionDraft({ subject: ' Art ' })]).value.sessions[0].subject).toBe(
+      'Art',
+    );
   });
 
   test('accepts a class that ends at midnight', () => {
@@ -25,18 +28,17 @@ describe('addSessions', () => {
     ['invalidDuration', { durationMin: 4 }],
     ['invalidDuration', { durationMin: 301 }],
     ['pastMidnight', { startMin: 1400 }],
-  ])('returns %s for %j', (code, overrides) => {
-    expect(addSession(buildData(), overrides).error.code).toBe(code);
+  ])('returns %s for %j', (code, fields) => {
+    expect(addSession(buildData(), fields).error.code).toBe(code);
   });
 
   test('refuses every weekday when one of them overlaps', () => {
     const drafts = [2, 1].map((weekday) => buildSessionDraft({ weekday }));
 
-    expect(addSessions(DATA, TIMETABLE_ID, drafts)).toEqual({ ok: false, error: { code: 'overlap', session: MATH } });
-  });
-
-  test('ignores the classes of another timetable', () => {
-    expect(addSession(buildData({ sessions: [buildSession({ timetableId: 'other' })] })).ok).toBe(true);
+    expect(addSessions(buildSchedule({ sessions: [MATH] }), drafts).error).toMatchObject({
+      code: 'overlap',
+      session: MATH,
+    });
   });
 
   test('refuses the 301st class', () => {
@@ -44,45 +46,57 @@ describe('addSessions', () => {
       buildSession({ weekday: 2 + (index % 5), startMin: index, durationMin: 5 }),
     );
 
-    expect(addSession(buildData({ sessions })).error.code).toBe('tooManySessions');
+    expect(addSession(buildData({ sessions })).error).toEqual({ code: 'limitExceeded', limit: 'repeatingSessions' });
   });
 });
 
 describe('updateSession', () => {
   const otherMath = buildSession({ weekday: 2, location: 'Lab' });
-  const data = buildData({ sessions: [MATH, otherMath] });
+  const exam = buildSession({ date: '2027-03-20', location: 'Hall' });
+  const schedule = buildSchedule({ sessions: [MATH, otherMath, exam] });
 
   test('does not compare a class with itself', () => {
-    expect(updateSession(data, MATH.id, { ...MATH, startMin: 550 }, 'session').ok).toBe(true);
+    expect(updateSession(schedule, MATH.id, { time: { ...MATH.time, startMin: 550 } }).ok).toBe(true);
   });
 
-  test('leaves the other classes of the subject with scope session', () => {
-    expect(updateSession(data, MATH.id, { ...MATH, subject: 'Algebra' }, 'session').value.sessions[1]).toBe(otherMath);
+  test('leaves the other classes of the subject without shared fields', () => {
+    expect(updateSession(schedule, MATH.id, { subject: 'Algebra' }).value.sessions[1]).toBe(otherMath);
   });
 
-  test('copies only the changed fields with scope subject', () => {
-    const result = updateSession(data, MATH.id, { ...MATH, subject: 'Algebra', startMin: 600 }, 'subject');
+  test('copies only the shared fields', () => {
+    const result = updateSession(schedule, MATH.id, { subject: 'Algebra', location: 'Library' }, ['subject']);
 
     expect(result.value.sessions[1]).toEqual({ ...otherMath, subject: 'Algebra' });
+  });
+
+  test('an exam takes a shared name and keeps its own room', () => {
+    const result = updateSession(schedule, MATH.id, { subject: 'Algebra', location: 'Library' }, [
+      'subject',
+      'location',
+    ]);
+
+    expect(result.value.sessions[2]).toEqual({ ...exam, subject: 'Algebra' });
   });
 });
 
 describe('deletion', () => {
-  const deletedData = deleteSession(DATA, MATH.id, NOW);
+  const deletedData = deleteSession(DATA, TIMETABLE_ID, MATH.id, NOW);
 
   test('restoreSession brings back every field', () => {
-    expect(restoreSession(deletedData, MATH.id).value).toEqual(DATA);
+    expect(restoreSession(deletedData, TIMETABLE_ID, MATH.id).value).toEqual(DATA);
   });
 
   test('restoreSession refuses a slot that was filled since', () => {
-    expect(restoreSession(addSession(deletedData, { subject: 'Art' }).value, MATH.id).error.code).toBe('overlap');
+    expect(restoreSession(addSession(deletedData, { subject: 'Art' }).value, TIMETABLE_ID, MATH.id).error.code).toBe(
+      'overlap',
+    );
   });
 
   test('purgeSession removes a deleted class', () => {
-    expect(purgeSession(deletedData, MATH.id).sessions).toEqual([]);
+    expect(purgeSession(deletedData, TIMETABLE_ID, MATH.id)).toEqual(buildData());
   });
 
   test('purgeSession keeps a class that was restored', () => {
-    expect(purgeSession(DATA, MATH.id).sessions).toEqual([MATH]);
+    expect(purgeSession(DATA, TIMETABLE_ID, MATH.id)).toBe(DATA);
   });
 });

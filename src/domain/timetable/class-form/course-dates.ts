@@ -40,12 +40,13 @@ export function toggleWeek(dateRanges: CourseDates, week: TermWeek): CourseDates
 
 /** Clips or extends the course to `bounds`, and keeps the gaps between them. */
 function resizeCourse(dateRanges: CourseDates, bounds: DateRange): DateRange[] {
-  const ranges = clipDateRanges(mergeDateRanges(dateRanges ?? []), bounds);
-  if (ranges.length === 0) return [bounds];
-  return ranges.map((range, index) => ({
-    startDate: index === 0 ? bounds.startDate : range.startDate,
-    endDate: index === ranges.length - 1 ? bounds.endDate : range.endDate,
-  }));
+  const previousBounds = dateRanges && getEnclosingRange(dateRanges);
+  if (!previousBounds) return [bounds];
+  const ranges = mergeDateRanges([
+    ...clipDateRanges(dateRanges, bounds),
+    ...subtractDateRange([bounds], previousBounds),
+  ]);
+  return ranges.length > 0 ? ranges : [bounds];
 }
 
 export function setCourseStart(dateRanges: CourseDates, startDate: IsoDate, term: Term): DateRange[] {
