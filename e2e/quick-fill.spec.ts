@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { getControl, openApp, pressControl, test, waitForSheet } from './support/app';
+import { startTapCounter } from './support/tap-counter';
 
 const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday'];
 const PERIOD_NUMBERS = [1, 2, 3, 4, 5, 6, 7];
@@ -18,15 +19,6 @@ const SUBJECTS = [
   'PE',
 ];
 
-/** Returns a function that returns the number of pointer presses since its previous call. */
-async function startTapCounter(page) {
-  await page.evaluate(() => {
-    window.taps = [];
-    window.addEventListener('pointerdown', (event) => window.taps.push(event), { capture: true });
-  });
-  return () => page.evaluate(() => window.taps.splice(0).length);
-}
-
 /** Playwright scrolls without a pointer, so this adds the press of the swipe that brings a chip into view. */
 async function selectSubject(page, subject) {
   const chip = getControl(page, subject, 'radio');
@@ -38,7 +30,7 @@ async function selectSubject(page, subject) {
   await chip.click();
 }
 
-test('sets up periods in at most 12 taps, and fills 35 lessons of 11 subjects in at most 60', async ({ page }) => {
+test('sets up periods in at most 10 taps, and fills 35 lessons of 11 subjects in at most 51', async ({ page }) => {
   test.slow();
   await openApp(page);
   const takeTapCount = await startTapCounter(page);
@@ -76,7 +68,30 @@ test('sets up periods in at most 12 taps, and fills 35 lessons of 11 subjects in
   test.info().annotations.push({ type: 'taps', description: `periods ${setupTapCount}, lessons ${fillTapCount}` });
   await expect(page.getByRole('button', { name: /^\w+, \w+day \d\d:\d\d–/ })).toHaveCount(35);
   await expect(getControl(page, 'English, Friday 14:25–15:10')).toBeVisible();
-  expect(setupTapCount).toBeLessThanOrEqual(12);
+  expect(setupTapCount).toBeLessThanOrEqual(10);
   expect(fillTapCount).toBeGreaterThan(35);
-  expect(fillTapCount).toBeLessThanOrEqual(60);
+  expect(fillTapCount).toBeLessThanOrEqual(51);
+});
+
+test('a new student sets up twelve rotation days from Periods, and fills the last on a 320 pt phone', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page);
+  await pressControl(page, 'Fill in school periods');
+  await pressControl(page, /^A\/B weeks or rotating days/);
+  await pressControl(page, 'By days', 'radio');
+  const increaseButton = getControl(page, 'Increase Days in the rotation');
+  while (await increaseButton.isEnabled()) await increaseButton.click();
+  await pressControl(page, 'Back');
+  await pressControl(page, 'Continue');
+  const subjectSheet = await waitForSheet(page, 'Add subjects');
+  await page.keyboard.type('Maths');
+  await pressControl(subjectSheet, 'Start filling');
+
+  await pressControl(page, 'Days 7–12', 'radio');
+  await pressControl(page, 'Day 12, Period 1', 'checkbox');
+
+  const { width, height } = await getControl(page, 'Day 12, Period 1, Maths', 'checkbox').boundingBox();
+  expect(Math.round(Math.min(width, height))).toBeGreaterThanOrEqual(44);
 });

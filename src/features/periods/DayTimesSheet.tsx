@@ -11,6 +11,7 @@ import { useLocalizer } from '@/ui/use-localizer';
 
 import { DayTimesFields } from './DayTimesFields';
 
+/** The active timetable must have periods. */
 export function DayTimesSheet({ navigation, route }: ScreenProps<'DayTimes'>): ReactElement {
   const { date } = route.params;
   const localizer = useLocalizer();
@@ -22,11 +23,11 @@ export function DayTimesSheet({ navigation, route }: ScreenProps<'DayTimes'>): R
   const { id: timetableId, schedule } = useActiveTimetable();
   // The choices stay as they are while the sheet slides out after a save.
   const [initialSchedule] = useState(schedule);
-  const [times, setTimes] = useState(() => (schedule.bellSchedules.length > 0 ? getDayTimes(schedule, date) : null));
+  const [times, setTimes] = useState(() => getDayTimes(schedule, date));
 
   function saveTimes(): void {
-    const edited = times && setDayTimes(schedule, date, times, localizer);
-    if (edited && edited !== schedule) {
+    const edited = setDayTimes(schedule, date, times, localizer);
+    if (edited !== schedule) {
       const outcome = editSchedule(timetableId, () => edited);
       const name = describeDayTimes(times, localizer) || translate('periods.day.usualTimes');
       showEditToast(outcome, translate('periods.day.saved', { date: formatDate(date, 'short', today), name }));
@@ -35,26 +36,22 @@ export function DayTimesSheet({ navigation, route }: ScreenProps<'DayTimes'>): R
     sheetRef.current?.close();
   }
 
-  const footer = times ? (
-    <Button label={translate('common.save')} onPress={saveTimes} />
-  ) : (
-    <Button label={translate('periods.day.setUp')} onPress={() => navigation.replace('Periods')} />
-  );
   return (
-    <Sheet ref={sheetRef} title={translate('periods.other.title')} footer={footer} onClose={navigation.goBack}>
+    <Sheet
+      ref={sheetRef}
+      title={translate('day.otherTimes')}
+      footer={<Button label={translate('common.save')} onPress={saveTimes} />}
+      onClose={navigation.goBack}
+    >
       <Text variant="label" color="textSecondary">
-        {times
-          ? translate('periods.day.message', { date: formatDate(date, 'full', today) })
-          : translate('periods.day.noPeriods')}
+        {translate('periods.day.message', { date: formatDate(date, 'full', today) })}
       </Text>
-      {times && (
-        <DayTimesFields
-          schedule={initialSchedule}
-          times={times}
-          onChange={setTimes}
-          onCreate={() => navigation.replace('Periods', { newTimesDate: date })}
-        />
-      )}
+      <DayTimesFields
+        schedule={initialSchedule}
+        times={times}
+        onChange={setTimes}
+        onCreate={() => navigation.replace('Periods', { newTimesDate: date })}
+      />
     </Sheet>
   );
 }

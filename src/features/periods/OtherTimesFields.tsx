@@ -5,14 +5,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import { type Weekday, WEEKDAYS } from '@/domain/time/date';
+import { toggleNumber } from '@/domain/common/toggle-number';
 import type { BellDraft } from '@/domain/timetable/periods/periods-draft';
-import { Chip } from '@/ui/Chip';
-import { ChipGroup } from '@/ui/ChipGroup';
 import { ListRow } from '@/ui/ListRow';
 import { PeriodList } from '@/ui/periods/PeriodList';
 import type { PeriodFormState } from '@/ui/periods/use-period-form';
 import { useLocalizer } from '@/ui/use-localizer';
+import { WeekdayChips } from '@/ui/WeekdayChips';
 
 export type BellSheetName = 'dates' | 'fill' | 'name';
 
@@ -28,25 +27,13 @@ export function OtherTimesFields({ bellDraft, form, onChange, onOpen }: OtherTim
   const { weekdays, dates } = bellDraft;
   const { startMin, durationMin } = form.setup.pattern;
 
-  function toggleWeekday(weekday: Weekday): void {
-    onChange({ weekdays: WEEKDAYS.filter((other) => weekdays.includes(other) !== (other === weekday)) });
-  }
-
   return (
     <>
-      <ChipGroup label={translate('periods.other.weekdays')}>
-        {WEEKDAYS.map((weekday) => (
-          <Chip
-            key={weekday}
-            role="checkbox"
-            columnCount={WEEKDAYS.length}
-            label={formatWeekday(weekday, 'short')}
-            accessibleName={formatWeekday(weekday, 'long')}
-            isSelected={weekdays.includes(weekday)}
-            onPress={() => toggleWeekday(weekday)}
-          />
-        ))}
-      </ChipGroup>
+      <WeekdayChips
+        label={translate('periods.other.weekdays')}
+        selectedWeekdays={weekdays}
+        onPress={(weekday) => onChange({ weekdays: toggleNumber(weekdays, weekday) })}
+      />
       <View>
         <ListRow
           icon={CalendarDays}

@@ -60,9 +60,6 @@ export const periods = {
     shorterChoice: '−{{duration}}',
     usualTimes: 'usual times',
     saved: '{{date}}: {{name}}',
-    noPeriods:
-      'Other times move the classes that are in periods, and this timetable has no periods yet. To move one class, tap it in the week.',
-    setUp: 'Set up periods',
   },
   effects: {
     moved_one: '{{count}} class moves with its period',

@@ -59,9 +59,6 @@ export const periods = {
     shorterChoice: '{{duration}}씩',
     usualTimes: '평소 시정',
     saved: '{{date}}: {{name}}',
-    noPeriods:
-      '시정을 바꾸면 교시에 넣은 수업이 함께 옮겨지는데, 이 시간표에는 아직 교시가 없어요. 수업 하나만 옮기려면 시간표에서 그 수업을 눌러 주세요.',
-    setUp: '교시 설정하기',
   },
   effects: {
     moved_other: '수업 {{count}}개의 시간도 함께 바뀌어요',

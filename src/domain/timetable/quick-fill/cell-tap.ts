@@ -3,7 +3,7 @@ import isEqual from 'fast-deep-equal';
 import { createId } from '@/domain/common/id';
 import type { Schedule } from '@/domain/schedule/types';
 import { addDays, compareDates, type DateRange, type IsoDate } from '@/domain/time/date';
-import { compareStartDates } from '@/domain/timetable/days-off';
+import { subtractDateRange } from '@/domain/time/date-ranges';
 import { isSameSubject } from '@/domain/timetable/subjects';
 
 import { listPeriodCells } from './period-cells';
@@ -27,16 +27,11 @@ const UNBOUNDED_TERM_DAY_COUNT = 366;
 
 /** Returns the dates of the term that none of `courses` takes, or null when they take none or all. */
 function listFreeDateRanges({ term }: Schedule, courses: RepeatingSession[], today: IsoDate): DateRange[] | null {
-  const takenRanges = courses.flatMap(({ recurrence }) => recurrence.dateRanges ?? []).sort(compareStartDates);
+  const takenRanges = courses.flatMap(({ recurrence }) => recurrence.dateRanges ?? []);
   if (takenRanges.length === 0) return null;
+  const startDate = term.startDate ?? addDays(today, -UNBOUNDED_TERM_DAY_COUNT);
   const endDate = term.endDate ?? addDays(today, UNBOUNDED_TERM_DAY_COUNT);
-  let startDate = term.startDate ?? addDays(today, -UNBOUNDED_TERM_DAY_COUNT);
-  const gaps: DateRange[] = [];
-  for (const range of takenRanges) {
-    gaps.push({ startDate, endDate: addDays(range.startDate, -1) });
-    if (range.endDate >= startDate) startDate = addDays(range.endDate, 1);
-  }
-  const freeRanges = [...gaps, { startDate, endDate }].filter((range) => range.startDate <= range.endDate);
+  const freeRanges = startDate <= endDate ? takenRanges.reduce(subtractDateRange, [{ startDate, endDate }]) : [];
   return freeRanges.length > 0 ? freeRanges : null;
 }
 
