@@ -16,6 +16,7 @@
 }
 .reminder-banner p {
   display: grid;
+  flex: 1;
   margin: 0;
   overflow-wrap: anywhere;
   white-space: pre-line;
@@ -31,7 +32,6 @@
   place-items: center;
   width: 28px;
   height: 28px;
-  margin-left: auto;
   padding: 0;
   border: 0;
   border-radius: 50%;

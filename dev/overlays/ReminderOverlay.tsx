@@ -1,12 +1,13 @@
 import '../reminders.css';
 
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { AppIcon } from '@/ui/AppIcon';
 
-import { displayedReminder } from '../stand-ins/scheduler';
+import { displayedReminder, tapReminder } from '../stand-ins/scheduler';
 
 /** Stands in for the system's notification banner. */
 export function ReminderOverlay(): ReactElement | null {
@@ -19,6 +20,9 @@ export function ReminderOverlay(): ReactElement | null {
         <strong>{reminder.title}</strong>
         <span>{reminder.body}</span>
       </p>
+      <button aria-label="Open notification" onClick={() => tapReminder(reminder)}>
+        <ArrowUpRight size={14} />
+      </button>
       <button aria-label="Dismiss notification" onClick={() => displayedReminder.setState(null, true)}>
         <X size={14} />
       </button>

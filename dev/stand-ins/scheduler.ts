@@ -1,7 +1,9 @@
 import { addWeeks } from 'date-fns/addWeeks';
 import { createStore } from 'zustand/vanilla';
 
-import { compareTimestamps, type Reminder } from '@/domain/reminders/reminder';
+import type { Reminder } from '@/domain/reminders/reminder';
+import { getLocalInstant } from '@/domain/time/date';
+import { splitWallClockMinute } from '@/domain/time/wall-clock';
 import type { Scheduler } from '@/platform/scheduler';
 
 import { deviceState, throwIfFailing } from '../device-state';
@@ -11,10 +13,29 @@ import { clock } from './clock';
 const POLL_INTERVAL_MS = 1000;
 const BANNER_DURATION_MS = 3 * 60_000;
 
-export const pendingReminders = createLocalState<Reminder[]>('dev.reminders', []);
-export const displayedReminder = createStore<Reminder | null>(() => null);
+type PendingReminder = Pick<Reminder, 'title' | 'body' | 'repeatsWeekly' | 'timetableId'> & { timestamp: number };
 
-function isRecentlyDue({ timestamp }: Reminder): boolean {
+export const pendingReminders = createLocalState<PendingReminder[]>('dev.reminders', []);
+export const displayedReminder = createStore<PendingReminder | null>(() => null);
+const tapListeners = new Set<(timetableId: string) => void>();
+
+export function tapReminder({ timetableId }: PendingReminder): void {
+  displayedReminder.setState(null, true);
+  for (const listener of tapListeners) listener(timetableId);
+}
+
+function createPendingReminder({
+  title,
+  body,
+  wallClockMinute,
+  repeatsWeekly,
+  timetableId,
+}: Reminder): PendingReminder {
+  const { date, minute } = splitWallClockMinute(wallClockMinute);
+  return { title, body, timestamp: getLocalInstant(date, minute).getTime(), repeatsWeekly, timetableId };
+}
+
+function isRecentlyDue({ timestamp }: PendingReminder): boolean {
   const ageMs = clock.getNow().getTime() - timestamp;
   return ageMs >= 0 && ageMs < BANNER_DURATION_MS;
 }
@@ -31,7 +52,9 @@ function deliverDueReminders(): boolean {
     .filter(({ repeatsWeekly }) => repeatsWeekly)
     .map((reminder) => ({ ...reminder, timestamp: addWeeks(reminder.timestamp, 1).getTime() }));
   pendingReminders.setState(
-    [...reminders.slice(dueReminders.length), ...rearmedReminders].sort(compareTimestamps),
+    [...reminders.slice(dueReminders.length), ...rearmedReminders].sort(
+      (first, second) => first.timestamp - second.timestamp,
+    ),
     true,
   );
   return true;
@@ -52,13 +75,17 @@ export function createScheduler(): Scheduler {
       if (deviceState.getState().notificationPermission !== 'undetermined') return;
       deviceState.setState({ notificationPermission: 'granted' });
     },
-    async replaceReminders(reminders) {
+    async replaceReminders({ reminders }) {
       throwIfFailing('scheduler');
       // Moving the panel's clock causes a new plan before the next poll.
       deliverDueReminders();
-      pendingReminders.setState(reminders, true);
+      pendingReminders.setState(reminders.map(createPendingReminder), true);
     },
     openAlarmSettings: async () => deviceState.setState({ exactAlarmPermission: 'granted' }),
     setEventHandler: (handleEvent) => void (eventHandler = handleEvent),
+    subscribeToTaps(listener) {
+      tapListeners.add(listener);
+      return () => tapListeners.delete(listener);
+    },
   };
 }

@@ -1,11 +1,15 @@
+import isEqual from 'fast-deep-equal';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { planReminders, type ReminderPlan } from '@/domain/reminders/plan-reminders';
-import type { IsoDate } from '@/domain/time/date';
+import { type ReminderInputs, selectReminderInputs } from '@/domain/reminders/reminder-inputs';
+import { restoreReminderBanners } from '@/domain/reminders/reminder-settings';
+import { getLocalDate, type IsoDate } from '@/domain/time/date';
+import { readWallClock } from '@/domain/time/wall-clock';
 import type { Adapters } from '@/platform/adapters';
 import type { SchedulerPermissions } from '@/platform/scheduler';
 
-import { reportFailure, type StateStore } from './app-state';
+import { type AppState, reportFailure, type StateStore } from './app-state';
 import { createSerialJob } from './serial-job';
 
 /** The outcome of the last synchronisation. `endDate` is that of the scheduled plan. */
@@ -13,45 +17,79 @@ export type ReminderStatus = SchedulerPermissions & { endDate: IsoDate | null; h
 
 export type ReminderSync = { status: StoreApi<ReminderStatus>; syncReminders: () => Promise<void> };
 
-const EMPTY_PLAN: ReminderPlan = { reminders: [], endDate: null };
+type PlanInputs = ReminderInputs & { permissions: SchedulerPermissions; zoneId: string; today: IsoDate };
 
-export function createReminderSync(state: StateStore, { scheduler, clock, deviceInfo }: Adapters): ReminderSync {
+/** The scheduled plan is current for equal `inputs`, from the minute in which it was made until its first delivery. */
+type PlanValidity = { inputs: PlanInputs; startMinute: number; endMinute: number };
+
+const EMPTY_PLAN: ReminderPlan = { reminders: [], renewal: null, endDate: null };
+
+function isPlanCurrent(
+  { inputs, startMinute, endMinute }: PlanValidity,
+  currentInputs: PlanInputs,
+  nowMinute: number,
+): boolean {
+  return startMinute <= nowMinute && nowMinute < endMinute && isEqual(inputs, currentInputs);
+}
+
+export function createReminderSync(
+  state: StateStore,
+  { scheduler, clock, deviceInfo, widgetBridge: { waitForIdle } }: Adapters,
+): ReminderSync {
   const status = createStore<ReminderStatus>(() => ({
     notificationPermission: 'undetermined',
     canScheduleExactAlarms: true,
     endDate: null,
     hasFailed: false,
   }));
+  let validity: PlanValidity | null = null;
 
-  function createPlan(): ReminderPlan {
-    const { data, localizer } = state.getState();
-    // `state.now` does not advance while the app is in the background.
-    return planReminders(data, {
-      now: clock.getNow(),
-      localizer,
-      replansOnDelivery: deviceInfo.platform === 'android',
-    });
+  // A dismissed warning covers one denial, so that home warns of the next one.
+  status.subscribe((current, previous) => {
+    if (previous.notificationPermission !== 'denied' || current.notificationPermission !== 'granted') return;
+    state.setState(({ data }) => ({ data: restoreReminderBanners(data, data.settings.remindTimetableIds) }));
+  });
+
+  function createPlan({ data, localizer }: AppState, now: Date): Promise<ReminderPlan> {
+    return planReminders(data, { now, localizer, replansOnDelivery: deviceInfo.platform === 'android', waitForIdle });
   }
 
   /** Requests the notification permission the first time that there is something to remind of. */
   async function resolvePermissions(): Promise<SchedulerPermissions> {
     const permissions = await scheduler.getPermissions();
-    if (permissions.notificationPermission !== 'undetermined' || createPlan().reminders.length === 0)
-      return permissions;
+    if (permissions.notificationPermission !== 'undetermined') return permissions;
+    const { reminders } = await createPlan(state.getState(), clock.getNow());
+    if (reminders.length === 0) return permissions;
     await scheduler.requestPermission();
     return scheduler.getPermissions();
   }
 
+  async function updatePlan(permissions: SchedulerPermissions): Promise<void> {
+    const appState = state.getState();
+    const { data, localizer } = appState;
+    // `state.now` does not advance while the app is in the background.
+    const now = clock.getNow();
+    const nowMinute = readWallClock(now);
+    const zoneId = deviceInfo.getTimeZoneId();
+    const inputs = { ...selectReminderInputs(data, localizer), permissions, zoneId, today: getLocalDate(now) };
+    if (validity && isPlanCurrent(validity, inputs, nowMinute)) return;
+
+    const plan = permissions.notificationPermission === 'granted' ? await createPlan(appState, now) : EMPTY_PLAN;
+    await scheduler.replaceReminders(plan, { channelName: localizer.translate('reminders.channelName') });
+    validity = { inputs, startMinute: nowMinute, endMinute: plan.reminders[0]?.wallClockMinute ?? Infinity };
+    status.setState({ endDate: plan.endDate, hasFailed: false });
+  }
+
   const syncReminders = createSerialJob(async () => {
+    // The edit that requested this run is drawn first.
+    await waitForIdle();
     if (state.getState().loadStatus !== 'loaded') return;
     try {
       const permissions = await resolvePermissions();
       status.setState(permissions);
-      const { reminders, endDate } = permissions.notificationPermission === 'granted' ? createPlan() : EMPTY_PLAN;
-      const channelName = state.getState().localizer.translate('reminders.channelName');
-      await scheduler.replaceReminders(reminders, { channelName });
-      status.setState({ endDate, hasFailed: false });
+      await updatePlan(permissions);
     } catch {
+      validity = null;
       status.setState({ endDate: null, hasFailed: true });
       reportFailure(state, 'reminders');
     }

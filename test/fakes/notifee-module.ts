@@ -1,6 +1,7 @@
 const WEEK_MS = 168 * 3_600_000;
 const IOS_PENDING_LIMIT = 64;
 const REPEAT_WEEKLY = 2;
+const DISPLAYED_TYPE = 1;
 const FIRST_EXACT_ALARM_TYPE = 2;
 const AUTHORIZATION_STATUSES = { undetermined: -1, denied: 0, granted: 1 };
 
@@ -17,6 +18,7 @@ function findNextWeekdayMatch(timestamp) {
 export function createFakeNotifeeModule(platform) {
   const isIos = platform === 'ios';
   const triggers = new Map();
+  const displayedNotifications = new Map();
   const channelIds = new Set();
 
   function getDueTime({ timestamp, repeatFrequency, alarmManager }) {
@@ -27,6 +29,8 @@ export function createFakeNotifeeModule(platform) {
   const fakeModule = {
     ANDROID_API_LEVEL: 34,
     triggers,
+    displayedNotifications,
+    launchNotification: null,
     permission: 'undetermined',
     promptResult: 'granted',
     canScheduleExactAlarms: true,
@@ -48,7 +52,13 @@ export function createFakeNotifeeModule(platform) {
     openAlarmPermissionSettings: jest.fn(async () => {}),
     getTriggerNotificationIds: async () => [...triggers.keys()],
     cancelTriggerNotificationsWithIds: async (ids) => ids.forEach((id) => triggers.delete(id)),
-    cancelAllNotificationsWithIds: (ids) => fakeModule.cancelTriggerNotificationsWithIds(ids),
+    cancelAllNotificationsWithIds: async (ids, type) =>
+      ids.forEach((id) => (type === DISPLAYED_TYPE ? displayedNotifications : triggers).delete(id)),
+    getDisplayedNotifications: async () =>
+      [...displayedNotifications].map(([id, notification]) => ({ id, notification })),
+    getInitialNotification: async () =>
+      fakeModule.launchNotification && { notification: fakeModule.launchNotification },
+    setNotificationCategories: jest.fn(async () => {}),
 
     createdCount: 0,
     maxPendingCount: 0,
@@ -65,7 +75,17 @@ export function createFakeNotifeeModule(platform) {
     fireTrigger(entry) {
       if (entry.trigger.repeatFrequency !== REPEAT_WEEKLY) triggers.delete(entry.notification.id);
       else entry.dueAt = isIos ? findNextWeekdayMatch(entry.trigger.timestamp) : entry.dueAt + WEEK_MS;
-      return fakeModule.permission === 'granted' && (isIos || channelIds.has(entry.notification.android.channelId));
+      const isDisplayed =
+        fakeModule.permission === 'granted' && (isIos || channelIds.has(entry.notification.android.channelId));
+      if (isDisplayed) displayedNotifications.set(entry.notification.id, entry.notification);
+      return isDisplayed;
+    },
+    /** A boot on Android: a past weekly trigger moves to its next repeat, and every past one-shot fires at once. */
+    rearmAlarms() {
+      for (const entry of triggers.values()) {
+        while (entry.trigger.repeatFrequency === REPEAT_WEEKLY && entry.dueAt < Date.now()) entry.dueAt += WEEK_MS;
+        if (entry.dueAt < Date.now()) fakeModule.fireTrigger(entry);
+      }
     },
     /** A force stop on Android: the alarms are removed and their ids are still listed. */
     removeAlarms: () => triggers.forEach((entry) => (entry.dueAt = null)),

@@ -1,5 +1,6 @@
 /** `reminders` holds the pending items. A permission request sets `notificationPermission` to `promptResult`. */
 export function createFakeScheduler() {
+  const tapListeners = new Set();
   const scheduler = {
     reminders: [],
     notificationPermission: 'undetermined',
@@ -11,12 +12,17 @@ export function createFakeScheduler() {
       canScheduleExactAlarms: scheduler.canScheduleExactAlarms,
     }),
     requestPermission: jest.fn(async () => void (scheduler.notificationPermission = scheduler.promptResult)),
-    replaceReminders: jest.fn(async (reminders) => {
+    replaceReminders: jest.fn(async ({ reminders }) => {
       if (scheduler.isFailing) throw new Error('replaceReminders failed');
       scheduler.reminders = reminders;
     }),
     openAlarmSettings: jest.fn(async () => {}),
     setEventHandler: jest.fn(),
+    subscribeToTaps(listener) {
+      tapListeners.add(listener);
+      return () => tapListeners.delete(listener);
+    },
+    emitTap: (timetableId) => tapListeners.forEach((listener) => listener(timetableId)),
   };
   return scheduler;
 }

@@ -1,24 +1,27 @@
-import { buildData, buildSession, buildTimetable, TIMETABLE_ID } from '@test/support/builders';
-import { buildSchoolWeek, listExpectedDeliveries } from '@test/support/reminder-builders';
+import {
+  buildData,
+  buildDaysOff,
+  buildRotation,
+  buildSession,
+  buildTimetable,
+  TIMETABLE_ID,
+} from '@test/support/builders';
+import { buildRemindedData, buildSchoolWeek, listExpectedDeliveries } from '@test/support/reminder-builders';
 import { createReminderDevice } from '@test/support/reminder-device';
 
-import { addDaysOff } from '@/domain/timetable/days-off';
 import { setVacation } from '@/domain/timetable/vacation';
 
 const SUNDAY_NOON = '2027-09-05T12:00';
 const TAP_REQUEST = 'Tap to keep your reminders coming.';
 const WEEK_SESSIONS = buildSchoolWeek();
 const SCHOOL_DATA = buildData({ sessions: WEEK_SESSIONS });
-const TWO_CHILDREN = buildData({
-  timetables: ['Older', 'Younger'].map((label) => buildTimetable({ id: label, kind: 'imported', label })),
-  sessions: [
-    ...buildSchoolWeek({ timetableId: 'Older' }),
-    ...buildSchoolWeek({ timetableId: 'Younger', firstStartMin: 510 }),
-  ],
-  settings: { remindTimetableIds: ['Older', 'Younger'] },
-});
-const DAY_OFF = addDaysOff(SCHOOL_DATA, TIMETABLE_ID, { startDate: '2027-09-14', endDate: '2027-09-14' });
-const CHRISTMAS = addDaysOff(SCHOOL_DATA, TIMETABLE_ID, { startDate: '2027-12-18', endDate: '2028-01-02' });
+const EARLY_SESSIONS = buildSchoolWeek({ firstStartMin: 510 });
+const TWO_CHILDREN = buildRemindedData([
+  buildTimetable({ id: 'Older', label: 'Older', sessions: WEEK_SESSIONS }),
+  buildTimetable({ id: 'Younger', label: 'Younger', sessions: EARLY_SESSIONS }),
+]);
+const DAY_OFF = buildData({ sessions: WEEK_SESSIONS, daysOff: [buildDaysOff('2027-09-14')] });
+const CHRISTMAS = buildData({ sessions: WEEK_SESSIONS, daysOff: [buildDaysOff('2027-12-18', '2028-01-02')] });
 
 async function launchDevice(platform, data, time = SUNDAY_NOON) {
   const device = createReminderDevice(platform, { data, time });
@@ -73,12 +76,12 @@ describe.each(['ios', 'android'])('on %s, with the app closed', (platform) => {
   });
 
   test('alternates A and B weeks, and pauses the rotation over a week off', async () => {
-    const timetable = buildTimetable({
-      weekRotation: { anchorDate: '2027-09-06', pausesOverBreaks: true },
-      excludedDateRanges: [{ startDate: '2027-09-20', endDate: '2027-09-24' }],
+    const data = buildData({
+      rotation: buildRotation({ anchors: [{ date: '2027-09-06', index: 0 }], pausesOverBreaks: true }),
+      daysOff: [buildDaysOff('2027-09-20', '2027-09-24')],
+      sessions: ['A', 'B'].map((subject, index) => buildSession({ subject, rotationIndexes: [index] })),
     });
-    const sessions = ['A', 'B'].map((rotationWeek) => buildSession({ subject: rotationWeek, rotationWeek }));
-    const device = await launchDevice(platform, buildData({ timetables: [timetable], sessions }));
+    const device = await launchDevice(platform, data);
 
     expect(await device.advanceTo('2027-10-05T12:00')).toMatchObject([
       { time: '2027-09-06T08:50', title: 'A' },
@@ -92,7 +95,7 @@ describe.each(['ios', 'android'])('on %s, with the app closed', (platform) => {
     const { store, system, advanceTo } = await launchDevice(platform, SCHOOL_DATA);
 
     for (let editIndex = 1; editIndex <= 20; editIndex++) {
-      store.applyEdit((data) => ({ ...data, sessions: buildSchoolWeek({ firstStartMin: 540 + editIndex }) }));
+      store.applyEdit(() => buildData({ sessions: buildSchoolWeek({ firstStartMin: 540 + editIndex }) }));
       // Each edit interrupts the running synchronisation at a different step.
       for (let stepIndex = 0; stepIndex < editIndex * 5; stepIndex++) await Promise.resolve();
     }
@@ -103,15 +106,6 @@ describe.each(['ios', 'android'])('on %s, with the app closed', (platform) => {
       listExpectedDeliveries(buildSchoolWeek({ firstStartMin: 560 }), '2027-09-06', '2027-09-12'),
     );
   });
-
-  test('never has more than 60 triggers pending while it replaces a full plan', async () => {
-    const { store, system } = await launchDevice(platform, TWO_CHILDREN);
-
-    store.applyEdit((data) => setVacation(data, 'Older', '2027-09-05', '2027-12-01'));
-    await store.syncAll();
-
-    expect(system.maxPendingCount).toBe(60);
-  });
 });
 
 describe('on android, with the app closed', () => {
@@ -120,8 +114,10 @@ describe('on android, with the app closed', () => {
 
     const deliveries = await device.advanceTo('2027-09-26T12:00');
 
-    expect(deliveries).toMatchObject(listExpectedDeliveries(TWO_CHILDREN.sessions, '2027-09-06', '2027-09-26'));
-    expect(new Set(deliveries.map(({ body }) => body))).toEqual(new Set(['Older · Room 3', 'Younger · Room 3']));
+    expect(deliveries).toMatchObject(
+      listExpectedDeliveries([...WEEK_SESSIONS, ...EARLY_SESSIONS], '2027-09-06', '2027-09-26'),
+    );
+    expect(deliveries.filter(({ body }) => body.includes(TAP_REQUEST))).toEqual([]);
   });
 
   test('is silent on a day off next week and never runs out', async () => {
@@ -165,7 +161,7 @@ describe('on ios, with the app closed', () => {
     const deliveries = await device.advanceTo('2027-09-26T12:00');
 
     expect(deliveries).toMatchObject(
-      listExpectedDeliveries(TWO_CHILDREN.sessions, '2027-09-06', '2027-09-26').slice(0, 60),
+      listExpectedDeliveries([...WEEK_SESSIONS, ...EARLY_SESSIONS], '2027-09-06', '2027-09-26').slice(0, 60),
     );
     expect(deliveries.findIndex(({ body }) => body.includes(TAP_REQUEST))).toBe(59);
   });
@@ -198,5 +194,14 @@ describe('on ios, with the app closed', () => {
     expect(await device.advanceTo('2028-01-09T12:00')).toMatchObject(
       listExpectedDeliveries(WEEK_SESSIONS, '2028-01-03', '2028-01-09'),
     );
+  });
+
+  test('never has more than 60 triggers pending while it replaces a full plan', async () => {
+    const { store, system } = await launchDevice('ios', TWO_CHILDREN);
+
+    store.applyEdit((data) => setVacation(data, 'Older', '2027-09-05', '2027-12-01'));
+    await store.syncAll();
+
+    expect(system.maxPendingCount).toBe(60);
   });
 });

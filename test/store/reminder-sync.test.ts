@@ -1,9 +1,12 @@
 import { createFakeAdapters } from '@test/fakes/adapters';
-import { buildData, buildSession } from '@test/support/builders';
+import { buildData, buildSession, buildTimetable } from '@test/support/builders';
 import { launchStore } from '@test/support/launch-store';
 
+import { activateTimetable } from '@/domain/timetable/settings-edits';
+
 async function addMath(store) {
-  store.applyEdit((data) => ({ ...data, sessions: [buildSession({ timetableId: data.settings.activeTimetableId })] }));
+  const { activeTimetableId } = store.state.getState().data.settings;
+  store.editSchedule(activeTimetableId, (schedule) => ({ ...schedule, sessions: [buildSession()] }));
   await store.syncAll();
 }
 
@@ -66,4 +69,51 @@ test('reports a failure of the scheduler', async () => {
   await addMath(store);
 
   expect(store.state.getState().failedJobs).toEqual(['reminders']);
+});
+
+test('does no work for an edit until the app is idle', async () => {
+  const { store, adapters } = await launchStore();
+  adapters.widgetBridge.waitForIdle.mockImplementation(() => new Promise(() => {}));
+
+  void addMath(store);
+  await new Promise(setImmediate);
+
+  expect(adapters.scheduler.reminders).toEqual([]);
+});
+
+describe('with a scheduled plan', () => {
+  /** Returns how many plans are scheduled after `applyChange`. The first reminder is at 12:50 today. */
+  async function countPlans(applyChange) {
+    const timetables = [
+      buildTimetable({ sessions: [buildSession({ weekday: 3, startMin: 780 })] }),
+      buildTimetable({ id: 'other' }),
+    ];
+    const { store, adapters } = await launchStore({ data: buildData({ timetables }) });
+    adapters.scheduler.replaceReminders.mockClear();
+
+    applyChange({ store, ...adapters });
+    await store.syncAll();
+
+    return adapters.scheduler.replaceReminders.mock.calls.length;
+  }
+
+  test.each([
+    ['another active timetable', ({ store }) => store.applyEdit((data) => activateTimetable(data, 'other'))],
+    [
+      'an edit of a timetable that does not remind',
+      ({ store }) => store.editSchedule('other', (schedule) => ({ ...schedule, sessions: [buildSession()] })),
+    ],
+    ['a later minute before the first delivery', ({ clock }) => (clock.now = new Date('2027-03-10T12:49'))],
+  ])('does not plan again for %s', async (_name, applyChange) => {
+    expect(await countPlans(applyChange)).toBe(0);
+  });
+
+  test.each([
+    ['a delivery', ({ clock }) => (clock.now = new Date('2027-03-10T12:50'))],
+    ['a clock that was set back', ({ clock }) => (clock.now = new Date('2027-03-10T08:00'))],
+    ['another time zone', ({ deviceInfo }) => (deviceInfo.getTimeZoneId = () => 'Africa/Lagos')],
+    ['another permission', ({ scheduler }) => (scheduler.canScheduleExactAlarms = false)],
+  ])('plans again after %s', async (_name, applyChange) => {
+    expect(await countPlans(applyChange)).toBe(1);
+  });
 });

@@ -1,9 +1,24 @@
-import type { AppData } from '@/domain/timetable/app-data';
+import { findNextOccurrence } from '@/domain/schedule/next-occurrence';
+import type { IsoDate } from '@/domain/time/date';
+import type { AppData, Timetable } from '@/domain/timetable/app-data';
 import type { Settings } from '@/domain/timetable/settings';
 import { setTimetableReminded, updateSettings } from '@/domain/timetable/settings-edits';
 
-export function isTimetableReminded({ leadMin, remindTimetableIds }: Settings, timetableId: string): boolean {
-  return leadMin > 0 && remindTimetableIds.includes(timetableId);
+/** The evening summary does not depend on the reminders before classes. */
+export function areRemindersOn({ leadMin, hasEveningSummary }: Settings): boolean {
+  return leadMin > 0 || hasEveningSummary;
+}
+
+export function isTimetableReminded(settings: Settings, timetableId: string): boolean {
+  return areRemindersOn(settings) && settings.remindTimetableIds.includes(timetableId);
+}
+
+export function listRemindedTimetables({ timetables, settings }: AppData): Timetable[] {
+  return timetables.filter(({ id }) => isTimetableReminded(settings, id));
+}
+
+export function hasClassesAhead({ schedule }: Timetable, today: IsoDate): boolean {
+  return findNextOccurrence(schedule, today) !== null;
 }
 
 export function dismissReminderBanner(data: AppData, timetableId: string): AppData {
@@ -11,8 +26,18 @@ export function dismissReminderBanner(data: AppData, timetableId: string): AppDa
   return updateSettings(data, { dismissedReminderBannerIds });
 }
 
-/** Turning a timetable's reminders off also dismisses the banner that would offer them again. */
+/** Returns `data` itself when none of `timetableIds` has a dismissed banner. */
+export function restoreReminderBanners(data: AppData, timetableIds: string[]): AppData {
+  const dismissedIds = data.settings.dismissedReminderBannerIds;
+  const remainingIds = dismissedIds.filter((id) => !timetableIds.includes(id));
+  if (remainingIds.length === dismissedIds.length) return data;
+  return updateSettings(data, { dismissedReminderBannerIds: remainingIds });
+}
+
+/** Turning reminders off dismisses the banner that would offer them again. Turning them on lets it warn again. */
 export function applyReminderChoice(data: AppData, timetableId: string, isReminded: boolean): AppData {
   const editedData = setTimetableReminded(data, timetableId, isReminded);
-  return isReminded ? editedData : dismissReminderBanner(editedData, timetableId);
+  return isReminded
+    ? restoreReminderBanners(editedData, [timetableId])
+    : dismissReminderBanner(editedData, timetableId);
 }

@@ -3,20 +3,26 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { dismissReminderBanner, isTimetableReminded } from '@/domain/reminders/reminder-settings';
+import {
+  applyReminderChoice,
+  areRemindersOn,
+  dismissReminderBanner,
+  hasClassesAhead,
+  isTimetableReminded,
+} from '@/domain/reminders/reminder-settings';
 import { getTimetableTitle } from '@/domain/text/timetable-text';
-import { setTimetableReminded } from '@/domain/timetable/settings-edits';
-import { useActiveTimetable, useAppState, useAppStore } from '@/store/hooks';
+import { useActiveTimetable, useAppState, useAppStore, useToday } from '@/store/hooks';
 import { useReminderStatus } from '@/store/use-reminder-status';
 import { Banner } from '@/ui/Banner';
 import { useShowToast } from '@/ui/toast/ToastProvider';
 import { useOpenAppSettings } from '@/ui/use-open-app-settings';
 
-/** Reports a denied permission for a reminded timetable, or offers reminders for an imported one. */
+/** Reports a denied permission for a reminded timetable, or offers reminders for one that has none. */
 export function ReminderBanner(): ReactElement | null {
   const { t } = useTranslation();
   const { applyEdit, reminders } = useAppStore();
   const timetable = useActiveTimetable();
+  const today = useToday();
   const showToast = useShowToast();
   const openAppSettings = useOpenAppSettings();
   const settings = useAppState((state) => state.data.settings);
@@ -27,7 +33,7 @@ export function ReminderBanner(): ReactElement | null {
   }
 
   async function enableReminders(): Promise<void> {
-    applyEdit((data) => setTimetableReminded(data, timetable.id, true));
+    applyEdit((data) => applyReminderChoice(data, timetable.id, true));
     await reminders.syncReminders();
     const status = reminders.status.getState();
     if (status.notificationPermission !== 'granted' || status.hasFailed) return;
@@ -35,7 +41,7 @@ export function ReminderBanner(): ReactElement | null {
   }
 
   const isDismissed = settings.dismissedReminderBannerIds.includes(timetable.id);
-  if (isDismissed || timetable.schedule.sessions.length === 0 || settings.leadMin === 0) return null;
+  if (isDismissed || !areRemindersOn(settings) || !hasClassesAhead(timetable, today)) return null;
 
   const isReminded = isTimetableReminded(settings, timetable.id);
   if (isReminded && notificationPermission === 'denied') {
@@ -44,7 +50,7 @@ export function ReminderBanner(): ReactElement | null {
       <Banner icon={BellOff} message={t('reminders.permissionDenied')} action={action} onDismiss={dismissBanner} />
     );
   }
-  if (!isReminded && timetable.kind === 'imported') {
+  if (!isReminded) {
     const action = { label: t('reminders.turnOn'), onPress: enableReminders };
     return (
       <Banner tone="accent" icon={Bell} message={t('reminders.offer')} action={action} onDismiss={dismissBanner} />

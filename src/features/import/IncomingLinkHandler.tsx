@@ -9,17 +9,17 @@ import { useAdapters } from '@/platform/adapters-context';
 import { useAppStore } from '@/store/hooks';
 import { useShowToast } from '@/ui/toast/ToastProvider';
 
-/** Opens the URLs that the system passes to the app. It must be mounted inside the Home route. */
+/** Opens incoming URLs and the timetable of a tapped reminder. It must be mounted inside the Home route. */
 export function IncomingLinkHandler(): null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const { deepLinkListener } = useAdapters();
+  const { deepLinkListener, scheduler } = useAdapters();
   const { applyEdit } = useAppStore();
   const showToast = useShowToast();
   const showLinkError = useLatestCallback(() => showToast({ message: t('errors.launchLink') }));
 
   useEffect(() => {
-    // An open form saves into the active timetable, so a widget's timetable becomes active only once Home has focus.
+    // An open form saves into the active timetable, so a tapped timetable becomes active only once Home has focus.
     let pendingTimetableId: string | null = null;
 
     function activatePendingTimetable(): void {
@@ -37,22 +37,28 @@ export function IncomingLinkHandler(): null {
       if (!isOpen) navigation.push('LinkImport', { text: url });
     }
 
-    function openLink(url: string): void {
-      const link = classifyIncomingLink(url);
-      if (link.kind === 'import') return openPreview(url);
-      pendingTimetableId = link.timetableId;
+    function openTimetable(encodedId: string | null): void {
+      pendingTimetableId = encodedId;
       if (navigation.isFocused()) activatePendingTimetable();
       // A form with unsaved changes intercepts this and asks first.
       else navigation.popToTop();
     }
 
+    function openLink(url: string): void {
+      const link = classifyIncomingLink(url);
+      if (link.kind === 'import') openPreview(url);
+      else openTimetable(link.timetableId);
+    }
+
     const unsubscribeFromFocus = navigation.addListener('focus', activatePendingTimetable);
     const unsubscribeFromLinks = deepLinkListener.subscribeToLinks(openLink, showLinkError);
+    const unsubscribeFromTaps = scheduler.subscribeToTaps((id) => openTimetable(encodeURIComponent(id)));
     return () => {
       unsubscribeFromFocus();
       unsubscribeFromLinks();
+      unsubscribeFromTaps();
     };
-  }, [navigation, deepLinkListener, applyEdit, showLinkError]);
+  }, [navigation, deepLinkListener, scheduler, applyEdit, showLinkError]);
 
   return null;
 }

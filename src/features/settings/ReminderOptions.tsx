@@ -1,8 +1,10 @@
+import Moon from 'lucide-react-native/icons/moon';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { EVENING_MINUTE } from '@/domain/reminders/evening-reminders';
 import { LEAD_MINUTES, type Settings } from '@/domain/timetable/settings';
 import { updateSettings } from '@/domain/timetable/settings-edits';
 import { useAppState, useAppStore } from '@/store/hooks';
@@ -16,7 +18,7 @@ import { ReminderStatusRow } from './ReminderStatusRow';
 export function ReminderOptions(): ReactElement {
   const { t } = useTranslation();
   const { applyEdit } = useAppStore();
-  const { formatDuration } = useLocalizer();
+  const { formatDuration, formatTime } = useLocalizer();
   const settings = useAppState((state) => state.data.settings);
   const leadOptions = LEAD_MINUTES.map((value) =>
     value === 0
@@ -49,6 +51,13 @@ export function ReminderOptions(): ReactElement {
             onChange={(isOn) => saveSettings({ reminderScope: isOn ? 'firstClass' : 'everyClass' })}
           />
         )}
+        <SwitchRow
+          icon={Moon}
+          title={t('settings.eveningSummary.title')}
+          description={t('settings.eveningSummary.description', { time: formatTime(EVENING_MINUTE) })}
+          isOn={settings.hasEveningSummary}
+          onChange={(hasEveningSummary) => saveSettings({ hasEveningSummary })}
+        />
       </View>
     </View>
   );

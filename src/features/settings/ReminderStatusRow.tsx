@@ -2,8 +2,8 @@ import Bell from 'lucide-react-native/icons/bell';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isTimetableReminded } from '@/domain/reminders/reminder-settings';
-import { useAppState } from '@/store/hooks';
+import { hasClassesAhead, listRemindedTimetables } from '@/domain/reminders/reminder-settings';
+import { useAppState, useToday } from '@/store/hooks';
 import { useReminderStatus } from '@/store/use-reminder-status';
 import { ListRow } from '@/ui/ListRow';
 import { useLocalizer } from '@/ui/use-localizer';
@@ -14,19 +14,23 @@ export function ReminderStatusRow(): ReactElement {
   const { formatDate } = useLocalizer();
   const openAppSettings = useOpenAppSettings();
   const { notificationPermission, endDate, hasFailed } = useReminderStatus();
-  const isOn = useAppState(({ data }) => data.timetables.some(({ id }) => isTimetableReminded(data.settings, id)));
+  const today = useToday();
+  const data = useAppState((state) => state.data);
 
   function describeStatus(): string {
     if (notificationPermission === 'denied') return t('settings.reminders.denied');
     if (hasFailed) return t('settings.reminders.failed');
-    return t(isOn ? 'settings.reminders.on' : 'settings.reminders.off');
+    const timetables = listRemindedTimetables(data);
+    if (timetables.length === 0) return t('settings.reminders.off');
+    const hasClasses = timetables.some((timetable) => hasClassesAhead(timetable, today));
+    return t(hasClasses ? 'settings.reminders.on' : 'settings.reminders.noClasses');
   }
 
   return (
     <ListRow
       icon={Bell}
       title={t('settings.reminders.title')}
-      description={endDate ? t('settings.reminders.endDate', { date: formatDate(endDate, 'short') }) : undefined}
+      description={endDate ? t('settings.reminders.endDate', { date: formatDate(endDate, 'short', today) }) : undefined}
       value={describeStatus()}
       onPress={openAppSettings}
     />

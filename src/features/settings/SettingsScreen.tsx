@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
+import { areRemindersOn } from '@/domain/reminders/reminder-settings';
 import type { ScreenProps } from '@/navigation/routes';
 import { useAppState } from '@/store/hooks';
 import { ListRow } from '@/ui/ListRow';
@@ -21,7 +22,7 @@ import { ReminderWarning } from './ReminderWarning';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation();
-  const areRemindersOn = useAppState((state) => state.data.settings.leadMin > 0);
+  const hasTimetableList = useAppState((state) => areRemindersOn(state.data.settings));
 
   return (
     <Screen header={<ScreenHeader title={t('home.settings')} />}>
@@ -29,7 +30,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         <ReminderWarning />
         <ReminderOptions />
         <Divider />
-        {areRemindersOn && (
+        {hasTimetableList && (
           <>
             <RemindedTimetableList />
             <Divider />

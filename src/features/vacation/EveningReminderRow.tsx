@@ -5,38 +5,46 @@ import { useTranslation } from 'react-i18next';
 
 import { getEveningBefore } from '@/domain/reminders/evening-reminders';
 import { isTimetableReminded } from '@/domain/reminders/reminder-settings';
+import { findCountdownDate } from '@/domain/schedule/term-status';
 import type { Vacation } from '@/domain/schedule/types';
-import { getLocalDate } from '@/domain/time/date';
-import { getMinuteOfDay } from '@/domain/time/minutes';
+import { readWallClock, splitWallClockMinute } from '@/domain/time/wall-clock';
 import { useAppNavigation } from '@/navigation/routes';
-import { useAppState } from '@/store/hooks';
+import { useActiveTimetable, useAppState } from '@/store/hooks';
 import { useReminderStatus } from '@/store/use-reminder-status';
 import { ListRow } from '@/ui/ListRow';
 import { useLocalizer } from '@/ui/use-localizer';
 
-export function EveningReminderRow({ vacation }: { vacation: Vacation }): ReactElement | null {
+/** Gives the time of the reminder before the end of the active timetable's `vacation`, or the reason why none comes. */
+export function EveningReminderRow({ vacation: { resumeDate } }: { vacation: Vacation }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { formatDate, formatTime } = useLocalizer();
-  const { notificationPermission } = useReminderStatus();
-  const instant = getEveningBefore(vacation.resumeDate);
-  const hasPassed = useAppState((state) => instant <= state.now);
-  const isReminded = useAppState(({ data: { settings } }) => isTimetableReminded(settings, settings.activeTimetableId));
+  const { notificationPermission, hasFailed } = useReminderStatus();
+  const { id, schedule } = useActiveTimetable();
+  // A term that starts after the vacation postpones the reminder.
+  const wallClockMinute = getEveningBefore(findCountdownDate(schedule, resumeDate) ?? resumeDate);
+  const hasPassed = useAppState((state) => wallClockMinute <= readWallClock(state.now));
+  const isReminded = useAppState((state) => isTimetableReminded(state.data.settings, id));
+
+  function findOffReason(): string | null {
+    if (!isReminded) return t('vacation.reminder.offDescription');
+    if (notificationPermission === 'denied') return t('reminders.permissionDenied');
+    return hasFailed ? t('errors.jobs.reminders') : null;
+  }
 
   if (hasPassed) return null;
-  if (!isReminded || notificationPermission === 'denied') {
+  const offReason = findOffReason();
+  if (offReason !== null) {
     return (
       <ListRow
         icon={BellOff}
         title={t('vacation.reminder.offTitle')}
-        description={t('vacation.reminder.offDescription')}
+        description={offReason}
         onPress={() => navigation.navigate('Settings')}
       />
     );
   }
-  const description = t('vacation.reminder.time', {
-    date: formatDate(getLocalDate(instant), 'full'),
-    time: formatTime(getMinuteOfDay(instant)),
-  });
+  const { date, minute } = splitWallClockMinute(wallClockMinute);
+  const description = t('vacation.reminder.time', { date: formatDate(date, 'full'), time: formatTime(minute) });
   return <ListRow icon={Bell} title={t('vacation.reminder.title')} description={description} />;
 }

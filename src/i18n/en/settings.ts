@@ -2,6 +2,10 @@ export const settings = {
   leadTime: 'Minutes before class',
   off: 'Off',
   firstClassOnly: 'First class of the day only',
+  eveningSummary: {
+    title: 'Evening summary',
+    description: 'Tomorrow’s first class, finish time, tests and notes, at {{time}}',
+  },
   remindAbout: 'Remind me about',
   reminders: {
     title: 'Reminders',
@@ -9,7 +13,8 @@ export const settings = {
     off: 'Off',
     denied: 'Off (permission)',
     failed: 'Not scheduled',
-    endDate: 'Scheduled until {{date}}. Opening the app extends this.',
+    noClasses: 'No classes ahead',
+    endDate: 'Scheduled until {{date}}. Opening the app extends this, and a widget can too.',
     inexact: 'Reminders may arrive late.',
     allowAlarms: 'Allow alarms',
   },

@@ -2,6 +2,10 @@ export const settings = {
   leadTime: '수업 몇 분 전에 알릴까요?',
   off: '안 함',
   firstClassOnly: '하루 첫 수업만 알림',
+  eveningSummary: {
+    title: '저녁 요약 알림',
+    description: '내일 첫 수업, 끝나는 시간, 시험, 메모를 {{time}}에 알려 드려요',
+  },
   remindAbout: '알림 받을 시간표',
   reminders: {
     title: '수업 알림',
@@ -9,7 +13,8 @@ export const settings = {
     off: '꺼짐',
     denied: '꺼짐 (권한 없음)',
     failed: '예약 안 됨',
-    endDate: '{{date}}까지 예약됐어요. 앱을 열면 이어서 예약돼요.',
+    noClasses: '남은 수업 없음',
+    endDate: '{{date}}까지 예약됐어요. 앱을 열면 이어서 예약되고, 위젯이 있으면 자동으로 이어질 수 있어요.',
     inexact: '알림이 늦게 올 수 있어요.',
     allowAlarms: '알람 허용',
   },

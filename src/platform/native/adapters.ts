@@ -15,7 +15,7 @@ import { createQrScanner } from './qr-scanner';
 import { createScheduler } from './scheduler';
 import { createShareSheet } from './share-sheet';
 import { createStorage } from './storage';
-import { createZoneCorrectedClock, createZoneCorrectedScheduler } from './time-zone-correction';
+import { createZoneCorrectedClock } from './time-zone-correction';
 import { createWidgetBridge } from './widget-bridge';
 
 export function createNativeAdapters(): Adapters {
@@ -32,7 +32,7 @@ export function createNativeAdapters(): Adapters {
     photoLibrary: createPhotoLibrary(),
     photoPicker: createPhotoPicker(),
     qrScanner: createQrScanner(),
-    scheduler: createZoneCorrectedScheduler(createScheduler()),
+    scheduler: createScheduler(),
     shareBaseUrl: config.shareBaseUrl,
     shareSheet: createShareSheet(),
     storage: createStorage(),

@@ -1,24 +1,22 @@
-import { buildData, buildLocalizer, buildSchedule, buildTimetable } from '@test/support/builders';
-import { buildSchoolWeek } from '@test/support/reminder-builders';
+import { buildRotation, buildSession, buildTimetable } from '@test/support/builders';
+import { buildRemindedData, createPlan } from '@test/support/reminder-builders';
 import { addWeeks } from 'date-fns/addWeeks';
 import fc from 'fast-check';
 
-import { planReminders } from '@/domain/reminders/plan-reminders';
-import { listOccurrences } from '@/domain/schedule/occurrences';
+import { resolveDay } from '@/domain/schedule/resolve-day';
 import { addDays, getLocalInstant } from '@/domain/time/date';
 
 /** The clocks go back 13 days later. */
 const FIRST_DATE = '2027-10-18';
 const DATES = Array.from({ length: 23 }, (_, index) => addDays(FIRST_DATE, index));
-const localizer = buildLocalizer();
 
 const timetableArbitrary = fc.record({
   firstStartMin: fc.constantFrom(0, 510, 540),
   daysOff: fc.subarray(DATES, { maxLength: 3 }),
   sessionFields: fc.array(
     fc.record({
-      rotationWeek: fc.constantFrom(null, null, 'A', 'B'),
-      excludedDates: fc.subarray(DATES, { maxLength: 2 }),
+      rotationIndexes: fc.constantFrom(null, null, [0], [1]),
+      cancelledDates: fc.subarray(DATES, { maxLength: 2 }),
     }),
     { maxLength: 35, size: 'max' },
   ),
@@ -27,48 +25,47 @@ const timetableArbitrary = fc.record({
 const dataArbitrary = fc
   .tuple(fc.array(timetableArbitrary, { minLength: 1, maxLength: 5 }), fc.constantFrom('everyClass', 'firstClass'))
   .map(([entries, reminderScope]) => {
-    const timetables = entries.map(({ daysOff }, index) =>
+    const timetables = entries.map(({ firstStartMin, daysOff, sessionFields }, timetableIndex) =>
       buildTimetable({
-        id: String(index),
-        weekRotation: { anchorDate: FIRST_DATE, pausesOverBreaks: true },
-        excludedDateRanges: daysOff.map((date) => ({ startDate: date, endDate: date })),
+        id: String(timetableIndex),
+        rotation: buildRotation({ pausesOverBreaks: true }),
+        daysOff: daysOff.map((date) => buildDaysOff(date)),
+        sessions: sessionFields.map((fields, index) =>
+          buildSession({
+            subject: `Subject ${timetableIndex}-${index}`,
+            weekday: Math.floor(index / 7) + 1,
+            startMin: firstStartMin + (index % 7) * 60,
+            ...fields,
+          }),
+        ),
       }),
     );
-    const sessions = entries.flatMap(({ firstStartMin, sessionFields }, timetableIndex) => {
-      const week = buildSchoolWeek({ timetableId: String(timetableIndex), firstStartMin });
-      return sessionFields.map((fields, index) => ({ ...week[index], ...fields, subject: week[index].id }));
-    });
-    return buildData({
-      timetables,
-      sessions,
-      settings: { reminderScope, remindTimetableIds: timetables.map(({ id }) => id) },
-    });
+    return buildRemindedData(timetables, { reminderScope });
   });
 
 function listExpectedEntries(data) {
   const dailyCount = data.settings.reminderScope === 'firstClass' ? 1 : undefined;
   return data.timetables
-    .map(({ id }) => buildSchedule(data, id))
-    .flatMap((schedule) =>
-      DATES.map((date) => ({ date, sessions: listOccurrences(schedule, date).slice(0, dailyCount) })),
-    )
-    .flatMap(({ date, sessions }) =>
-      sessions.map(({ subject, startMin }) => ({ subject, instant: getLocalInstant(date, startMin - 10) })),
+    .flatMap(({ schedule }) => DATES.map((date) => resolveDay(schedule, date)))
+    .flatMap(({ date, occurrences }) =>
+      occurrences
+        .slice(0, dailyCount)
+        .map(({ subject, startMin }) => ({ subject, instant: getLocalInstant(date, startMin - 10) })),
     );
 }
 
 function listPlannedEntries(reminders) {
-  return reminders.flatMap(({ title, timestamp, repeatsWeekly }) =>
+  return reminders.flatMap(({ title, time, repeatsWeekly }) =>
     (repeatsWeekly ? [0, 1] : [0]).flatMap((weekCount) =>
-      title.split(' · ').map((subject) => ({ subject, instant: addWeeks(timestamp, weekCount) })),
+      title.split(' · ').map((subject) => ({ subject, instant: addWeeks(time, weekCount) })),
     ),
   );
 }
 
-test('reminds of exactly the occurrences of the next two weeks, or of those up to the request for a tap', () => {
-  const property = fc.property(dataArbitrary, fc.nat(7 * 144), (data, stepCount) => {
+test('reminds of exactly the occurrences of the next two weeks, or of those up to the request for a tap', async () => {
+  const property = fc.asyncProperty(dataArbitrary, fc.nat(7 * 144), async (data, stepCount) => {
     const now = getLocalInstant(FIRST_DATE, stepCount * 10);
-    const { reminders } = planReminders(data, { now, localizer, replansOnDelivery: true });
+    const { reminders } = await createPlan(data, { now, replansOnDelivery: true });
     const endTimestamp = Math.min(
       addWeeks(now, 2),
       reminders.find(({ body }) => body.includes('Tap'))?.timestamp ?? Infinity,
@@ -83,5 +80,5 @@ test('reminds of exactly the occurrences of the next two weeks, or of those up t
     expect(listKeys(listPlannedEntries(reminders))).toEqual(listKeys(listExpectedEntries(data)));
   });
 
-  fc.assert(property, { seed: 1, numRuns: 200 });
+  await fc.assert(property, { seed: 1, numRuns: 200 });
 });

@@ -1,6 +1,6 @@
 import { createFakeAdapters } from '@test/fakes/adapters';
-import { buildData, buildSession, buildTimetable, TIMETABLE_ID } from '@test/support/builders';
-import { buildSchoolWeek } from '@test/support/reminder-builders';
+import { buildData, buildSession, TIMETABLE_ID } from '@test/support/builders';
+import { buildSchoolWeek, formatReminderTime } from '@test/support/reminder-builders';
 import { advanceTime, pressControl, renderApp } from '@test/support/render-app';
 import { act, screen } from '@testing-library/react-native';
 
@@ -21,12 +21,17 @@ async function openSettings(options) {
   return adapters;
 }
 
+async function returnWithPermission({ scheduler, appLifecycle }, notificationPermission) {
+  scheduler.notificationPermission = notificationPermission;
+  await act(async () => appLifecycle.emitForeground());
+}
+
 test('reschedules with the chosen lead time', async () => {
   const { scheduler } = await openSettings();
 
   await pressControl('15 min', 'radio');
 
-  expect(new Date(scheduler.reminders[0].timestamp)).toEqual(new Date('2027-03-10T11:45'));
+  expect(formatReminderTime(scheduler.reminders[0])).toBe('2027-03-10T11:45');
 });
 
 test.each([
@@ -47,6 +52,23 @@ test('limits reminders to the first class of each day', async () => {
   await pressControl('First class of the day only', 'switch');
 
   expect(scheduler.reminders).toHaveLength(5);
+});
+
+test('adds a summary before each school day', async () => {
+  const { scheduler } = await openSettings();
+
+  await pressControl(/^Evening summary/, 'switch');
+
+  expect(scheduler.reminders.filter(({ title }) => title === 'Tomorrow')).toHaveLength(5);
+});
+
+test.each([
+  ['without classes', {}],
+  ['after the term', { sessions: [buildSession()], term: { startDate: null, endDate: '2027-03-09' } }],
+])('does not say On %s', async (_name, fields) => {
+  await openSettings({ data: buildData(fields) });
+
+  expect(screen.getByRole('button', { name: /^Reminders/ })).toHaveTextContent(/No classes ahead$/);
 });
 
 test('shows the date that a finite plan reaches', async () => {
@@ -94,14 +116,34 @@ describe('permissions', () => {
   });
 
   test('applies a permission that was granted in the system settings on return', async () => {
-    const { scheduler, appLifecycle } = await openSettings({ notificationPermission: 'denied' });
+    const adapters = await openSettings({ notificationPermission: 'denied' });
     expect(screen.getByText('Off (permission)')).toBeOnTheScreen();
 
-    scheduler.notificationPermission = 'granted';
-    await act(async () => appLifecycle.emitForeground());
+    await returnWithPermission(adapters, 'granted');
 
     expect(screen.getByText('On')).toBeOnTheScreen();
-    expect(scheduler.reminders).toHaveLength(35);
+    expect(adapters.scheduler.reminders).toHaveLength(35);
+  });
+
+  test('warns on home after the reminders were turned off and on', async () => {
+    const adapters = await openSettings();
+    await pressControl(/^Spring/, 'switch');
+    await pressControl(/^Spring/, 'switch');
+    await pressControl('Back');
+
+    await returnWithPermission(adapters, 'denied');
+
+    expect(screen.getByText('Notifications are off.')).toBeOnTheScreen();
+  });
+
+  test('warns on home of a second denial after the first warning was dismissed', async () => {
+    const adapters = await renderHome({ notificationPermission: 'denied' });
+    await pressControl('Dismiss');
+
+    await returnWithPermission(adapters, 'granted');
+    await returnWithPermission(adapters, 'denied');
+
+    expect(screen.getByText('Notifications are off.')).toBeOnTheScreen();
   });
 
   test('links to the alarm settings when alarms are inexact', async () => {
@@ -113,10 +155,10 @@ describe('permissions', () => {
   });
 });
 
-describe('offer on home for an imported timetable', () => {
+describe('offer on home for a timetable without reminders', () => {
   const OFFER_TEXT = 'Get class reminders?';
   const data = buildData({
-    timetables: [buildTimetable({ kind: 'imported', label: 'Child' })],
+    label: 'Child',
     sessions: [buildSession()],
     settings: { remindTimetableIds: [] },
   });
@@ -126,7 +168,7 @@ describe('offer on home for an imported timetable', () => {
 
     await pressControl('Turn on');
 
-    expect(scheduler.reminders).toMatchObject([{ body: 'Child · Room 3' }]);
+    expect(scheduler.reminders).toMatchObject([{ body: 'Child · Starts at 09:00 · Room 3' }]);
     expect(screen.getByText('Reminders are on for Child')).toBeOnTheScreen();
   });
 

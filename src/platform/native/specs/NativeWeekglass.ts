@@ -3,6 +3,8 @@ import { type TurboModule, TurboModuleRegistry } from 'react-native';
 export interface Spec extends TurboModule {
   /** Stores `snapshotJson` where the widgets read it, then reloads them. */
   writeWidgetSnapshot(snapshotJson: string): Promise<void>;
+  /** Stores `renewalJson` where iOS reads it to renew the reminders while the app is closed. `null` stops renewals. */
+  writeReminderRenewal(renewalJson: string): Promise<void>;
   /** The physical pixels of the panel, which on iOS differ from the render size under Display Zoom. */
   getConstants(): { screenWidthPx: number; screenHeightPx: number; appVersion: string };
 }
