@@ -23,7 +23,7 @@ type OtherTimesFieldsProps = {
 };
 
 export function OtherTimesFields({ bellDraft, form, onChange, onOpen }: OtherTimesFieldsProps): ReactElement {
-  const { translate, formatWeekday, formatTime, formatDuration } = useLocalizer();
+  const { translate, formatTime, formatDuration } = useLocalizer();
   const { weekdays, dates } = bellDraft;
   const { startMin, durationMin } = form.setup.pattern;
 
