@@ -64,10 +64,7 @@ export function Navigator(): ReactElement {
 
   // Metro inlines each import at its use, so `getComponent` defers a screen's modules until it first opens.
   return (
-    <NavigationContainer
-      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
-      documentTitle={{ enabled: false }}
-    >
+    <NavigationContainer theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}>
       <Stack.Navigator screenOptions={{ headerShown: false, animation }} screenLayout={renderScreenLayout}>
         <Stack.Screen name="Home" component={HomeRoute} />
         <Stack.Screen name="Periods" getComponent={() => PeriodsScreen} />

@@ -1,33 +1,43 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
+
+import { joinText } from '@/domain/text/join-text';
 
 import { ListRow, type ListRowProps } from './ListRow';
-import { LIGHT_COLORS, RADII } from './theme/tokens';
-import { useColors } from './theme/use-colors';
-
-const THUMB_OFFSET = 20;
 
 type SwitchRowProps = Pick<ListRowProps, 'title' | 'description' | 'icon'> & {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
 };
 
-/** The whole row is the switch, for touch and for screen readers. */
+/** A tap on the text also toggles the switch. Screen readers and keyboards reach the switch alone, under that text. */
 export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): ReactElement {
-  const colors = useColors();
-  const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(isOn ? THUMB_OFFSET : 0, { duration: 150 }) }],
-  }));
-  const track = (
-    <View style={[styles.track, { backgroundColor: isOn ? colors.accent : colors.control }]}>
-      <Animated.View style={[styles.thumb, thumbStyle]} />
+  return (
+    <View style={styles.row}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={() => onChange(!isOn)}
+        style={({ pressed }) => [styles.text, pressed && styles.pressed]}
+      >
+        <ListRow {...rowProps} />
+      </Pressable>
+      <View style={styles.control}>
+        <Switch
+          aria-label={joinText([rowProps.title, rowProps.description], ' ')}
+          value={isOn}
+          onValueChange={onChange}
+        />
+      </View>
     </View>
   );
-  return <ListRow {...rowProps} role="switch" isChecked={isOn} onPress={() => onChange(!isOn)} trailing={track} />;
 }
 
 const styles = StyleSheet.create({
-  track: { width: 50, padding: 2, borderRadius: RADII.pill },
-  thumb: { width: 26, height: 26, borderRadius: RADII.pill, backgroundColor: LIGHT_COLORS.background },
+  row: { justifyContent: 'center' },
+  // The text extends under the switch, which is lower than a touch target and up to 63 pt wide.
+  text: { paddingRight: 68 },
+  control: { position: 'absolute', right: 0 },
+  pressed: { opacity: 0.6 },
 });

@@ -21,7 +21,9 @@ export async function renderApp(options = {}) {
 
 /** Presses the last control with `name` and `role`, which is the topmost one. */
 export async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
+  const control = screen.getAllByRole(role, { name }).at(-1);
+  if (role === 'switch') fireEvent(control, 'valueChange', !control.props.value);
+  else fireEvent.press(control);
   await advanceTime();
 }
 

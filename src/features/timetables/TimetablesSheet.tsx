@@ -1,4 +1,4 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Paintbrush from 'lucide-react-native/icons/paintbrush';
 import Plus from 'lucide-react-native/icons/plus';
@@ -92,8 +92,8 @@ export function TimetablesSheet({ navigation }: ScreenProps<'Timetables'>): Reac
           <ListRow icon={Paintbrush} title={t('timetables.quickFill')} onPress={openQuickFill} />
           <ListRow icon={ListOrdered} title={t('timetables.periods')} onPress={() => navigation.replace('Periods')} />
           <ListRow
-            icon={CalendarDays}
-            title={t('timetables.schoolYear')}
+            icon={CalendarRange}
+            title={t('schoolYear.title')}
             onPress={() => navigation.replace('SchoolYear')}
           />
           <ListRow

@@ -15,7 +15,6 @@ export const timetables = {
   namePlaceholder: 'e.g. Spring term',
   label: 'Whose timetable is this?',
   create: 'Create',
-  schoolYear: 'School year',
   nextTermTitle: 'Next term',
   startTitle: 'When does it start?',
   firstDay: 'First day',

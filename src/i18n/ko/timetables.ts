@@ -15,7 +15,6 @@ export const timetables = {
   namePlaceholder: '예: 1학기',
   label: '누구의 시간표인가요?',
   create: '만들기',
-  schoolYear: '학사 일정',
   nextTermTitle: '다음 학기',
   startTitle: '언제 시작하나요?',
   firstDay: '첫날',

@@ -1,7 +1,8 @@
 import { EMPTY_SCHEDULE } from '@/domain/schedule/empty-schedule';
 import type { BellSchedule, ClassSession, DaysOff, OccurrenceOverride, Schedule } from '@/domain/schedule/types';
 import { areDateRangesOverlapping, compareDates } from '@/domain/time/date';
-import { compareStartDates, removeDaysOff } from '@/domain/timetable/days-off';
+import { compareStartDates } from '@/domain/time/date-ranges';
+import { removeDaysOff } from '@/domain/timetable/days-off';
 import { hasEffect } from '@/domain/timetable/occurrence-edits';
 
 import { repairReferences } from './repair-references';
@@ -96,5 +97,5 @@ export function mergeSchedules(versions: MergeVersions<Schedule>): Schedule {
     dayOverrides: mergeLists(selectVersions(versions, 'dayOverrides'), ({ date }) => date).sort(compareDates),
     sessions: mergeLists(selectVersions(versions, 'sessions'), ({ id }) => id, mergeSession),
   };
-  return repairReferences(schedule, versions.current);
+  return repairReferences(schedule, [versions.incoming, versions.current]);
 }

@@ -1,12 +1,24 @@
-import { isWithinRotation } from '@/domain/schedule/consistency';
-import { getUsualPeriods, getUsualRange } from '@/domain/schedule/session-time';
-import type { Recurrence, Schedule, SessionTime } from '@/domain/schedule/types';
-import { MONDAY_TO_FRIDAY } from '@/domain/time/date';
+import isEqual from 'fast-deep-equal';
 
-/** A class whose periods are gone keeps their times. */
-function repairTime(time: SessionTime, schedule: Schedule, previous: Schedule): SessionTime {
-  if (time.kind === 'clock' || time.lastIndex < getUsualPeriods(schedule).length) return time;
-  return { kind: 'clock', ...getUsualRange(previous, time) };
+import { isWithinRotation } from '@/domain/schedule/consistency';
+import { getUsualPeriods, getUsualRange, matchPeriods } from '@/domain/schedule/session-time';
+import type { ClassSession, Recurrence, Schedule, SessionTime } from '@/domain/schedule/types';
+import { MONDAY_TO_FRIDAY } from '@/domain/time/date';
+import { findSession } from '@/domain/timetable/session-edits';
+
+function listTimes(session: ClassSession | undefined): (SessionTime | undefined)[] {
+  return session ? [session, ...session.overrides].map(({ time }) => time) : [];
+}
+
+/** Inserting or deleting a period shifts the indexes, so a time from a version with other periods keeps its clock time. */
+function repairTime(time: SessionTime, sessionId: string, schedule: Schedule, versions: Schedule[]): SessionTime {
+  const periods = getUsualPeriods(schedule);
+  const hasSamePeriodCount = (version: Schedule): boolean => getUsualPeriods(version).length === periods.length;
+  if (time.kind === 'clock' || versions.every(hasSamePeriodCount)) return time;
+  const origins = versions.filter((version) =>
+    listTimes(findSession(version, sessionId)).some((other) => isEqual(other, time)),
+  );
+  return origins.some(hasSamePeriodCount) ? time : matchPeriods(getUsualRange(origins[0]!, time), periods);
 }
 
 /** A class whose weeks are gone is held every week, and one whose rotation day is gone on a weekday. */
@@ -19,8 +31,8 @@ function repairRecurrence(recurrence: Recurrence, { rotation }: Schedule): Recur
   return { kind: 'weekday', weekday, rotationIndexes: null, dateRanges: recurrence.dateRanges };
 }
 
-/** Keeps what refers to a period, rotation index or bell schedule that `previous` had and `schedule` lacks. */
-export function repairReferences(schedule: Schedule, previous: Schedule): Schedule {
+/** Keeps what refers to a period, rotation index or bell schedule of the `versions` that the merged `schedule` lacks. */
+export function repairReferences(schedule: Schedule, versions: Schedule[]): Schedule {
   const dayOverrides = schedule.dayOverrides
     .map((override) => ({
       ...override,
@@ -30,9 +42,9 @@ export function repairReferences(schedule: Schedule, previous: Schedule): Schedu
   const sessions = schedule.sessions.map((session) => ({
     ...session,
     recurrence: repairRecurrence(session.recurrence, schedule),
-    time: repairTime(session.time, schedule, previous),
+    time: repairTime(session.time, session.id, schedule, versions),
     overrides: session.overrides.map((override) =>
-      override.time ? { ...override, time: repairTime(override.time, schedule, previous) } : override,
+      override.time ? { ...override, time: repairTime(override.time, session.id, schedule, versions) } : override,
     ),
   }));
   return { ...schedule, dayOverrides, sessions };

@@ -101,6 +101,14 @@ test('days off that the sender has withdrawn are removed', () => {
   expect(applyPlan(planLinkUpdate(baseline, {}, baseline)).schedule.daysOff).toEqual([]);
 });
 
+test("the sender's new class keeps its time after the receiver has inserted a period", () => {
+  const baseline = { ...RECEIVED, bellSchedules: [buildBellSchedule(['11:00-11:50'])] };
+  const currentFields = { bellSchedules: [buildBellSchedule(['10:00-10:50', '11:00-11:50'])] };
+  const sent = { ...baseline, sessions: [buildSession({ subject: 'Drama', periods: [0] })] };
+
+  expect(applyPlan(planLinkUpdate(currentFields, sent, baseline)).schedule.sessions[0].time.firstIndex).toBe(1);
+});
+
 test('undo restores the timetable', () => {
   const plan = planLinkUpdate(WITH_ADDITIONS, { ...WITH_NEW_ROOM, name: 'Summer' });
   const updated = applyPlan(plan);
