@@ -20,7 +20,7 @@ export function LinkPreview({ draft }: { draft: TimetableDraft }): ReactElement 
           {draft.name}
         </CompactText>
         <CompactText variant="caption" color="textSecondary">
-          {summarizeSessions(draft.sessions, localizer)}
+          {summarizeSessions(draft.schedule.sessions, localizer)}
         </CompactText>
       </View>
       <DraftWeek draft={draft} today={today} />

@@ -44,7 +44,7 @@ export function UpdateReview({ data, draft, onReplace, onKeepBoth }: UpdateRevie
   const { timetable, isSimilar } = targets[targetIndex]!;
   const title = getTimetableTitle(timetable);
   const plan = planUpdate(timetable, draft);
-  const summary = summarizeUpdate(plan, localizer);
+  const summary = summarizeUpdate(plan, today, localizer);
   const keptRemovals = plan.removals.filter(({ key, isKeptByDefault }) => keepChoices[key] ?? isKeptByDefault);
   const changeCount = summary.changes.length + plan.removals.length - keptRemovals.length;
 

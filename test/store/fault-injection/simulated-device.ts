@@ -1,13 +1,27 @@
 import { createFakeAdapters } from '@test/fakes/adapters';
 
 import { encodeStorage } from '@/domain/formats/storage/storage-format';
+import { isTimetableReminded } from '@/domain/reminders/reminder-settings';
 import { addDays, getLocalDate, getLocalInstant } from '@/domain/time/date';
+import { findTimetable, getTimetable } from '@/domain/timetable/app-data';
 import { createAppStore } from '@/store/app-store';
 
 import { createEditContext } from './user-edits';
 
-export function listRecordIds({ timetables, sessions }) {
-  return [...timetables, ...sessions].filter(({ deletedAt }) => !deletedAt).map(({ id }) => id);
+export function listRecordIds({ timetables }) {
+  return timetables.flatMap(({ id, schedule }) => [id, ...schedule.sessions.map((session) => session.id)]);
+}
+
+/** Reminders never stop or restart without the user choosing it, so only `chosenId` may differ in whether it reminds. */
+function expectUnchangedReminding(before, after, chosenId) {
+  const ids = before.timetables.map(({ id }) => id).filter((id) => id !== chosenId && findTimetable(after, id));
+  const describeReminding = (data) =>
+    ids.map((id) => {
+      const { term, vacation } = getTimetable(data, id).schedule;
+      return { isReminded: isTimetableReminded(data.settings, id), term, vacation };
+    });
+
+  expect(describeReminding(after)).toEqual(describeReminding(before));
 }
 
 /** Starts the app on a busy interface: the widget job waits for idle time, which only `finishJobs` provides. */
@@ -35,31 +49,35 @@ export async function launchDevice(initialData) {
   const device = { ...(await startProcess(initialAdapters)), savedIds: new Set(), removedIds: new Set() };
   let undoStack = [];
 
-  function runEdit(canRemove, edit) {
-    const previousIds = listRecordIds(device.getData());
+  function runEdit(canRemove, chosenId, edit) {
+    const previousData = device.getData();
+    const previousIds = listRecordIds(previousData);
     device.store.tryEdit((data) => {
       const result = edit(data);
       return 'ok' in result ? result : { ok: true, value: result };
     });
+    expectUnchangedReminding(previousData, device.getData(), chosenId);
     const currentIds = listRecordIds(device.getData());
     const missingIds = previousIds.filter((id) => !currentIds.includes(id));
     if (canRemove) missingIds.forEach((id) => device.removedIds.add(id));
   }
 
   return Object.assign(device, {
-    applyUserEdit({ apply, undo, canRemove }, index) {
+    applyUserEdit({ apply, undo, canRemove, getChosenId }, index) {
       const context = createEditContext(device.getData(), device.adapters.clock.now, index);
-      runEdit(canRemove, () => apply(context));
-      if (undo) undoStack.push((data) => undo(data, context));
+      const chosenId = getChosenId?.(context);
+      runEdit(canRemove, chosenId, () => apply(context));
+      const editedData = device.getData();
+      if (undo) undoStack.push(() => runEdit(true, chosenId, (data) => undo(data, context, editedData)));
     },
     undo() {
-      if (undoStack.length > 0) runEdit(true, undoStack.pop());
+      undoStack.pop()?.();
     },
     recordSavedIds() {
       const { timetables, sessions } = device.adapters.storage.entries;
-      listRecordIds({ timetables: JSON.parse(timetables), sessions: JSON.parse(sessions) }).forEach((id) =>
-        device.savedIds.add(id),
-      );
+      for (const { id, deletedAt } of [...JSON.parse(timetables), ...JSON.parse(sessions)]) {
+        if (!deletedAt) device.savedIds.add(id);
+      }
     },
     returnAfterDays(dayCount) {
       const { clock } = device.adapters;

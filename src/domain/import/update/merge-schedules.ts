@@ -1,8 +1,6 @@
-import { EMPTY_SCHEDULE } from '@/domain/schedule/empty-schedule';
 import type { BellSchedule, ClassSession, DaysOff, OccurrenceOverride, Schedule } from '@/domain/schedule/types';
 import { areDateRangesOverlapping, compareDates } from '@/domain/time/date';
-import { compareStartDates } from '@/domain/time/date-ranges';
-import { removeDaysOff } from '@/domain/timetable/days-off';
+import { compareStartDates, subtractDateRange } from '@/domain/time/date-ranges';
 import { hasEffect } from '@/domain/timetable/occurrence-edits';
 
 import { repairReferences } from './repair-references';
@@ -51,7 +49,7 @@ function mergeSession({
 }
 
 function subtractRanges(daysOff: DaysOff[], ranges: DaysOff[]): DaysOff[] {
-  return ranges.reduce(removeDaysOff, { ...EMPTY_SCHEDULE, daysOff }).daysOff;
+  return ranges.reduce<DaysOff[]>(subtractDateRange, daysOff);
 }
 
 /** Returns the dates that are off in `daysOff`, and are not off under the same name in `otherDaysOff`. */

@@ -1,11 +1,14 @@
 import isEqual from 'fast-deep-equal';
 
+import { isRepeating } from '@/domain/schedule/recurrence';
 import { resolveDay } from '@/domain/schedule/resolve-day';
 import { findBellSchedule, getUsualRange, resolveTime } from '@/domain/schedule/session-time';
 import type { ClassSession, OccurrenceOverride, Schedule } from '@/domain/schedule/types';
+import { describeCourseDates } from '@/domain/text/course-text';
 import { joinText } from '@/domain/text/join-text';
 import type { Localizer } from '@/domain/text/localizer';
 import { describeRotationDay, getRotationSymbol } from '@/domain/text/rotation-text';
+import type { IsoDate } from '@/domain/time/date';
 import { findOverride } from '@/domain/timetable/occurrence-edits';
 
 /** One row of the list of differences. `previousText` is struck through before `text`. */
@@ -40,12 +43,6 @@ function describeTime({ time }: ClassSession, schedule: Schedule, localizer: Loc
   return localizer.formatTimeRange(getUsualRange(schedule, time));
 }
 
-function describeCourseDates({ recurrence }: ClassSession, { formatDate }: Localizer): string {
-  const ranges = recurrence.kind === 'singleDate' ? null : recurrence.dateRanges;
-  const bounds = ranges?.length ? [ranges[0]!.startDate, ranges.at(-1)!.endDate] : [];
-  return bounds.map((date) => formatDate(date, 'dayShortMonth')).join('–');
-}
-
 function describeOverride(
   override: OccurrenceOverride,
   schedule: Schedule,
@@ -60,7 +57,12 @@ function describeOverride(
 }
 
 /** Returns the classes, and the dates of classes, that differ between `before` and `after`. */
-export function listSessionChanges(before: Schedule, after: Schedule, localizer: Localizer): ChangeRow[] {
+export function listSessionChanges(
+  before: Schedule,
+  after: Schedule,
+  today: IsoDate,
+  localizer: Localizer,
+): ChangeRow[] {
   function createRow(status: ChangeRow['status'], session: ClassSession, schedule: Schedule): ChangeRow {
     const { subject: title, location: text, color } = session;
     return { status, ...describePlacement(session, schedule, localizer), title, previousText: '', text, color };
@@ -71,7 +73,7 @@ export function listSessionChanges(before: Schedule, after: Schedule, localizer:
     const listParts = (version: ClassSession, schedule: Schedule): string[] => [
       describePlacement(version, schedule, localizer).dayText,
       describeTime(version, schedule, localizer),
-      describeCourseDates(version, localizer),
+      describeCourseDates(isRepeating(version) ? version.recurrence.dateRanges : null, schedule.term, today, localizer),
       version.location,
       version.teacher,
     ];

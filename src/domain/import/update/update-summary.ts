@@ -112,6 +112,7 @@ function listAdditions(
 /** Returns what the update changes, and what the receiver added. `plan.removals` are in neither list. */
 export function summarizeUpdate(
   plan: UpdatePlan,
+  today: IsoDate,
   localizer: Localizer,
 ): { changes: ChangeRow[]; additions: AdditionRow[] } {
   const { current, timetable, name } = plan;
@@ -121,7 +122,7 @@ export function summarizeUpdate(
       ...(name === timetable.name
         ? []
         : [createRow('changed', localizer.translate('timetables.name'), name, timetable.name)]),
-      ...listSessionChanges(current, mergedWithRemovals, localizer),
+      ...listSessionChanges(current, mergedWithRemovals, today, localizer),
       ...listCalendarChanges(current, mergedWithRemovals, localizer),
     ],
     additions: listAdditions(plan, mergeSchedules(plan), localizer),

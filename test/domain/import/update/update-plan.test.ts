@@ -124,7 +124,7 @@ test('lists changed, new and removed classes', () => {
     { sessions: [buildSession({ location: 'Room 12' }), buildSession({ subject: 'Drama', weekday: 3 })] },
   );
 
-  expect(summarizeUpdate(plan, buildLocalizer()).changes).toMatchObject([
+  expect(summarizeUpdate(plan, MONDAY, buildLocalizer()).changes).toMatchObject([
     { status: 'changed', title: 'Math', dayText: 'Mon', timeText: '09:00', previousText: 'Room 3', text: 'Room 12' },
     { status: 'added', title: 'Drama' },
     { status: 'removed', title: 'Music' },
@@ -132,7 +132,7 @@ test('lists changed, new and removed classes', () => {
 });
 
 test('lists what the receiver added', () => {
-  const { additions } = summarizeUpdate(planLinkUpdate(WITH_ADDITIONS, WITH_NEW_ROOM), buildLocalizer());
+  const { additions } = summarizeUpdate(planLinkUpdate(WITH_ADDITIONS, WITH_NEW_ROOM), MONDAY, buildLocalizer());
 
   expect(additions.map(({ title }) => title)).toEqual([
     'Piano',
@@ -161,7 +161,7 @@ test('any three versions merge into a consistent schedule that can be summarised
       const plan = planUpdate(buildTimetable({ ...current, baseline }), { name: 'Summer', schedule });
 
       expect(isScheduleConsistent(mergeSchedules(keepRemovals(plan, plan.removals)))).toBe(true);
-      expect(summarizeUpdate(plan, buildLocalizer()).changes[0].text).toBe('Summer');
+      expect(summarizeUpdate(plan, MONDAY, buildLocalizer()).changes[0].text).toBe('Summer');
     }),
     { seed: 1, numRuns: 100 },
   );
