@@ -9,8 +9,8 @@ const BREAK_PATTERNS = [
   /^(?:昼休み|昼食|休み時間|休憩|給食|午休|午餐|午饭|休息|大?课间)$/,
 ];
 
-/** Returns true when `text` names a break or a meal and nothing else, as `Lunch (45 min)` does. */
+/** Returns true when `text` names a break or a meal and nothing else, as `Lunch (45 min)` and `Break 10B/Zb1` do. */
 export function isBreakTitle(text: string): boolean {
-  const letters = text.toLowerCase().replace(/\d\s*(?:[ap]m|min(?:ute)?s?|분)|\P{L}/gu, '');
+  const letters = text.toLowerCase().replace(/\d+\s*(?:[ap]m|min(?:ute)?s?|분)|\d[\w./]*|\P{L}/gu, '');
   return BREAK_PATTERNS.some((pattern) => pattern.test(letters));
 }

@@ -11,6 +11,7 @@ import {
   MAX_TEACHER_LENGTH,
   MIN_DURATION_MIN,
 } from '@/domain/timetable/limits';
+import { classDetailsSchema } from '@/domain/timetable/schemas';
 
 import { normalizeLine, normalizeText, shortenText } from './import-text';
 import type { AddNotice } from './notice-list';
@@ -50,6 +51,11 @@ export function createTextCleaner(addNotice: AddNotice): (fields: Partial<ClassT
       note: getText('note'),
     };
   };
+}
+
+/** Returns undefined unless `color` is valid for a class. */
+export function parseColor(color: string | undefined): string | undefined {
+  return color ? classDetailsSchema.shape.color.safeParse(color).data : undefined;
 }
 
 /** Returns why `range` cannot become one or more classes, or null when it can. */

@@ -7,10 +7,10 @@ import type { ClassSession, Schedule, SessionTime } from '@/domain/schedule/type
 import type { IsoDate } from '@/domain/time/date';
 import type { TimetableDraft } from '@/domain/timetable/app-data';
 import { findExceededLimit, MAX_NAME_LENGTH, SCHEDULE_LIMITS } from '@/domain/timetable/limits';
-import { classDetailsSchema, nameSchema } from '@/domain/timetable/schemas';
+import { nameSchema } from '@/domain/timetable/schemas';
 import { normalizeSubject } from '@/domain/timetable/subjects';
 
-import { type ClassCandidate, createTextCleaner, findTimeProblem, splitLongRange } from './class-candidate';
+import { type ClassCandidate, createTextCleaner, findTimeProblem, parseColor, splitLongRange } from './class-candidate';
 import { normalizeLine, shortenText } from './import-text';
 import type { AddNotice, ImportNotice, NoticeList, TitleNotice } from './notice-list';
 
@@ -75,8 +75,7 @@ function createSessions(candidates: readonly ClassCandidate[], addNotice: AddNot
       addNotice(problem, text.subject || text.location, date);
       continue;
     }
-    const statedColor = candidate.color && classDetailsSchema.shape.color.safeParse(candidate.color).data;
-    const color = statedColor || getSubjectColor(text.subject);
+    const color = parseColor(candidate.color) ?? getSubjectColor(text.subject);
     for (const time of splitTime(candidate.time)) {
       const draft = { ...text, color, recurrence, time, overrides };
       sessionsByKey.set(JSON.stringify(draft), { id: createId(), ...draft });

@@ -5,6 +5,7 @@ import { joinText } from '@/domain/text/join-text';
 import type { Localizer } from '@/domain/text/localizer';
 import { describeRotationDay, describeRotationWeek } from '@/domain/text/rotation-text';
 import { convertDateToDay, DAYS_PER_WEEK } from '@/domain/time/date';
+import { getEnclosingRange } from '@/domain/time/date-ranges';
 import type { TimeRange } from '@/domain/time/minutes';
 
 /** Returns no range for a class whose periods are not held. */
@@ -45,7 +46,8 @@ function describeDay(schedule: Schedule, recurrence: Recurrence, localizer: Loca
 
 function describeCourseDates(recurrence: Recurrence, { formatDateRange }: Localizer): string | null {
   const ranges = recurrence.kind === 'singleDate' ? [] : (recurrence.dateRanges ?? []);
-  return ranges[0] ? formatDateRange({ startDate: ranges[0].startDate, endDate: ranges.at(-1)!.endDate }) : null;
+  const range = getEnclosingRange(ranges);
+  return range && formatDateRange(range);
 }
 
 /** Returns `Mon 09:00–09:50 · Week A · Room 3 · 1 Mar – 11 Apr`. */

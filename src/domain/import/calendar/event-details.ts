@@ -23,7 +23,8 @@ function readExportedDetails(getValue: GetValue): EventDetails {
     dateNote,
     color: getValue('x-weekglass-color'),
     isTest: getValue('x-weekglass-test') === 'TRUE',
-    exportedClassId: getValue('uid'),
+    // A class that happens on several weekdays has an event for each.
+    exportedClassId: getValue('uid').replace(/-[A-Z]{2}-\d+@/, '@'),
     weekIndex: weekIndex < 0 ? undefined : weekIndex,
   };
 }

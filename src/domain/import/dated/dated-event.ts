@@ -22,3 +22,15 @@ export type DatedEvent = TimeRange &
 
 /** An event whose text and length are valid for a class. `time` is its clock time, or the periods that it fills. */
 export type Lesson = DatedEvent & Omit<ClassDetails, 'color'> & { time: SessionTime };
+
+export function getRangeKey({ startMin, durationMin }: TimeRange): string {
+  return `${startMin}+${durationMin}`;
+}
+
+export function getTimeKey(time: SessionTime): string {
+  return time.kind === 'clock' ? getRangeKey(time) : `${time.firstIndex}-${time.lastIndex}`;
+}
+
+export function getClassKey({ subject, time }: Pick<Lesson, 'subject' | 'time'>): string {
+  return `${getTimeKey(time)} ${subject}`;
+}

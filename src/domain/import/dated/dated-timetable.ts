@@ -1,11 +1,19 @@
-import { createImportedTimetable, type ImportResult, type NameSources } from '@/domain/import/imported-timetable';
+import {
+  createImportedTimetable,
+  type ImportResult,
+  MAX_SESSION_COUNT,
+  type NameSources,
+} from '@/domain/import/imported-timetable';
 import type { NoticeList } from '@/domain/import/notice-list';
-import type { Steps } from '@/domain/import/steps';
+import { scaleProgress, type Steps } from '@/domain/import/steps';
 import type { DaysOff, PeriodTimes, Schedule } from '@/domain/schedule/types';
-import type { IsoDate } from '@/domain/time/date';
+import { addDays, clampDate, countDaysBetween, type IsoDate } from '@/domain/time/date';
 
-import type { DatedEvent } from './dated-event';
+import { applyAllDayEvents } from './all-day-events';
+import { buildSchedule } from './build-schedule';
+import type { DatedEvent, Lesson } from './dated-event';
 import { listLessons } from './lessons';
+import { createSchoolDays, isShortFile } from './school-days';
 
 type DatedContent = NameSources &
   Partial<Pick<Schedule, 'firstPeriodNumber'>> & {
@@ -16,13 +24,46 @@ type DatedContent = NameSources &
     periods?: PeriodTimes;
   };
 
-/** Returns a timetable that has `events` on their dates. */
+/** Terms are further apart than this. */
+const MAX_BREAK_DAY_COUNT = 28;
+const MAX_PAST_DAY_COUNT = 366;
+
+/**
+ * Returns the dates from which to import, in order of preference: the start of the current or next term, and `today` in
+ * case the whole term exceeds the limits. Of a file that has ended, it is the last year.
+ */
+function listStartDates(lessons: readonly Lesson[], today: IsoDate): IsoDate[] {
+  let index = lessons.findIndex(({ date }) => date >= today);
+  if (index < 0) return [addDays(lessons.at(-1)!.date, -MAX_PAST_DAY_COUNT)];
+  while (index > 0 && countDaysBetween(lessons[index - 1]!.date, lessons[index]!.date) <= MAX_BREAK_DAY_COUNT) index--;
+  const termStartDate = lessons[index]!.date;
+  if (termStartDate >= today) return [today];
+  return [clampDate(termStartDate, addDays(today, -MAX_PAST_DAY_COUNT), today), today];
+}
+
+/** Returns a timetable that has the timed `events`, and nothing else, on every date from `today` to the last of them. */
 export function* createDatedTimetable(content: DatedContent, noticeList: NoticeList): Steps<ImportResult> {
-  const { title, fileName, defaultName, events } = content;
-  const lessons = yield* listLessons(events, noticeList.addNotice);
-  const candidates = lessons.map((lesson) => ({
-    ...lesson,
-    recurrence: { kind: 'singleDate' as const, date: lesson.date },
-  }));
-  return createImportedTimetable({ title, fileName, defaultName, candidates }, noticeList);
+  const { today, events, allDayEvents = [], periods = [], ...otherFields } = content;
+  const { addNotice, listNotices } = noticeList;
+  const allLessons = yield* scaleProgress(listLessons(events, addNotice), 0, 0.2);
+  if (allLessons.length === 0) {
+    for (const { name, startDate } of allDayEvents) addNotice('allDay', name, startDate);
+    return { ok: false, error: { code: 'noClasses', notices: listNotices() } };
+  }
+
+  for (const startDate of listStartDates(allLessons, today)) {
+    const lessons = allLessons.filter(({ date }) => date >= startDate);
+    if (new Set(lessons.map(({ subject, location }) => subject + location)).size > MAX_SESSION_COUNT) continue;
+    for (const { subject, date } of allLessons) if (date < startDate) addNotice('otherTerm', subject, date);
+
+    const days = createSchoolDays(lessons, isShortFile(allLessons));
+    const { schedule, candidates } = yield* scaleProgress(buildSchedule(days, periods), 0.2, 1);
+    const { daysOff, offers } = applyAllDayEvents(schedule, days, allDayEvents, addNotice);
+    const result = createImportedTimetable({ ...schedule, ...otherFields, daysOff, candidates }, noticeList);
+    if (!result.ok) continue;
+    const { draft, notices } = result.value;
+    const repeatsAfterDate = days.isShort ? days.range.endDate : undefined;
+    return { ok: true, value: { draft, notices: [...offers, ...notices], repeatsAfterDate } };
+  }
+  return { ok: false, error: { code: 'tooManyClasses' } };
 }

@@ -1,6 +1,6 @@
 import { memoize } from '@/domain/common/memoize';
 import { isBreakTitle } from '@/domain/import/break-title';
-import { createTextCleaner, findTimeProblem, splitLongRange } from '@/domain/import/class-candidate';
+import { createTextCleaner, findTimeProblem, parseColor, splitLongRange } from '@/domain/import/class-candidate';
 import type { AddNotice, NoticeReason } from '@/domain/import/notice-list';
 import type { Steps } from '@/domain/import/steps';
 import { addDays, compareDates } from '@/domain/time/date';
@@ -40,7 +40,7 @@ export function* listLessons(events: readonly DatedEvent[], addNotice: AddNotice
   }
 
   const lessonsByKey = new Map<string, Lesson>();
-  for (const [index, event] of extractSubjects(events).entries()) {
+  for (const [index, event] of (yield* extractSubjects(events)).entries()) {
     yield index / events.length;
     const reason = findOmissionReason(event);
     if (reason) {
@@ -52,7 +52,8 @@ export function* listLessons(events: readonly DatedEvent[], addNotice: AddNotice
     for (const part of splitEvent(event)) {
       const { date, startMin, durationMin } = part;
       const key = [date, startMin, durationMin, text.subject, text.location, event.exportedClassId].join('\n');
-      if (!lessonsByKey.has(key)) lessonsByKey.set(key, { ...event, ...text, dateNote, ...part });
+      if (!lessonsByKey.has(key))
+        lessonsByKey.set(key, { ...event, ...text, color: parseColor(event.color), dateNote, ...part });
     }
   }
   return [...lessonsByKey.values()].sort(
