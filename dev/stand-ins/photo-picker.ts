@@ -49,7 +49,11 @@ export function createPhotoPicker(): PhotoPicker {
       throwIfFailing('photoPicker');
       return cropAndStore(await readPhoto(`/original/${photoUri}`), pixelSize);
     },
-    resolvePhoto: async (photoUri) => readDataUrl(await readPhoto(`/crop/${photoUri}`)),
+    async resolvePhoto(photoUri) {
+      const photo = await readPhoto(`/crop/${photoUri}`);
+      const { width, height } = await createImageBitmap(photo);
+      return { uri: await readDataUrl(photo), size: { width, height } };
+    },
     async deletePhotosExcept(photoUri) {
       const cache = await caches.open(CACHE_NAME);
       const unusedKeys = (await cache.keys()).filter(({ url }) => url.split('/').at(-1) !== photoUri);

@@ -26,7 +26,8 @@ export type RouteParams = {
   /** With `continuesToQuickFill`, saving the periods opens quick fill. `newTimesDate` starts other times for that date. */
   Periods: { continuesToQuickFill?: boolean; newTimesDate?: IsoDate } | undefined;
   QuickFill: undefined;
-  Wallpaper: undefined;
+  /** `rotationIndex` is the single week that the builder starts with. */
+  Wallpaper: { rotationIndex: number } | undefined;
   Send: undefined;
   QrCode: undefined;
   ShareImage: undefined;

@@ -19,6 +19,8 @@ type SliderProps = {
   value: number;
   min: number;
   max: number;
+  /** The part of the track in which the thumb can move. */
+  limits?: { min: number; max: number };
   unit?: string;
   isDisabled?: boolean;
   /** Called for each move of a drag. */
@@ -33,8 +35,9 @@ export function Slider({
   value,
   min,
   max,
+  limits,
   unit = '',
-  isDisabled = false,
+  isDisabled: isTurnedOff = false,
   onPreview,
   onCommit,
 }: SliderProps): ReactElement {
@@ -42,6 +45,8 @@ export function Slider({
   const fontScale = useCompactFontScale();
   const isDraggingRef = useRef(false);
   const [dragValue, setDragValue] = useState<number | null>(null);
+  const { min: lowerLimit, max: upperLimit } = limits ?? { min, max };
+  const isDisabled = isTurnedOff || lowerLimit === upperLimit;
   const valueText = `${dragValue ?? value}${unit}`;
 
   function handleValueChange(nextValue: number): void {
@@ -62,7 +67,8 @@ export function Slider({
 
   function handleAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
     const step = Math.max(1, Math.round((max - min) / ACCESSIBILITY_STEP_COUNT));
-    if (!isDisabled) onCommit(actionName === 'increment' ? Math.min(max, value + step) : Math.max(min, value - step));
+    if (!isDisabled)
+      onCommit(actionName === 'increment' ? Math.min(upperLimit, value + step) : Math.max(lowerLimit, value - step));
   }
 
   // The row is the accessible element, so that its name, value and steps are the same on both platforms.
@@ -94,6 +100,9 @@ export function Slider({
           value={value}
           minimumValue={min}
           maximumValue={max}
+          // The library warns about equal limits.
+          lowerLimit={isDisabled ? min : lowerLimit}
+          upperLimit={isDisabled ? max : upperLimit}
           step={1}
           tapToSeek
           minimumTrackTintColor={isDisabled ? colors.control : colors.accent}

@@ -25,7 +25,7 @@ export const CLASS_COLORS: readonly string[] = Object.values(CLASS_PALETTE);
 
 const BLACK = '#000000';
 const WHITE = '#FFFFFF';
-const MIN_TEXT_CONTRAST = 4.5;
+export const MIN_TEXT_CONTRAST = 4.5;
 
 /** Returns `overlay` composited over `base` in sRGB, where `opacity` is between 0 and 1. */
 export function mixColors(base: string, overlay: string, opacity: number): string {

@@ -3,7 +3,10 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { fitText } from '@/domain/layout/fit-text';
 import { measureText } from '@/domain/layout/measure-text';
 
-import { CAP_HEIGHT, type Rect, type TextLine } from './geometry';
+import { CAP_HEIGHT, type Rect, sumValues, type TextLine } from './geometry';
+
+/** The first line is the headline above the card, and the others are behind the card. */
+export type BigText = { lines: TextLine[]; headlineBottom: number; bottom: number };
 
 /** A wider word is split, because on one line it would no longer be large. */
 const MAX_WORD_WIDTH_EM = 10;
@@ -25,29 +28,36 @@ function getVerticalExtent(text: string): { ascent: number; descent: number } {
   return { ascent: 1, descent: 0.25 };
 }
 
-/** Sets `name` in capitals like a poster, from the top of `frame`: each line is as wide as the frame allows. */
-export function layOutBigText(name: string, frame: Rect): TextLine[] {
+/**
+ * Sets `name` in capitals like a poster, from the top of `frame`: each line is as wide as the frame allows, and the first
+ * is at most `maxHeadlineHeight` high. A name of one line is set twice, so that it also shows behind the timetable.
+ */
+export function layOutBigText(name: string, frame: Rect, maxHeadlineHeight: number): BigText {
   const fittedText = fitText(name.toUpperCase().replace(/\S+/g, splitLongWord), {
     ...frame,
     weight: 'black',
-    maxFontSize: Math.floor(frame.height),
+    maxFontSize: Math.floor(maxHeadlineHeight / CAP_HEIGHT),
     minFontSize: 1,
     lineHeightRatio: 1,
   });
-  const lines = fittedText.lines.map((text) => ({
-    text,
-    fontSize: Math.min(frame.width / measureText(text, 'black'), fittedText.fontSize * MAX_LINE_GROWTH),
-    ...getVerticalExtent(text),
-  }));
+  const texts = fittedText.lines.length === 1 ? [...fittedText.lines, ...fittedText.lines] : fittedText.lines;
+  const lines = texts.map((text, index) => {
+    const { ascent, descent } = getVerticalExtent(text);
+    const maxFontSize = index === 0 ? maxHeadlineHeight / (ascent + descent) : fittedText.fontSize * MAX_LINE_GROWTH;
+    return { text, ascent, descent, fontSize: Math.min(frame.width / measureText(text, 'black'), maxFontSize) };
+  });
   const gap = fittedText.fontSize * LINE_GAP_EM;
-  const totalHeight = lines.reduce((sum, line) => sum + (line.ascent + line.descent) * line.fontSize + gap, -gap);
+  const heights = lines.map(({ ascent, descent, fontSize }) => (ascent + descent) * fontSize);
+  const totalHeight = sumValues(heights) + (lines.length - 1) * gap;
   const scale = Math.min(1, frame.height / totalHeight);
 
-  let top = frame.y;
-  return lines.map((line) => {
-    const fontSize = line.fontSize * scale;
-    const y = top + line.ascent * fontSize;
-    top = y + line.descent * fontSize + gap * scale;
-    return { text: line.text, fontSize, weight: 'black', x: frame.x + frame.width / 2, y };
+  const textLines = lines.map(({ text, ascent, fontSize }, index): TextLine => {
+    const y = frame.y + (sumValues(heights.slice(0, index)) + index * gap + ascent * fontSize) * scale;
+    return { text, fontSize: fontSize * scale, weight: 'black', anchor: 'middle', x: frame.x + frame.width / 2, y };
   });
+  return {
+    lines: textLines,
+    headlineBottom: frame.y + (heights[0] ?? 0) * scale,
+    bottom: frame.y + totalHeight * scale,
+  };
 }

@@ -1,3 +1,7 @@
+import { memoize } from '@/domain/common/memoize';
+
+import { CONFIG_RANGES } from './config';
+
 export const GRAIN_TILE_SIZE = 48;
 
 const SPECK_SIZE = 0.6;
@@ -8,8 +12,7 @@ const OPACITY_PER_DETAIL_STEP = 0.0018;
 const RANDOM_MULTIPLIER = 48_271;
 const RANDOM_MODULUS = 2_147_483_647;
 
-/** Returns SVG path data for one tile of grain. With the same `seed`, a higher `detail` only adds specks. */
-export function buildGrainPath(detail: number, seed: number): string {
+const listSpecks = memoize((seed: number): string[] => {
   let state = seed;
   function getNextCoordinate(): number {
     state = (state * RANDOM_MULTIPLIER) % RANDOM_MODULUS;
@@ -17,11 +20,15 @@ export function buildGrainPath(detail: number, seed: number): string {
   }
 
   const speckOutline = `h${SPECK_SIZE}v${SPECK_SIZE}h-${SPECK_SIZE}z`;
-  let path = '';
-  for (let index = 0; index < detail * SPECKS_PER_DETAIL_STEP; index++) {
-    path += `M${getNextCoordinate()} ${getNextCoordinate()}${speckOutline}`;
-  }
-  return path;
+  const length = CONFIG_RANGES.detail.max * SPECKS_PER_DETAIL_STEP;
+  return Array.from({ length }, () => `M${getNextCoordinate()} ${getNextCoordinate()}${speckOutline}`);
+});
+
+/** Returns SVG path data for one tile of grain. With the same `seed`, a higher `detail` only adds specks. */
+export function buildGrainPath(detail: number, seed: number): string {
+  return listSpecks(seed)
+    .slice(0, detail * SPECKS_PER_DETAIL_STEP)
+    .join('');
 }
 
 /** Dense grain is also stronger, or it would average out in the scaled-down preview. */

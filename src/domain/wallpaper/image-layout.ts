@@ -1,59 +1,84 @@
 import { fitText, type Size } from '@/domain/layout/fit-text';
-import { measureText } from '@/domain/layout/measure-text';
 import { computeWeekLayout } from '@/domain/layout/week-layout';
-import { describeRotationWeek } from '@/domain/text/rotation-text';
-import type { PatternPage } from '@/domain/schedule/types';
+import type { PatternPage, Schedule } from '@/domain/schedule/types';
 import type { Localizer } from '@/domain/text/localizer';
+import { describeRotationWeek } from '@/domain/text/rotation-text';
 import type { TimetableDraft } from '@/domain/timetable/app-data';
 
-import { centerText, type Rect, type TextLine } from './geometry';
-import { layOutGrid, type SceneGrid } from './scene-grid';
-import { layOutWeekBadge, type WeekBadge } from './week-badge';
+import { positionText, type Rect, type TextLine } from './geometry';
+import { getCellHeight } from './scene-block';
+import { layOutGrid } from './scene-grid';
+import type { SceneTimetable } from './scene-timetable';
+import { layOutWeekBadge } from './week-badge';
 
-export type ImageLayout = { size: Size; pixelSize: Size; title: TextLine[]; grid: SceneGrid; badge: WeekBadge | null };
+export type ImageLayout = { size: Size; pixelSize: Size; title: TextLine[]; timetable: SceneTimetable };
 
 const PIXEL_RATIO = 3;
-const SCALE = 1.15;
 const MARGIN = 16;
 const TITLE_HEIGHT = 48;
 const TITLE_INSET = 6;
-/** The width of the margins and the axis. */
-const BASE_WIDTH = 70;
-const COLUMN_WIDTH = 86;
-const ROW_HEIGHT = 72;
-const GRID_HEIGHT_RANGE = { min: 420, max: 900 };
+const AXIS_WIDTH = 34;
+const COLUMN_WIDTH = 78;
+/** The title needs this width, also above the two columns of alternating days. */
+const MIN_COLUMN_COUNT = 4;
+const ROW_HEIGHT = 62;
+const GRID_HEIGHT_RANGE = { min: 370, max: 800 };
 
 /** Aligns `name` to the left of `frame` and centres it vertically. */
 function layOutTitle(name: string, frame: Rect): TextLine[] {
-  const { lines, fontSize, lineHeight } = fitText(name, { ...frame, weight: 'bold', maxFontSize: 24, minFontSize: 14 });
-  return lines.map((text, index) =>
-    centerText(
-      { text, fontSize, weight: 'bold' },
-      frame.x + (measureText(text, 'bold') * fontSize) / 2,
-      frame.y + frame.height / 2 + (index - (lines.length - 1) / 2) * lineHeight,
-    ),
-  );
+  const { lines, fontSize, lineHeight } = fitText(name, { ...frame, weight: 'bold', maxFontSize: 22, minFontSize: 14 });
+  return lines.map((text, index) => {
+    const centerY = frame.y + frame.height / 2 + (index - (lines.length - 1) / 2) * lineHeight;
+    return positionText({ text, fontSize, weight: 'bold' }, frame.x, centerY, 'start');
+  });
 }
 
-/** Lays out the timetable-only image, whose size follows the number of columns and rows. */
-export function layOutImage({ name, schedule }: TimetableDraft, page: PatternPage, localizer: Localizer): ImageLayout {
-  const week = computeWeekLayout(schedule, page.columns);
-  const rotationWeek = describeRotationWeek(schedule, page.rotationIndex, localizer);
+function getGridHeight(schedule: Schedule, { columns }: PatternPage): number {
   const { min, max } = GRID_HEIGHT_RANGE;
-  const gridHeight = Math.min(max, Math.max(min, Math.round(week.totalWeight * ROW_HEIGHT)));
-  const width = BASE_WIDTH + week.columns.length * COLUMN_WIDTH;
-  const height = TITLE_HEIGHT + gridHeight + 2 * MARGIN;
+  const maxClassCount = Math.max(...columns.map(({ occurrences }) => occurrences.length));
+  const rowsHeight = computeWeekLayout(schedule, columns).totalWeight * ROW_HEIGHT;
+  return Math.round(Math.min(max, Math.max(min, rowsHeight, maxClassCount * getCellHeight(3))));
+}
 
-  const badgeOptions = { right: width - MARGIN, centerY: (MARGIN + TITLE_HEIGHT) / 2, scale: 1.3, localizer };
-  const badge = rotationWeek ? layOutWeekBadge(rotationWeek, badgeOptions) : null;
+/** Lays out the timetable-only image, whose size follows the number of weeks, columns and rows. */
+export function layOutImage(
+  { name, schedule }: TimetableDraft,
+  pages: PatternPage[],
+  localizer: Localizer,
+): ImageLayout {
+  const pagesPerRow = pages.length > 2 ? 2 : 1;
+  const frame = {
+    x: MARGIN,
+    y: MARGIN + TITLE_HEIGHT,
+    width:
+      pagesPerRow *
+      (AXIS_WIDTH + Math.max(...pages.map(({ columns }) => columns.length), MIN_COLUMN_COUNT) * COLUMN_WIDTH),
+    height: Math.ceil(pages.length / pagesPerRow) * Math.max(...pages.map((page) => getGridHeight(schedule, page))),
+  };
+  const size = { width: frame.width + 2 * MARGIN, height: frame.y + frame.height + MARGIN };
+  const timetable = layOutGrid({
+    schedule,
+    pages,
+    frame,
+    showsTimes: true,
+    showsLocations: true,
+    localizer,
+  });
+
+  const weekName = pages.length === 1 ? describeRotationWeek(schedule, pages[0]!.rotationIndex, localizer) : null;
+  const badge = weekName
+    ? layOutWeekBadge(weekName, {
+        x: size.width - MARGIN,
+        anchor: 'end',
+        centerY: (MARGIN + TITLE_HEIGHT) / 2,
+      })
+    : null;
   const titleX = MARGIN + TITLE_INSET;
-  const titleWidth = (badge?.rect.x ?? width) - MARGIN - titleX;
-  const frame = { x: MARGIN, y: MARGIN + TITLE_HEIGHT, width: width - 2 * MARGIN, height: gridHeight };
+  const titleWidth = (badge?.rect.x ?? size.width) - MARGIN - titleX;
   return {
-    size: { width, height },
-    pixelSize: { width: width * PIXEL_RATIO, height: height * PIXEL_RATIO },
+    size,
+    pixelSize: { width: size.width * PIXEL_RATIO, height: size.height * PIXEL_RATIO },
     title: layOutTitle(name, { x: titleX, y: MARGIN / 2, width: titleWidth, height: TITLE_HEIGHT }),
-    grid: layOutGrid(week, { schedule, frame, scale: SCALE, showsPeriodTimes: true, localizer }),
-    badge,
+    timetable: badge ? { ...timetable, badges: [badge] } : timetable,
   };
 }

@@ -1,86 +1,107 @@
-import { getRowLabel, type GridRow, type WeekLayout } from '@/domain/layout/week-layout';
-import type { Localizer } from '@/domain/text/localizer';
-import type { PatternColumn, Schedule } from '@/domain/schedule/types';
-import { describePatternColumn } from '@/domain/text/rotation-text';
+import { listSubjects, MIN_FONT_SIZE } from '@/domain/layout/block-text';
+import { measureText } from '@/domain/layout/measure-text';
+import type { PatternPage } from '@/domain/schedule/types';
+import { describePatternColumn, getRotationSymbol } from '@/domain/text/rotation-text';
 
-import { centerText, type Rect, type TextLine } from './geometry';
-import { layOutBlocks, type SceneBlock } from './scene-block';
+import { insetRect, positionText, type Rect, type TextLine } from './geometry';
+import { canShowRowTimes, layOutRowLabels, layOutRules } from './scene-axis';
+import { layOutBlocks } from './scene-block';
+import { layOutSections, type Section, splitIntoChunks } from './scene-sections';
+import { PANEL_MARGIN, pickFullerScene, type SceneOptions, type SceneTimetable } from './scene-timetable';
+import { layOutWeekBadge } from './week-badge';
 
-/** A week in absolute coordinates, ready to draw. `scale` multiplies the sizes that suit a phone. */
-export type SceneGrid = { scale: number; labels: TextLine[]; rules: Rect[]; blocks: SceneBlock[] };
+type SectionParts = Pick<SceneTimetable, 'classes' | 'labels' | 'panels' | 'rules' | 'badges'>;
 
-type GridOptions = { schedule: Schedule; frame: Rect; scale: number; showsPeriodTimes: boolean; localizer: Localizer };
-
-const HEADER_HEIGHT = 26;
-const NUMBER_AXIS_WIDTH = 20;
+const NUMBER_AXIS_WIDTH = 21;
 const TIME_AXIS_WIDTH = 34;
-const WEEKDAY_FONT_SIZE = 12;
-const NUMBER_FONT_SIZE = 11;
-const TIME_FONT_SIZE = 10;
-const AXIS_LINE_HEIGHT = 13;
-const RULE_THICKNESS = 0.6;
+const HEADING_FONT_SIZE = 12;
+const HEADING_GAP_EM = 1;
+/** Fewer rotation days than this are never split into two bands. */
+const MIN_SPLIT_COLUMN_COUNT = 7;
 
-/** An hour is labelled where it starts and a period at its centre. A time is left out before a number is. */
-function layOutRowLabel(row: GridRow, axis: Rect, { scale, showsPeriodTimes, localizer }: GridOptions): TextLine[] {
-  const { number, time } = getRowLabel(row, localizer);
-  const rowHeight = row.height * axis.height;
-  const lineHeight = Math.min(AXIS_LINE_HEIGHT * scale, rowHeight);
-  const runs: Omit<TextLine, 'x' | 'y'>[] = [];
-  if (number) runs.push({ text: number, fontSize: Math.min(NUMBER_FONT_SIZE * scale, rowHeight), weight: 'bold' });
-  if (time && (!number || (showsPeriodTimes && rowHeight >= 2 * lineHeight)))
-    runs.push({ text: time, fontSize: Math.min(TIME_FONT_SIZE * scale, rowHeight), weight: 'medium' });
-
-  const freeHeight = rowHeight - runs.length * lineHeight;
-  const offset = row.kind === 'hour' ? Math.min(2 * scale, freeHeight / 2) : freeHeight / 2;
-  const top = axis.y + row.top * axis.height + offset;
-  return runs.map((run, index) => centerText(run, axis.x + axis.width / 2, top + (index + 0.5) * lineHeight));
-}
-
-/** An hour starts with a line, which stops at each class so that it cannot show through. A break is a band. */
-function layOutRules(row: GridRow, { columns, blocks }: WeekLayout, body: Rect): Rect[] {
-  const y = body.y + row.top * body.height;
-  if (row.kind === 'break') return [{ ...body, y, height: row.height * body.height }];
-  if (row.kind !== 'hour') return [];
-  const crossingBlocks = blocks.filter(({ top, height }) => top < row.top && row.top < top + height);
-  return columns
-    .filter((_, index) => !crossingBlocks.some(({ columnIndex }) => columnIndex === index))
-    .map(({ left, width }) => ({
-      x: body.x + left * body.width,
-      y,
-      width: width * body.width,
-      height: RULE_THICKNESS,
-    }));
-}
-
-/** Positions the axes and blocks of `week` inside `options.frame`. */
-export function layOutGrid(week: WeekLayout<PatternColumn>, options: GridOptions): SceneGrid {
-  const { frame, scale, showsPeriodTimes, localizer } = options;
-  const hasTimes = week.rows.some(({ kind }) => kind === 'extra' || (kind === 'period' && showsPeriodTimes));
-  const axisWidth = (hasTimes ? TIME_AXIS_WIDTH : NUMBER_AXIS_WIDTH) * scale;
-  const headerHeight = HEADER_HEIGHT * scale;
-  const body = {
-    x: frame.x + axisWidth,
-    y: frame.y + headerHeight,
-    width: frame.width - axisWidth,
-    height: frame.height - headerHeight,
-  };
-  const axis = { ...body, x: frame.x, width: axisWidth - 3 * scale };
-
-  const weekdayLabels = week.columns.map(({ left, width, ...column }) =>
-    centerText(
-      {
-        text: describePatternColumn(options.schedule, column, 'short', localizer),
-        fontSize: WEEKDAY_FONT_SIZE * scale,
-        weight: 'bold',
-      },
-      body.x + (left + width / 2) * body.width,
-      frame.y + headerHeight * 0.45,
+function layOutHeadings({ columns }: Section['week'], header: Rect, { schedule, localizer }: SceneOptions): TextLine[] {
+  const fittingFontSize = Math.min(
+    ...columns.map(
+      (column) =>
+        (column.width * header.width) /
+        (measureText(describePatternColumn(schedule, column, 'short', localizer), 'bold') + HEADING_GAP_EM),
     ),
   );
-  return {
-    scale,
-    labels: [...weekdayLabels, ...week.rows.flatMap((row) => layOutRowLabel(row, axis, options))],
-    rules: week.rows.flatMap((row) => layOutRules(row, week, body)),
-    blocks: layOutBlocks(week.blocks, body, scale),
+  const fitsShortStyle = fittingFontSize >= MIN_FONT_SIZE;
+  const fontSize = Math.min(HEADING_FONT_SIZE, fitsShortStyle ? fittingFontSize : Infinity);
+  return columns.map((column) => {
+    const text = describePatternColumn(schedule, column, fitsShortStyle ? 'short' : 'narrow', localizer);
+    return positionText(
+      { text, fontSize, weight: 'bold' },
+      header.x + (column.left + column.width / 2) * header.width,
+      header.y + header.height * 0.47,
+    );
+  });
+}
+
+function layOutSection(
+  { rotationIndex, week, rect, headerHeight }: Section,
+  showsRowTimes: boolean,
+  subjects: string[],
+  options: SceneOptions,
+): SectionParts {
+  const { schedule, pages } = options;
+  const axisWidth = showsRowTimes ? TIME_AXIS_WIDTH : NUMBER_AXIS_WIDTH;
+  const body = {
+    x: rect.x + axisWidth,
+    y: rect.y + headerHeight,
+    width: rect.width - axisWidth,
+    height: rect.height - headerHeight,
   };
+  const header = { ...body, y: rect.y, height: headerHeight };
+  const axis = { ...body, x: rect.x - PANEL_MARGIN, width: axisWidth };
+
+  const { lines, labelledMinutes } = layOutRowLabels(week, axis, showsRowTimes, options);
+  const classes = layOutBlocks(week, { ...options, body, subjects, labelledMinutes });
+  const badgeOptions = {
+    x: axis.x + axis.width / 2,
+    anchor: 'middle',
+    centerY: rect.y + headerHeight * 0.47,
+  } as const;
+  return {
+    classes,
+    labels: [...layOutHeadings(week, header, options), ...lines],
+    panels: [insetRect(header, PANEL_MARGIN), axis],
+    rules: layOutRules(week, classes, body),
+    badges:
+      pages.length > 1 && rotationIndex !== null
+        ? [layOutWeekBadge(getRotationSymbol(schedule, rotationIndex), badgeOptions)]
+        : [],
+  };
+}
+
+function layOutPages(pages: PatternPage[], options: SceneOptions): SceneTimetable {
+  const { showsTimes } = options;
+  const sections = layOutSections(pages, options);
+  const subjects = listSubjects(sections.flatMap(({ week }) => week.blocks));
+  const showsRowTimes =
+    showsTimes && sections.every(({ week, rect, headerHeight }) => canShowRowTimes(week, rect.height - headerHeight));
+  const parts = sections.map((section) => layOutSection(section, showsRowTimes, subjects, options));
+  const classes = parts.flatMap((part) => part.classes);
+  return {
+    kind: 'grid',
+    classes,
+    unnamedCount: classes.filter(({ subjectLines }) => subjectLines.length === 0).length,
+    labels: parts.flatMap((part) => part.labels),
+    panels: parts.flatMap((part) => part.panels),
+    rules: parts.flatMap((part) => part.rules),
+    badges: parts.flatMap((part) => part.badges),
+  };
+}
+
+/** Lays out one grid for each page. The days of a long rotation go into two bands when that shows more. */
+export function layOutGrid(options: SceneOptions): SceneTimetable {
+  const scene = layOutPages(options.pages, options);
+  const { columns } = options.pages[0]!;
+  if (columns.length < MIN_SPLIT_COLUMN_COUNT || columns[0]!.weekday !== null) return scene;
+  const halves = splitIntoChunks(columns, Math.ceil(columns.length / 2)).map((half) => ({
+    rotationIndex: null,
+    columns: half,
+  }));
+  return pickFullerScene(scene, () => layOutPages(halves, options));
 }

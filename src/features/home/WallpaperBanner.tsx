@@ -1,3 +1,41 @@
-export function WallpaperBanner(): null {
-  return null;
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Tablet from 'lucide-react-native/icons/tablet';
+import type { ReactElement } from 'react';
+
+import { describeRotationWeek } from '@/domain/text/rotation-text';
+import { updateWallpaper } from '@/domain/wallpaper/edits';
+import { dismissUpdateOffers, findUpdateOffer, type UpdateOffer } from '@/domain/wallpaper/update-offer';
+import { useAppNavigation } from '@/navigation/routes';
+import { useActiveTimetable, useAppState, useAppStore, useToday } from '@/store/hooks';
+import { Banner } from '@/ui/Banner';
+import { useLocalizer } from '@/ui/use-localizer';
+
+/** Offers to update a lock screen that was made from the active timetable. */
+export function WallpaperBanner(): ReactElement | null {
+  const localizer = useLocalizer();
+  const navigation = useAppNavigation();
+  const { applyEdit } = useAppStore();
+  const timetable = useActiveTimetable();
+  const today = useToday();
+  const savedWallpapers = useAppState((state) => state.data.wallpaper.savedWallpapers);
+  const offer = findUpdateOffer(savedWallpapers, timetable, today);
+  if (!offer) return null;
+
+  function openBuilder({ device, rotationIndex }: UpdateOffer): void {
+    applyEdit((data) => updateWallpaper(data, { device }));
+    navigation.navigate('Wallpaper', rotationIndex === null ? undefined : { rotationIndex });
+  }
+
+  const screen = offer.device === 'phone' ? 'phone' : 'tablet';
+  const week = describeRotationWeek(timetable.schedule, offer.rotationIndex, localizer) ?? '';
+  const messageName = offer.reason === 'changed' && week ? 'changedWeek' : offer.reason;
+  return (
+    <Banner
+      tone="accent"
+      icon={screen === 'phone' ? Smartphone : Tablet}
+      message={localizer.translate(`wallpaper.offer.${screen}.${messageName}`, { week })}
+      action={{ label: localizer.translate('wallpaper.offer.update'), onPress: () => openBuilder(offer) }}
+      onDismiss={() => applyEdit((data) => dismissUpdateOffers(data, timetable, today))}
+    />
+  );
 }

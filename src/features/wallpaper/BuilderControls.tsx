@@ -2,38 +2,41 @@ import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { WallpaperDevice } from '@/domain/wallpaper/config';
+import type { WallpaperPlan } from '@/domain/wallpaper/wallpaper-plan';
 import { ScreenBody, ScreenFooter } from '@/ui/screen/ScreenContent';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { CompactText } from '@/ui/Text';
 import { useFontScale } from '@/ui/use-font-scale';
 
 import { DevicePanel } from './DevicePanel';
+import { LayoutPanel } from './LayoutPanel';
 import { MaterialPanel } from './MaterialPanel';
+import { PalettePicker } from './PalettePicker';
 import { PhotoPanel } from './PhotoPanel';
 import { ThemePanel } from './ThemePanel';
 import type { ConfigEditor } from './use-wallpaper-config';
-import type { ThemeLayouts } from './use-wallpaper-layouts';
 import type { WallpaperPhoto } from './use-wallpaper-photo';
 
-const PANEL_NAMES = ['theme', 'material', 'photo', 'device'] as const;
+const PANEL_NAMES = ['theme', 'material', 'photo', 'layout', 'device'] as const;
 
 type BuilderControlsProps = PropsWithChildren<{
   /** A sidebar shows every panel at once. Otherwise each panel has a tab. */
   isSidebar: boolean;
+  isLocked: boolean;
   editor: ConfigEditor;
-  layouts: ThemeLayouts;
+  plan: WallpaperPlan;
   photo: WallpaperPhoto;
-  device: WallpaperDevice;
+  onChooseWeek: (rotationIndex: number | null) => void;
 }>;
 
 /** `children` stay below the panels. */
 export function BuilderControls({
   isSidebar,
+  isLocked,
   editor,
-  layouts,
+  plan,
   photo,
-  device,
+  onChooseWeek,
   children,
 }: BuilderControlsProps): ReactElement {
   const { t } = useTranslation();
@@ -41,10 +44,22 @@ export function BuilderControls({
   const [tab, setTab] = useState<(typeof PANEL_NAMES)[number]>('theme');
   const tabs = PANEL_NAMES.map((value) => ({ value, label: t(`wallpaper.tabs.${value}`) }));
   const panels = {
-    theme: <ThemePanel editor={editor} layouts={layouts} photoSource={photo.source} />,
+    theme: (
+      <View style={styles.stack}>
+        <ThemePanel editor={editor} photoSource={photo.source} />
+        <PalettePicker editor={editor} />
+      </View>
+    ),
     material: <MaterialPanel editor={editor} />,
-    photo: <PhotoPanel photo={photo} />,
-    device: <DevicePanel editor={editor} selectedDevice={device} />,
+    // The palette decides between light and dark glass, so it stays at hand beside a photo.
+    photo: (
+      <View style={styles.stack}>
+        <PhotoPanel photo={photo} />
+        {photo.source !== null && !isSidebar && <PalettePicker editor={editor} />}
+      </View>
+    ),
+    layout: <LayoutPanel editor={editor} plan={plan} onChooseWeek={onChooseWeek} />,
+    device: <DevicePanel editor={editor} plan={plan} />,
   };
 
   if (isSidebar) {
@@ -52,7 +67,7 @@ export function BuilderControls({
       <View style={styles.sidebar}>
         <ScreenBody>
           {tabs.map(({ value, label }) => (
-            <View key={value}>
+            <View key={value} aria-hidden={isLocked} collapsable={false} style={isLocked && styles.locked}>
               <CompactText role="heading" variant="captionBold" color="textSecondary" style={styles.heading}>
                 {label}
               </CompactText>
@@ -67,7 +82,13 @@ export function BuilderControls({
   return (
     <ScreenFooter>
       <SegmentedControl accessibleName={t('wallpaper.controls')} options={tabs} value={tab} onChange={setTab} />
-      <View style={[styles.panel, isTextEnlarged && styles.enlargedPanel]}>{panels[tab]}</View>
+      <View
+        aria-hidden={isLocked}
+        collapsable={false}
+        style={[styles.panel, isTextEnlarged && styles.enlargedPanel, isLocked && styles.locked]}
+      >
+        {panels[tab]}
+      </View>
       {children}
     </ScreenFooter>
   );
@@ -77,6 +98,8 @@ const styles = StyleSheet.create({
   sidebar: { width: 393, maxWidth: '60%' },
   heading: { marginBottom: 4 },
   // The panels share one height, so that the preview keeps its size when the tab changes.
-  panel: { minHeight: 132, justifyContent: 'center' },
-  enlargedPanel: { minHeight: 154 },
+  panel: { minHeight: 152, justifyContent: 'center' },
+  enlargedPanel: { minHeight: 176 },
+  stack: { gap: 6 },
+  locked: { opacity: 0.4, pointerEvents: 'none' },
 });

@@ -6,7 +6,7 @@ import { Rect } from 'react-native-svg';
 
 import { getLocalDate } from '@/domain/time/date';
 import { getMinuteOfDay } from '@/domain/time/minutes';
-import { centerText } from '@/domain/wallpaper/geometry';
+import { positionText } from '@/domain/wallpaper/geometry';
 import type { WallpaperTarget } from '@/domain/wallpaper/target';
 import { useAdapters } from '@/platform/adapters-context';
 import { useAppState } from '@/store/hooks';
@@ -19,10 +19,14 @@ const WHITE = '#FFFFFF';
 const CUTOUT_SIZES = { ios: { width: 120, height: 34 }, android: { width: 24, height: 24 } };
 const HOME_BAR_WIDTH = 136;
 
-type LockScreenOverlayProps = { target: WallpaperTarget; viewWidth: number };
+type LockScreenOverlayProps = { target: WallpaperTarget; viewWidth: number; color?: string };
 
 /** What the system draws over a wallpaper. It belongs to the preview and is never exported. */
-export function LockScreenOverlay({ target: { device, size }, viewWidth }: LockScreenOverlayProps): ReactElement {
+export function LockScreenOverlay({
+  target: { device, size },
+  viewWidth,
+  color = WHITE,
+}: LockScreenOverlayProps): ReactElement {
   const { formatDate, formatShortTime } = useLocalizer();
   const cutout = CUTOUT_SIZES[useAdapters().deviceInfo.platform];
   const now = useAppState((state) => state.now);
@@ -30,8 +34,8 @@ export function LockScreenOverlay({ target: { device, size }, viewWidth }: LockS
   const date = formatDate(getLocalDate(now), 'full');
   const time = formatShortTime(getMinuteOfDay(now));
   const lines = [
-    centerText({ text: date, fontSize: size.height * 0.024, weight: 'bold' }, centerX, size.height * 0.11),
-    centerText({ text: time, fontSize: size.height * 0.115, weight: 'bold' }, centerX, size.height * 0.19),
+    positionText({ text: date, fontSize: size.height * 0.024, weight: 'bold' }, centerX, size.height * 0.11),
+    positionText({ text: time, fontSize: size.height * 0.115, weight: 'bold' }, centerX, size.height * 0.19),
   ];
 
   return (
@@ -40,14 +44,14 @@ export function LockScreenOverlay({ target: { device, size }, viewWidth }: LockS
         {device === 'phone' && (
           <Rect x={centerX - cutout.width / 2} y={12} {...cutout} rx={cutout.height / 2} fill="#000000" />
         )}
-        <TextLines lines={lines} color={WHITE} />
+        <TextLines lines={lines} color={color} />
         <Rect
           x={centerX - HOME_BAR_WIDTH / 2}
           y={size.height - 13}
           width={HOME_BAR_WIDTH}
           height={5}
           rx={2.5}
-          fill={WHITE}
+          fill={color}
         />
       </SceneLayer>
       {device === 'phone' && (

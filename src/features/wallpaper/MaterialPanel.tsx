@@ -2,16 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { GLASS_TYPES, MATERIALS } from '@/domain/wallpaper/config';
+import { CONFIG_RANGES, GLASS_TYPES, MATERIALS } from '@/domain/wallpaper/config';
 import { Chip } from '@/ui/Chip';
+import { Slider } from '@/ui/Slider';
 import { CHIP_INSET } from '@/ui/theme/tokens';
 
-import { ConfigSlider } from './ConfigSlider';
 import type { ConfigEditor } from './use-wallpaper-config';
 
 export function MaterialPanel({ editor }: { editor: ConfigEditor }): ReactElement {
   const { t } = useTranslation();
-  const { config, commitChanges } = editor;
+  const { config, previewChanges, commitChanges } = editor;
   const isGlass = config.material === 'glass';
   return (
     <>
@@ -39,8 +39,17 @@ export function MaterialPanel({ editor }: { editor: ConfigEditor }): ReactElemen
           </View>
         )}
       </View>
-      <ConfigSlider editor={editor} field="strength" label={t('wallpaper.material.strength')} isDisabled={!isGlass} />
-      <ConfigSlider editor={editor} field="detail" label={t('wallpaper.material.detail')} isDisabled={!isGlass} />
+      {(['strength', 'detail'] as const).map((field) => (
+        <Slider
+          key={field}
+          {...CONFIG_RANGES[field]}
+          label={t(`wallpaper.material.${field}`)}
+          value={config[field]}
+          isDisabled={!isGlass}
+          onPreview={(value) => previewChanges({ [field]: value })}
+          onCommit={(value) => commitChanges({ [field]: value })}
+        />
+      ))}
     </>
   );
 }

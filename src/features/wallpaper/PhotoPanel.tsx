@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
   },
   chooserText: { flex: 1, gap: 2 },
-  row: { height: 104, flexDirection: 'row', gap: 8 },
+  row: { height: 92, flexDirection: 'row', gap: 8 },
   thumbnail: { flex: 0.7, height: '100%', borderRadius: RADII.card },
   action: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 8, borderRadius: RADII.card },
 });

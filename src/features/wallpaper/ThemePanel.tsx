@@ -2,35 +2,35 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { applyTheme, THEME_NAMES } from '@/domain/wallpaper/config';
+import { applyTheme, getThemeSettings, THEME_NAMES } from '@/domain/wallpaper/config';
 import { CompactText } from '@/ui/Text';
 import { useColors } from '@/ui/theme/use-colors';
 
 import { ThemeThumbnail } from './ThemeThumbnail';
 import type { ConfigEditor } from './use-wallpaper-config';
-import type { ThemeLayouts } from './use-wallpaper-layouts';
 
-type ThemePanelProps = { editor: ConfigEditor; layouts: ThemeLayouts; photoSource: string | null };
+type ThemePanelProps = { editor: ConfigEditor; photoSource: string | null };
 
-export function ThemePanel({ editor: { config, commitChanges }, layouts, photoSource }: ThemePanelProps): ReactElement {
+export function ThemePanel({ editor, photoSource }: ThemePanelProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const { config, commitChanges } = editor;
   return (
     <View role="radiogroup" aria-label={t('wallpaper.tabs.theme')} style={styles.row}>
       {THEME_NAMES.map((theme) => {
         const isSelected = theme === config.theme;
-        const themeConfig = applyTheme(config, theme);
+        const { paletteIndex, material } = getThemeSettings(config, theme);
         return (
           <Pressable
             key={theme}
             role="radio"
             aria-label={t(`wallpaper.themes.${theme}`)}
             aria-checked={isSelected}
-            onPress={() => commitChanges(themeConfig)}
+            onPress={() => commitChanges(applyTheme(config, theme))}
             style={({ pressed }) => [styles.option, pressed && styles.pressed]}
           >
             <View style={[styles.ring, isSelected && { borderColor: colors.accent }]}>
-              <ThemeThumbnail layout={layouts[theme]} config={themeConfig} photoSource={photoSource} />
+              <ThemeThumbnail theme={theme} paletteIndex={paletteIndex} material={material} photoSource={photoSource} />
             </View>
             <CompactText
               variant={isSelected ? 'captionBold' : 'caption'}

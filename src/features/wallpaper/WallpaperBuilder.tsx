@@ -4,91 +4,78 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { Size } from '@/domain/layout/fit-text';
-import type { TimetableDraft } from '@/domain/timetable/app-data';
-import { joinText } from '@/domain/text/join-text';
-import { useToday } from '@/store/hooks';
-import { Banner } from '@/ui/Banner';
+import type { PatternPage } from '@/domain/schedule/types';
+import type { Timetable } from '@/domain/timetable/app-data';
+import { getPalette } from '@/domain/wallpaper/themes';
+import { recordSavedWallpaper } from '@/domain/wallpaper/update-offer';
+import { describePicture } from '@/domain/wallpaper/wallpaper-plan';
+import { useAppStore, useToday } from '@/store/hooks';
 import { ExportBanner, SaveImageButton } from '@/ui/scene/ExportControls';
-import { ScenePreview } from '@/ui/scene/ScenePreview';
-import { resolvePattern } from '@/domain/schedule/resolve-pattern';
 import { useSceneExport } from '@/ui/scene/use-scene-export';
 import { Screen } from '@/ui/screen/Screen';
 import { ScreenHeader } from '@/ui/screen/ScreenHeader';
 
 import { BuilderControls } from './BuilderControls';
-import { CardOutline } from './CardOutline';
+import { BuilderNotices } from './BuilderNotices';
+import { BuilderPreview } from './BuilderPreview';
 import { GuideSheet } from './GuideSheet';
-import { LockScreenOverlay } from './LockScreenOverlay';
 import { WallpaperScene } from './scene/WallpaperScene';
 import { useWallpaperConfig } from './use-wallpaper-config';
-import { useWallpaperLayouts } from './use-wallpaper-layouts';
 import { useWallpaperPhoto } from './use-wallpaper-photo';
+import { useWallpaperPlan } from './use-wallpaper-plan';
 
-const SCREEN_CORNER_RADIUS = 46;
+/** `initialIndex` is the single week to start with. */
+type WallpaperBuilderProps = { timetable: Timetable; pages: PatternPage[]; initialIndex?: number };
 
-export function WallpaperBuilder({ timetable }: { timetable: TimetableDraft }): ReactElement {
+export function WallpaperBuilder({ timetable, pages, initialIndex }: WallpaperBuilderProps): ReactElement {
   const { t } = useTranslation();
+  const { applyEdit } = useAppStore();
+  const today = useToday();
   const frame = useSafeAreaFrame();
-  const editor = useWallpaperConfig();
-  const page = resolvePattern(timetable.schedule, useToday())[0]!;
-  const { target, layouts } = useWallpaperLayouts(timetable, page, editor.config);
-  const photo = useWallpaperPhoto(editor, target.pixelSize);
   const { status, captureView, saveScene, clearError } = useSceneExport();
+  const { editor, draft } = useWallpaperConfig(status === 'saving');
+  const [chosenIndex, setChosenIndex] = useState<number | null | undefined>(initialIndex);
+  const plan = useWallpaperPlan(timetable, pages, chosenIndex, editor.config);
+  const { pixelSize } = plan.input.target;
+  const photo = useWallpaperPhoto(editor, pixelSize);
   const [isGuideOpen, setIsGuideOpen] = useState(false);
-
-  const config = { ...editor.config, ...editor.draft };
-  const layout = layouts[config.theme];
-  const isDraggingEdge = 'cardTopPercent' in editor.draft || 'cardBottomPercent' in editor.draft;
   const isLandscape = frame.width > frame.height;
 
   function renderScene(viewSize: Size): ReactElement {
-    return <WallpaperScene layout={layout} config={config} photoSource={photo.source} viewSize={viewSize} />;
-  }
-
-  function renderPreview(viewSize: Size): ReactElement {
     return (
-      <>
-        {renderScene(viewSize)}
-        <LockScreenOverlay target={target} viewWidth={viewSize.width} />
-        {isDraggingEdge && <CardOutline target={target} edges={config} cornerRadius={layout.card.rx} />}
-      </>
+      <WallpaperScene layout={plan.layout} config={editor.config} photoSource={photo.source} viewSize={viewSize} />
     );
   }
 
   async function saveWallpaper(): Promise<void> {
-    if (photo.isLoading || !(await saveScene({ pixelSize: target.pixelSize, renderScene }))) return;
+    if (photo.isLoading || !(await saveScene({ pixelSize, renderScene }))) return;
+    const picture = describePicture(plan, getPalette(editor.config.theme, editor.config.paletteIndex));
+    applyEdit((data) => recordSavedWallpaper(data, timetable, picture, today));
     setIsGuideOpen(true);
   }
 
   const controls = (
-    <BuilderControls isSidebar={isLandscape} editor={editor} layouts={layouts} photo={photo} device={target.device}>
+    <BuilderControls
+      isSidebar={isLandscape}
+      isLocked={status === 'saving'}
+      editor={editor}
+      plan={plan}
+      photo={photo}
+      onChooseWeek={setChosenIndex}
+    >
       <SaveImageButton status={status} onPress={saveWallpaper} />
     </BuilderControls>
   );
-  const previewName = t('wallpaper.preview', { theme: t(`wallpaper.themes.${config.theme}`) });
 
   return (
     <>
       {captureView}
       <Screen header={<ScreenHeader title={t('home.makeLockScreen')} />} footer={!isLandscape && controls}>
         <View style={styles.body}>
-          <View style={styles.fill}>
-            <ScenePreview
-              accessibleName={joinText([previewName, layout.badge?.line.text], ', ')}
-              size={target.size}
-              cornerRadius={SCREEN_CORNER_RADIUS}
-              renderScene={renderPreview}
-            >
-              <ExportBanner status={status} onDismiss={clearError} />
-              {photo.isMissing && (
-                <Banner
-                  message={t('wallpaper.photo.missing')}
-                  action={{ label: t('wallpaper.photo.chooseAgain'), onPress: photo.pickPhoto }}
-                  onDismiss={photo.removePhoto}
-                />
-              )}
-            </ScenePreview>
-          </View>
+          <BuilderPreview plan={plan} config={editor.config} draft={draft} photoSource={photo.source}>
+            <ExportBanner status={status} onDismiss={clearError} />
+            <BuilderNotices plan={plan} photo={photo} />
+          </BuilderPreview>
           {isLandscape && controls}
         </View>
       </Screen>
@@ -98,6 +85,5 @@ export function WallpaperBuilder({ timetable }: { timetable: TimetableDraft }): 
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   body: { flex: 1, flexDirection: 'row' },
 });

@@ -6,21 +6,20 @@ import { useAppState, useAppStore } from '@/store/hooks';
 
 export type ConfigEditor = {
   config: WallpaperConfig;
-  /** The value of the slider that is being dragged. Only the preview shows it. */
-  draft: Partial<WallpaperConfig>;
   previewChanges: (changes: Partial<WallpaperConfig>) => void;
   commitChanges: (changes: Partial<WallpaperConfig>) => void;
 };
 
-export function useWallpaperConfig(): ConfigEditor {
+/** `draft` is the value of the slider that is being dragged, which only the preview shows. A locked editor stores nothing. */
+export function useWallpaperConfig(isLocked: boolean): { editor: ConfigEditor; draft: Partial<WallpaperConfig> } {
   const { applyEdit } = useAppStore();
   const config = useAppState((state) => state.data.wallpaper);
   const [draft, setDraft] = useState<Partial<WallpaperConfig>>({});
 
   function commitChanges(changes: Partial<WallpaperConfig>): void {
-    applyEdit((data) => updateWallpaper(data, changes));
+    if (!isLocked) applyEdit((data) => updateWallpaper(data, changes));
     setDraft({});
   }
 
-  return { config, draft, previewChanges: setDraft, commitChanges };
+  return { editor: { config, previewChanges: setDraft, commitChanges }, draft };
 }

@@ -89,9 +89,9 @@ export function createPhotoPicker(): PhotoPicker {
     async resolvePhoto(photoUri) {
       const uri = `file://${getPhotoDirectory()}/${photoUri}`;
       // An SVG image has no error event. Android reports a size of -1 for a file that is not an image.
-      const { width } = await Image.getSize(uri);
-      if (width <= 0) throw new Error(`photoUri must name an image, received ${photoUri}`);
-      return uri;
+      const size = await Image.getSize(uri);
+      if (size.width <= 0) throw new Error(`photoUri must name an image, received ${photoUri}`);
+      return { uri, size };
     },
     async deletePhotosExcept(photoUri) {
       const files = await readDir(getPhotoDirectory());

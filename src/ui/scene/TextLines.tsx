@@ -7,15 +7,15 @@ import { FONT_FAMILIES } from '@/ui/theme/tokens';
 /** On iOS, react-native-svg always requests a weight, which overrides the one that `fontFamily` names. */
 const FONT_WEIGHTS = { medium: '500', bold: '700', black: '900' } as const;
 
-export type TextLinesProps = { lines: TextLine[]; color: string; opacity?: number };
+type TextLinesProps = { lines: TextLine[]; color: string; opacity?: number };
 
 export function TextLines({ lines, color, opacity }: TextLinesProps): ReactElement[] {
-  return lines.map(({ text, x, y, fontSize, weight }, index) => (
+  return lines.map(({ text, x, y, fontSize, weight, anchor }, index) => (
     <Text
       key={index}
       x={x}
       y={y}
-      textAnchor="middle"
+      textAnchor={anchor}
       fontFamily={FONT_FAMILIES[weight]}
       fontWeight={FONT_WEIGHTS[weight]}
       fontSize={fontSize}

@@ -1,59 +1,44 @@
-import { type ComponentType, Fragment, memo, type ReactElement } from 'react';
-import { Rect } from 'react-native-svg';
+import { Fragment, type ReactElement } from 'react';
+import { Path, Rect } from 'react-native-svg';
 
-import { getBlockRadius, type GridStyle } from '@/domain/wallpaper/grid-style';
-import type { SceneGrid } from '@/domain/wallpaper/scene-grid';
-import type { WeekBadge } from '@/domain/wallpaper/week-badge';
+import { buildRectsPath } from '@/domain/wallpaper/geometry';
+import type { CardPalette } from '@/domain/wallpaper/palettes/palette';
+import type { SceneTimetable } from '@/domain/wallpaper/scene-timetable';
+import { getBlockColors } from '@/domain/wallpaper/themes';
 
-import { TextLines, type TextLinesProps } from './TextLines';
+import { ClassBlocks, ClassMarkers } from './ClassShapes';
+import { TextLines } from './TextLines';
 
-const BORDER_WIDTH = 0.5;
-const RULE_OPACITY = 0.12;
+const RULE_OPACITY = 0.16;
 
-type TimetableDrawingProps = {
-  grid: SceneGrid;
-  badge: WeekBadge | null;
-  gridStyle: GridStyle;
-  TextComponent?: ComponentType<TextLinesProps>;
-};
+type TimetableDrawingProps = { timetable: SceneTimetable; palette: CardPalette; blockRadius: number };
 
-/** The axes, blocks and week badge of a scene. */
-export const TimetableDrawing = memo(function TimetableDrawing({
-  grid,
-  badge,
-  gridStyle,
-  TextComponent = TextLines,
-}: TimetableDrawingProps): ReactElement {
-  const { cardColor, labelColor, getBlockStyle } = gridStyle;
+/** The labels, classes and week badges of a scene. */
+export function TimetableDrawing({ timetable, palette, blockRadius }: TimetableDrawingProps): ReactElement {
+  const { kind, rules, labels, classes, badges } = timetable;
+  const { cardColor, textColor } = palette;
   return (
     <>
-      {grid.rules.map((rule, index) => (
-        <Rect key={index} {...rule} fill={labelColor} fillOpacity={RULE_OPACITY} />
-      ))}
-      <TextComponent lines={grid.labels} color={labelColor} />
-      {grid.blocks.map(({ rect, marker, color, lines }, index) => {
-        const { fill, fillOpacity, textColor, borderColor, markerColor } = getBlockStyle(color);
-        return (
-          <Fragment key={index}>
-            <Rect
-              {...rect}
-              rx={getBlockRadius(gridStyle, rect, grid.scale)}
-              fill={fill}
-              fillOpacity={fillOpacity}
-              stroke={borderColor}
-              strokeWidth={BORDER_WIDTH}
-            />
-            {markerColor && <Rect {...marker} rx={marker.height / 2} fill={markerColor} />}
-            <TextComponent lines={lines} color={textColor} />
-          </Fragment>
-        );
-      })}
-      {badge && (
-        <>
-          <Rect {...badge.rect} rx={badge.rect.height / 2} fill={labelColor} />
-          <TextComponent lines={[badge.line]} color={cardColor} />
-        </>
+      {rules.length > 0 && <Path d={buildRectsPath(rules)} fill={textColor} fillOpacity={RULE_OPACITY} />}
+      <TextLines lines={labels} color={textColor} />
+      {kind === 'grid' ? (
+        <ClassBlocks classes={classes} palette={palette} radius={blockRadius} />
+      ) : (
+        <ClassMarkers classes={classes} palette={palette} />
       )}
+      {classes.map(({ color, subjectLines, detailLines }, index) => (
+        <TextLines
+          key={index}
+          lines={[...subjectLines, ...detailLines]}
+          color={kind === 'grid' ? getBlockColors(palette, color).textColor : textColor}
+        />
+      ))}
+      {badges.map(({ rect, line }) => (
+        <Fragment key={line.text}>
+          <Rect {...rect} rx={rect.height / 2} fill={textColor} />
+          <TextLines lines={[line]} color={cardColor} />
+        </Fragment>
+      ))}
     </>
   );
-});
+}

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Rect } from 'react-native-svg';
 
-import { PLAIN_GRID_STYLE } from '@/domain/wallpaper/grid-style';
 import type { ImageLayout } from '@/domain/wallpaper/image-layout';
-import { LIGHT_COLORS } from '@/ui/theme/tokens';
+import { PLAIN_CARD } from '@/domain/wallpaper/palettes/flat';
+import { LIGHT_COLORS, RADII } from '@/ui/theme/tokens';
 
 import { SceneLayer } from './SceneLayer';
 import { TextLines } from './TextLines';
@@ -13,9 +13,9 @@ import { TimetableDrawing } from './TimetableDrawing';
 export function TimetableImage({ layout }: { layout: ImageLayout }): ReactElement {
   return (
     <SceneLayer size={layout.size}>
-      <Rect {...layout.size} fill={PLAIN_GRID_STYLE.cardColor} />
+      <Rect {...layout.size} fill={PLAIN_CARD.cardColor} />
       <TextLines lines={layout.title} color={LIGHT_COLORS.text} />
-      <TimetableDrawing grid={layout.grid} badge={layout.badge} gridStyle={PLAIN_GRID_STYLE} />
+      <TimetableDrawing timetable={layout.timetable} palette={PLAIN_CARD} blockRadius={RADII.block} />
     </SceneLayer>
   );
 }

@@ -1,6 +1,9 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@/platform/adapters-context';
+import { useShowToast } from '@/ui/toast/ToastProvider';
 import { useExclusiveTask } from '@/ui/use-exclusive-task';
 
 import { type Scene, useSceneCapture } from './use-scene-capture';
@@ -19,10 +22,16 @@ type SceneExport = {
 
 /** Saves or shares a scene as a PNG. A request that arrives during an export is ignored. */
 export function useSceneExport(): SceneExport {
+  const { t } = useTranslation();
   const { imageExporter, photoLibrary, shareSheet } = useAdapters();
   const { captureScene, captureView } = useSceneCapture();
   const [status, setStatus] = useState<ExportStatus>('idle');
   const runExclusively = useExclusiveTask();
+  const showToast = useShowToast();
+  // The screen holds the view that is captured, and shows the outcome.
+  usePreventRemove(status === 'saving' || captureView !== null, () =>
+    showToast({ message: t('shareImage.stillWorking') }),
+  );
 
   async function exportScene(
     scene: Scene,
@@ -30,19 +39,15 @@ export function useSceneExport(): SceneExport {
     deliverImage: (uri: string) => Promise<unknown>,
   ): Promise<boolean> {
     setStatus(activity);
-    let uri: string | undefined;
-    try {
-      uri = await captureScene(scene);
-      const isDenied = (await deliverImage(uri)) === 'denied';
-      setStatus(isDenied ? 'denied' : 'idle');
-      return !isDenied;
-    } catch {
-      setStatus(activity === 'saving' ? 'saveFailed' : 'shareFailed');
-      return false;
-    } finally {
+    const outcome = await captureScene(scene)
       // The system clears temporary files eventually, so a failed deletion does not fail the export.
-      if (uri) imageExporter.deleteImage(uri).catch(() => {});
-    }
+      .then((uri) => deliverImage(uri).finally(() => void imageExporter.deleteImage(uri).catch(() => {})))
+      .then(
+        (result): ExportStatus => (result === 'denied' ? 'denied' : 'idle'),
+        (): ExportStatus => (activity === 'saving' ? 'saveFailed' : 'shareFailed'),
+      );
+    setStatus(outcome);
+    return outcome === 'idle';
   }
 
   async function requestExport(...parameters: Parameters<typeof exportScene>): Promise<boolean> {

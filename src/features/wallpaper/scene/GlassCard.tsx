@@ -1,10 +1,10 @@
-import { memo, type ReactElement, useId } from 'react';
+import { type ReactElement, useId } from 'react';
 import { Defs, LinearGradient, Path, Pattern, Rect, Stop } from 'react-native-svg';
 
+import type { Rect as SceneRect } from '@/domain/wallpaper/geometry';
 import type { Glass } from '@/domain/wallpaper/glass';
 import { buildGrainPath, getGrainOpacity, GRAIN_TILE_SIZE } from '@/domain/wallpaper/grain';
-import { getBlockRadius } from '@/domain/wallpaper/grid-style';
-import type { Theme } from '@/domain/wallpaper/themes';
+import { buildBlocksPath } from '@/domain/wallpaper/themes';
 import type { WallpaperLayout } from '@/domain/wallpaper/wallpaper-layout';
 
 /** Pairs of an offset along the card's diagonal and an opacity. */
@@ -35,20 +35,27 @@ function DiagonalGradient({ id, stops }: { id: string; stops: GradientStops }): 
 }
 
 /** Grain is a pattern of specks, because phones do not implement the turbulence filter. */
-const GrainPattern = memo(function GrainPattern({ id, detail }: { id: string; detail: number }): ReactElement {
+function GrainPattern({ id, detail }: { id: string; detail: number }): ReactElement {
   return (
     <Pattern id={id} patternUnits="userSpaceOnUse" width={GRAIN_TILE_SIZE} height={GRAIN_TILE_SIZE}>
       <Path d={buildGrainPath(detail, 1_234_567)} fill="#FFFFFF" fillOpacity={getGrainOpacity(detail)} />
       <Path d={buildGrainPath(detail, 7_654_321)} fill="#000000" fillOpacity={getGrainOpacity(detail)} />
     </Pattern>
   );
-});
+}
 
-type GlassCardProps = { layout: WallpaperLayout; theme: Theme; glass: Glass; detail: number };
+type ScrimProps = { rects: SceneRect[]; radius: number; color: string; opacity: number };
 
-export function GlassCard({ layout: { card, grid }, theme, glass, detail }: GlassCardProps): ReactElement {
+function Scrim({ rects, radius, color, opacity }: ScrimProps): ReactElement {
+  return <Path d={buildBlocksPath(rects, radius)} fill={color} fillOpacity={opacity} />;
+}
+
+type GlassCardProps = { layout: WallpaperLayout; blockRadius: number; glass: Glass; detail: number };
+
+export function GlassCard({ layout: { card, timetable }, blockRadius, glass, detail }: GlassCardProps): ReactElement {
   const id = useId();
-  const { tintColor, tintOpacity, scrimOpacity, reflectionOpacity } = glass;
+  const { tintColor, tintOpacity, panelScrimOpacity, blockScrimOpacity, reflectionOpacity } = glass;
+  const blockRects = timetable.classes.map(({ rect }) => rect);
   const reflectionStops: GradientStops = REFLECTION_STOPS.map(([offset, opacity]) => [
     offset,
     opacity * reflectionOpacity,
@@ -63,16 +70,12 @@ export function GlassCard({ layout: { card, grid }, theme, glass, detail }: Glas
       <Rect {...card} fill={tintColor} fillOpacity={tintOpacity} />
       {reflectionOpacity > 0 && <Rect {...card} fill={`url(#${id}reflection)`} />}
       {detail > 0 && <Rect {...card} fill={`url(#${id}grain)`} />}
-      {scrimOpacity > 0 &&
-        grid.blocks.map(({ rect }, index) => (
-          <Rect
-            key={index}
-            {...rect}
-            rx={getBlockRadius(theme, rect, grid.scale)}
-            fill={tintColor}
-            fillOpacity={scrimOpacity}
-          />
-        ))}
+      {panelScrimOpacity > 0 && (
+        <Scrim rects={timetable.panels} radius={blockRadius} color={tintColor} opacity={panelScrimOpacity} />
+      )}
+      {blockScrimOpacity > 0 && timetable.kind === 'grid' && (
+        <Scrim rects={blockRects} radius={blockRadius} color={tintColor} opacity={blockScrimOpacity} />
+      )}
       <Rect {...card} fill="none" stroke={`url(#${id}border)`} strokeWidth={1} />
     </>
   );

@@ -1,13 +1,13 @@
-import type { ComponentType, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Rect } from 'react-native-svg';
 
 import type { Size } from '@/domain/layout/fit-text';
 import type { WallpaperConfig } from '@/domain/wallpaper/config';
-import { getGlass } from '@/domain/wallpaper/glass';
-import { getBigTextColor, THEMES } from '@/domain/wallpaper/themes';
+import { COVERED_TEXT_OPACITY, getDisplayColor, getGlass } from '@/domain/wallpaper/glass';
+import { DEFAULT_CARD_BORDER_COLOR, getPalette, THEMES } from '@/domain/wallpaper/themes';
 import type { WallpaperLayout } from '@/domain/wallpaper/wallpaper-layout';
 import { SceneLayer } from '@/ui/scene/SceneLayer';
-import { TextLines, type TextLinesProps } from '@/ui/scene/TextLines';
+import { TextLines } from '@/ui/scene/TextLines';
 import { TimetableDrawing } from '@/ui/scene/TimetableDrawing';
 
 import { Backdrop } from './Backdrop';
@@ -20,21 +20,15 @@ type WallpaperSceneProps = {
   /** The absolute URI of the photo. */
   photoSource: string | null;
   viewSize: Size;
-  TextComponent?: ComponentType<TextLinesProps>;
 };
 
-/** The wallpaper itself. The preview, the thumbnails and the export all draw this component. */
-export function WallpaperScene({
-  layout,
-  config,
-  photoSource,
-  viewSize,
-  TextComponent,
-}: WallpaperSceneProps): ReactElement {
-  const theme = THEMES[config.theme];
+/** The wallpaper itself. The preview and the export both draw this component. */
+export function WallpaperScene({ layout, config, photoSource, viewSize }: WallpaperSceneProps): ReactElement {
+  const palette = getPalette(config.theme, config.paletteIndex);
+  const { blockRadius } = THEMES[config.theme];
   const hasPhoto = photoSource !== null;
-  const glass = config.material === 'glass' ? getGlass(theme, config, hasPhoto) : null;
-  const backdrop = <Backdrop layout={layout} theme={theme} photoSource={photoSource} />;
+  const glass = config.material === 'glass' ? getGlass(config.theme, config, hasPhoto) : null;
+  const backdrop = <Backdrop layout={layout} palette={palette} photoSource={photoSource} />;
 
   return (
     <>
@@ -46,17 +40,26 @@ export function WallpaperScene({
       )}
       <SceneLayer size={layout.size}>
         {glass ? (
-          <GlassCard layout={layout} theme={theme} glass={glass} detail={config.detail} />
+          <GlassCard layout={layout} blockRadius={blockRadius} glass={glass} detail={config.detail} />
         ) : (
           <>
-            <Rect {...layout.card} fill={theme.cardColor} stroke="#FFFFFF" strokeOpacity={0.18} strokeWidth={1} />
-            {/* An opaque card would cut big text in half, so the text continues faintly on it. */}
-            <TextLines lines={layout.bigText} color={getBigTextColor(hasPhoto)} opacity={0.16} />
+            <Rect
+              {...layout.card}
+              fill={palette.cardColor}
+              stroke={palette.cardBorderColor ?? DEFAULT_CARD_BORDER_COLOR}
+              strokeWidth={1}
+            />
+            {/* An opaque card would hide most of big text, so the text continues faintly on it. */}
+            <TextLines
+              lines={layout.bigText.slice(1)}
+              color={getDisplayColor(palette, hasPhoto)}
+              opacity={COVERED_TEXT_OPACITY.flat}
+            />
           </>
         )}
       </SceneLayer>
       <SceneLayer size={layout.size}>
-        <TimetableDrawing grid={layout.grid} badge={layout.badge} gridStyle={theme} TextComponent={TextComponent} />
+        <TimetableDrawing timetable={layout.timetable} palette={palette} blockRadius={blockRadius} />
       </SceneLayer>
     </>
   );

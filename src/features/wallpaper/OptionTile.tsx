@@ -1,11 +1,7 @@
-import RectangleHorizontal from 'lucide-react-native/icons/rectangle-horizontal';
-import RectangleVertical from 'lucide-react-native/icons/rectangle-vertical';
-import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { WallpaperDevice } from '@/domain/wallpaper/config';
 import { Icon } from '@/ui/Icon';
 import { CompactText } from '@/ui/Text';
 import { MIN_TOUCH_SIZE, RADII } from '@/ui/theme/tokens';
@@ -13,16 +9,12 @@ import { useColors } from '@/ui/theme/use-colors';
 import { Touchable } from '@/ui/Touchable';
 import { useFontScale } from '@/ui/use-font-scale';
 
-const DEVICE_ICONS = { phone: Smartphone, tabletPortrait: RectangleVertical, tabletLandscape: RectangleHorizontal };
+type OptionTileProps = { icon: LucideIcon; label: string; isSelected: boolean; onPress: () => void };
 
-type DeviceOptionProps = { device: WallpaperDevice; isSelected: boolean; onPress: () => void };
-
-/** A tile with two lines, because three chips with these names do not fit a phone. */
-export function DeviceOption({ device, isSelected, onPress }: DeviceOptionProps): ReactElement {
-  const { t } = useTranslation();
+/** Unlike a chip, a tile has space for a `label` of two lines. */
+export function OptionTile({ icon, label, isSelected, onPress }: OptionTileProps): ReactElement {
   const colors = useColors();
   const isTextEnlarged = useFontScale() > 1;
-  const label = t(`wallpaper.device.${device}`);
   const contentColor = isSelected ? 'onAccent' : 'text';
   return (
     <Touchable
@@ -32,7 +24,7 @@ export function DeviceOption({ device, isSelected, onPress }: DeviceOptionProps)
       onPress={onPress}
       style={[styles.tile, { backgroundColor: isSelected ? colors.accent : colors.surface }]}
     >
-      {!isTextEnlarged && <Icon icon={DEVICE_ICONS[device]} color={contentColor} size={18} />}
+      {!isTextEnlarged && <Icon icon={icon} color={contentColor} size={18} />}
       <CompactText variant="captionBold" color={contentColor} align={isTextEnlarged ? 'center' : undefined}>
         {label}
       </CompactText>
