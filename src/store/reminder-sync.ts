@@ -9,7 +9,7 @@ import { readWallClock } from '@/domain/time/wall-clock';
 import type { Adapters } from '@/platform/adapters';
 import type { SchedulerPermissions } from '@/platform/scheduler';
 
-import { type AppState, reportFailure, type StateStore } from './app-state';
+import { type AppState, canReplaceOutputs, reportFailure, type StateStore } from './app-state';
 import { createSerialJob } from './serial-job';
 
 /** The outcome of the last synchronisation. `endDate` is that of the scheduled plan. */
@@ -34,7 +34,7 @@ function isPlanCurrent(
 
 export function createReminderSync(
   state: StateStore,
-  { scheduler, clock, deviceInfo, widgetBridge: { waitForIdle } }: Adapters,
+  { scheduler, clock, deviceInfo, errorLog, widgetBridge: { waitForIdle } }: Adapters,
 ): ReminderSync {
   const status = createStore<ReminderStatus>(() => ({
     notificationPermission: 'undetermined',
@@ -83,12 +83,13 @@ export function createReminderSync(
   const syncReminders = createSerialJob(async () => {
     // The edit that requested this run is drawn first.
     await waitForIdle();
-    if (state.getState().loadStatus !== 'loaded') return;
+    if (!canReplaceOutputs(state.getState())) return;
     try {
       const permissions = await resolvePermissions();
       status.setState(permissions);
       await updatePlan(permissions);
-    } catch {
+    } catch (error) {
+      errorLog.logError('reminders', error);
       validity = null;
       status.setState({ endDate: null, hasFailed: true });
       reportFailure(state, 'reminders');

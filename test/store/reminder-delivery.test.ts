@@ -1,3 +1,4 @@
+import { allowLoggedErrors } from '@test/fakes/error-log';
 import {
   buildData,
   buildDaysOff,
@@ -145,6 +146,7 @@ describe('on android, with the app closed', () => {
   });
 
   test('keeps the triggers when the handler cannot read the stored data', async () => {
+    allowLoggedErrors();
     const device = await launchDevice('android', SCHOOL_DATA);
     device.storage.isReadFailing = true;
 

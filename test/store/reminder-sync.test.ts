@@ -1,4 +1,5 @@
 import { createFakeAdapters } from '@test/fakes/adapters';
+import { allowLoggedErrors } from '@test/fakes/error-log';
 import { buildData, buildSession, buildTimetable } from '@test/support/builders';
 import { launchStore } from '@test/support/launch-store';
 
@@ -43,6 +44,7 @@ test('schedules nothing when the permission is refused', async () => {
 });
 
 test('does not call the scheduler while storage is unreadable', async () => {
+  allowLoggedErrors();
   const adapters = createFakeAdapters();
   adapters.storage.isReadFailing = true;
 
@@ -52,6 +54,7 @@ test('does not call the scheduler while storage is unreadable', async () => {
 });
 
 test('schedules an edit once when its storage write fails', async () => {
+  allowLoggedErrors();
   const { store, adapters } = await launchStore();
   adapters.storage.isWriteFailing = true;
   adapters.scheduler.replaceReminders.mockClear();
@@ -63,6 +66,7 @@ test('schedules an edit once when its storage write fails', async () => {
 });
 
 test('reports a failure of the scheduler', async () => {
+  allowLoggedErrors();
   const { store, adapters } = await launchStore();
   adapters.scheduler.isFailing = true;
 

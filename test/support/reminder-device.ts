@@ -9,6 +9,9 @@ import { registerReminderEventHandler } from '@/store/reminder-events';
 
 import { formatLocalTime } from './reminder-builders';
 
+// Each simulated process would otherwise build a widget snapshot.
+jest.mock('@/store/widget-sync', () => ({ createWidgetSync: () => async () => {} }));
+
 /** Loads notifee and the adapter anew, because notifee reads `Platform.OS` when it is imported. */
 function loadNativeModules(platform, nativeModule, renewer, { storage, deviceInfo }) {
   const headlessTasks = {};

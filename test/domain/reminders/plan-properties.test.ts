@@ -1,4 +1,4 @@
-import { buildRotation, buildSession, buildTimetable } from '@test/support/builders';
+import { buildDaysOff, buildRotation, buildSession, buildTimetable } from '@test/support/builders';
 import { buildRemindedData, createPlan } from '@test/support/reminder-builders';
 import { addWeeks } from 'date-fns/addWeeks';
 import fc from 'fast-check';

@@ -1,4 +1,5 @@
 import { createFakeAdapters } from '@test/fakes/adapters';
+import { allowLoggedErrors } from '@test/fakes/error-log';
 import { buildData, buildSession, TIMETABLE_ID } from '@test/support/builders';
 import { buildSchoolWeek, formatReminderTime } from '@test/support/reminder-builders';
 import { advanceTime, pressControl, renderApp } from '@test/support/render-app';
@@ -78,6 +79,7 @@ test('shows the date that a finite plan reaches', async () => {
 });
 
 test('retries after a failure of the scheduler', async () => {
+  allowLoggedErrors();
   const { scheduler } = await openSettings({ isFailing: true });
   await advanceTime(5000);
   expect(screen.getByText('Not scheduled')).toBeOnTheScreen();

@@ -1,4 +1,5 @@
 import { createFakeAdapters } from '@test/fakes/adapters';
+import { allowLoggedErrors } from '@test/fakes/error-log';
 import { buildData, buildSession } from '@test/support/builders';
 import { pressControl, renderApp } from '@test/support/render-app';
 import { screen } from '@testing-library/react-native';
@@ -16,6 +17,7 @@ test.each([
   [/Notifications are off\.$/, {}, { notificationPermission: 'denied' }],
   [/Couldn't schedule your reminders\.$/, {}, { isFailing: true }],
 ])('gives the reason %s for a missing reminder', async (expectedReason, dataFields, schedulerFields) => {
+  allowLoggedErrors();
   await openVacation(dataFields, schedulerFields);
 
   expect(screen.getByRole('button', { name: /^No reminder the evening before/ })).toHaveTextContent(expectedReason);

@@ -1,3 +1,4 @@
+import { allowLoggedErrors } from '@test/fakes/error-log';
 import { buildData, buildSession, TIMETABLE_ID } from '@test/support/builders';
 import { createPlan } from '@test/support/reminder-builders';
 import { createReminderDevice } from '@test/support/reminder-device';
@@ -147,6 +148,7 @@ describe('on ios', () => {
   });
 
   test('schedules the reminders and reports a failure when the renewal cannot be written', async () => {
+    allowLoggedErrors();
     const device = createDevice('ios', SESSION_WITH_RENEWAL);
     jest.spyOn(device.renewer, 'writeReminderRenewal').mockRejectedValue(new Error('The disk is full'));
 
@@ -191,6 +193,7 @@ describe('on android', () => {
   });
 
   test('keeps the previous trigger when the process ends before its replacement exists', async () => {
+    allowLoggedErrors();
     const device = createDevice('android');
     const store = await device.launchApp();
     jest.spyOn(device.system, 'createTriggerNotification').mockRejectedValue(new Error('The process ended'));
@@ -273,6 +276,7 @@ describe('on android', () => {
   });
 
   test('requests a refused permission once while storage writes fail', async () => {
+    allowLoggedErrors();
     const device = createDevice('android');
     device.system.promptResult = 'denied';
     device.storage.isWriteFailing = true;
