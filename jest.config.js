@@ -5,6 +5,7 @@ const UNTRANSPILED_PACKAGES = [
   'react-native.*',
   '@react-native.*',
   '@react-navigation',
+  '@dr.pogodin',
   '@exodus',
   '@gorhom',
   'hucre',

@@ -5,7 +5,7 @@ const BACKUP_HEADER_PATTERN = /^\s*\{\s*"format":\s*"weekglass-backup"/;
 const BACKUP_HEADER_LENGTH = 100;
 
 /** Content decides before the name, because a downloaded calendar often has no extension. */
-export function detectFileKind(fileName: string | null, text: string): 'calendar' | 'backup' | 'grid' {
+export function detectFileKind(fileName: string | null, text: string): 'calendar' | 'backup' | 'spreadsheet' {
   if (BACKUP_HEADER_PATTERN.test(text.slice(0, BACKUP_HEADER_LENGTH))) return 'backup';
-  return isCalendarText(text) || fileName?.toLowerCase().endsWith('.ics') ? 'calendar' : 'grid';
+  return isCalendarText(text) || fileName?.toLowerCase().endsWith('.ics') ? 'calendar' : 'spreadsheet';
 }

@@ -1,8 +1,9 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { detectFileKind } from '@/domain/import/file-kind';
+import { readDelimitedText } from '@/domain/import/spreadsheet/table/delimited-text';
 import type { ScreenProps } from '@/navigation/routes';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
@@ -10,14 +11,15 @@ import { Screen } from '@/ui/screen/Screen';
 import { ScreenHeader } from '@/ui/screen/ScreenHeader';
 
 import { CalendarImport } from './CalendarImport';
-import { GridImport } from './GridImport';
+import { TableImport } from './TableImport';
+import { WorkbookImport } from './WorkbookImport';
 
-export function FileImportScreen({ route, navigation }: ScreenProps<'FileImport'>): ReactElement {
+export function FileImportScreen({ route: { params }, navigation }: ScreenProps<'FileImport'>): ReactElement {
   const { t } = useTranslation();
-  const { fileName } = route.params;
-  const text = 'text' in route.params ? route.params.text : '';
-  const fileKind = useMemo(() => detectFileKind(fileName, text), [fileName, text]);
-  if (fileKind === 'grid') return <GridImport fileName={fileName} text={text} />;
+  if ('workbookBase64' in params) return <WorkbookImport {...params} />;
+  const { fileName, text } = params;
+  const fileKind = detectFileKind(fileName, text);
+  if (fileKind === 'spreadsheet') return <TableImport fileName={fileName} table={readDelimitedText(text)} />;
 
   return (
     <Screen header={<ScreenHeader title={t('timetables.import')} />}>

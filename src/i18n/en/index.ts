@@ -6,7 +6,6 @@ import { common } from './common';
 import { day } from './day';
 import { errors } from './errors';
 import { fileImport } from './file-import';
-import { gridImport } from './grid-import';
 import { home } from './home';
 import { importReview } from './import-review';
 import { linkImport } from './link-import';
@@ -17,6 +16,7 @@ import { schoolYear } from './school-year';
 import { settings } from './settings';
 import { share } from './share';
 import { shareImage } from './share-image';
+import { spreadsheetImport } from './spreadsheet-import';
 import { storage } from './storage';
 import { timetables } from './timetables';
 import { update } from './update';
@@ -36,7 +36,7 @@ export const en = {
   day,
   errors,
   fileImport,
-  gridImport,
+  spreadsheetImport,
   home,
   importReview,
   linkImport,
