@@ -6,16 +6,16 @@ import { relative } from 'node:path';
 import { simulateLaunch } from './simulate-launch.mjs';
 
 const OUTPUT_DIRECTORY = 'build/bundles';
-const MAX_BYTECODE_BYTES = 5_500_000;
+const MAX_BYTECODE_BYTES = 6_000_000;
 const HERMES_COMPILERS = { 'darwin-arm64': 'osx-bin', 'darwin-x64': 'osx-bin', 'linux-x64': 'linux64-bin' };
 
 const ANDROID_ONLY_PACKAGE = 'react-native-vision-camera-barcode-scanner';
 const HOME_GRID_PATH = 'src/ui/week-grid/WeekGrid.tsx';
-/** Camera, calendar and image code, which must not be evaluated at launch. */
+/** Camera, calendar, spreadsheet and image code, which must not be evaluated at launch. */
 const DEFERRED_PATTERNS = [
   /^node_modules\/(react-native-(vision-camera|nitro|qrcode|image|view-shot)|@react-native-camera-roll)/,
-  /^node_modules\/(ical\.js|papaparse|qrcode|pako)\//,
-  /^src\/domain\/(calendar-import|calendar-export|grid-import|wallpaper\/scene)/,
+  /^node_modules\/(ical\.js|papaparse|hucre|fflate|qrcode|pako)\//,
+  /^src\/domain\/(import\/(calendar|dated|spreadsheet)|formats\/calendar-export|wallpaper\/scene)/,
   /^src\/features\/(calendar-export|file-import|share|wallpaper)\//,
 ];
 

@@ -31,6 +31,10 @@ describe('the result equals that of the clean grid', () => {
     ['more trailing empty rows than the row limit', [...GRID, ...Array(1000).fill(',,')]],
     ['more trailing empty columns than the column limit', GRID.map((line) => line + ','.repeat(200))],
     ['each time below its period', [HEADER, '1교시,Math,Art', '09:00~09:50,,', '2교시,,Music', '10:00~10:50,,']],
+    [
+      'an empty row before each time',
+      [HEADER, '第1节,Math,Art', '', '9:00~9:50,,', '第2节,,Music', '', '10:00~10:50,,'],
+    ],
     ['start and end columns', ['Start,End,Mon,Tue', '9:00,9:50,Math,Art', '10:00,10:50,,Music']],
     ['a period and a time column', ['교시,시간,월,화', '1,09:00~09:50,Math,Art', '2,10:00~10:50,,Music']],
     ['the times after the weekdays', ['Mon,Tue,Time', 'Math,Art,9:00-9:50', ',Music,10:00-10:50']],

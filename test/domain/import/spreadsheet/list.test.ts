@@ -69,8 +69,23 @@ test('reads several days with their own periods and rooms from one cell', () => 
   });
 });
 
+test('pairs the meetings in one cell with the rooms in another', () => {
+  const lines = ['课程名称,上课时间,教学地点', '代数,星期一第1-2节{1-6周};星期三第3节{1-5周(单)},东楼101;西楼202'];
+
+  expect(importLines(lines, { periods: PERIODS, firstWeekDate: '2027-03-01' }).sessions).toMatchObject([
+    { location: '东楼101', recurrence: { weekday: 1, dateRanges: null } },
+    { location: '西楼202', recurrence: { weekday: 3, dateRanges: [{}, {}, {}] } },
+  ]);
+});
+
 test('takes a missing day from the row above when each day is written once', () => {
   expect(importLines([...LIST, ',15:00,16:00,Drama,']).classes[2]).toBe('Tue 15:00–16:00 Drama');
+});
+
+test('names a class by its code when its title is empty', () => {
+  const lines = ['Course code,Course title,Day,Time', 'MA1,Algebra,Mon,9:00-10:00', 'BO2,,Tue,9:00-10:00'];
+
+  expect(importLines(lines).classes[1]).toBe('Tue 09:00–10:00 BO2');
 });
 
 test('prefers the name of a course to its code', () => {

@@ -76,10 +76,17 @@ function parseBodyRow(row: TableRow, variant: Variant, { dayColumns, labelColumn
   return { rowNumber: row.rowNumber, labelText, label, variant, isBreak, isLunch, dayCells };
 }
 
-/** Returns true when `row` can be the rest of `first`: the time of its period, or text below its classes. */
-function isContinuation(row: BodyRow, first: BodyRow): boolean {
-  const addsTime = first.label?.times.length === 0 && hasPeriodOrTime(row.label) && !row.label?.span;
-  const addsDetails = (row.labelText === '' || findFieldTerm(row.labelText) !== undefined) && hasOwnText(row);
+/** Returns true when `row` can be the rest of `group`: the time of its period, or text below its classes. */
+function isContinuation(row: BodyRow, group: readonly [BodyRow, ...BodyRow[]]): boolean {
+  const [first] = group;
+  const isAdjacent = row.rowNumber === first.rowNumber + group.length;
+  const addsTime =
+    (isAdjacent || group.length === 1) &&
+    first.label?.times.length === 0 &&
+    hasPeriodOrTime(row.label) &&
+    !row.label?.span;
+  const addsDetails =
+    isAdjacent && (row.labelText === '' || findFieldTerm(row.labelText) !== undefined) && hasOwnText(row);
   const isBelowClasses = row.dayCells.every(({ text }, index) => text === '' || first.dayCells[index]?.text);
   return hasPeriodOrTime(first.label) && !row.isBreak && (addsTime || addsDetails) && isBelowClasses;
 }
@@ -110,8 +117,7 @@ export function parseBodyRows(columns: GridColumns): BodyRow[] {
   const groups: [BodyRow, ...BodyRow[]][] = [];
   for (const row of rows) {
     const group = groups.at(-1);
-    const isAdjacent = group && row.rowNumber === group[0].rowNumber + group.length;
-    if (isAdjacent && group.length < MAX_ROWS_PER_PERIOD && isContinuation(row, group[0])) group.push(row);
+    if (group && group.length < MAX_ROWS_PER_PERIOD && isContinuation(row, group)) group.push(row);
     else groups.push([row]);
   }
   const classGroups = groups.filter(([first]) => hasPeriodOrTime(first.label) && hasOwnText(first));

@@ -52,13 +52,19 @@ function rankSubjectHeading(heading: string): number {
   return Number(isSubject) * 6 + Number(isName) * 3 + Number(isActivity) * 2;
 }
 
+/** Returns the unused columns whose heading could name a subject, the likeliest first. */
+export function listSubjectCandidates(columns: readonly ListColumn[], roles: readonly ColumnRole[]): ListColumn[] {
+  return columns
+    .filter(({ heading }, index) => roles[index] === 'unused' && rankSubjectHeading(heading) > 0)
+    .sort((first, second) => rankSubjectHeading(second.heading) - rankSubjectHeading(first.heading));
+}
+
 /** Returns the role that the heading of each column names, where its cells agree. */
 export function recognizeColumnRoles(columns: readonly ListColumn[]): ColumnRole[] {
   const roles = columns.map(findHeadingRole);
-  const ranks = columns.map(({ heading }, index) => (roles[index] === 'unused' ? rankSubjectHeading(heading) : 0));
-  const subjectIndex = ranks.indexOf(Math.max(1, ...ranks));
+  const [subjectColumn] = listSubjectCandidates(columns, roles);
   return roles.map((role, index) => {
-    if (index === subjectIndex) return 'subject';
+    if (columns[index] === subjectColumn) return 'subject';
     return role === 'unused' && mentionsTerm(columns[index]!.heading, 'group') ? 'group' : role;
   });
 }

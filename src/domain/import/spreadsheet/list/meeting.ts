@@ -18,10 +18,13 @@ export type Meeting = TimeLabel & {
 
 export const EMPTY_MEETING: Meeting = { weekdays: [], dates: [], times: [], words: [], parts: [] };
 
+/** Separates the meetings in one cell, and their rooms in another. */
+export const ITEM_SEPARATOR_PATTERN = /[\n;]+/;
+
 const MAX_LINE_LENGTH = 200;
 const DAY_WORD_PATTERN =
   /(?:星期|礼拜|[周週])[一二三四五六日天]|^[一二三四五六]$|[月火水木金土日](?:曜日?)?|[월화수목금토일](?:요일)?|\b[a-z]+/g;
-const BRACKETS_PATTERN = /[([{（]([^()[\]{}（）]+)[)\]}）]/g;
+const BRACKETS_PATTERN = /\{[^{}]+\}|\[[^[\]]+\]|[(（][^()（）]+[)）]/g;
 const EDGE_PUNCTUATION_PATTERN = /^(?:[\s.,;:/&+·、()[\]-]|and\b|und\b|et\b|y\b)+|[\s,;/()[\]-]+$/g;
 
 /** Of several values, a whole range wins. Otherwise the first two are the start and the end. */
@@ -109,7 +112,8 @@ function parseLine(line: string, bareNumberUnit: BareNumberUnit): Meeting[] {
     ];
 
   const remarks: Meeting[] = [];
-  const text = line.replace(BRACKETS_PATTERN, (match: string, content: string) => {
+  const text = line.replace(BRACKETS_PATTERN, (match) => {
+    const content = match.slice(1, -1);
     const weeks = parseNamedWeeks(content);
     // In `월1,2(301)` the number is a room, and not 3:01.
     if (!weeks && !/\d{3}/.test(content) && parseDaysAndTimes(content, bareNumberUnit).length > 0) return match;
@@ -123,7 +127,8 @@ function parseLine(line: string, bareNumberUnit: BareNumberUnit): Meeting[] {
 
 /** Parses a cell such as `Mon`, `03/15/2027`, `9:00`, `MWF 9:00-9:50` or `월1,2 수3`. Returns none if a line is unreadable. */
 export function parseMeetings(cell: string, bareNumberUnit: BareNumberUnit): Meeting[] {
-  const lines = cell.split('\n').filter((line) => line.trim() !== '');
+  // `Mon; Wed 9:00` is one meeting.
+  const lines = cell.split(/^\D*;/.test(cell) ? '\n' : ITEM_SEPARATOR_PATTERN).filter((line) => line.trim() !== '');
   const meetingsByLine = lines.map((line) => parseLine(line, bareNumberUnit));
   return meetingsByLine.some(({ length }) => length === 0) ? [] : meetingsByLine.flat();
 }

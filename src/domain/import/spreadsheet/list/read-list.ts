@@ -8,7 +8,7 @@ import {
   type TableContent,
 } from '@/domain/import/spreadsheet/entry';
 import type { SpreadsheetError } from '@/domain/import/spreadsheet/spreadsheet-error';
-import { isBreakText, isFreeText } from '@/domain/import/spreadsheet/values/cell-marks';
+import { isBreakText } from '@/domain/import/spreadsheet/values/cell-marks';
 import { createPart } from '@/domain/import/spreadsheet/values/cell-part';
 import { resolveSlot, uses24HourClock } from '@/domain/import/spreadsheet/values/label-slot';
 import { hasPeriodOrTime } from '@/domain/import/spreadsheet/values/time-label';
@@ -18,10 +18,9 @@ import { MAX_PERIOD_COUNT } from '@/domain/timetable/limits';
 
 import type { ClassList, ColumnRole } from './class-list';
 import { parseDuration } from './duration';
-import type { Meeting } from './meeting';
+import { ITEM_SEPARATOR_PATTERN, type Meeting } from './meeting';
+import { listRowFields, type RowFields } from './row-fields';
 import { createMeetingReader, hasDay } from './row-meetings';
-
-type GetText = (role: ColumnRole) => string;
 
 const SAMPLE_ROW_COUNT = 30;
 const FIELD_ROLES = ['subject', 'location', 'teacher', 'note'] as const;
@@ -39,17 +38,17 @@ export function findMissingRole(list: ClassList, roles: readonly ColumnRole[]): 
   return meetings.some(hasPeriodOrTime) ? null : 'time';
 }
 
-function createEntries(meeting: Meeting, slot: Slot, getText: GetText): Entry[] {
+function createEntries(meeting: Meeting, slot: Slot, fields: RowFields): Entry[] {
   // The room of a single meeting replaces that of its row.
   const rowParts = FIELD_ROLES.filter(
-    (role) => getText(role) !== '' && !meeting.parts.some((part) => part.role === role),
+    (role) => fields[role] !== '' && !meeting.parts.some((part) => part.role === role),
   );
   const entry: Entry = {
-    parts: [...rowParts.map((role) => createPart(getText(role), role)), ...meeting.parts],
+    parts: [...rowParts.map((role) => createPart(fields[role], role)), ...meeting.parts],
     slot,
     writtenDates: meeting.dates,
-    weeks: meeting.weeks ?? (getText('weeks') === '' ? undefined : parseWeeks(getText('weeks'))),
-    group: getText('group'),
+    weeks: meeting.weeks ?? (fields.weeks === '' ? undefined : parseWeeks(fields.weeks)),
+    group: fields.group,
     emptySlots: [],
   };
   if (meeting.weekdays.length === 0) return [{ ...entry, rotationDay: meeting.rotationDay }];
@@ -86,7 +85,7 @@ export function readList(list: ClassList, roles: readonly ColumnRole[]): Result<
   const meetingsByRow = list.rows.map((_, index) => readMeetings(index));
   const is24HourClock = uses24HourClock(meetingsByRow.flat());
   const maxPeriodNumber = getFirstPeriodNumber(meetingsByRow.flat()) + MAX_PERIOD_COUNT - 1;
-  const columnsByRole = groupByKey(list.columns, (column) => roles[list.columns.indexOf(column)]);
+  const fieldsByRow = listRowFields(list, roles);
   const rowEntries: Entry[] = [];
   const unusedTexts = [...list.titles];
 
@@ -99,23 +98,19 @@ export function readList(list: ClassList, roles: readonly ColumnRole[]): Result<
   }
 
   for (const [rowIndex, meetings] of meetingsByRow.entries()) {
-    function getText(role: ColumnRole): string {
-      const texts =
-        columnsByRole
-          .get(role)
-          ?.map(({ cells }) => cells[rowIndex]!)
-          .filter((cell) => !isFreeText(cell)) ?? [];
-      // Two week columns have the first and the last week.
-      return role === 'weeks' && texts.length > 1 ? texts.join().replace(/^(\d+),(?=\d)/, '$1-') : texts.join(' ');
-    }
-    const subject = getText('subject');
+    const fields = fieldsByRow[rowIndex]!;
+    const { subject } = fields;
     if (isBreakText(subject)) continue;
     const slots = meetings.map((meeting) =>
-      subject === '' ? null : findSlot(meeting, parseDuration(getText('duration'))),
+      subject === '' ? null : findSlot(meeting, parseDuration(fields.duration)),
     );
-    rowEntries.push(...slots.flatMap((slot, index) => (slot ? createEntries(meetings[index]!, slot, getText) : [])));
+    const locations = fields.location.split(ITEM_SEPARATOR_PATTERN);
+    for (const [index, slot] of slots.entries()) {
+      const location = locations.length === slots.length ? locations[index]! : fields.location;
+      if (slot) rowEntries.push(...createEntries(meetings[index]!, slot, { ...fields, location }));
+    }
 
-    const areWeeksRead = EVERY_WEEK_PATTERN.test(getText('weeks')) || parseWeeks(getText('weeks'));
+    const areWeeksRead = EVERY_WEEK_PATTERN.test(fields.weeks) || parseWeeks(fields.weeks);
     const isRead =
       areWeeksRead && slots.length > 0 && slots.every(Boolean) && meetings.every(({ words }) => words.length === 0);
     if (!isRead) unusedTexts.push(joinText(list.rows[rowIndex]!.cells));
@@ -124,7 +119,7 @@ export function readList(list: ClassList, roles: readonly ColumnRole[]): Result<
 
   const entries = removeCompatibleGroups(rowEntries);
   const unusedRoles: ColumnRole[] = entries === rowEntries ? ['unused'] : ['unused', 'group'];
-  const unusedColumns = unusedRoles.flatMap((role) => columnsByRole.get(role) ?? []);
+  const unusedColumns = list.columns.filter((_, index) => unusedRoles.includes(roles[index]!));
   unusedTexts.push(...unusedColumns.map(({ heading, cells }) => joinText([heading, ...new Set(cells)])));
   return {
     ok: true,

@@ -2,7 +2,7 @@ import type { Result } from '@/domain/common/result';
 import type { TableContent } from '@/domain/import/spreadsheet/entry';
 import { findHeader, MIN_HEADER_DAY_COUNT } from '@/domain/import/spreadsheet/grid/grid-blocks';
 import { readGrid, readTransposedGrid } from '@/domain/import/spreadsheet/grid/read-grid';
-import { type ColumnRole, createClassList } from '@/domain/import/spreadsheet/list/class-list';
+import { createClassList } from '@/domain/import/spreadsheet/list/class-list';
 import {
   findCompetingIndex,
   recognizeColumnRoles,
@@ -27,7 +27,8 @@ function hasDayHeader(rows: readonly TableRow[]): boolean {
   const { index, dayCount } = findHeader(rows);
   if (dayCount === 0 || dayCount >= MIN_HEADER_DAY_COUNT) return dayCount > 0;
   const laterRows = rows.slice(index + 2, index + 2 + SAMPLE_ROW_COUNT);
-  return laterRows.filter(({ cells }) => countDays(cells) >= dayCount).length <= laterRows.length / 2;
+  const dayRowCount = laterRows.filter(({ cells }) => countDays(cells) >= dayCount).length;
+  return dayRowCount <= (dayCount === 1 ? 0 : laterRows.length / 2);
 }
 
 /** Returns true when a column names days, and a row without a day has mostly periods or times. */

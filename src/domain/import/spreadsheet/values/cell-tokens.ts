@@ -10,8 +10,8 @@ export type CellToken = CellPart & { times?: ClockTime[]; weeks?: Weeks };
 const TIME = String.raw`\d\d?[:h]\d\d(?: ?[ap]m)?`;
 const TIME_RANGE = `${TIME} ?[-–~] ?${TIME}`;
 const LEADING_OR_TRAILING_RANGE_PATTERN = new RegExp(`^(${TIME_RANGE}):? |,? (${TIME_RANGE})$`, 'i');
-/** Matches before a separator that is not within parentheses. */
-const SEGMENT_BOUNDARY_PATTERN = /(?: (?=[·•|/@] )|(?=◇))(?![^()]{0,60}\))/;
+/** Matches two spaces, or before a separator, unless that is within parentheses. */
+const SEGMENT_BOUNDARY_PATTERN = /(?: (?=[·•|/@] )| {2}(?=\S)|(?=◇))(?![^()]{0,60}\))/;
 const BEFORE_TEACHER_PATTERN = /(?:[,;:]| -)? (?=(?:Mrs?|Ms|Dr|Prof)\.? [A-Z](?![^()]{0,60}\)))/;
 const SEPARATOR_PATTERN = /^(?:[·•|/@] |◇)/;
 /** A single digit or a Roman numeral in brackets is the level of a subject. */
@@ -41,7 +41,7 @@ function tokenizeBrackets(content: string, writtenText: string): CellToken[] {
 }
 
 function tokenizePhrase(phrase: string, bracketCount = 0): CellToken[] {
-  const token = createToken(phrase.replace(SEPARATOR_PATTERN, '').trim(), phrase);
+  const token = createToken(phrase.replace(SEPARATOR_PATTERN, '').replace(/[,;]$/, '').trim(), phrase);
   const match = TRAILING_BRACKETS_PATTERN.exec(phrase);
   if (!match || token.weeks || bracketCount === MAX_BRACKET_COUNT) return [token];
   return [
@@ -51,12 +51,12 @@ function tokenizePhrase(phrase: string, bracketCount = 0): CellToken[] {
 }
 
 function tokenizeSegment(segment: string): CellToken[] {
-  const [, prefix = '', rest = ''] = /^(?:[·•|/] )?([^:：)\]]{1,20}[:：)\]])(.+)$/.exec(segment) ?? [];
-  const phrases = parseNamedWeeks(prefix) && !parseNamedWeeks(segment) ? [prefix, rest.trim()] : [segment];
-  return phrases
-    .flatMap((phrase) => (parseTimeRange(phrase).length > 0 ? phrase : phrase.split(LEADING_OR_TRAILING_RANGE_PATTERN)))
-    .filter(Boolean)
-    .flatMap((phrase) => tokenizePhrase(phrase.trim()));
+  const [, prefix = '', rest = ''] = /^(?:[·•|/] )?(\([^()]{1,30}\)|[^:：)\]]{1,20}[:：)\]])(.+)$/.exec(segment) ?? [];
+  const prefixToken = createToken(prefix);
+  if ((prefixToken.weeks ?? prefixToken.times) && !parseNamedWeeks(segment))
+    return [prefixToken, ...tokenizeSegment(rest.trim())];
+  const phrases = parseTimeRange(segment).length > 0 ? [segment] : segment.split(LEADING_OR_TRAILING_RANGE_PATTERN);
+  return phrases.filter(Boolean).flatMap((phrase) => tokenizePhrase(phrase.trim()));
 }
 
 /** Keeps the teacher of `Maths - Dr Lee` out of the subject, which is sent in links. */

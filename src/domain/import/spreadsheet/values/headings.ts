@@ -37,7 +37,7 @@ const TERMS = {
     '시간|시각|시작|時間|時刻|開始|时间|开始',
   ],
   end: ['ends?|finish|until|to|endet?|endzeit|enddatum|bis|fin|final|finalizacion|hasta', '종료|끝|終了|结束'],
-  duration: ['duration|length|min(?:ute)?s?|dauer|duree|duracion', '^분$|소요|时长'],
+  duration: ['duration|length|min(?:ute)?s?|dauer|duree|duracion', '^분$|[(]분[)]|소요|时长'],
   code: ['code|id|no|nr|number|codigo', '코드|번호|コード|代码|编号'],
   /** Makes a heading such as `Course type` or `Exam date` describe something other than the class. */
   attribute: [
@@ -68,7 +68,7 @@ export function mentionsTerm(heading: string, term: HeadingTerm): boolean {
 }
 
 /** Returns the field of a class when `heading` is exactly a word for it, such as `Room`. */
-export function findFieldTerm(heading: string): 'subject' | 'location' | 'teacher' | undefined {
+export function findFieldTerm(heading: string): 'subject' | 'location' | 'teacher' | 'note' | undefined {
   const text = foldText(heading).trim();
-  return (['subject', 'location', 'teacher'] as const).find((term) => getWholePattern(term).test(text));
+  return (['subject', 'location', 'teacher', 'note'] as const).find((term) => getWholePattern(term).test(text));
 }
