@@ -21,3 +21,5 @@ run_test() {
 
 run_test test/fixtures/renewal-cases.json test/native/ios/ReminderRenewalTest.swift \
   ios/Shared/Reminders/ReminderRenewal.swift
+run_test test/fixtures/widget-cases.generated.json test/native/ios/WidgetLookupTest.swift \
+  ios/Shared/SnapshotFile.swift ios/WeekglassWidgets/Snapshot/*.swift

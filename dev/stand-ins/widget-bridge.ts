@@ -1,4 +1,4 @@
-import type { WidgetBridge } from '@/platform/widget-bridge';
+import { WIDGET_DEBOUNCE_MS, type WidgetBridge } from '@/platform/widget-bridge';
 
 import { throwIfFailing } from '../device-state';
 
@@ -9,5 +9,6 @@ export function createWidgetBridge(): WidgetBridge {
       localStorage.setItem('dev.widgetSnapshot', JSON.stringify(snapshot));
     },
     waitForIdle: () => new Promise((resolve) => setTimeout(resolve)),
+    waitForDebounce: () => new Promise((resolve) => setTimeout(resolve, WIDGET_DEBOUNCE_MS)),
   };
 }

@@ -4,6 +4,7 @@ export function createFakeWidgetBridge() {
     snapshot: null,
     writeSnapshot: jest.fn(async (snapshot) => void (bridge.snapshot = snapshot)),
     waitForIdle: jest.fn(async () => {}),
+    waitForDebounce: jest.fn(async () => {}),
   };
   return bridge;
 }

@@ -20,3 +20,16 @@ export function memoize<Key, Value>(computeValue: (key: Key) => Value): (key: Ke
 export function memoizeByIdentity<Key extends object, Value>(computeValue: (key: Key) => Value): (key: Key) => Value {
   return memoizeIn(new WeakMap<Key, Value>(), computeValue);
 }
+
+/** Caches `computeValue` for all arguments with the same `getKey`. Nothing is evicted. */
+export function memoizeByKey<Argument, Value>(
+  computeValue: (argument: Argument) => Value,
+  getKey: (argument: Argument) => string,
+): (argument: Argument) => Value {
+  const cache = new Map<string, Value>();
+  return (argument) => {
+    const key = getKey(argument);
+    if (!cache.has(key)) cache.set(key, computeValue(argument));
+    return cache.get(key)!;
+  };
+}

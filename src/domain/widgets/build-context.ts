@@ -1,12 +1,31 @@
 import type { Localizer } from '@/domain/text/localizer';
 import { addDays, type IsoDate } from '@/domain/time/date';
 
-const COVERED_DAY_COUNT = 400;
+import { COUNT_PLACEHOLDER, type WidgetLabels } from './snapshot-format';
 
 /** What all timetables of one snapshot share. */
-export type BuildContext = { dates: IsoDate[]; dateTexts: string[]; localizer: Localizer };
+export type BuildContext = { dates: IsoDate[]; dateTexts: string[]; labels: WidgetLabels; localizer: Localizer };
 
-export function createBuildContext(firstDate: IsoDate, localizer: Localizer): BuildContext {
-  const dates = Array.from({ length: COVERED_DAY_COUNT }, (_, dayIndex) => addDays(firstDate, dayIndex));
-  return { dates, dateTexts: dates.map((date) => localizer.formatDate(date, 'full')), localizer };
+function buildLabels({ translate }: Localizer): WidgetLabels {
+  return {
+    today: translate('widgets.today'),
+    countCaption: translate('common.today'),
+    boardTime: translate('widgets.board.time'),
+    boardSubject: translate('widgets.board.subject'),
+    boardLocation: translate('widgets.board.location'),
+    boardStatus: translate('widgets.board.status'),
+    statusCurrent: translate('widgets.status.current'),
+    statusNext: translate('widgets.status.next'),
+    statusLater: translate('widgets.status.later'),
+    startsIn: translate('widgets.startsIn'),
+    endsIn: translate('widgets.endsIn'),
+    doneCount: translate('widgets.doneCount', { number: COUNT_PLACEHOLDER }),
+    moreCount: translate('widgets.moreCount', { number: COUNT_PLACEHOLDER }),
+  };
+}
+
+export function createBuildContext(firstDate: IsoDate, dayCount: number, localizer: Localizer): BuildContext {
+  const dates = Array.from({ length: dayCount }, (_, dayIndex) => addDays(firstDate, dayIndex));
+  const dateTexts = dates.map((date) => localizer.formatDate(date, 'full'));
+  return { dates, dateTexts, labels: buildLabels(localizer), localizer };
 }

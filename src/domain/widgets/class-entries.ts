@@ -1,13 +1,14 @@
 import { type DayStatus, getDayStatus } from '@/domain/schedule/day-status';
-import type { Occurrence } from '@/domain/schedule/types';
 import { joinText } from '@/domain/text/join-text';
 import type { Localizer } from '@/domain/text/localizer';
 import { getWaitStartMin } from '@/domain/text/status-card';
 import { getEndMin } from '@/domain/time/minutes';
 
+import { getNamingFields, getTaggedSubject } from './entry-text';
+import type { ShownClass } from './shown-class';
 import type { WidgetCountdown, WidgetEntry } from './snapshot-format';
 
-type ActiveStatus = Exclude<DayStatus<Occurrence>, { phase: 'done' | 'noClasses' }>;
+type ActiveStatus = Exclude<DayStatus<ShownClass>, { phase: 'done' | 'noClasses' }>;
 type PhaseFields = Pick<WidgetEntry, 'heading' | 'timeText' | 'inlineText' | 'spokenText' | 'countdown'>;
 
 const TIMER_PLACEHOLDER = '<timer>';
@@ -19,32 +20,30 @@ function createCountdown(startMin: number, endMin: number, phrase: string): Widg
 }
 
 /** `Math 12:00, Room 3`. */
-function describeInline({ subject, startMin, location }: Occurrence, { formatTime }: Localizer): string {
-  return joinText([`${subject} ${formatTime(startMin)}`, location], ', ');
+function describeInline(shownClass: ShownClass, { formatTime }: Localizer): string {
+  return joinText([`${getTaggedSubject(shownClass)} ${formatTime(shownClass.startMin)}`, shownClass.location], ', ');
 }
 
-function describeCurrentClass(current: Occurrence, next: Occurrence | undefined, localizer: Localizer): PhaseFields {
+function getSpokenName(shownClass: ShownClass): string {
+  return joinText([getTaggedSubject(shownClass), shownClass.location], ', ');
+}
+
+function describeCurrentClass(current: ShownClass, next: ShownClass | undefined, localizer: Localizer): PhaseFields {
   const { translate, formatTime } = localizer;
   const endMin = getEndMin(current);
   const time = formatTime(endMin);
   const timeText = translate('home.status.ends', { time });
+  const phrase = translate('home.status.timeLeft', { duration: TIMER_PLACEHOLDER });
   return {
     heading: translate('widgets.status.current'),
     timeText,
-    inlineText: next ? describeInline(next, localizer) : `${current.subject} ${timeText}`,
-    spokenText: translate('widgets.spoken.inClass', {
-      name: joinText([current.subject, current.location], ', '),
-      time,
-    }),
-    countdown: createCountdown(
-      current.startMin,
-      endMin,
-      translate('home.status.timeLeft', { duration: TIMER_PLACEHOLDER }),
-    ),
+    inlineText: next ? describeInline(next, localizer) : `${getTaggedSubject(current)} ${timeText}`,
+    spokenText: translate('widgets.spoken.inClass', { name: getSpokenName(current), time }),
+    countdown: createCountdown(current.startMin, endMin, phrase),
   };
 }
 
-function describeUpcomingClass(previous: Occurrence | undefined, next: Occurrence, localizer: Localizer): PhaseFields {
+function describeUpcomingClass(previous: ShownClass | undefined, next: ShownClass, localizer: Localizer): PhaseFields {
   const { translate, formatTime } = localizer;
   const time = formatTime(next.startMin);
   const phrase = translate('home.status.timeUntil', { duration: TIMER_PLACEHOLDER });
@@ -52,58 +51,37 @@ function describeUpcomingClass(previous: Occurrence | undefined, next: Occurrenc
     heading: translate(previous ? 'widgets.status.next' : 'widgets.firstClass'),
     timeText: translate('home.status.starts', { time }),
     inlineText: describeInline(next, localizer),
-    spokenText: translate('widgets.spoken.waiting', { name: joinText([next.subject, next.location], ', '), time }),
+    spokenText: translate('widgets.spoken.waiting', { name: getSpokenName(next), time }),
     countdown: createCountdown(getWaitStartMin(previous, next), next.startMin, phrase),
   };
 }
 
-function buildEntry(
-  startMin: number,
-  status: ActiveStatus,
-  sessions: Occurrence[],
-  firstPeriodNumber: number,
-  localizer: Localizer,
-): WidgetEntry {
-  const { translate, formatTime } = localizer;
-  const session = status.phase === 'inClass' ? status.current : status.next;
-  const doneCount = sessions.indexOf(session);
-  const followingSession = sessions[doneCount + 1];
-  const phaseFields =
-    status.phase === 'inClass'
-      ? describeCurrentClass(session, followingSession, localizer)
-      : describeUpcomingClass(sessions[doneCount - 1], session, localizer);
-  const doneText = doneCount > 0 ? translate('widgets.doneCount', { doneCount }) : null;
-  const dayEndText = translate('home.status.ends', { time: formatTime(getEndMin(sessions.at(-1)!)) });
+function buildEntry(startMin: number, status: ActiveStatus, classes: ShownClass[], localizer: Localizer): WidgetEntry {
+  const isInClass = status.phase === 'inClass';
+  const following = isInClass ? status.next : classes[classes.indexOf(status.next) + 1];
   return {
     startMin,
     phase: status.phase,
-    doneCount,
-    periodText: session.periodSpan
-      ? translate('common.period', { number: session.periodSpan.firstIndex + firstPeriodNumber })
-      : '',
-    title: session.subject,
-    subtitle: session.location,
-    headline: joinText([session.subject, session.location]),
+    ...getNamingFields(isInClass ? status.current : status.next, localizer),
+    ...(isInClass
+      ? describeCurrentClass(status.current, following, localizer)
+      : describeUpcomingClass(status.phase === 'betweenClasses' ? status.previous : undefined, status.next, localizer)),
     dayText: '',
-    footer: followingSession
-      ? joinText([`${formatTime(followingSession.startMin)} ${followingSession.subject}`, followingSession.location])
-      : translate('home.status.lastClass'),
-    progressText: status.phase === 'beforeSchool' ? phaseFields.timeText : joinText([doneText, dayEndText]),
+    footer: following
+      ? joinText([`${localizer.formatTime(following.startMin)} ${getTaggedSubject(following)}`, following.location])
+      : localizer.translate('home.status.lastClass'),
     nextTemplateIndex: null,
-    ...phaseFields,
   };
 }
 
-/** Returns an entry for midnight and for each class boundary before the end of the last class in `sessions`. */
-export function listClassEntries(
-  sessions: Occurrence[],
-  firstPeriodNumber: number,
-  localizer: Localizer,
-): WidgetEntry[] {
-  const boundaries = new Set([0, ...sessions.flatMap((session) => [session.startMin, getEndMin(session)])]);
-  return [...boundaries].flatMap((minute) => {
-    const status = getDayStatus(sessions, minute);
-    if (status.phase === 'done' || status.phase === 'noClasses') return [];
-    return buildEntry(minute, status, sessions, firstPeriodNumber, localizer);
-  });
+/** Returns an entry for midnight and for each start and end of `classes`, except for the last end. */
+export function listClassEntries(classes: ShownClass[], localizer: Localizer): WidgetEntry[] {
+  const boundaries = new Set([0, ...classes.flatMap((shownClass) => [shownClass.startMin, getEndMin(shownClass)])]);
+  return [...boundaries]
+    .sort((first, second) => first - second)
+    .flatMap((minute) => {
+      const status = getDayStatus(classes, minute);
+      if (status.phase === 'done' || status.phase === 'noClasses') return [];
+      return buildEntry(minute, status, classes, localizer);
+    });
 }

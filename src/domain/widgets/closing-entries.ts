@@ -1,29 +1,35 @@
-import type { Occurrence } from '@/domain/schedule/types';
+import type { DatedOccurrence } from '@/domain/schedule/next-occurrence';
+import { resolveDay } from '@/domain/schedule/resolve-day';
+import { findCountdownDate } from '@/domain/schedule/term-status';
+import type { Schedule } from '@/domain/schedule/types';
 import { joinText } from '@/domain/text/join-text';
 import type { Localizer } from '@/domain/text/localizer';
-import type { IsoDate } from '@/domain/time/date';
+import { describeRotationIndex } from '@/domain/text/rotation-text';
+import { describeIdleDay, describeUpcomingDay } from '@/domain/text/status-card';
+import { countDaysBetween, type IsoDate } from '@/domain/time/date';
 import { getEndMin } from '@/domain/time/minutes';
 
+import { getNamingFields, getTaggedSubject } from './entry-text';
+import { getShownClass } from './shown-class';
 import type { WidgetEntry } from './snapshot-format';
 
-/** The first class of the next school day. `day` is that day's name within a sentence. */
-export type NextSchoolDay = { session: Occurrence; day: string; templateIndex: number };
+/** The first class of the next school day, and the template of that day. */
+type NextClass = DatedOccurrence & { templateIndex: number };
 
-/** Returns an all-day entry that shows `message` wherever a widget would name a class. */
-function createMessageEntry(phase: WidgetEntry['phase'], message: string): WidgetEntry {
+/** Returns an entry that shows `message` wherever a widget would name a class. */
+function createNotice(phase: WidgetEntry['phase'], message: string, subtitle: string): WidgetEntry {
   return {
     startMin: 0,
     phase,
-    doneCount: 0,
     heading: '',
     periodText: '',
     title: message,
-    subtitle: '',
-    headline: message,
+    tagText: '',
+    subtitle,
+    note: '',
     timeText: '',
     dayText: '',
     footer: '',
-    progressText: '',
     inlineText: message,
     spokenText: `${message}.`,
     countdown: null,
@@ -31,61 +37,65 @@ function createMessageEntry(phase: WidgetEntry['phase'], message: string): Widge
   };
 }
 
-export function buildEmptyEntry({ translate }: Localizer): WidgetEntry {
-  return { ...createMessageEntry('empty', translate('common.noClassesYet')), subtitle: translate('widgets.emptyHint') };
-}
-
-export function buildVacationEntry(
-  resumeDate: IsoDate,
-  dayCount: number,
-  { translate, formatDate }: Localizer,
-): WidgetEntry {
+function createCountdownNotice(date: IsoDate, resumeDate: IsoDate, { translate, formatDate }: Localizer): WidgetEntry {
+  const dayCount = countDaysBetween(date, resumeDate);
+  const headline = translate('widgets.vacation.headline', { dayCount });
   return {
-    ...createMessageEntry('vacation', translate('widgets.vacation.headline', { dayCount })),
-    heading: translate('widgets.vacation.heading'),
+    ...createNotice('vacation', headline, translate('widgets.vacation.subtitle')),
     title: translate('widgets.vacation.title', { dayCount }),
-    subtitle: translate('widgets.vacation.subtitle'),
-    dayText: formatDate(resumeDate, 'short'),
-    spokenText: translate('widgets.spoken.vacation', { count: dayCount, date: formatDate(resumeDate, 'full') }),
+    dayText: formatDate(resumeDate, 'short', date),
+    spokenText: translate('widgets.spoken.vacation', { count: dayCount, date: formatDate(resumeDate, 'full', date) }),
   };
 }
 
-function describeNextSchoolDay(
-  { session, day, templateIndex }: NextSchoolDay,
-  { translate, formatTime }: Localizer,
-): Partial<WidgetEntry> {
-  const time = formatTime(session.startMin);
+function createIdleEntry(schedule: Schedule, date: IsoDate, next: NextClass, localizer: Localizer): WidgetEntry {
+  const phase = resolveDay(schedule, date).occurrences.length > 0 ? 'done' : 'noClasses';
+  const heading = describeIdleDay(schedule, date, phase, localizer);
+  const shownClass = getShownClass(next.occurrence, schedule, localizer);
+  const name = getTaggedSubject(shownClass);
+  const time = localizer.formatTime(shownClass.startMin);
+  const day = describeUpcomingDay(next.date, countDaysBetween(date, next.date), localizer);
   const dayText = day.charAt(0).toUpperCase() + day.slice(1);
+  const rotationText = describeRotationIndex(schedule, resolveDay(schedule, next.date).rotationIndex, localizer);
   return {
-    title: session.subject,
-    subtitle: session.location,
-    headline: joinText([session.subject, session.location]),
+    startMin: 0,
+    phase,
+    heading,
+    ...getNamingFields(shownClass, localizer),
     timeText: time,
     dayText,
-    inlineText: `${dayText} ${time} ${session.subject}`,
-    spokenText: `${translate('home.status.nextLater', { name: session.subject, day, time })}.`,
-    nextTemplateIndex: templateIndex,
+    footer: '',
+    inlineText: joinText([dayText, rotationText && `(${rotationText})`, time, name], ' '),
+    spokenText: `${heading}. ${localizer.translate('home.status.nextLater', { name, day, time })}.`,
+    countdown: null,
+    nextTemplateIndex: next.templateIndex,
   };
 }
 
-/** Returns the entry that follows the last of one day's `sessions`, or that covers a day without any. */
-export function buildIdleEntry(
-  sessions: Occurrence[],
-  heading: string,
-  next: NextSchoolDay | null,
+function createAllDayEntry(
+  schedule: Schedule,
+  date: IsoDate,
+  next: NextClass | null,
   localizer: Localizer,
 ): WidgetEntry {
-  const lastSession = sessions.at(-1);
-  const entry = {
-    ...createMessageEntry(lastSession ? 'done' : 'noClasses', localizer.translate('home.status.nothingAhead')),
-    ...(next && describeNextSchoolDay(next, localizer)),
-  };
-  return {
-    ...entry,
-    startMin: lastSession ? getEndMin(lastSession) : 0,
-    doneCount: sessions.length,
-    heading,
-    progressText: heading,
-    spokenText: `${heading}. ${entry.spokenText}`,
-  };
+  const { translate } = localizer;
+  const resumeDate = findCountdownDate(schedule, date);
+  // A countdown would hide a one-date class, such as an exam, that is tomorrow although school has not started.
+  const hasClassBeforeSchool = resumeDate && next && next.date < resumeDate && countDaysBetween(date, next.date) === 1;
+  if (resumeDate && !hasClassBeforeSchool) return createCountdownNotice(date, resumeDate, localizer);
+  if (next) return createIdleEntry(schedule, date, next, localizer);
+  return schedule.sessions.length > 0
+    ? createNotice('termOver', translate('common.termOver'), translate('widgets.termOverHint'))
+    : createNotice('empty', translate('common.noClassesYet'), translate('widgets.emptyHint'));
+}
+
+/** Returns the entry that follows the last class of `date`, or that covers a date without any. */
+export function buildClosingEntry(
+  schedule: Schedule,
+  date: IsoDate,
+  next: NextClass | null,
+  localizer: Localizer,
+): WidgetEntry {
+  const startMin = Math.max(0, ...resolveDay(schedule, date).occurrences.map(getEndMin));
+  return { ...createAllDayEntry(schedule, date, next, localizer), startMin };
 }

@@ -1,17 +1,33 @@
-type InternTable<Value> = {
-  values: Value[];
-  /** Returns the index in `values` for `key`, calling `createValue` only for a new key. */
-  intern: (key: string, createValue: () => Value) => number;
+import { encodeUtf8 } from '@/domain/formats/utf8';
+
+export type InternTable<Value> = {
+  /** Returns the index of the value that equals `value`, after appending it if there is none. */
+  intern: (value: Value) => number;
+  /** Returns the size of all values as a JSON array in UTF-8. */
+  getByteCount: () => number;
+  commitValues: () => void;
+  /** Omits the values that were appended after the last `commitValues`. */
+  listCommittedValues: () => Value[];
 };
 
 export function createInternTable<Value>(): InternTable<Value> {
   const values: Value[] = [];
-  const indexes = new Map<string, number>();
+  const indexesByJson = new Map<string, number>();
+  let byteCount = 0;
+  let committedCount = 0;
   return {
-    values,
-    intern(key, createValue) {
-      if (!indexes.has(key)) indexes.set(key, values.push(createValue()) - 1);
-      return indexes.get(key)!;
+    intern(value) {
+      const json = JSON.stringify(value);
+      if (!indexesByJson.has(json)) {
+        indexesByJson.set(json, values.push(value) - 1);
+        byteCount += encodeUtf8(json).length + ','.length;
+      }
+      return indexesByJson.get(json)!;
     },
+    getByteCount: () => byteCount,
+    commitValues() {
+      committedCount = values.length;
+    },
+    listCommittedValues: () => values.slice(0, committedCount),
   };
 }

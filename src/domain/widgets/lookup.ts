@@ -2,17 +2,8 @@
 
 import { MILLISECONDS_PER_MINUTE, MINUTES_PER_DAY } from '@/domain/time/minutes';
 
-import {
-  WIDGET_SCHEMA_VERSION,
-  type WidgetDayTemplate,
-  type WidgetEntry,
-  type WidgetGrid,
-  type WidgetLabels,
-  type WidgetRow,
-  type WidgetSnapshot,
-  type WidgetTimetable,
-  type WidgetWeek,
-} from './snapshot-format';
+import { WIDGET_SCHEMA_VERSION, type WidgetSnapshot, type WidgetTimetable } from './snapshot-format';
+import { createWidgetState, type EntryPosition, type WidgetState } from './widget-state';
 
 type WidgetQuery = {
   /** Null, or the id of a deleted timetable, selects the active timetable. */
@@ -22,84 +13,60 @@ type WidgetQuery = {
   getOffsetMs: (instantMs: number) => number;
 };
 
-export type RowState = { row: WidgetRow; status: 'done' | 'current' | 'next' | 'later'; statusText: string };
-
-export type WidgetState = {
-  labels: WidgetLabels;
-  timetable: WidgetTimetable;
-  dayIndex: number;
-  dateText: string;
-  template: WidgetDayTemplate;
-  entry: WidgetEntry;
-  /** Today's classes. */
-  rows: RowState[];
-  /** Today's remaining classes or, when none remains, those of the next school day. */
-  boardRows: RowState[];
-  week: WidgetWeek;
-  grid: WidgetGrid;
+type TimedState = WidgetState & {
+  /** The first instant with another day or entry. */
+  nextChangeMs: number;
+  /** Later than `nextChangeMs` when a colliding class starts or ends during the current one. */
+  countdownEndMs: number | null;
 };
 
-function listRowStates({ rows }: WidgetDayTemplate, entry: WidgetEntry, labels: WidgetLabels): RowState[] {
-  const nextIndex = entry.phase === 'inClass' ? entry.doneCount + 1 : entry.doneCount;
-  return rows.map((row, index) => {
-    if (index < entry.doneCount) return { row, status: 'done', statusText: '' };
-    if (index < nextIndex) return { row, status: 'current', statusText: labels.statusCurrent };
-    if (index === nextIndex) return { row, status: 'next', statusText: labels.statusNext };
-    return { row, status: 'later', statusText: labels.statusLater };
-  });
+/** Returns the indexes in `entries` of the day at `dayIndex`, in time order. There are none for a day not covered. */
+export function listEntryIndexes({ days, templates }: WidgetTimetable, dayIndex: number): number[] {
+  const day = days[dayIndex];
+  return day ? [...templates[day.templateIndex]!.entryIndexes, day.closingIndex] : [];
 }
 
-function listBoardRows(timetable: WidgetTimetable, entry: WidgetEntry, todayRows: RowState[]): RowState[] {
-  if (entry.nextTemplateIndex === null) return todayRows.slice(entry.doneCount);
-  const { rows } = timetable.templates[entry.nextTemplateIndex]!;
-  return rows.map((row) => ({ row, status: 'later', statusText: entry.dayText }));
+export function findEntryIndex(timetable: WidgetTimetable, dayIndex: number, minute: number): number | undefined {
+  return listEntryIndexes(timetable, dayIndex)
+    .filter((entryIndex) => timetable.entries[entryIndex]!.startMin <= minute)
+    .at(-1);
+}
+
+function findPosition(timetable: WidgetTimetable, { instantMs, getOffsetMs }: WidgetQuery): EntryPosition | null {
+  const epochMinute = Math.floor((instantMs + getOffsetMs(instantMs)) / MILLISECONDS_PER_MINUTE);
+  const dayIndex = Math.floor(epochMinute / MINUTES_PER_DAY) - timetable.firstEpochDay;
+  const entryIndex = findEntryIndex(timetable, dayIndex, epochMinute % MINUTES_PER_DAY);
+  return entryIndex === undefined ? null : { dayIndex, entryIndex };
+}
+
+/** Stepping by minutes needs no special case for clock changes. */
+function findNextChangeMs(timetable: WidgetTimetable, query: WidgetQuery, current: EntryPosition): number {
+  let instantMs = query.instantMs - (query.instantMs % MILLISECONDS_PER_MINUTE);
+  let position: EntryPosition | null;
+  do {
+    instantMs += MILLISECONDS_PER_MINUTE;
+    position = findPosition(timetable, { ...query, instantMs });
+  } while (position?.dayIndex === current.dayIndex && position.entryIndex === current.entryIndex);
+  return instantMs;
+}
+
+function findCountdownEndMs({ timetable, dayIndex, entry }: WidgetState, nextChangeMs: number): number | null {
+  const followingEntry = listEntryIndexes(timetable, dayIndex)
+    .map((entryIndex) => timetable.entries[entryIndex]!)
+    .find(({ startMin }) => startMin > entry.startMin);
+  if (!entry.countdown || !followingEntry) return null;
+  return nextChangeMs + (entry.countdown.endMin - followingEntry.startMin) * MILLISECONDS_PER_MINUTE;
 }
 
 /** Returns null when `snapshot` is stale, for which a widget shows "Open the app". */
-export function findWidgetState(
-  snapshot: WidgetSnapshot,
-  { timetableId, instantMs, getOffsetMs }: WidgetQuery,
-): WidgetState | null {
+export function findWidgetState(snapshot: WidgetSnapshot, query: WidgetQuery): TimedState | null {
   if (snapshot.schemaVersion !== WIDGET_SCHEMA_VERSION) return null;
-  const { labels, timetables, activeTimetableId } = snapshot;
+  const { timetables, activeTimetableId } = snapshot;
   const timetable =
-    timetables.find(({ id }) => id === timetableId) ?? timetables.find(({ id }) => id === activeTimetableId);
-  const epochMinute = Math.floor((instantMs + getOffsetMs(instantMs)) / MILLISECONDS_PER_MINUTE);
-  const dayIndex = Math.floor(epochMinute / MINUTES_PER_DAY) - snapshot.firstEpochDay;
-  const day = timetable?.days[dayIndex];
-  if (!timetable || !day) return null;
-
-  const template = timetable.templates[day.templateIndex]!;
-  const entries = [...template.entries, timetable.closingEntries[day.closingIndex]!];
-  const entry = entries.filter(({ startMin }) => startMin <= epochMinute % MINUTES_PER_DAY).at(-1)!;
-  const rows = listRowStates(template, entry, labels);
-  const week = timetable.weeks[day.weekIndex]!;
-  return {
-    labels,
-    timetable,
-    dayIndex,
-    dateText: snapshot.dateTexts[dayIndex]!,
-    template,
-    entry,
-    rows,
-    boardRows: listBoardRows(timetable, entry, rows),
-    week,
-    grid: timetable.grids[week.gridIndex]!,
-  };
-}
-
-/**
- * Returns the first instant after `query.instantMs` with another day or entry, or null when `snapshot` is stale.
- * Stepping by minutes needs no special case for clock changes.
- */
-export function findNextChangeMs(snapshot: WidgetSnapshot, query: WidgetQuery): number | null {
-  const current = findWidgetState(snapshot, query);
-  if (!current) return null;
-  let instantMs = query.instantMs - (query.instantMs % MILLISECONDS_PER_MINUTE);
-  let state: WidgetState | null;
-  do {
-    instantMs += MILLISECONDS_PER_MINUTE;
-    state = findWidgetState(snapshot, { ...query, instantMs });
-  } while (state?.dayIndex === current.dayIndex && state.entry.startMin === current.entry.startMin);
-  return instantMs;
+    timetables.find(({ id }) => id === query.timetableId) ?? timetables.find(({ id }) => id === activeTimetableId);
+  const position = timetable && findPosition(timetable, query);
+  if (!position) return null;
+  const state = createWidgetState(timetable, position);
+  const nextChangeMs = findNextChangeMs(timetable, query, position);
+  return { ...state, nextChangeMs, countdownEndMs: findCountdownEndMs(state, nextChangeMs) };
 }

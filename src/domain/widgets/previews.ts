@@ -1,60 +1,56 @@
-import { convertDateToDay, getLocalDate } from '@/domain/time/date';
-import { getMinuteOfDay, MILLISECONDS_PER_MINUTE, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/domain/time/minutes';
+import { getDayStatus } from '@/domain/schedule/day-status';
+import { findNextOccurrence } from '@/domain/schedule/next-occurrence';
+import { resolveDay } from '@/domain/schedule/resolve-day';
+import type { Schedule } from '@/domain/schedule/types';
+import type { Localizer } from '@/domain/text/localizer';
+import { addDays, DAYS_PER_WEEK, type IsoDate, listDates } from '@/domain/time/date';
+import { getEndMin, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/domain/time/minutes';
 
-import { findWidgetState, type WidgetState } from './lookup';
-import type { WidgetCountdown, WidgetEntry, WidgetSnapshot } from './snapshot-format';
+import { createBuildContext } from './build-context';
+import type { WidgetCountdown, WidgetTimetable } from './snapshot-format';
+import { createTimetableBuilder, type TimetableSource } from './timetable-builder';
 
-const PREVIEW_PHASES = ['beforeSchool', 'inClass', 'betweenClasses', 'done', 'noClasses'] as const;
+const SAMPLE_PHASES = ['beforeSchool', 'inClass', 'betweenClasses', 'done', 'noClasses'] as const;
+const SAMPLE_LEAD_MIN = 30;
+const NOON_MIN = 12 * MINUTES_PER_HOUR;
 
-export type PreviewName = 'now' | (typeof PREVIEW_PHASES)[number];
+/** A time at which the widgets are in `phase`. */
+export type SampleTime = { phase: (typeof SAMPLE_PHASES)[number]; date: IsoDate; minute: number };
 
 /** A still of the timer that the system runs in a placed widget. `progress` is the elapsed fraction, from 0 to 1. */
-type PreviewTimer = WidgetCountdown & { digits: string; phrase: string; progress: number };
+export type TimerStill = { digits: string; phrase: string; progress: number };
 
-export type WidgetPreview = WidgetState & { name: PreviewName; minute: number; timer: PreviewTimer | null };
-
-function createTimer(countdown: WidgetCountdown, minute: number): PreviewTimer {
-  const { startMin, endMin, prefix, suffix } = countdown;
+export function createTimerStill({ startMin, endMin, prefix, suffix }: WidgetCountdown, minute: number): TimerStill {
   const hours = Math.floor((endMin - minute) / MINUTES_PER_HOUR);
   const minutes = String((endMin - minute) % MINUTES_PER_HOUR);
   const digits = hours > 0 ? `${hours}:${minutes.padStart(2, '0')}:00` : `${minutes}:00`;
-  const progress = Math.max(0, (minute - startMin) / (endMin - startMin));
-  return { ...countdown, digits, phrase: prefix + digits + suffix, progress };
+  return { digits, phrase: prefix + digits + suffix, progress: Math.max(0, (minute - startMin) / (endMin - startMin)) };
 }
 
-function createPreview(
-  snapshot: WidgetSnapshot,
-  name: PreviewName,
-  dayIndex: number,
-  minute: number,
-): WidgetPreview | null {
-  const instantMs = ((snapshot.firstEpochDay + dayIndex) * MINUTES_PER_DAY + minute) * MILLISECONDS_PER_MINUTE;
-  // `instantMs` is already on the wall clock.
-  const state = findWidgetState(snapshot, { timetableId: null, instantMs, getOffsetMs: () => 0 });
-  return (
-    state && { ...state, name, minute, timer: state.entry.countdown && createTimer(state.entry.countdown, minute) }
-  );
+function listDayTimes(schedule: Schedule, date: IsoDate): SampleTime[] {
+  const { occurrences } = resolveDay(schedule, date);
+  const minutes = occurrences.flatMap((occurrence) => [
+    occurrence.startMin - SAMPLE_LEAD_MIN,
+    occurrence.startMin + Math.floor(occurrence.durationMin / 2),
+    getEndMin(occurrence),
+  ]);
+  return [...minutes, NOON_MIN]
+    .filter((minute) => minute >= 0 && minute < MINUTES_PER_DAY)
+    .map((minute) => ({ phase: getDayStatus(occurrences, minute).phase, date, minute }));
 }
 
-function getSampleMinute({ startMin, countdown }: WidgetEntry): number {
-  return countdown ? Math.max(startMin, Math.floor((countdown.startMin + countdown.endMin) / 2)) : startMin;
+/** Returns a time for each phase that occurs within a week of the first class from `today`. */
+export function listSampleTimes(schedule: Schedule, today: IsoDate): SampleTime[] {
+  const startDate = findNextOccurrence(schedule, today)?.date;
+  if (!startDate) return [];
+  const dates = listDates({ startDate, endDate: addDays(startDate, DAYS_PER_WEEK - 1) });
+  const times = dates.flatMap((date) => listDayTimes(schedule, date));
+  return SAMPLE_PHASES.flatMap((phase) => times.find((time) => time.phase === phase) ?? []);
 }
 
-function findPhasePreview(snapshot: WidgetSnapshot, phase: PreviewName, current: WidgetState): WidgetPreview | null {
-  const { days, templates, closingEntries } = current.timetable;
-  for (const [offset, { templateIndex, closingIndex }] of days.slice(current.dayIndex).entries()) {
-    const entry = [...templates[templateIndex]!.entries, closingEntries[closingIndex]!].find(
-      (candidate) => candidate.phase === phase && candidate.startMin < MINUTES_PER_DAY,
-    );
-    if (entry) return createPreview(snapshot, phase, current.dayIndex + offset, getSampleMinute(entry));
-  }
-  return null;
-}
-
-/** Returns the active timetable's state at `now`, then one for each phase that it reaches from today on. */
-export function listWidgetPreviews(snapshot: WidgetSnapshot, now: Date): WidgetPreview[] {
-  const dayIndex = convertDateToDay(getLocalDate(now)) - snapshot.firstEpochDay;
-  const current = createPreview(snapshot, 'now', dayIndex, getMinuteOfDay(now));
-  if (!current) return [];
-  return [current, ...PREVIEW_PHASES.flatMap((phase) => findPhasePreview(snapshot, phase, current) ?? [])];
+/** Returns a timetable that covers `date` alone, at day index 0. */
+export function buildSingleDayTimetable(source: TimetableSource, date: IsoDate, localizer: Localizer): WidgetTimetable {
+  const builder = createTimetableBuilder(source, createBuildContext(date, 1, localizer));
+  builder.runStep();
+  return builder.getTimetable();
 }

@@ -1,6 +1,9 @@
 // The Swift and Kotlin widgets decode these types. See docs/formats/widget-snapshot.md before changing a field.
 
-export const WIDGET_SCHEMA_VERSION = 1;
+export const WIDGET_SCHEMA_VERSION = 2;
+
+/** Stands in a label for a number that only the widget knows. */
+export const COUNT_PLACEHOLDER = '{count}';
 
 export type WidgetSnapshot = {
   schemaVersion: number;
@@ -10,11 +13,6 @@ export type WidgetSnapshot = {
   sessions: WidgetSession[];
   vacationResumeDate: string | null;
   activeTimetableId: string;
-  /** The local epoch day of index 0 in `dateTexts` and in each timetable's `days`. */
-  firstEpochDay: number;
-  /** `Wednesday 10 March`. */
-  dateTexts: string[];
-  labels: WidgetLabels;
   timetables: WidgetTimetable[];
 };
 
@@ -25,6 +23,30 @@ export type WidgetSession = {
   startMin: number;
   durationMin: number;
   color: string;
+};
+
+/** Equal records are stored once. Each `…Index` and `…Indexes` field refers to one of these lists. */
+export type WidgetTables = {
+  templates: WidgetDayTemplate[];
+  rows: WidgetRow[];
+  entries: WidgetEntry[];
+  weeks: WidgetWeek[];
+  blocks: WidgetBlock[];
+};
+
+/** It is stored as a document of its own, so it holds everything that a widget needs. */
+export type WidgetTimetable = WidgetTables & {
+  id: string;
+  /** The label and the term name: `Child · Spring 2027`. */
+  title: string;
+  label: string | null;
+  url: string;
+  /** The local epoch day of index 0 in `days` and `dateTexts`. */
+  firstEpochDay: number;
+  /** `Wednesday 10 March`. */
+  dateTexts: string[];
+  labels: WidgetLabels;
+  days: WidgetDay[];
 };
 
 export type WidgetLabels = {
@@ -39,49 +61,54 @@ export type WidgetLabels = {
   statusCurrent: string;
   statusNext: string;
   statusLater: string;
+  /** The captions of a timer that stands alone and would otherwise read as a time of day. */
+  startsIn: string;
+  endsIn: string;
+  /** Both contain `COUNT_PLACEHOLDER`. */
+  doneCount: string;
+  moreCount: string;
 };
 
-export type WidgetTimetable = {
-  id: string;
-  /** The label and the term name: `Mina · Spring 2027`. */
-  title: string;
-  label: string | null;
-  url: string;
-  days: WidgetDay[];
-  templates: WidgetDayTemplate[];
-  closingEntries: WidgetEntry[];
-  weeks: WidgetWeek[];
-  grids: WidgetGrid[];
-};
+/** `closingIndex` is the entry that follows the last class. It depends on later dates, so no template has it. */
+export type WidgetDay = { templateIndex: number; closingIndex: number; weekIndex: number };
 
-type WidgetDay = { templateIndex: number; closingIndex: number; weekIndex: number };
-
-/** What all dates with the same weekday and the same classes have in common. */
 export type WidgetDayTemplate = {
   weekday: number;
   weekdayText: string;
-  /** `classes`, which follows the number of `rows`. */
+  /** `Week A` or `Day 3`. */
+  rotationText: string;
+  /** `classes`, which follows the number of classes. */
   countUnit: string;
   /** `09:00–15:30`. */
   rangeText: string;
+  /** `ends 15:30`. */
+  endText: string;
   spokenText: string;
-  rows: WidgetRow[];
   ticks: WidgetTick[];
-  /** Ascending by `startMin`, from midnight to the start of the last class. The day's closing entry follows. */
-  entries: WidgetEntry[];
+  /** In time order, with the cancelled classes. */
+  rowIndexes: number[];
+  /** Ascending by `startMin`, from midnight until the last class ends. */
+  entryIndexes: number[];
 };
 
-export type WidgetRow = {
-  sessionId: string;
+/** Fractions, from 0 to 1, of the timeline or of the week's body. */
+export type WidgetRect = { left: number; top: number; width: number; height: number };
+
+export type WidgetRow = WidgetRect & {
+  startMin: number;
+  endMin: number;
   subject: string;
   location: string;
+  /** `P3`. */
+  periodText: string;
+  /** `Test`, `Changed`, `Once` or `Cancelled`. */
+  tagText: string;
+  note: string;
+  isCancelled: boolean;
   startText: string;
   endText: string;
   color: string;
   textColor: string;
-  /** Fractions of the timeline's width. */
-  left: number;
-  width: number;
   /** Degrees clockwise from the top of a 12-hour dial. */
   startAngle: number;
   sweepAngle: number;
@@ -89,23 +116,19 @@ export type WidgetRow = {
 
 export type WidgetTick = { text: string; left: number };
 
-type WidgetPhase = 'beforeSchool' | 'inClass' | 'betweenClasses' | 'done' | 'noClasses' | 'vacation' | 'empty';
-
 /** What the widgets show from `startMin` until the following entry. A text that does not apply is empty. */
 export type WidgetEntry = {
   startMin: number;
-  phase: WidgetPhase;
-  /** The number of the day's rows that have ended. */
-  doneCount: number;
+  phase: 'beforeSchool' | 'inClass' | 'betweenClasses' | 'done' | 'noClasses' | 'vacation' | 'termOver' | 'empty';
   heading: string;
   periodText: string;
   title: string;
+  tagText: string;
   subtitle: string;
-  headline: string;
+  note: string;
   timeText: string;
   dayText: string;
   footer: string;
-  progressText: string;
   inlineText: string;
   spokenText: string;
   countdown: WidgetCountdown | null;
@@ -117,25 +140,30 @@ export type WidgetEntry = {
 export type WidgetCountdown = { startMin: number; endMin: number; prefix: string; suffix: string };
 
 export type WidgetWeek = {
-  gridIndex: number;
   heading: string;
   spokenText: string;
-  /** The blocks of the grid that do not happen in this week. */
-  cancelledBlockIndexes: number[];
+  /** False for the coming week, which is shown after the last school day of this one. */
+  hasToday: boolean;
+  columns: WidgetColumn[];
+  blockIndexes: number[];
 };
 
-export type WidgetGrid = { columns: WidgetColumn[]; blocks: WidgetBlock[] };
+/** `caption` is the rotation day, or the name of a day off that has a class. */
+export type WidgetColumn = { weekday: number; text: string; caption: string };
 
-type WidgetColumn = { weekday: number; text: string; left: number; width: number };
-
-/** The rectangle is in fractions of the grid's body. */
-export type WidgetBlock = {
-  sessionId: string;
-  subject: string;
+/** A class, or the name of a day off. */
+export type WidgetBlock = WidgetRect & {
+  weekday: number;
+  startMin: number;
+  endMin: number;
+  style: 'filled' | 'muted' | 'cancelled';
+  title: string;
+  /** `title` as it fits the large widget, with line breaks. It is empty when wrapping between words is enough. */
+  shortTitle: string;
+  /** The line above the title: a tag, or the period and time. */
+  caption: string;
+  /** True for a class with a tag or a note. */
+  isMarked: boolean;
   color: string;
   textColor: string;
-  left: number;
-  top: number;
-  width: number;
-  height: number;
 };

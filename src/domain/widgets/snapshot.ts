@@ -1,83 +1,80 @@
-import { resolvePattern } from '@/domain/schedule/resolve-pattern';
-import type { PatternColumn } from '@/domain/schedule/types';
+import { listDatedColumns } from '@/domain/layout/dated-week';
+import type { Schedule } from '@/domain/schedule/types';
 import type { Localizer } from '@/domain/text/localizer';
-import { addDays, convertDateToDay, getLocalDate } from '@/domain/time/date';
+import { getLocalDate, getMonday, getWeekday, type IsoDate } from '@/domain/time/date';
 import { type AppData, getActiveTimetable } from '@/domain/timetable/app-data';
+import { SCHEDULE_LIMITS } from '@/domain/timetable/limits';
 
+import type { BuildContext } from './build-context';
 import { findCachedTimetable, getBuildContext, type SnapshotCache } from './snapshot-cache';
-import { WIDGET_SCHEMA_VERSION, type WidgetLabels, type WidgetSession, type WidgetSnapshot } from './snapshot-format';
-import { buildWidgetTimetable } from './widget-timetable';
-
-/** A change of time zone can move the local date back by up to two days. */
-const PAST_DAY_COUNT = 2;
+import {
+  WIDGET_SCHEMA_VERSION,
+  type WidgetSession,
+  type WidgetSnapshot,
+  type WidgetTimetable,
+} from './snapshot-format';
+import { createTimetableBuilder, type TimetableSource } from './timetable-builder';
 
 type BuildOptions = {
   /** Pass the same object to each build, so that unchanged timetables are reused. */
   cache?: SnapshotCache;
-  /** Awaited first, and before each timetable that has to be built, so that the caller can yield to the interface. */
+  /** Awaited before each step of the build, so that the caller can yield to the interface. */
   waitForIdle?: () => Promise<void>;
 };
 
-function buildLabels({ translate }: Localizer): WidgetLabels {
-  return {
-    today: translate('widgets.today'),
-    countCaption: translate('common.today'),
-    boardTime: translate('widgets.board.time'),
-    boardSubject: translate('widgets.board.subject'),
-    boardLocation: translate('widgets.board.location'),
-    boardStatus: translate('widgets.board.status'),
-    statusCurrent: translate('widgets.status.current'),
-    statusNext: translate('widgets.status.next'),
-    statusLater: translate('widgets.status.later'),
-  };
+async function buildTimetable(
+  source: TimetableSource,
+  context: BuildContext,
+  waitForIdle: BuildOptions['waitForIdle'],
+): Promise<WidgetTimetable> {
+  const builder = createTimetableBuilder(source, context);
+  do {
+    await waitForIdle?.();
+  } while (builder.runStep());
+  return builder.getTimetable();
 }
 
-function listSessions({ weekday, occurrences }: PatternColumn): WidgetSession[] {
-  return weekday === null
-    ? []
-    : occurrences.map(({ subject, location, startMin, durationMin, color }) => ({
-        subject,
-        location,
-        weekday,
-        startMin,
-        durationMin,
-        color,
-      }));
+/** Returns the classes of the week of `today`, with the usual ones on a closed date. Every widget decodes them. */
+function listWeekSessions(schedule: Schedule, today: IsoDate): WidgetSession[] {
+  const sessions = listDatedColumns(schedule, getMonday(today)).flatMap(({ day }) =>
+    [...day.occurrences, ...day.suspendedOccurrences].map(({ subject, location, startMin, durationMin, color }) => ({
+      subject,
+      location,
+      weekday: getWeekday(day.date),
+      startMin,
+      durationMin,
+      color,
+    })),
+  );
+  return sessions.slice(0, SCHEDULE_LIMITS.repeatingSessions);
 }
 
-/** Returns everything that the widgets draw for 400 days, translated and laid out. */
+/** Returns everything that the widgets draw for up to 400 days, translated and laid out. */
 export async function buildWidgetSnapshot(
   data: AppData,
   now: Date,
   localizer: Localizer,
   { cache = {}, waitForIdle }: BuildOptions = {},
 ): Promise<WidgetSnapshot> {
-  const firstDate = addDays(getLocalDate(now), -PAST_DAY_COUNT);
+  const today = getLocalDate(now);
   await waitForIdle?.();
-  const context = getBuildContext(cache, firstDate, localizer);
+  const context = getBuildContext(cache, today, localizer);
   const builds = [];
   for (const source of data.timetables) {
-    let timetable = findCachedTimetable(cache, source, context);
-    if (!timetable) {
-      await waitForIdle?.();
-      timetable = buildWidgetTimetable(source, context);
-    }
+    const timetable =
+      findCachedTimetable(cache, source, context) ?? (await buildTimetable(source, context, waitForIdle));
     builds.push({ source, context, timetable });
   }
   cache.builds = builds;
 
-  const { activeTimetableId } = data.settings;
-  const { name, schedule } = getActiveTimetable(data);
+  const { id, name, schedule } = getActiveTimetable(data);
   return {
     schemaVersion: WIDGET_SCHEMA_VERSION,
     generatedAt: now.toISOString(),
     timetableName: name,
-    sessions: resolvePattern(schedule, getLocalDate(now))[0]!.columns.flatMap(listSessions),
+    sessions: listWeekSessions(schedule, today),
     vacationResumeDate: schedule.vacation?.resumeDate ?? null,
-    activeTimetableId,
-    firstEpochDay: convertDateToDay(firstDate),
-    dateTexts: context.dateTexts,
-    labels: buildLabels(context.localizer),
+    activeTimetableId: id,
     timetables: builds.map(({ timetable }) => timetable),
   };
 }

@@ -58,7 +58,7 @@ export function PlacementGuide({ preview }: Partial<PreviewProps>): ReactElement
           onChange={setGuideIndex}
         />
       )}
-      <ScaledPreview size={SCENE_SIZE} accessibleName={preview?.entry.spokenText ?? t('widgetHelp.previewLabel')}>
+      <ScaledPreview size={SCENE_SIZE} accessibleName={preview?.spokenText ?? t('widgetHelp.previewLabel')}>
         {preview && <Scene preview={preview} />}
       </ScaledPreview>
       <View style={styles.steps}>

@@ -2,12 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { PreviewName } from '@/domain/widgets/previews';
+import type { SampleTime } from '@/domain/widgets/previews';
 import { Chip } from '@/ui/Chip';
 import { ChipScroller } from '@/ui/ChipScroller';
 import { CompactText } from '@/ui/Text';
 import { PAGE_MARGIN } from '@/ui/theme/tokens';
 import { useColors } from '@/ui/theme/use-colors';
+
+export type PreviewName = 'now' | SampleTime['phase'];
 
 type PreviewSelectorProps = { names: PreviewName[]; value: PreviewName; onChange: (name: PreviewName) => void };
 

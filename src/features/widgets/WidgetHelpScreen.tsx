@@ -2,26 +2,34 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { PreviewName } from '@/domain/widgets/previews';
+import { listSampleTimes } from '@/domain/widgets/previews';
 import { useAppNavigation } from '@/navigation/routes';
+import { useActiveSchedule, useToday } from '@/store/hooks';
 import { Banner } from '@/ui/Banner';
 import { Screen } from '@/ui/screen/Screen';
 import { ScreenBody } from '@/ui/screen/ScreenContent';
 import { ScreenHeader } from '@/ui/screen/ScreenHeader';
 
 import { PlacementGuide } from './PlacementGuide';
-import { PreviewSelector } from './PreviewSelector';
-import { useWidgetPreviews } from './use-widget-previews';
+import { type PreviewName, PreviewSelector } from './PreviewSelector';
+import { useWidgetPreview } from './use-widget-preview';
 import { WidgetGallery } from './WidgetGallery';
 
 export function WidgetHelpScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const previews = useWidgetPreviews();
+  const schedule = useActiveSchedule();
+  const today = useToday();
   const [selectedName, setSelectedName] = useState<PreviewName>('now');
-  const preview = previews.find(({ name }) => name === selectedName) ?? previews[0];
-  const footer = preview && previews.length > 1 && (
-    <PreviewSelector names={previews.map(({ name }) => name)} value={preview.name} onChange={setSelectedName} />
+  const sampleTimes = listSampleTimes(schedule, today);
+  const sampleTime = sampleTimes.find(({ phase }) => phase === selectedName);
+  const preview = useWidgetPreview(sampleTime);
+  const footer = sampleTimes.length > 0 && (
+    <PreviewSelector
+      names={['now', ...sampleTimes.map(({ phase }) => phase)]}
+      value={sampleTime?.phase ?? 'now'}
+      onChange={setSelectedName}
+    />
   );
 
   return (

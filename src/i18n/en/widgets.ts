@@ -7,13 +7,16 @@ export const widgets = {
   board: { time: 'Time', subject: 'Class', location: 'Room', status: 'Status' },
   countUnit_one: 'class',
   countUnit_other: 'classes',
-  doneCount: '{{doneCount}} done',
+  doneCount: '{{number}} done',
+  moreCount: '+{{number}} more',
+  startsIn: 'Starts in',
+  endsIn: 'Ends in',
   vacation: {
-    heading: 'Vacation',
     title: 'D-{{dayCount}}',
     subtitle: 'until school',
     headline: 'D-{{dayCount}} until school',
   },
+  termOverHint: 'Tap to start the next',
   emptyHint: 'Tap to add one',
   spoken: {
     inClass: 'Now: {{name}}, until {{time}}.',

@@ -9,7 +9,7 @@ import { EXTENSION_NAME } from './files';
 import { findNodes, parseSwift } from './swift-parser';
 
 const source = parseSwift(`${EXTENSION_NAME}/Snapshot/WidgetSnapshot.swift`);
-const PRIMITIVE_SCHEMAS = { String: z.string(), Int: z.int(), Double: z.number() };
+const PRIMITIVE_SCHEMAS = { String: z.string(), Int: z.int(), Double: z.number(), Bool: z.boolean() };
 
 /** Returns a schema that accepts the JSON that the Swift type `typeName` decodes, with every field present. */
 function buildSchema(typeName) {
@@ -29,12 +29,12 @@ function buildSchema(typeName) {
 }
 
 function findDecodingError(snapshot) {
-  const linesSchema = z.tuple([buildSchema('WidgetSnapshot')], buildSchema('WidgetTimetable'));
+  const linesSchema = z.tuple([buildSchema('WidgetIndex')], buildSchema('WidgetTimetable'));
   const lines = JSON.parse(JSON.stringify([snapshot, ...snapshot.timetables]));
   return linesSchema.safeParse(lines).error?.issues[0];
 }
 
-test.each(['family', 'edge', 'korean'])('the Decodable types match the %s snapshot', async (name) => {
+test.each(['family', 'edge', 'term', 'korean'])('the Decodable types match the %s snapshot', async (name) => {
   const snapshots = await buildCaseSnapshots();
 
   expect(findDecodingError(snapshots[name])).toBeUndefined();

@@ -2,16 +2,19 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Svg } from 'react-native-svg';
 
+import { joinText } from '@/domain/text/join-text';
 import { useColors } from '@/ui/theme/use-colors';
 
 import { WIDGET_SIZES } from './appearance';
 import { Arc } from './Arc';
 import type { PreviewProps } from './preview-props';
+import { useTimer } from './use-timer';
 import { FittedWidgetText, WidgetText } from './WidgetText';
 
 const RING = { center: WIDGET_SIZES.small.width / 2, radius: 62, thickness: 11 };
 const CURRENT_THICKNESS = 17;
 const CENTER_WIDTH = 76;
+const DRAWING_ORDER = ['done', 'later', 'next', 'ongoing', 'current'];
 const DIAL_NUMERALS = [
   { text: '12', translateX: 0, translateY: -46 },
   { text: '3', translateX: 47, translateY: 0 },
@@ -19,19 +22,25 @@ const DIAL_NUMERALS = [
   { text: '9', translateX: -47, translateY: 0 },
 ];
 
-export function ClassClockWidget({ preview: { entry, rows, timer, timetable } }: PreviewProps): ReactElement {
+function LargeTime({ preview }: PreviewProps): ReactElement {
+  const text = useTimer(preview)?.digits ?? preview.entry.timeText;
+  return <FittedWidgetText text={text} width={CENTER_WIDTH} height={27} maxFontSize={22} minFontSize={12} />;
+}
+
+export function ClassClockWidget({ preview }: PreviewProps): ReactElement {
+  const { entry, rows, contextText, timerCaption } = preview;
   const colors = useColors();
   // Classes 12 hours apart share an arc, so the soonest is drawn last.
-  const arcs = [...rows.slice(0, entry.doneCount), ...rows.slice(entry.doneCount).reverse()];
-  const captions = [timetable.label, entry.dayText].filter(Boolean);
+  const arcs = DRAWING_ORDER.flatMap((drawnStatus) => rows.filter(({ status }) => status === drawnStatus).reverse());
+  const captions = [contextText, timerCaption || entry.dayText].filter(Boolean);
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.dial]}>
       <Svg {...WIDGET_SIZES.small} style={StyleSheet.absoluteFill}>
         <Arc {...RING} color={colors.surface} />
-        {arcs.map(({ row, status }) => (
+        {arcs.map(({ row, status }, index) => (
           <Arc
-            key={row.sessionId}
+            key={index}
             {...RING}
             startAngle={row.startAngle}
             sweepAngle={row.sweepAngle}
@@ -50,13 +59,7 @@ export function ClassClockWidget({ preview: { entry, rows, timer, timetable } }:
           {caption}
         </WidgetText>
       ))}
-      <FittedWidgetText
-        text={timer ? timer.digits : entry.timeText}
-        width={CENTER_WIDTH}
-        height={27}
-        maxFontSize={22}
-        minFontSize={12}
-      />
+      <LargeTime preview={preview} />
       <WidgetText
         isBold
         size={10.5}
@@ -64,7 +67,7 @@ export function ClassClockWidget({ preview: { entry, rows, timer, timetable } }:
         numberOfLines={captions.length > 1 ? 1 : 2}
         style={styles.caption}
       >
-        {entry.title}
+        {joinText([entry.tagText, entry.title])}
       </WidgetText>
     </View>
   );

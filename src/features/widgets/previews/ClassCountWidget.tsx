@@ -9,12 +9,14 @@ import type { PreviewProps } from './preview-props';
 import { WidgetHeader } from './WidgetHeader';
 import { WidgetText } from './WidgetText';
 
-export function ClassCountWidget({ preview: { entry, template, timetable, rows } }: PreviewProps): ReactElement {
+export function ClassCountWidget({
+  preview: { entry, template, timetable, rows, progressText },
+}: PreviewProps): ReactElement {
   const colors = useColors();
   return (
     <>
       <View>
-        <WidgetHeader heading={template.weekdayText} detail={timetable.label} />
+        <WidgetHeader heading={template.weekdayText} detail={joinText([timetable.label, template.rotationText])} />
         <View style={styles.count}>
           <WidgetText isBold size={56}>
             {rows.length}
@@ -25,16 +27,16 @@ export function ClassCountWidget({ preview: { entry, template, timetable, rows }
         </View>
       </View>
       <View>
-        <WidgetText size={11.5}>{entry.progressText}</WidgetText>
+        <WidgetText size={11.5}>{progressText}</WidgetText>
         {rows.length === 0 ? (
           <WidgetText isBold size={11.5} style={styles.next}>
             {joinText([entry.dayText, entry.timeText], ' ')}
           </WidgetText>
         ) : (
           <View style={styles.pills}>
-            {rows.map(({ row, status }) => (
+            {rows.map(({ row, status }, index) => (
               <View
-                key={row.sessionId}
+                key={index}
                 style={[styles.pill, { backgroundColor: status === 'done' ? colors.line : row.color }]}
               />
             ))}

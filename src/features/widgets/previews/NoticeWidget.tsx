@@ -11,16 +11,16 @@ import { WidgetText } from './WidgetText';
 const TITLE_HEIGHT_RATIO = 0.24;
 const ICON_HEIGHT_RATIO = 0.18;
 
-/** What every widget shows during a vacation and for a timetable without classes. */
+/** What every widget shows until school starts, after the term and for a timetable without classes. */
 export function NoticeWidget({
   preview: { entry, timetable },
   height,
 }: PreviewProps & { height: number }): ReactElement {
-  if (entry.phase === 'empty') {
+  if (entry.phase !== 'vacation') {
     return (
-      <View style={styles.empty}>
+      <View style={styles.message}>
         <Icon icon={Calendar} color="textSecondary" size={26} />
-        <WidgetText isBold size={14} numberOfLines={2} style={styles.emptyTitle}>
+        <WidgetText isBold size={14} numberOfLines={2} style={styles.messageTitle}>
           {entry.title}
         </WidgetText>
         <WidgetText>{timetable.label ?? entry.subtitle}</WidgetText>
@@ -49,8 +49,8 @@ export function NoticeWidget({
 }
 
 const styles = StyleSheet.create({
-  empty: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 3 },
-  emptyTitle: { marginTop: 8, textAlign: 'center' },
+  message: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 3 },
+  messageTitle: { marginTop: 8, textAlign: 'center' },
   header: { flexDirection: 'row', gap: 6 },
   label: { flex: 1, textAlign: 'right' },
   vacation: { gap: 1 },

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ColorsContext } from '@/ui/theme/use-colors';
-import { useLocalizer } from '@/ui/use-localizer';
 
 import { LOCK_SCREEN_COLORS, STANDBY_COLORS } from './appearance';
 import { Backdrop } from './Backdrop';
+import { ClockTime } from './LiveText';
 import type { PreviewProps } from './preview-props';
 import { Widget } from './Widget';
 import { WidgetText } from './WidgetText';
@@ -32,13 +32,12 @@ export function StandByScene({ preview }: PreviewProps): ReactElement {
 
 /** Android has no separate lock-screen sizes. */
 export function AndroidLockScene({ preview }: PreviewProps): ReactElement {
-  const { formatShortTime } = useLocalizer();
   return (
     <Backdrop>
       <ColorsContext value={LOCK_SCREEN_COLORS}>
         <View>
           <WidgetText isBold size={50}>
-            {formatShortTime(preview.minute)}
+            <ClockTime preview={preview} />
           </WidgetText>
           <WidgetText size={13}>{preview.dateText}</WidgetText>
         </View>

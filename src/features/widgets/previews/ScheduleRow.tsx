@@ -1,21 +1,27 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { RowState } from '@/domain/widgets/lookup';
+import { joinText } from '@/domain/text/join-text';
+import type { RowState } from '@/domain/widgets/row-states';
 import { Icon } from '@/ui/Icon';
 import { RADII } from '@/ui/theme/tokens';
 import { useColors } from '@/ui/theme/use-colors';
 import { useLocalizer } from '@/ui/use-localizer';
 
+import { WidgetTag } from './WidgetTag';
 import { WidgetText } from './WidgetText';
 
-type ScheduleRowProps = Pick<RowState, 'row' | 'status'> & { timerPhrase: string | undefined };
+type ScheduleRowProps = Pick<RowState, 'row' | 'status'> & { timer: ReactNode };
 
-export function ScheduleRow({ row, status, timerPhrase }: ScheduleRowProps): ReactElement {
+export function ScheduleRow({ row, status, timer }: ScheduleRowProps): ReactElement {
   const colors = useColors();
   const isDone = status === 'done';
-  const titleColor = isDone ? 'textSecondary' : 'text';
+  const isMuted = isDone || row.isCancelled;
+  const detail = joinText(
+    row.isCancelled ? [row.periodText, row.tagText, row.note] : [row.periodText, row.location, row.note],
+  );
+  const titleColor = isMuted ? 'textSecondary' : 'text';
   const timeStyle = { width: useLocalizer().uses24HourClock ? 42 : 66 };
 
   return (
@@ -26,17 +32,18 @@ export function ScheduleRow({ row, status, timerPhrase }: ScheduleRowProps): Rea
         </WidgetText>
         <WidgetText>{row.endText}</WidgetText>
       </View>
-      <View style={[styles.colorBar, { backgroundColor: isDone ? colors.line : row.color }]} />
+      <View style={[styles.colorBar, { backgroundColor: isMuted ? colors.line : row.color }]} />
       <View style={styles.subject}>
-        <WidgetText isBold size={15} color={titleColor}>
+        <WidgetText isBold size={15} color={titleColor} style={row.isCancelled && styles.cancelled}>
           {row.subject}
         </WidgetText>
-        {row.location !== '' && <WidgetText>{row.location}</WidgetText>}
+        {detail !== '' && <WidgetText>{detail}</WidgetText>}
       </View>
+      {!isMuted && <WidgetTag text={row.tagText} />}
       {isDone && <Icon icon={Check} color="textSecondary" size={16} />}
-      {timerPhrase !== undefined && (
+      {timer && (
         <WidgetText isBold size={14} color="accent">
-          {timerPhrase}
+          {timer}
         </WidgetText>
       )}
     </View>
@@ -55,5 +62,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.button,
   },
   colorBar: { width: 4, height: 32, borderRadius: RADII.pill },
+  cancelled: { textDecorationLine: 'line-through' },
   subject: { flex: 1 },
 });

@@ -4,37 +4,47 @@ import { StyleSheet, View } from 'react-native';
 import { joinText } from '@/domain/text/join-text';
 
 import { WIDE_CONTENT_WIDTH } from './appearance';
+import { TimerPhrase } from './LiveText';
 import type { PreviewProps } from './preview-props';
 import { PreviewBlock } from './PreviewBlock';
 import { WidgetHeader } from './WidgetHeader';
+import { WidgetTag } from './WidgetTag';
 import { WidgetText } from './WidgetText';
 
 const BAR_SIZE = { width: WIDE_CONTENT_WIDTH, height: 48 };
 
 export function TimelineWidget({ preview }: PreviewProps): ReactElement {
-  const { entry, labels, timetable, timer } = preview;
-  const nextTemplate = entry.nextTemplateIndex === null ? undefined : timetable.templates[entry.nextTemplateIndex];
-  const { rangeText, ticks } = nextTemplate ?? preview.template;
-  const rows = nextTemplate ? preview.boardRows : preview.rows;
+  const { entry, labels, contextText, scheduleTemplate } = preview;
+  const { rangeText, ticks } = scheduleTemplate;
+  const rows = preview.scheduleRows.filter(({ row }) => !row.isCancelled);
 
   return (
     <>
-      <WidgetHeader heading={timer ? labels.today : entry.heading} detail={joinText([timetable.label, rangeText])} />
+      <WidgetHeader
+        heading={entry.countdown ? labels.today : entry.heading}
+        detail={joinText([contextText, rangeText])}
+      />
       <View style={styles.summary}>
+        <WidgetTag text={entry.tagText} />
         <WidgetText isBold size={17} style={styles.headline}>
-          {entry.headline}
+          {joinText([entry.title, entry.subtitle])}
         </WidgetText>
         <WidgetText isBold size={14}>
-          {timer ? timer.phrase : joinText([entry.dayText, entry.timeText], ' ')}
+          {entry.countdown ? <TimerPhrase preview={preview} /> : joinText([entry.dayText, entry.timeText], ' ')}
         </WidgetText>
       </View>
       <View style={BAR_SIZE}>
-        {rows.map(({ row, status }) => (
+        {rows.map(({ row, status }, index) => (
           <PreviewBlock
-            key={row.sessionId}
-            block={{ ...row, top: 0, height: 1 }}
+            key={index}
+            block={{
+              ...row,
+              title: row.subject,
+              style: status === 'done' ? 'muted' : 'filled',
+              caption: '',
+              isMarked: row.tagText !== '' || row.note !== '',
+            }}
             parentSize={BAR_SIZE}
-            isMuted={status === 'done'}
             isCurrent={status === 'current'}
           />
         ))}
@@ -51,7 +61,7 @@ export function TimelineWidget({ preview }: PreviewProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   headline: { flex: 1 },
   axis: { height: 13 },
   tick: { position: 'absolute' },

@@ -1,44 +1,49 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { WEEK_BODY_SIZE } from '@/domain/widgets/week-blocks';
 import { RADII } from '@/ui/theme/tokens';
 import { useColors } from '@/ui/theme/use-colors';
 
-import { WIDE_CONTENT_WIDTH } from './appearance';
 import type { PreviewProps } from './preview-props';
 import { PreviewBlock } from './PreviewBlock';
 import { WidgetHeader } from './WidgetHeader';
 import { WidgetText } from './WidgetText';
 
-const GRID_SIZE = { width: WIDE_CONTENT_WIDTH, height: 276 };
+const CAPTION_HEIGHT = 12;
+const UNCAPTIONED_BODY_SIZE = { ...WEEK_BODY_SIZE, height: WEEK_BODY_SIZE.height + CAPTION_HEIGHT };
 
-export function WeekWidget({ preview: { week, grid, rows, template, timetable } }: PreviewProps): ReactElement {
+export function WeekWidget({ preview: { week, blocks, template, timetable } }: PreviewProps): ReactElement {
   const colors = useColors();
-  const currentRow = rows.find(({ status }) => status === 'current')?.row;
+  const bodySize = week.columns.some(({ caption }) => caption !== '') ? WEEK_BODY_SIZE : UNCAPTIONED_BODY_SIZE;
 
   return (
     <>
       <WidgetHeader heading={week.heading} detail={timetable.title} />
       <View style={styles.columns}>
-        {grid.columns.map(({ weekday, text }) => {
-          const isToday = weekday === template.weekday;
+        {week.columns.map(({ weekday, text, caption }) => {
+          const isToday = week.hasToday && weekday === template.weekday;
           return (
-            <View key={weekday} style={[styles.weekday, isToday && { backgroundColor: colors.accent }]}>
-              <WidgetText isBold={isToday} color={isToday ? 'onAccent' : 'textSecondary'}>
+            <View key={weekday} style={styles.column}>
+              <WidgetText
+                isBold={isToday}
+                color={isToday ? 'onAccent' : 'textSecondary'}
+                style={[styles.weekday, isToday && { backgroundColor: colors.accent }]}
+              >
                 {text}
               </WidgetText>
+              {caption !== '' && <WidgetText size={10}>{caption}</WidgetText>}
             </View>
           );
         })}
       </View>
-      <View style={GRID_SIZE}>
-        {grid.blocks.map((block, index) => (
+      <View style={bodySize}>
+        {blocks.map(({ block, isCurrent }, index) => (
           <PreviewBlock
-            key={block.sessionId}
-            block={block}
-            parentSize={GRID_SIZE}
-            isMuted={week.cancelledBlockIndexes.includes(index)}
-            isCurrent={block.sessionId === currentRow?.sessionId}
+            key={index}
+            block={{ ...block, title: block.shortTitle || block.title }}
+            parentSize={bodySize}
+            isCurrent={isCurrent}
           />
         ))}
       </View>
@@ -47,6 +52,7 @@ export function WeekWidget({ preview: { week, grid, rows, template, timetable } 
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', justifyContent: 'space-around' },
-  weekday: { width: 42, height: 21, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.pill },
+  columns: { flexDirection: 'row' },
+  column: { flex: 1, alignItems: 'center' },
+  weekday: { width: 42, paddingVertical: 3, textAlign: 'center', borderRadius: RADII.pill, overflow: 'hidden' },
 });

@@ -1,7 +1,6 @@
 import type { ComponentType } from 'react';
 
 import type { Size } from '@/domain/layout/fit-text';
-import type { WidgetPreview } from '@/domain/widgets/previews';
 import type { Colors } from '@/ui/theme/tokens';
 
 import { BOARD_COLORS, WIDGET_SIZES } from './appearance';
@@ -10,7 +9,7 @@ import { ClassClockWidget } from './ClassClockWidget';
 import { ClassCountWidget } from './ClassCountWidget';
 import { DayScheduleWidget } from './DayScheduleWidget';
 import { NextClassWidget } from './NextClassWidget';
-import type { PreviewProps } from './preview-props';
+import type { PreviewProps, WidgetPreview } from './preview-props';
 import { TimelineWidget } from './TimelineWidget';
 import { WeekWidget } from './WeekWidget';
 
@@ -29,27 +28,28 @@ export type WidgetKind = (typeof WIDGET_KINDS)[number];
 type WidgetSpec = {
   size: Size;
   Content: ComponentType<PreviewProps>;
-  /** The record whose `spokenText` describes the widget. */
-  spokenRecord: 'entry' | 'template' | 'week';
+  /** The record whose `spokenText` describes the widget, instead of the state's. */
+  spokenRecord?: 'template' | 'week';
   /** Replaces the theme's colours. */
   colors?: Colors;
 };
 
 export const WIDGETS: Record<WidgetKind, WidgetSpec> = {
-  nextClass: { size: WIDGET_SIZES.small, Content: NextClassWidget, spokenRecord: 'entry' },
+  nextClass: { size: WIDGET_SIZES.small, Content: NextClassWidget },
   classCount: { size: WIDGET_SIZES.small, Content: ClassCountWidget, spokenRecord: 'template' },
-  classClock: { size: WIDGET_SIZES.small, Content: ClassClockWidget, spokenRecord: 'entry' },
-  timeline: { size: WIDGET_SIZES.medium, Content: TimelineWidget, spokenRecord: 'entry' },
-  board: { size: WIDGET_SIZES.medium, Content: BoardWidget, spokenRecord: 'entry', colors: BOARD_COLORS },
-  daySchedule: { size: WIDGET_SIZES.large, Content: DayScheduleWidget, spokenRecord: 'entry' },
+  classClock: { size: WIDGET_SIZES.small, Content: ClassClockWidget },
+  timeline: { size: WIDGET_SIZES.medium, Content: TimelineWidget },
+  board: { size: WIDGET_SIZES.medium, Content: BoardWidget, colors: BOARD_COLORS },
+  daySchedule: { size: WIDGET_SIZES.large, Content: DayScheduleWidget },
   week: { size: WIDGET_SIZES.large, Content: WeekWidget, spokenRecord: 'week' },
 };
 
 /** Returns true when every widget shows the same notice in place of its own content. */
 export function isNotice({ entry }: WidgetPreview): boolean {
-  return entry.phase === 'vacation' || entry.phase === 'empty';
+  return entry.phase === 'vacation' || entry.phase === 'termOver' || entry.phase === 'empty';
 }
 
 export function getSpokenText(kind: WidgetKind, preview: WidgetPreview): string {
-  return preview[isNotice(preview) ? 'entry' : WIDGETS[kind].spokenRecord].spokenText;
+  const { spokenRecord } = WIDGETS[kind];
+  return spokenRecord && !isNotice(preview) ? preview[spokenRecord].spokenText : preview.spokenText;
 }

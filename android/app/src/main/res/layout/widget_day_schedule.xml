@@ -27,12 +27,7 @@
         android:orientation="vertical" />
 
     <TextView
-        android:id="@+id/empty_text"
-        style="@style/WidgetText.Bold"
-        android:layout_width="match_parent"
-        android:layout_height="0dp"
-        android:layout_weight="1"
-        android:gravity="center"
-        android:maxLines="2"
-        android:textColor="@color/text_secondary" />
+        android:id="@+id/more_count"
+        style="@style/WidgetText.Small"
+        android:textStyle="bold" />
 </LinearLayout>

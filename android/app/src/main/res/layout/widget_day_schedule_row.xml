@@ -49,9 +49,14 @@
             android:textSize="15sp" />
 
         <TextView
-            android:id="@+id/location"
+            android:id="@+id/subtitle"
             style="@style/WidgetText" />
     </LinearLayout>
+
+    <TextView
+        android:id="@+id/tag_text"
+        style="@style/WidgetText.Tag"
+        android:layout_marginStart="6dp" />
 
     <Chronometer
         android:id="@+id/timer"

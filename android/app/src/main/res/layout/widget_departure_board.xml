@@ -41,12 +41,8 @@
         android:orientation="vertical" />
 
     <TextView
-        android:id="@+id/empty_text"
-        style="@style/WidgetText.Bold"
-        android:layout_width="match_parent"
-        android:layout_height="0dp"
-        android:layout_weight="1"
-        android:gravity="center"
-        android:maxLines="2"
-        android:textColor="@color/board_highlight" />
+        android:id="@+id/more_count"
+        style="@style/WidgetText.Small"
+        android:textColor="@color/board_text_secondary"
+        android:textStyle="bold" />
 </LinearLayout>

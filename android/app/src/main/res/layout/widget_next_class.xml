@@ -16,10 +16,21 @@
             android:layout_marginTop="4dp"
             android:textSize="17sp" />
 
-        <TextView
-            android:id="@+id/subtitle"
-            style="@style/WidgetText"
-            android:layout_marginTop="1dp" />
+        <LinearLayout
+            android:layout_width="match_parent"
+            android:layout_height="wrap_content"
+            android:layout_marginTop="1dp"
+            android:orientation="horizontal">
+
+            <TextView
+                android:id="@+id/tag_text"
+                style="@style/WidgetText.Tag"
+                android:layout_marginEnd="4dp" />
+
+            <TextView
+                android:id="@+id/subtitle"
+                style="@style/WidgetText" />
+        </LinearLayout>
     </LinearLayout>
 
     <LinearLayout

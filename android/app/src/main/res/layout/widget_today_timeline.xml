@@ -15,6 +15,11 @@
         android:orientation="horizontal">
 
         <TextView
+            android:id="@+id/tag_text"
+            style="@style/WidgetText.Tag"
+            android:layout_marginEnd="6dp" />
+
+        <TextView
             android:id="@+id/title"
             style="@style/WidgetText.Bold"
             android:layout_width="0dp"

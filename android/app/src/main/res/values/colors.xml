@@ -19,4 +19,5 @@
     <color name="board_text_secondary">#A9AEB5</color>
     <color name="board_highlight">#FFD23F</color>
     <color name="board_current">#86DFA4</color>
+    <color name="board_cancelled">#FF9098</color>
 </resources>

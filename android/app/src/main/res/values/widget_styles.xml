@@ -53,11 +53,34 @@
         <item name="android:fontFeatureSettings">tnum</item>
     </style>
 
-    <style name="WidgetText.Weekday">
+    <style name="WidgetText.Small">
+        <item name="android:layout_width">match_parent</item>
+        <item name="android:gravity">center</item>
+        <item name="android:textSize">10sp</item>
+    </style>
+
+    <style name="WidgetText.Tag">
+        <item name="android:background">@drawable/widget_accent_pill</item>
+        <item name="android:paddingBottom">1dp</item>
+        <item name="android:paddingEnd">6dp</item>
+        <item name="android:paddingStart">6dp</item>
+        <item name="android:paddingTop">1dp</item>
+        <item name="android:textColor">@color/on_accent</item>
+        <item name="android:textSize">10sp</item>
+        <item name="android:textStyle">bold</item>
+    </style>
+
+    <style name="WidgetColumn" parent="">
         <item name="android:layout_width">0dp</item>
+        <item name="android:layout_height">wrap_content</item>
         <item name="android:layout_marginEnd">1dp</item>
         <item name="android:layout_marginStart">1dp</item>
         <item name="android:layout_weight">1</item>
+        <item name="android:orientation">vertical</item>
+    </style>
+
+    <style name="WidgetText.Weekday">
+        <item name="android:layout_width">match_parent</item>
         <item name="android:gravity">center</item>
         <item name="android:paddingBottom">3dp</item>
         <item name="android:paddingTop">3dp</item>
