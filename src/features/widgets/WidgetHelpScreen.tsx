@@ -1,5 +1,5 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { listSampleTimes } from '@/domain/widgets/previews';
@@ -24,6 +24,8 @@ export function WidgetHelpScreen(): ReactElement {
   const sampleTimes = listSampleTimes(schedule, today);
   const sampleTime = sampleTimes.find(({ phase }) => phase === selectedName);
   const preview = useWidgetPreview(sampleTime);
+  // The gallery has most of the page's components and starts below the fold, so it renders after the rest.
+  const galleryPreview = useDeferredValue(preview ?? null, null);
   const footer = sampleTimes.length > 0 && (
     <PreviewSelector
       names={['now', ...sampleTimes.map(({ phase }) => phase)]}
@@ -44,7 +46,7 @@ export function WidgetHelpScreen(): ReactElement {
           />
         )}
         <PlacementGuide preview={preview} />
-        {preview && <WidgetGallery preview={preview} />}
+        {galleryPreview && <WidgetGallery preview={galleryPreview} />}
       </ScreenBody>
     </Screen>
   );
