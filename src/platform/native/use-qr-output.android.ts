@@ -10,8 +10,9 @@ const BARCODE_FORMATS: TargetBarcodeFormat[] = ['qr-code'];
 export function useQrOutput({ onScan, onError }: ViewfinderProps): CameraOutput {
   return useBarcodeScannerOutput({
     barcodeFormats: BARCODE_FORMATS,
-    // A timetable's code has up to 137 modules a side, which needs more detail than a preview-sized buffer.
-    outputResolution: 'full',
+    // 'full' analyses the sensor's largest frames, of 12 megapixels or more. Our patch raises 'preview' from 720 to 1080
+    // lines, which gives about four pixels to each of the 137 modules on a side of the densest code.
+    outputResolution: 'preview',
     onBarcodeScanned(barcodes) {
       for (const { rawValue } of barcodes) if (rawValue) onScan(rawValue);
     },

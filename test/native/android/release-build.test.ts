@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+
 import { version } from '../../../package.json';
 import { listMatches, readText } from './project';
 
@@ -16,4 +18,11 @@ test('R8 keeps the package that Gson decodes by reflection', () => {
   const [packageName] = listMatches(source, /^package (\S+)/gm);
 
   expect(readText('../proguard-rules.pro')).toContain(`-keep class ${packageName}.** { *; }`);
+});
+
+test('no font is compressed', () => {
+  const fontFiles = readdirSync('assets/fonts').filter((name) => !name.endsWith('.txt'));
+  const extensions = new Set(fontFiles.map((name) => name.split('.').at(-1)));
+
+  expect(listMatches(buildScript, /noCompress\.add\("(\w+)"\)/g)).toEqual([...extensions]);
 });
