@@ -1,5 +1,6 @@
 // The failures that the tests of a single feature do not cover.
 import { createFakeAdapters } from '@test/fakes/adapters';
+import { allowLoggedErrors } from '@test/fakes/error-log';
 import { buildData, buildSession } from '@test/support/builders';
 import { advanceTime, pressControl, renderApp } from '@test/support/render-app';
 import { exportScene, layOutCaptureView } from '@test/support/scene';
@@ -14,6 +15,7 @@ beforeEach(() => {
 });
 
 function rejectCalls(adapterName, methodName) {
+  allowLoggedErrors();
   jest.spyOn(adapters[adapterName], methodName).mockRejectedValue(new Error(`${methodName} failed`));
 }
 

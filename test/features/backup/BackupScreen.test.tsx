@@ -1,5 +1,6 @@
 import { createFakeAdapters } from '@test/fakes/adapters';
-import { buildData, buildSession, buildTimetable, NOW } from '@test/support/builders';
+import { allowLoggedErrors } from '@test/fakes/error-log';
+import { buildData, buildSession, NOW } from '@test/support/builders';
 import { pressControl, renderApp } from '@test/support/render-app';
 import { screen } from '@testing-library/react-native';
 
@@ -8,7 +9,7 @@ import { decodeStorage, encodeStorage } from '@/domain/formats/storage/storage-f
 
 const CURRENT_DATA = buildData({ sessions: [buildSession()] });
 const OTHER_DATA = buildData({
-  timetables: [buildTimetable({ name: 'Autumn' })],
+  name: 'Autumn',
   sessions: [buildSession({ subject: 'Art' }), buildSession({ subject: 'Music', weekday: 2 })],
 });
 const BACKUP_FILE = {
@@ -16,7 +17,7 @@ const BACKUP_FILE = {
   fileName: 'backup.json',
   bytes: Buffer.from(encodeBackup(OTHER_DATA, NOW).value),
 };
-const DAMAGED_ENTRIES = { ...encodeStorage(OTHER_DATA), sessions: JSON.stringify(OTHER_DATA.sessions).slice(0, -20) };
+const DAMAGED_ENTRIES = { ...encodeStorage(OTHER_DATA), sessions: encodeStorage(OTHER_DATA).sessions.slice(0, -20) };
 const RECOVERY_KEY = 'recovery.2027-03-01T08:00:00.000Z';
 
 async function openBackup(entries = encodeStorage(CURRENT_DATA)) {
@@ -43,6 +44,10 @@ async function openRecoveryCopy(text = JSON.stringify(DAMAGED_ENTRIES)) {
 
 function getStoredData({ storage }) {
   return decodeStorage(storage.entries).data;
+}
+
+function listStoredSessions(adapters) {
+  return getStoredData(adapters).timetables.flatMap(({ schedule }) => schedule.sessions);
 }
 
 test('shows a failure of the share sheet', async () => {
@@ -84,6 +89,15 @@ describe('restore', () => {
     expect(getStoredData(adapters)).toEqual(OTHER_DATA);
   });
 
+  test('claims no success when the write fails', async () => {
+    allowLoggedErrors();
+    (await chooseFile(BACKUP_FILE)).storage.isWriteFailing = true;
+
+    await pressControl('Replace everything');
+
+    expect(screen.queryByText('Backup restored')).toBeNull();
+  });
+
   test.each([
     ['truncated', { ...BACKUP_FILE, bytes: BACKUP_FILE.bytes.subarray(0, 200) }, /cut off or damaged/],
     ['a PDF', { ...BACKUP_FILE, bytes: Buffer.from('%PDF-1.7') }, /not a Weekglass backup/],
@@ -108,7 +122,7 @@ describe('recovery copy', () => {
 
     await pressControl('Restore');
 
-    expect(getStoredData(adapters).sessions).toMatchObject([{ subject: 'Art' }, { subject: 'Math' }]);
+    expect(listStoredSessions(adapters)).toMatchObject([{ subject: 'Art' }, { subject: 'Math' }]);
   });
 
   test('is exported exactly as stored, even when nothing in it is readable', async () => {
@@ -135,7 +149,7 @@ describe('recovery copy', () => {
     await pressControl("Data that can't be read now");
     await pressControl('Restore');
 
-    expect(getStoredData(adapters).sessions).toMatchObject([{ subject: 'Art' }]);
+    expect(listStoredSessions(adapters)).toMatchObject([{ subject: 'Art' }]);
     expect(JSON.parse(adapters.storage.entries[`recovery.${NOW.toISOString()}`])).toEqual(DAMAGED_ENTRIES);
   });
 });

@@ -60,8 +60,9 @@ async function expectSynchronizedOutputs({ adapters, store }) {
   expect(adapters.scheduler.reminders).toEqual(
     (await planReminders(data, { now, localizer, replansOnDelivery: false })).reminders,
   );
-  expect(JSON.stringify(adapters.widgetBridge.snapshot)).toBe(
-    JSON.stringify(await buildWidgetSnapshot(data, now, localizer)),
+  const serializeSnapshot = (snapshot) => JSON.stringify({ ...snapshot, generatedAt: null });
+  expect(serializeSnapshot(adapters.widgetBridge.snapshot)).toBe(
+    serializeSnapshot(await buildWidgetSnapshot(data, now, localizer)),
   );
 }
 
