@@ -27,7 +27,9 @@ const ROTATION_PAYLOAD = {
 const DATED_PAYLOAD = {
   v: 2,
   n: 'Spring',
-  s: [['Math', 'Room 3', '#86CBFA', [0, 0], null, null, null, 0, null, null, null, null, [['2027-03-08', true, 'Hall']]]],
+  s: [
+    ['Math', 'Room 3', '#86CBFA', [0, 0], null, null, null, 0, null, null, null, null, [['2027-03-08', true, 'Hall']]],
+  ],
   t: [],
   r: ['day', 3, [1, 2, 3, 4, 5], false, [['2027-03-08', 0]]],
   b: [
@@ -131,6 +133,14 @@ test('shows markup in a name, subject and room as text', async ({ page, builtVie
   await expect(page.getByRole('heading')).toHaveText([name, '8–12 March', 'Subjects', subject]);
   await expect(page.getByRole('listitem')).toContainText(room);
   await expect(page.locator('img, i')).toHaveCount(0);
+});
+
+test('loads both fonts', async ({ page, builtViewer }) => {
+  await openViewer(page, builtViewer);
+
+  await expect
+    .poll(() => page.evaluate(() => [...document.fonts].map(({ status }) => status)))
+    .toEqual(['loaded', 'loaded']);
 });
 
 test('draws text while the fonts are still loading', async ({ page, builtViewer }) => {

@@ -2,7 +2,8 @@
 // The subset is fixed, because fonts that are split by `unicode-range` would tell the host which characters a link has.
 import { readFileSync, writeFileSync } from 'node:fs';
 
-import { createFont, woff2 } from 'fonteditor-core';
+import opentype from 'opentype.js';
+import wawoff2 from 'wawoff2';
 
 /** The Open Font License reserves the name Pretendard for unmodified files. */
 const FAMILY_NAME = 'Weekglass Sans';
@@ -18,26 +19,39 @@ function listHangulCodePoints() {
 }
 
 const CODE_POINTS = {
-  latin: [...listIntegers(0x20, 0x24f), ...listIntegers(0x1ea0, 0x1ef9)],
+  latin: [...listIntegers(0x20, 0x21b), ...listIntegers(0x1ea0, 0x1ef9)],
   greekAndCyrillic: listIntegers(0x370, 0x45f),
   punctuation: listIntegers(0x2000, 0x202f),
   romanNumerals: listIntegers(0x2160, 0x216b),
   hangul: listHangulCodePoints(),
 };
 
-await woff2.init();
-for (const weightName of ['Medium', 'Bold']) {
-  const font = createFont(readFileSync(`assets/fonts/Pretendard-${weightName}.otf`), {
-    type: 'otf',
-    subset: Object.values(CODE_POINTS).flat(),
+function createSubset(font, styleName) {
+  const glyphs = Object.values(CODE_POINTS)
+    .flat()
+    .flatMap((unicode) => {
+      const { index, advanceWidth, path } = font.charToGlyph(String.fromCodePoint(unicode));
+      return index === 0 ? [] : new opentype.Glyph({ name: `u${unicode}`, unicode, advanceWidth, path });
+    });
+  const missingGlyph = new opentype.Glyph({
+    name: '.notdef',
+    advanceWidth: font.unitsPerEm,
+    path: new opentype.Path(),
   });
-  const postScriptName = `${FAMILY_NAME.replace(' ', '')}-${weightName}`;
-  Object.assign(font.get().name, {
-    fontFamily: FAMILY_NAME,
-    preferredFamily: FAMILY_NAME,
-    fullName: `${FAMILY_NAME} ${weightName}`,
-    uniqueSubFamily: postScriptName,
-    postScriptName,
+  return new opentype.Font({
+    familyName: FAMILY_NAME,
+    styleName,
+    copyright: font.getEnglishName('copyright'),
+    license: font.getEnglishName('license'),
+    unitsPerEm: font.unitsPerEm,
+    ascender: font.ascender,
+    descender: font.descender,
+    glyphs: [missingGlyph, ...glyphs],
   });
-  writeFileSync(`viewer/fonts/${postScriptName}.woff2`, font.write({ type: 'woff2' }));
+}
+
+for (const styleName of ['Medium', 'Bold']) {
+  const font = opentype.parse(new Uint8Array(readFileSync(`assets/fonts/Pretendard-${styleName}.otf`)).buffer);
+  const bytes = new Uint8Array(createSubset(font, styleName).toArrayBuffer());
+  writeFileSync(`viewer/fonts/WeekglassSans-${styleName}.woff2`, await wawoff2.compress(bytes));
 }

@@ -4,7 +4,7 @@ import type { Occurrence, ResolvedDay, Schedule } from '@/domain/schedule/types'
 import { joinText } from '@/domain/text/join-text';
 import type { Localizer } from '@/domain/text/localizer';
 import { listOccurrenceTags } from '@/domain/text/occurrence-text';
-import { describeRotationDay, describeRotationWeek } from '@/domain/text/rotation-text';
+import { describeRotationDay } from '@/domain/text/rotation-text';
 import { getWeekday, type IsoDate } from '@/domain/time/date';
 
 import { createColorBar, createElement } from './dom';
@@ -25,7 +25,6 @@ function createEntry(
     details: joinText([
       localizer.formatTimeRange(occurrence),
       occurrence.location,
-      describeRotationWeek(schedule, rotationIndex, localizer),
       ...listOccurrenceTags(occurrence, localizer),
     ]),
   };
@@ -40,11 +39,11 @@ function createSubjectItem(subject: string, entries: Entry[]): HTMLElement {
   return createElement('li', { class: 'class-details' }, createColorBar(entries[0]!.color), text);
 }
 
-/** Lists each subject of the weeks of `mondays` in full, with its exact times and rooms. */
-export function createSubjectList(schedule: Schedule, mondays: IsoDate[], localizer: Localizer): HTMLElement | null {
-  const entries = mondays
-    .flatMap((monday) => listDatedColumns(schedule, monday))
-    .flatMap(({ day }) => day.occurrences.map((occurrence) => createEntry(schedule, day, occurrence, localizer)));
+/** Lists each subject of the week of `monday` in full, with its exact times and rooms. */
+export function createSubjectList(schedule: Schedule, monday: IsoDate, localizer: Localizer): HTMLElement | null {
+  const entries = listDatedColumns(schedule, monday).flatMap(({ day }) =>
+    day.occurrences.map((occurrence) => createEntry(schedule, day, occurrence, localizer)),
+  );
   if (entries.length === 0) return null;
   const items = [...groupByKey(entries, ({ subject }) => subject)].map(([subject, group]) =>
     createSubjectItem(subject, group),

@@ -21,25 +21,19 @@ function createTitleParts(schedule: Schedule, monday: IsoDate, today: IsoDate, l
   return tag === null ? [dates] : [dates, createElement('b', { class: 'tag' }, tag)];
 }
 
-/** The screen shows the week of `monday`. Print and the subject list also have the weeks that complete a rotation. */
-function createWeekContent(schedule: Schedule, monday: IsoDate, today: IsoDate, context: PageContext): HTMLElement {
-  const mondays = listRotationMondays(schedule, monday);
-  const printedWeeks = mondays
-    .slice(1)
-    .map((laterMonday) =>
-      createElement(
-        'section',
-        { class: 'printed-week' },
-        createElement(
-          'div',
-          { class: 'week-title' },
-          ...createTitleParts(schedule, laterMonday, today, context.localizer),
-        ),
-        createWeekGrid(schedule, laterMonday, today, context),
-      ),
-    );
-  const subjectList = createSubjectList(schedule, mondays, context.localizer);
-  return createElement('div', {}, createWeekGrid(schedule, monday, today, context), ...printedWeeks, subjectList);
+/** The screen shows the week of `monday`. Print also has the weeks that complete a rotation. */
+function createWeekContent(schedule: Schedule, monday: IsoDate, today: IsoDate, context: PageContext): HTMLElement[] {
+  const { localizer } = context;
+  return listRotationMondays(schedule, monday).map((sectionMonday, index) =>
+    createElement(
+      'section',
+      { class: index > 0 ? 'printed-week' : '' },
+      index > 0 &&
+        createElement('div', { class: 'week-title' }, ...createTitleParts(schedule, sectionMonday, today, localizer)),
+      createWeekGrid(schedule, sectionMonday, today, context),
+      createSubjectList(schedule, sectionMonday, localizer),
+    ),
+  );
 }
 
 /** Pages through dated weeks. Until the reader pages, it shows the first week in which a class is still to come. */
@@ -67,7 +61,9 @@ export function createWeeks(schedule: Schedule, { localizer, signal }: PageConte
     weekController = new AbortController();
     todayButton.hidden = monday === currentMonday || monday === getMonday(today);
     title.replaceChildren(...createTitleParts(schedule, monday, today, localizer));
-    container.replaceChildren(createWeekContent(schedule, monday, today, { localizer, signal: weekController.signal }));
+    container.replaceChildren(
+      ...createWeekContent(schedule, monday, today, { localizer, signal: weekController.signal }),
+    );
   }
 
   function chooseWeek(monday: IsoDate): void {

@@ -40,9 +40,9 @@
 
   .printed-week {
     display: block;
+    break-before: page;
   }
 
-  .printed-week,
   .grid,
   .subjects {
     break-inside: avoid;

@@ -24,6 +24,8 @@ type BlockContext = { gridSize: Size; subjects?: readonly string[]; fontScale: n
 export const BLOCK_MARGIN = 1.5;
 export const MARK_SIZE = 11;
 export const TEST_PILL_HEIGHT = 14;
+/** Less than `MARK_SIZE`, because an icon and a line of text both have empty edges. */
+const MARK_ROW_HEIGHT = 9;
 const TEXT_PADDING = 2;
 const MIN_TEST_PILL_WIDTH = 32;
 /** Columns of at least this width, as on a tablet, get larger text. */
@@ -52,20 +54,22 @@ function listMarks({ status, isTest, dateNote }: Occurrence): BlockMark[] {
   return (['test', 'note', 'changed', 'added'] as const).filter((mark) => hasMark[mark]);
 }
 
-/** The pill and the marks take height only while two lines of text remain. Otherwise one mark stands beside the text. */
+/** The pill and the marks take height while two lines of text remain. The subject's line outranks them all. */
 function arrangeMarks(
   occurrence: Occurrence,
   box: Size,
 ): Pick<BlockContent, 'marks' | 'padding'> & { pillHeight: number } {
+  const marks = listMarks(occurrence);
+  const otherMarks = marks.filter((mark) => mark !== 'test');
   const spareHeight = box.height - 2 * MIN_LINE_HEIGHT;
-  const allMarks = listMarks(occurrence);
-  const otherMarks = allMarks.filter((mark) => mark !== 'test');
-  const neededHeight = TEST_PILL_HEIGHT + (otherMarks.length > 0 ? MARK_SIZE : 0);
-  const hasPill = allMarks.includes('test') && spareHeight >= neededHeight && box.width >= MIN_TEST_PILL_WIDTH;
-  const marks = hasPill ? otherMarks : allMarks;
-  const markSize = marks.length > 0 ? MARK_SIZE : 0;
-  if (spareHeight < markSize) return { marks: marks.slice(0, 1), padding: { top: 0, right: markSize }, pillHeight: 0 };
-  return { marks, padding: { top: markSize, right: 0 }, pillHeight: hasPill ? TEST_PILL_HEIGHT : 0 };
+  const top = otherMarks.length > 0 ? MARK_ROW_HEIGHT : 0;
+  if (marks.includes('test') && spareHeight >= TEST_PILL_HEIGHT + top && box.width >= MIN_TEST_PILL_WIDTH)
+    return { marks: otherMarks, padding: { top, right: 0 }, pillHeight: TEST_PILL_HEIGHT };
+  if (marks.length > 0 && spareHeight < MARK_ROW_HEIGHT && box.width >= TYPICAL_WORD_WIDTH + MARK_SIZE)
+    return { marks: marks.slice(0, 1), padding: { top: 0, right: MARK_SIZE }, pillHeight: 0 };
+  if (marks.length > 0 && box.height >= MIN_LINE_HEIGHT + MARK_ROW_HEIGHT)
+    return { marks, padding: { top: MARK_ROW_HEIGHT, right: 0 }, pillHeight: 0 };
+  return { marks: [], padding: { top: 0, right: 0 }, pillHeight: 0 };
 }
 
 export function fitBlockContent(

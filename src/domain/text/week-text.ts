@@ -1,8 +1,9 @@
 import type { DatedColumn } from '@/domain/layout/dated-week';
 import type { GridRow } from '@/domain/layout/week-layout';
 import { getRotationIndex } from '@/domain/schedule/rotation';
+import { getWeekNumber } from '@/domain/schedule/term-weeks';
 import type { Schedule } from '@/domain/schedule/types';
-import { countDaysBetween, DAYS_PER_WEEK, getMonday, getWeekday, type IsoDate } from '@/domain/time/date';
+import { getWeekday, type IsoDate } from '@/domain/time/date';
 import { MINUTES_PER_DAY } from '@/domain/time/minutes';
 
 import type { Localizer } from './localizer';
@@ -25,7 +26,7 @@ export function describeWeekLetter(schedule: Schedule, monday: IsoDate, localize
 /** Returns `Week 3` for a week of a term that has a first day. */
 function describeWeekNumber({ term }: Schedule, monday: IsoDate, { translate }: Localizer): string | null {
   if (term.startDate === null || (term.endDate !== null && monday > term.endDate)) return null;
-  const number = countDaysBetween(getMonday(term.startDate), monday) / DAYS_PER_WEEK + 1;
+  const number = getWeekNumber(term.startDate, monday);
   return number >= 1 ? translate('week.number', { number }) : null;
 }
 

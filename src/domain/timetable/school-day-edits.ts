@@ -1,5 +1,5 @@
 import { findClosure } from '@/domain/schedule/closures';
-import type { Rotation, Schedule } from '@/domain/schedule/types';
+import type { Schedule } from '@/domain/schedule/types';
 import type { IsoDate } from '@/domain/time/date';
 
 import { updateDayOverride } from './day-edits';
@@ -21,12 +21,4 @@ export function followDate(schedule: Schedule, date: IsoDate, sourceDate: IsoDat
 /** Returns true when bell times were chosen for `date` itself, not for its weekday. */
 export function hasOwnBellSchedule({ dayOverrides }: Schedule, date: IsoDate): boolean {
   return dayOverrides.some((override) => override.date === date && override.bellScheduleId !== null);
-}
-
-/** Returns the indexes that `correctRotationIndex` accepts, and what they count. */
-export function getRotationChoices({ rotation }: Schedule): { unit: Rotation['unit']; indexes: number[] } {
-  return {
-    unit: rotation?.unit ?? 'week',
-    indexes: Array.from({ length: rotation?.length ?? 0 }, (_, index) => index),
-  };
 }

@@ -2,17 +2,14 @@ import { type ReactElement, useRef } from 'react';
 
 import { listDatedColumns } from '@/domain/layout/dated-week';
 import { getUpcomingRotationIndex } from '@/domain/schedule/rotation';
-import { describeRotationIndex } from '@/domain/text/rotation-text';
+import { describeRotationDay, describeRotationIndex } from '@/domain/text/rotation-text';
 import { describeWeekDates } from '@/domain/text/week-text';
 import { getMonday } from '@/domain/time/date';
 import { correctRotationIndex } from '@/domain/timetable/day-edits';
-import { getRotationChoices } from '@/domain/timetable/school-day-edits';
 import type { ScreenProps } from '@/navigation/routes';
 import { useActiveTimetable, useAppStore, useToday } from '@/store/hooks';
-import { Chip } from '@/ui/Chip';
-import { ChipGroup } from '@/ui/ChipGroup';
+import { RotationChips } from '@/ui/RotationChips';
 import { Sheet, type SheetRef } from '@/ui/sheet/Sheet';
-import { Text } from '@/ui/Text';
 import { useEditToast } from '@/ui/toast/use-edit-toast';
 import { useLocalizer } from '@/ui/use-localizer';
 
@@ -26,38 +23,30 @@ export function RotationIndexSheet({ navigation, route }: ScreenProps<'RotationI
   const today = useToday();
   const { id, schedule } = useActiveTimetable();
   const sheetRef = useRef<SheetRef>(null);
-  const { unit, indexes } = getRotationChoices(schedule);
-  const currentIndex = getUpcomingRotationIndex(schedule, date);
+  const currentIndex = getUpcomingRotationIndex(schedule, date) ?? 0;
+  const unit = describeRotationDay(schedule, currentIndex, localizer) === null ? 'week' : 'day';
   const dates =
     unit === 'day'
       ? formatDate(date, 'short', today)
       : describeWeekDates(listDatedColumns(schedule, getMonday(date)), today, localizer);
-  const getName = (index: number): string => describeRotationIndex(schedule, index, localizer) ?? '';
 
   function selectIndex(index: number): void {
     if (index !== currentIndex) {
       const outcome = editSchedule(id, (current) => correctRotationIndex(current, date, index));
-      showEditToast(outcome, translate('day.rotation.done', { dates, name: getName(index) }));
+      const name = describeRotationIndex(schedule, index, localizer) ?? '';
+      showEditToast(outcome, translate('day.rotation.done', { dates, name }));
     }
     sheetRef.current?.close();
   }
 
   return (
     <Sheet ref={sheetRef} title={translate(`day.rotation.${unit}.title`, { dates })} onClose={navigation.goBack}>
-      <ChipGroup>
-        {indexes.map((index) => (
-          <Chip
-            key={index}
-            label={getName(index)}
-            columnCount={Math.ceil(Math.sqrt(indexes.length))}
-            isSelected={index === currentIndex}
-            onPress={() => selectIndex(index)}
-          />
-        ))}
-      </ChipGroup>
-      <Text variant="label" color="textSecondary">
-        {translate(`day.rotation.${unit}.effect`)}
-      </Text>
+      <RotationChips
+        schedule={schedule}
+        label={translate(`day.rotation.${unit}.effect`)}
+        selectedIndexes={[currentIndex]}
+        onPress={selectIndex}
+      />
     </Sheet>
   );
 }

@@ -16,7 +16,7 @@ type ClassLayerProps = {
 export function ClassLayer({ blocks, columnNames, onPressBlock }: ClassLayerProps): ReactElement[] {
   return blocks.map((block) => (
     <ClassBlock
-      key={`${block.columnIndex} ${block.occurrence.sessionId} ${block.occurrence.startMin}`}
+      key={`${block.left} ${block.top}`}
       block={block}
       columnName={columnNames[block.columnIndex] ?? ''}
       subjects={listSubjects(blocks)}

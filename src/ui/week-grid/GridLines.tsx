@@ -43,9 +43,9 @@ function RowLabel({ row, width }: { row: GridRow; width: number }): ReactElement
  */
 export const RowAxis = memo(function RowAxis({ rows, axisWidth }: { rows: GridRow[]; axisWidth: number }) {
   const colors = useColors();
-  return rows.map((row) => (
+  return rows.map((row, index) => (
     <View
-      key={row.startMin}
+      key={index}
       aria-hidden
       style={[
         getRectStyle({ ...row, left: 0, width: 1 }),
