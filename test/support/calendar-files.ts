@@ -1,9 +1,10 @@
 import { importCalendar } from '@/domain/import/calendar/import-calendar';
-import { listOccurrences } from '@/domain/schedule/occurrences';
-import { compareSlots } from '@/domain/schedule/overlap';
+import { compareSlots, describeSlot } from '@/domain/import/session-slot';
+import { runSteps } from '@/domain/import/steps';
+import { resolveDay } from '@/domain/schedule/resolve-day';
 import { addDays } from '@/domain/time/date';
 
-import { buildSchedule, buildSession } from './builders';
+import { buildLocalizer } from './builders';
 
 /** The Monday of week 0. In the tests' time zone, the clocks change at the end of week 3. */
 export const TERM_START = '2027-03-01';
@@ -47,38 +48,34 @@ export function importText(text, today = TERM_START, zoneId = null) {
     fileName: 'term.ics',
     defaultName: 'Imported',
   });
-  let step = steps.next();
-  while (!step.done) step = steps.next();
-  return step.value;
+  return runSteps(steps);
 }
 
-/** Returns the draft and notices of a calendar that must import. */
+/** Returns the draft, its schedule and the notices of a calendar that must import. */
 export function importEvents(components, today = TERM_START) {
   const result = importText(buildCalendar(...components), today);
   if (!result.ok) throw new Error(`components must import, received ${JSON.stringify(result.error)}`);
-  return result.value;
+  return { ...result.value, schedule: result.value.draft.schedule };
 }
 
-/** Returns lines such as `Mon 09:00 Math` and `Tue 10:00 Art A`. */
-export function listClasses({ sessions }) {
-  return [...sessions].sort(compareSlots).map(({ weekday, startMin, subject, rotationWeek }) => {
-    const weekdayName = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'][weekday - 1];
-    const time = new Date(startMin * 60_000).toISOString().slice(11, 16);
-    return [weekdayName, time, subject, rotationWeek].filter(Boolean).join(' ');
-  });
-}
-
-export function buildDraftSchedule(draft) {
-  return buildSchedule({ ...draft, sessions: draft.sessions.map((session) => buildSession(session)) });
+/** Returns lines such as `Mon 09:00 Math`, `Tue 10:00 Art A` and `Fri 5 March · 09:00 Exam`. */
+export function listClasses({ schedule }) {
+  const localizer = buildLocalizer();
+  return [...schedule.sessions]
+    .sort((first, second) => compareSlots(schedule, first, second))
+    .map((session) => {
+      const [start] = describeSlot(schedule, session, localizer).split('–');
+      const letters = session.recurrence.rotationIndexes?.map((index) => 'ABCD'[index]) ?? [];
+      return [start, session.subject, ...letters].join(' ');
+    });
 }
 
 /** Returns the weeks from 0 to `lastWeek` in which the app would show `subject`. */
-export function listSubjectWeeks(draft, subject, lastWeek) {
-  const schedule = buildDraftSchedule(draft);
+export function listSubjectWeeks({ schedule }, subject, lastWeek) {
   const dayOffsets = [...Array((lastWeek + 1) * 7).keys()];
   return dayOffsets
     .filter((offset) =>
-      listOccurrences(schedule, addDays(TERM_START, offset)).some((session) => session.subject === subject),
+      resolveDay(schedule, addDays(TERM_START, offset)).occurrences.some((other) => other.subject === subject),
     )
     .map((offset) => Math.floor(offset / 7));
 }

@@ -5,9 +5,11 @@ export const calendarExport = {
   eventCount_other: '{{count}} events',
   range: 'Today to {{date}}',
   noEvents: 'There are no classes by that date. Choose a later one.',
-  included: 'Days off and skipped classes are left out. Teachers and notes are included.',
+  included: 'Days off and cancelled classes are left out. Changes, teachers and notes are included.',
   howToOpen: 'Open the file with your calendar app, or email it to yourself and tap the attachment.',
   export: 'Export file',
   failed: "Couldn't share the file. Free up some space and try again.",
   emptyMessage: 'Add your classes first, then put them in your calendar.',
+  termOverMessage: 'There are no classes left to put in your calendar.',
+  nextTerm: 'Set up next term',
 } as const;

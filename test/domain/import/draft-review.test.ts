@@ -1,13 +1,13 @@
-import { buildSessionDraft } from '@test/support/builders';
-import { buildDraft } from '@test/support/links';
+import { buildSchedule, buildSession } from '@test/support/builders';
 
 import { listCandidates, listSelectedSessions, toggleCandidate } from '@/domain/import/draft-review';
 import { listNoticeRows } from '@/domain/import/notice-rows';
 
-const MATH = buildSessionDraft();
-const ART = buildSessionDraft({ subject: 'Art', startMin: 600 });
-const LAB = buildSessionDraft({ subject: 'Lab', startMin: 570, durationMin: 60 });
-const CANDIDATES = listCandidates(buildDraft({ sessions: [ART, MATH] }), [{ reason: 'overlap', session: LAB }]);
+const MATH = buildSession();
+const ART = buildSession({ subject: 'Art', startMin: 600 });
+const LAB = buildSession({ subject: 'Lab', startMin: 570, durationMin: 60 });
+const SCHEDULE = buildSchedule({ sessions: [ART, MATH] });
+const CANDIDATES = listCandidates(SCHEDULE, [{ reason: 'overlap', session: LAB }]);
 
 test('lists an overlapping class unselected, in time order', () => {
   expect(CANDIDATES).toMatchObject([
@@ -18,30 +18,29 @@ test('lists an overlapping class unselected, in time order', () => {
 });
 
 test('deselects only the toggled class', () => {
-  expect(listSelectedSessions(toggleCandidate(CANDIDATES, CANDIDATES[0]))).toEqual([ART]);
+  expect(listSelectedSessions(toggleCandidate(SCHEDULE, CANDIDATES, MATH))).toEqual([ART]);
 });
 
 test('selecting a class deselects every class that it overlaps', () => {
-  expect(listSelectedSessions(toggleCandidate(CANDIDATES, CANDIDATES[1]))).toEqual([LAB]);
+  expect(listSelectedSessions(toggleCandidate(SCHEDULE, CANDIDATES, LAB))).toEqual([LAB]);
 });
 
 test('separates overlapping classes from deselected ones', () => {
-  expect(listNoticeRows([], toggleCandidate(CANDIDATES, CANDIDATES[0]))).toMatchObject([
-    { key: 'overlap' },
-    { candidate: { session: LAB }, conflict: ART },
-    { key: 'deselected' },
-    { candidate: { session: MATH } },
-  ]);
+  expect(
+    listNoticeRows(buildSchedule({ sessions: [ART] }), [], toggleCandidate(SCHEDULE, CANDIDATES, MATH)),
+  ).toMatchObject([{ key: 'overlap' }, { session: LAB, conflict: ART }, { key: 'deselected' }, { session: MATH }]);
 });
 
 test('groups notices by reason', () => {
-  const exam = { reason: 'happensOnce', title: 'Exam' };
+  const exam = { reason: 'cancelled', title: 'Exam' };
 
-  expect(listNoticeRows([exam, { reason: 'allDay', title: 'Trip' }, { ...exam, title: 'Quiz' }], [])).toMatchObject([
-    { key: 'happensOnce' },
-    { title: 'Exam' },
-    { title: 'Quiz' },
+  expect(
+    listNoticeRows(SCHEDULE, [exam, { reason: 'allDay', title: 'Trip' }, { ...exam, title: 'Quiz' }], []),
+  ).toMatchObject([
+    { key: 'cancelled' },
+    { notice: { title: 'Exam' } },
+    { notice: { title: 'Quiz' } },
     { key: 'allDay' },
-    { title: 'Trip' },
+    { notice: { title: 'Trip' } },
   ]);
 });

@@ -1,6 +1,6 @@
 import { buildLocalizer, buildSessionDraft } from '@test/support/builders';
 
-import { describeSlot, summarizeSessions } from '@/domain/import/draft-summary';
+import { summarizeSessions } from '@/domain/import/draft-summary';
 
 test.each([
   [[1], '1 class · Mon'],
@@ -12,8 +12,8 @@ test.each([
   expect(summarizeSessions(sessions, buildLocalizer())).toBe(expected);
 });
 
-test('names the week of a fortnightly class', () => {
-  expect(describeSlot(buildSessionDraft({ rotationWeek: 'B' }), buildLocalizer())).toBe(
-    'Mon 09:00–09:50 · Week B · Room 3',
+test('names no weekday for a rotation by day', () => {
+  expect(summarizeSessions([buildSessionDraft({ rotationIndex: 0 }), buildSessionDraft()], buildLocalizer())).toBe(
+    '2 classes',
   );
 });

@@ -1,15 +1,10 @@
+import { buildSessionDraft } from '@test/support/builders';
+
 import { createImportedTimetable } from '@/domain/import/imported-timetable';
 import { createNoticeList } from '@/domain/import/notice-list';
-import { timetableDraftSchema } from '@/domain/timetable/timetable-draft';
 
 function importCandidates(overrides, content = {}) {
-  const candidates = overrides.map((fields) => ({
-    subject: 'Math',
-    weekday: 1,
-    startMin: 540,
-    durationMin: 50,
-    ...fields,
-  }));
+  const candidates = overrides.map((fields) => buildSessionDraft({ color: undefined, ...fields }));
   return createImportedTimetable(
     { title: null, fileName: null, defaultName: 'Imported', candidates, ...content },
     createNoticeList(),
@@ -28,14 +23,14 @@ test('shortens a long name and reports it', () => {
   const title = 'Bachelor of Science, second year, spring';
   const { draft, notices } = importCandidates([{}], { title }).value;
   expect(draft.name).toBe('Bachelor of Science, second y…');
-  expect(notices).toEqual([{ reason: 'textShortened', title }]);
+  expect(notices).toMatchObject([{ reason: 'textShortened', title }]);
 });
 
 test('shortens a subject at a grapheme boundary and reports it once', () => {
   const subject = `${'a'.repeat(37)}👩‍🔬 Lab`;
   const { draft, notices } = importCandidates([{ subject }, { subject, weekday: 2 }]).value;
-  expect(draft.sessions[0].subject).toBe(`${'a'.repeat(37)}…`);
-  expect(notices).toEqual([{ reason: 'textShortened', title: subject }]);
+  expect(draft.schedule.sessions[0].subject).toBe(`${'a'.repeat(37)}…`);
+  expect(notices).toMatchObject([{ reason: 'textShortened', title: subject }]);
 });
 
 test.each([
@@ -51,32 +46,41 @@ test.each([
   ],
   ['https://meet.example/j/12345678901234567890', 'https://meet.example/j/1234567890123456…'],
 ])('shortens the location %s', (location, expectedLocation) => {
-  expect(importCandidates([{ location }]).value.draft.sessions[0].location).toBe(expectedLocation);
+  expect(importCandidates([{ location }]).value.draft.schedule.sessions[0].location).toBe(expectedLocation);
 });
 
 test('gives each subject one colour, whatever its letter case', () => {
   const { sessions } = importCandidates([{}, { subject: 'Art', weekday: 2 }, { subject: 'MATH', weekday: 3 }]).value
-    .draft;
+    .draft.schedule;
   expect(sessions.map(({ color }) => color)).toEqual(['#86CBFA', '#FF9A90', '#86CBFA']);
 });
 
 test('keeps one of two identical classes without a notice', () => {
-  expect(importCandidates([{}, {}])).toEqual(importCandidates([{}]));
+  expect(importCandidates([{}, {}]).value).toMatchObject({
+    draft: { schedule: { sessions: [{ subject: 'Math' }] } },
+    notices: [],
+  });
 });
 
 test('keeps the first of two overlapping classes and offers the second', () => {
   const { draft, notices } = importCandidates([{}, { subject: 'Art', startMin: 560 }]).value;
-  expect(timetableDraftSchema.parse(draft).sessions).toMatchObject([{ subject: 'Math' }]);
+  expect(draft.schedule.sessions).toMatchObject([{ subject: 'Math' }]);
   expect(notices).toMatchObject([{ reason: 'overlap', session: { subject: 'Art' } }]);
 });
 
 test.each([
   ['tooShort', { durationMin: 4 }],
-  ['tooLong', { durationMin: 301 }],
   ['pastMidnight', { startMin: 1400 }],
   ['unreadable', { subject: ' ' }],
 ])('fails with the notice %s when the only class has %j', (reason, fields) => {
   expect(importCandidates([fields]).error).toMatchObject({ code: 'noClasses', notices: [{ reason }] });
+});
+
+test('splits a class of over 300 minutes into consecutive classes', () => {
+  expect(importCandidates([{ durationMin: 485 }]).value.draft.schedule.sessions).toMatchObject([
+    { time: { startMin: 540, durationMin: 245 } },
+    { time: { startMin: 785, durationMin: 240 } },
+  ]);
 });
 
 test('accepts 300 classes and refuses 301', () => {
@@ -85,6 +89,6 @@ test('accepts 300 classes and refuses 301', () => {
     startMin: index * 4,
     durationMin: 5,
   }));
-  expect(importCandidates(slots.slice(1)).value.draft.sessions).toHaveLength(300);
+  expect(importCandidates(slots.slice(1)).value.draft.schedule.sessions).toHaveLength(300);
   expect(importCandidates(slots).error).toEqual({ code: 'tooManyClasses' });
 });

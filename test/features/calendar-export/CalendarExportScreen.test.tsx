@@ -1,4 +1,4 @@
-import { buildData, buildSession, TIMETABLE_ID } from '@test/support/builders';
+import { buildData, buildSession } from '@test/support/builders';
 import { pressControl, renderApp } from '@test/support/render-app';
 import { screen } from '@testing-library/react-native';
 
@@ -24,11 +24,32 @@ test('shares a calendar file that ends on the chosen date', async () => {
 });
 
 test('offers a whole term after a long vacation', async () => {
-  const vacation = { timetableId: TIMETABLE_ID, enabled: true, startDate: '2027-03-01', resumeDate: '2027-09-06' };
+  const vacation = { startDate: '2027-03-01', resumeDate: '2027-09-06' };
 
-  await openCalendarExport({ vacations: [vacation] });
+  await openCalendarExport({ vacation });
 
   expect(screen.getByText('16 events')).toBeOnTheScreen();
+});
+
+test('ends with the term by default', async () => {
+  await openCalendarExport({ term: { startDate: null, endDate: '2027-03-26' } });
+
+  expect(screen.getByText('Today to 26 March 2027')).toBeOnTheScreen();
+});
+
+test('includes an exam after the end of the term', async () => {
+  await openCalendarExport({
+    term: { startDate: null, endDate: '2027-03-26' },
+    sessions: [buildSession({ date: '2027-04-07' })],
+  });
+
+  expect(screen.getByText('Today to 7 April 2027')).toBeOnTheScreen();
+});
+
+test('says that there is nothing to export when the term is over', async () => {
+  await openCalendarExport({ term: { startDate: null, endDate: '2027-03-05' } });
+
+  expect(screen.getByText(/no classes left/)).toBeOnTheScreen();
 });
 
 test('does not export a range without classes', async () => {

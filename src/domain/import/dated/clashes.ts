@@ -1,8 +1,10 @@
+import { groupByKey } from '@/domain/common/group-by-key';
 import { memoizeByIdentity } from '@/domain/common/memoize';
 import type { Steps } from '@/domain/import/steps';
 import { findOverlap } from '@/domain/schedule/overlap';
 import type { Schedule } from '@/domain/schedule/types';
 import type { IsoDate } from '@/domain/time/date';
+import { areRangesOverlapping } from '@/domain/time/minutes';
 import { SCHEDULE_LIMITS } from '@/domain/timetable/limits';
 
 import { createCourseSession } from './course-session';
@@ -25,8 +27,11 @@ function removeDates(course: Course, isRemoved: (date: IsoDate) => boolean): Cou
 /** Returns true when most lessons of `minor` are at the time of one of `major`, so that the user attends only one. */
 function isRegularClash(major: Course, minor: Course): boolean {
   if (minor.usual.exportedClassId) return false;
-  const majorDates = listLessonDates(major);
-  return minor.lessons.filter(({ date }) => majorDates.has(date)).length > minor.lessons.length / 2;
+  const majorLessons = groupByKey(major.lessons, ({ date }) => date);
+  const clashingLessons = minor.lessons.filter((lesson) =>
+    majorLessons.get(lesson.date)?.some((other) => areRangesOverlapping(lesson, other)),
+  );
+  return clashingLessons.length > minor.lessons.length / 2;
 }
 
 /** Gives each date that both courses have to `major`, unless only `minor` has a lesson on it. */

@@ -23,7 +23,7 @@ type ClassGroup = { lessons: Lesson[]; weeklyFit: Fit }[];
 /** An exception costs as much as two repeating classes, so that two alternating classes are cheaper than one exception. */
 const EXCEPTION_COST = 2;
 /** A class that gains less from a rotation only has a few irregular dates. */
-const MIN_SAVING_PER_LESSON = 0.25;
+const MIN_SAVING_PER_LESSON = 0.5;
 /** More columns absorb irregular dates by chance, so each step of a rotation adds this share to its cost. */
 const COST_SHARE_PER_STEP = 0.04;
 

@@ -6,6 +6,8 @@ import {
   listSubjectWeeks,
 } from '@test/support/calendar-files';
 
+import { resolveDay } from '@/domain/schedule/resolve-day';
+
 const ART = buildWeeklyEvent({ SUMMARY: 'Art', DTSTART: '20270305T140000' });
 
 test('creates one class for each weekday in BYDAY', () => {
@@ -13,12 +15,14 @@ test('creates one class for each weekday in BYDAY', () => {
   expect(listClasses(draft)).toEqual(['Mon 09:00 Math', 'Wed 09:00 Math', 'Fri 09:00 Math']);
 });
 
-test.each(['freq=weekly;byday=mo,we', 'FREQ=WEEKLY;BYDAY=Mo, We', 'FREQ=WEEKLY;BYDAY=MO,WE,;COUNT=20;'])(
-  'reads the rule %s as Monday and Wednesday',
-  (RRULE) => {
-    expect(listClasses(importEvents([buildEvent({ RRULE })]).draft)).toEqual(['Mon 09:00 Math', 'Wed 09:00 Math']);
-  },
-);
+test.each([
+  'freq=weekly;byday=mo,we',
+  'FREQ=WEEKLY;BYDAY=Mo, We',
+  'FREQ=WEEKLY;BYDAY=MON,WED;WKST=SUN',
+  'FREQ=WEEKLY;BYDAY=MO,WE,;COUNT=20;',
+])('reads the rule %s as Monday and Wednesday', (RRULE) => {
+  expect(listClasses(importEvents([buildEvent({ RRULE })]).draft)).toEqual(['Mon 09:00 Math', 'Wed 09:00 Math']);
+});
 
 test('ignores a DTSTART whose weekday is not in BYDAY', () => {
   const { draft, notices } = importEvents([buildEvent({ RRULE: 'FREQ=WEEKLY;BYDAY=TU' })]);
@@ -52,7 +56,7 @@ test.each(['FREQ=WEEKLY', 'FREQ=WEEKLY;COUNT=999999999', 'FREQ=WEEKLY;UNTIL=9999
   'skips no date of the endless rule %s',
   (RRULE) => {
     const { draft } = importEvents([buildEvent({ RRULE })]);
-    expect(draft).toMatchObject({ excludedDateRanges: [], sessions: [{ excludedDates: [] }] });
+    expect(listSubjectWeeks(draft, 'Math', 199)).toHaveLength(200);
   },
 );
 
@@ -63,7 +67,25 @@ test.each([
   ['EXDATE;TZID=Europe/Berlin', '20270315T090000,20270316T090000'],
 ])('skips the date of %s:%s', (name, value) => {
   const { draft } = importEvents([buildWeeklyEvent({ [name]: value }), ART]);
-  expect(draft.sessions[0].excludedDates).toEqual(['2027-03-15']);
+  expect(listSubjectWeeks(draft, 'Math', 3)).toEqual([0, 1, 3]);
+});
+
+test('keeps an event that has an invalid EXDATE, and reports it', () => {
+  const { draft, notices } = importEvents([buildWeeklyEvent({ EXDATE: '202703{day}T090000,20270315T090000' })]);
+  expect(listSubjectWeeks(draft, 'Math', 3)).toEqual([0, 1, 3]);
+  expect(notices).toMatchObject([{ reason: 'unreadableException', title: 'Math' }]);
+});
+
+test.each([
+  ['FREQ=MONTHLY;COUNT=3', ['2027-03-01', '2027-04-01', '2027-05-01']],
+  ['FREQ=MONTHLY;BYDAY=1MO;COUNT=3', ['2027-03-01', '2027-04-05', '2027-05-03']],
+  ['FREQ=MONTHLY;INTERVAL=2;BYDAY=-1FR;COUNT=2', ['2027-03-26', '2027-05-28']],
+  ['FREQ=MONTHLY;BYDAY=TU;BYSETPOS=2;COUNT=2', ['2027-03-09', '2027-04-13']],
+  ['FREQ=MONTHLY;BYMONTHDAY=-1;COUNT=2', ['2027-03-31', '2027-04-30']],
+  ['FREQ=YEARLY;COUNT=2', ['2027-03-01', '2028-03-01']],
+])('gives %s one-date classes on %j', (RRULE, expectedDates) => {
+  const { sessions } = importEvents([buildEvent({ RRULE })]).schedule;
+  expect(sessions.map(({ recurrence }) => recurrence.date)).toEqual(expectedDates);
 });
 
 test('finds a class in a list of RDATE values', () => {
@@ -82,53 +104,70 @@ describe('an event with a RECURRENCE-ID', () => {
     return importEvents([replacement, buildWeeklyEvent({ UID: 'math' }), ART]);
   }
 
-  test('skips and reports a moved occurrence', () => {
-    const { draft, notices } = importReplacement({ DTSTART: '20270316T150000' });
-    expect(draft.sessions[0].excludedDates).toEqual(['2027-03-15']);
-    expect(notices).toEqual([{ reason: 'happensOnce', title: 'Math' }]);
+  test('moves an occurrence to another date', () => {
+    const { schedule } = importReplacement({ DTSTART: '20270316T150000' });
+    expect(resolveDay(schedule, '2027-03-15').occurrences).toEqual([]);
+    expect(resolveDay(schedule, '2027-03-16').occurrences).toMatchObject([{ subject: 'Math', startMin: 900 }]);
   });
 
-  test('skips and reports a cancelled occurrence', () => {
-    const { draft, notices } = importReplacement({ STATUS: 'CANCELLED' });
-    expect(draft.sessions[0].excludedDates).toEqual(['2027-03-15']);
-    expect(notices).toEqual([{ reason: 'cancelled', title: 'Math' }]);
+  test('changes the time and room of an occurrence', () => {
+    const { schedule } = importReplacement({ DTSTART: '20270315T150000', LOCATION: 'Hall' });
+    expect(resolveDay(schedule, '2027-03-15').occurrences).toMatchObject([
+      { status: 'changed', startMin: 900, location: 'Hall' },
+    ]);
   });
 
-  test('applies a cancellation that has no start and no title', () => {
-    const cancellation = { STATUS: 'CANCELLED' };
-    expect(importReplacement({ ...cancellation, DTSTART: null, SUMMARY: null })).toEqual(
-      importReplacement(cancellation),
+  test('renames an occurrence', () => {
+    const { schedule } = importReplacement({ SUMMARY: 'Math (test)' });
+    expect(resolveDay(schedule, '2027-03-15').occurrences).toMatchObject([{ subject: 'Math (test)' }]);
+  });
+
+  test.each([{}, { DTSTART: null, SUMMARY: null }])('skips and reports a cancellation with %j', (properties) => {
+    const { draft, notices } = importReplacement({ STATUS: 'CANCELLED', ...properties });
+    expect(listSubjectWeeks(draft, 'Math', 3)).toEqual([0, 1, 3]);
+    expect(notices).toEqual([{ reason: 'cancelled', title: 'Math', dates: ['2027-03-15'] }]);
+  });
+
+  test('moves every later occurrence with RANGE=THISANDFUTURE', () => {
+    const { schedule } = importReplacement({
+      'RECURRENCE-ID': null,
+      'RECURRENCE-ID;RANGE=THISANDFUTURE': '20270315T090000',
+      DTSTART: '20270315T110000',
+    });
+    const occurrences = ['2027-03-08', '2027-03-15', '2027-05-03'].flatMap(
+      (date) => resolveDay(schedule, date).occurrences,
     );
-  });
-
-  test('keeps an occurrence that has only another title and room', () => {
-    const { draft } = importReplacement({ SUMMARY: 'Math (test)', LOCATION: 'Hall' });
-    expect(draft.sessions[0]).toMatchObject({ subject: 'Math', location: 'Room 3', excludedDates: [] });
+    expect(occurrences.map(({ startMin }) => startMin)).toEqual([540, 660, 660]);
   });
 });
 
+test('offers an all-day event as days off, without its exclusive end date', () => {
+  const holiday = buildEvent({
+    SUMMARY: 'Spring break',
+    'DTSTART;VALUE=DATE': '20270315',
+    'DTEND;VALUE=DATE': '20270320',
+  });
+  expect(importEvents([ART, holiday]).notices).toEqual([
+    { reason: 'daysOff', daysOff: { name: 'Spring break', startDate: '2027-03-15', endDate: '2027-03-19' } },
+  ]);
+});
+
 test.each([
-  ['notWeekly', { RRULE: 'FREQ=SECONDLY' }],
-  ['notWeekly', { RRULE: 'FREQ=MONTHLY;BYDAY=1MO' }],
-  ['notWeekly', { RRULE: 'FREQ=WEEKLY;INTERVAL=3;COUNT=4' }],
-  ['notWeekly', { RRULE: 'FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30' }],
-  ['notWeekly', { RRULE: 'FREQ=DAILY;INTERVAL=7;BYDAY=TU' }],
-  ['happensOnce', { RRULE: 'FREQ=WEEKLY;COUNT=1' }],
-  ['happensOnce', { RRULE: null }],
   ['cancelled', { STATUS: 'CANCELLED' }],
   ['allDay', { 'DTSTART;VALUE=DATE': '20270301' }],
   ['allDay', { DTSTART: '20270301' }],
   ['allDay', { DTSTART: '20270301T000000', DTEND: '20270301T235900' }],
-  ['tooLong', { DURATION: 'PT5H1M' }],
   ['tooShort', { DURATION: null }],
-  ['pastMidnight', { DTSTART: '20270301T233000' }],
   ['otherTerm', { DTSTART: '21270301T090000' }],
   ['unreadable', { DTSTART: null }],
   ['unreadable', { DTSTART: '20270230T090000' }],
   ['unreadable', { DTEND: '20270301T080000' }],
   ['unreadable', { RRULE: 'FREQ=SOMETIMES' }],
+  ['unreadable', { RRULE: 'FREQ=SECONDLY' }],
+  ['unreadable', { RRULE: 'FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30' }],
+  ['unreadable', { RRULE: 'FREQ=DAILY;INTERVAL=7;BYDAY=TU' }],
 ])('reports %s for %j and keeps the other classes', (reason, properties) => {
   const { draft, notices } = importEvents([buildWeeklyEvent(properties), ART]);
   expect(listClasses(draft)).toEqual(['Fri 14:00 Art']);
-  expect(notices).toEqual([{ reason, title: 'Math' }]);
+  expect(notices).toMatchObject([{ reason, title: 'Math' }]);
 });

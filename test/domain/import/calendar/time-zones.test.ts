@@ -36,6 +36,12 @@ test('resolves a Windows zone name through a VTIMEZONE that follows the event', 
   expect(notices).toEqual([]);
 });
 
+test('follows a VTIMEZONE that gives the name GMT a daylight saving time', () => {
+  const zone = buildWindowsZone().map((line) => line.replace('GMT Standard Time', 'GMT'));
+  const event = buildWeeklyEvent({ 'DTSTART;TZID=GMT': '20270412T090000' });
+  expect(listClasses(importEvents([zone, event]).draft)).toEqual(['Mon 10:00 Math']);
+});
+
 test('ignores a VTIMEZONE whose rule repeats every second', () => {
   const { draft } = importEvents([buildWindowsZone('FREQ=SECONDLY'), buildZonedEvent('GMT Standard Time')]);
   expect(listClasses(draft)).toEqual(['Mon 09:00 Math']);
@@ -75,7 +81,7 @@ test.each([
 
 test('computes the duration when DTEND is in another zone', () => {
   const event = buildWeeklyEvent({ 'DTSTART;TZID=Europe/Berlin': '20270301T090000', DTEND: '20270301T093000Z' });
-  expect(importEvents([event]).draft.sessions[0].durationMin).toBe(90);
+  expect(importEvents([event]).schedule.sessions[0].durationMin).toBe(90);
 });
 
 test.each(['20270301T080000.000Z', '2027-03-01T08:00:00Z', '20270301T0900'])('reads the time %s', (DTSTART) => {
