@@ -9,7 +9,8 @@ function buildCalendar(events) {
 
 const CALENDAR = buildCalendar([
   ['SUMMARY:Géologie', 'DTSTART:20270301T090000', 'RRULE:FREQ=WEEKLY;BYDAY=MO,TH'],
-  ['SUMMARY:Field trip', 'DTSTART:20270319T080000'],
+  ['SUMMARY:Field trip', 'DTSTART:20270312T080000'],
+  ['SUMMARY:Lunch', 'DTSTART:20270301T120000', 'RRULE:FREQ=DAILY'],
 ]);
 
 async function chooseFile(page, buffer) {
@@ -23,14 +24,15 @@ async function chooseFile(page, buffer) {
 test('imports a calendar file and lists what it leaves out', async ({ page }) => {
   await chooseFile(page, Buffer.from(CALENDAR));
   await page.getByText('Left out (1)').click();
-  await expect(page.getByText('Field trip')).toBeVisible();
+  await expect(page.getByText('Lunch')).toBeVisible();
   await pressControl(page, 'Use as my own');
   await expect(page.getByRole('button', { name: /^Géologie, (Monday|Thursday)/ })).toHaveCount(2);
+  await expect(page.getByRole('button', { name: /^Field trip, Friday/ })).toBeVisible();
 });
 
 test('names the encoding when a file is not UTF-8', async ({ page }) => {
   await chooseFile(page, Buffer.from(CALENDAR, 'latin1'));
-  await expect(page.getByText(/isn't UTF-8 text/)).toBeVisible();
+  await expect(page.getByText(/uses an old text encoding/)).toBeVisible();
 });
 
 test('refuses a file over the size limit', async ({ page }) => {

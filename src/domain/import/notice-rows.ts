@@ -30,7 +30,8 @@ export function listNoticeRows(
     .map(({ session }): NoticeRow => {
       const conflict = findOverlap(selectedSchedule, session)?.session;
       return { kind: 'session', key: session.id, reason: conflict ? 'overlap' : 'deselected', session, conflict };
-    });
+    })
+    .sort((first, second) => Number(second.reason === 'overlap') - Number(first.reason === 'overlap'));
   const daysOffRows = notices
     .filter((notice) => notice.reason === 'daysOff')
     .map((notice, index): NoticeRow => ({ kind: 'daysOff', key: `daysOff-${index}`, ...notice }));

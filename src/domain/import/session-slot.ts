@@ -16,6 +16,10 @@ function listUsualRanges(schedule: Schedule, { recurrence, time }: SessionDraft)
   return resolveTime(time, findBellSchedule(schedule, weekday)?.periods ?? []);
 }
 
+function listWeekIndexes({ recurrence }: SessionDraft): number[] {
+  return recurrence.kind === 'weekday' ? (recurrence.rotationIndexes ?? []) : [];
+}
+
 function getDayRank(recurrence: Recurrence): number {
   switch (recurrence.kind) {
     case 'weekday':
@@ -30,7 +34,11 @@ function getDayRank(recurrence: Recurrence): number {
 /** Orders weekdays before rotation days before single dates, and the classes of one day by their start. */
 export function compareSlots(schedule: Schedule, first: SessionDraft, second: SessionDraft): number {
   const getStartMin = (session: SessionDraft): number => listUsualRanges(schedule, session)[0]?.startMin ?? 0;
-  return getDayRank(first.recurrence) - getDayRank(second.recurrence) || getStartMin(first) - getStartMin(second);
+  return (
+    getDayRank(first.recurrence) - getDayRank(second.recurrence) ||
+    getStartMin(first) - getStartMin(second) ||
+    (listWeekIndexes(first)[0] ?? 0) - (listWeekIndexes(second)[0] ?? 0)
+  );
 }
 
 function describeDay(schedule: Schedule, recurrence: Recurrence, localizer: Localizer): string | null {
@@ -54,10 +62,11 @@ function describeCourseDates(recurrence: Recurrence, { formatDateRange }: Locali
 export function describeSlot(schedule: Schedule, session: SessionDraft, localizer: Localizer): string {
   const { recurrence, location } = session;
   const times = listUsualRanges(schedule, session).map(localizer.formatTimeRange).join(', ');
-  const weekIndexes = recurrence.kind === 'weekday' ? (recurrence.rotationIndexes ?? []) : [];
   return joinText([
     joinText([describeDay(schedule, recurrence, localizer), times], ' '),
-    weekIndexes.map((index) => describeRotationWeek(schedule, index, localizer)).join(', '),
+    listWeekIndexes(session)
+      .map((index) => describeRotationWeek(schedule, index, localizer))
+      .join(', '),
     location,
     describeCourseDates(recurrence, localizer),
   ]);

@@ -6,6 +6,7 @@ import type { PeriodTimes, Schedule } from '@/domain/schedule/types';
 import { findBellTimes } from './bell-schedules';
 import { separateCourses } from './clashes';
 import { createCourseSession } from './course-session';
+import { extendToTerm } from './courses';
 import { applyDateChanges } from './date-changes';
 import { listDayOverrides } from './day-overrides';
 import { findPattern } from './pattern';
@@ -24,7 +25,7 @@ function* buildWithPeriods(clockDays: SchoolDays, periods: PeriodTimes): Steps<D
   const pattern = yield* findPattern(days);
   const emptySchedule = { ...pattern.schedule, bellSchedules: bellTimes.bellSchedules };
 
-  const courses = yield* separateCourses(pattern.courses, emptySchedule, days);
+  const courses = yield* separateCourses(pattern.courses.map(extendToTerm), emptySchedule, days);
   const coursesById = new Map(courses.map((course, index) => [String(index), course]));
   const sessions = [...coursesById].map(([id, course]) => createCourseSession(course, id, days));
   const dayOverrides = yield* listDayOverrides({ ...emptySchedule, sessions }, days, bellTimes);

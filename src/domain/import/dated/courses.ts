@@ -19,7 +19,7 @@ const MAX_CANCELLED_SHARE = 0.25;
 const MAX_EDGE_SHARE = 0.07;
 const MIN_USUAL_ROOM_SHARE = 0.35;
 
-function getVariantKey({ subject, location }: Lesson): string {
+export function getVariantKey({ subject, location }: Lesson): string {
   return `${subject}\n${location}`;
 }
 
@@ -46,6 +46,10 @@ export function splitByRoom(lessons: readonly Lesson[]): Lesson[][] {
   return groups.map(({ lessonsByDate }) => [...lessonsByDate.values()]);
 }
 
+function isAtEdge(gap: readonly IsoDate[], { dates }: Column): boolean {
+  return gap[0] === dates[0] || gap.at(-1) === dates.at(-1);
+}
+
 /** A class that is in another room nearly every time has no usual room. */
 function findUsualLesson(lessons: readonly Lesson[]): Lesson {
   const usual = lessons[0]!;
@@ -64,19 +68,23 @@ export function createCourse(lessons: Lesson[], column: Column, { closedDates, i
   if (!isRecurring && lessons.length < MIN_LESSON_COUNT) return null;
 
   const lessonDates = new Set(lessons.map(({ date }) => date));
-  const gaps = splitRuns(column.dates, (date) => !lessonDates.has(date));
-  const isEdge = (gap: IsoDate[]): boolean => gap[0] === column.dates[0] || gap.at(-1) === column.dates.at(-1);
-  const innerGaps = gaps.filter((gap) => !isEdge(gap));
+  const innerGaps = splitRuns(column.dates, (date) => !lessonDates.has(date)).filter((gap) => !isAtEdge(gap, column));
   const shortGaps = innerGaps.filter((gap) => countOpenDates(gap) <= MAX_CANCELLED_RUN_LENGTH);
-  const runCount = innerGaps.length - shortGaps.length + 1;
+  const runCount = innerGaps.filter(({ length }) => length > MAX_CANCELLED_RUN_LENGTH).length + 1;
   if (!isRecurring && lessons.length < MIN_LESSON_COUNT * runCount) return null;
 
   const isRarelyCancelled = countOpenDates(shortGaps.flat()) <= MAX_CANCELLED_SHARE * lessons.length;
-  const coveredGaps = [
-    ...shortGaps.filter((gap) => isRarelyCancelled || countOpenDates(gap) === 0),
-    ...gaps.filter((gap) => isEdge(gap) && gap.length <= MAX_EDGE_SHARE * lessons.length),
-  ];
+  const coveredGaps = shortGaps.filter((gap) => isRarelyCancelled || countOpenDates(gap) === 0);
   return { ...course, dates: new Set([...lessonDates, ...coveredGaps.flat()]) };
+}
+
+/** Adds the few dates that `course` misses at the start or end of the term, so that it stays on the wallpaper. */
+export function extendToTerm(course: Course): Course {
+  const { column, dates, lessons } = course;
+  const edgeGaps = splitRuns(column.dates, (date) => !dates.has(date)).filter(
+    (gap) => isAtEdge(gap, column) && gap.length <= MAX_EDGE_SHARE * lessons.length,
+  );
+  return { ...course, dates: new Set([...dates, ...edgeGaps.flat()]) };
 }
 
 /** Returns the runs of consecutive dates of its column on which `course` recurs. */
@@ -84,10 +92,11 @@ export function listCourseRuns({ column, dates }: Course): IsoDate[][] {
   return splitRuns(column.dates, (date) => dates.has(date));
 }
 
-/** Counts the cancellations, the changes of room or subject, and the pauses of `course`. */
+/** Counts the cancellations, changes of room and pauses of `course`. A substitution is a cancellation and a class. */
 export function countCourseExceptions(course: Course, { closedDates }: SchoolDays): number {
   const openDateCount = [...course.dates].filter((date) => !closedDates.has(date)).length;
   const usualKey = getVariantKey(course.usual);
   const usualCount = course.lessons.filter((lesson) => getVariantKey(lesson) === usualKey).length;
-  return openDateCount - usualCount + listCourseRuns(course).length - 1;
+  const substitutionCount = course.lessons.filter(({ subject }) => subject !== course.usual.subject).length;
+  return openDateCount - usualCount + substitutionCount + listCourseRuns(course).length - 1;
 }

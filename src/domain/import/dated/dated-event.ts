@@ -34,3 +34,7 @@ export function getTimeKey(time: SessionTime): string {
 export function getClassKey({ subject, time }: Pick<Lesson, 'subject' | 'time'>): string {
   return `${getTimeKey(time)} ${subject}`;
 }
+
+export function hasWeekLetter({ weekIndex }: DatedEvent): boolean {
+  return weekIndex !== undefined;
+}

@@ -57,7 +57,7 @@ export function* listRotations(days: SchoolDays): Steps<Rotation[]> {
   const weekSignatures = listSignatures(days, 'week');
   const weekShapes = listShapes('week', getSchoolWeek(days.weekdays));
   const twoWeekShapes = weekShapes.filter(({ length }) => length === 2);
-  const shapes = hasWeekLetters(days)
+  const shapes = days.hasWeekLetters
     ? twoWeekShapes
     : [...(days.isShort ? twoWeekShapes : weekShapes), ...listDayShapes(days.weekdays, daySignatures)];
 
@@ -69,10 +69,6 @@ export function* listRotations(days: SchoolDays): Steps<Rotation[]> {
     yield rotations.length / shapes.length;
   }
   return rotations.sort((first, second) => first.anchors.length - second.anchors.length);
-}
-
-export function hasWeekLetters({ lessons }: Pick<SchoolDays, 'lessons'>): boolean {
-  return lessons.some(({ weekIndex }) => weekIndex !== undefined);
 }
 
 /** Replaces the anchors of `rotation` with those that give each week the letter that the file states, if it does. */

@@ -13,7 +13,7 @@ import {
   WEEKDAYS,
 } from '@/domain/time/date';
 
-import type { Lesson } from './dated-event';
+import { hasWeekLetter, type Lesson } from './dated-event';
 import { splitRuns } from './split-runs';
 
 /** What a file says about its dates, whatever the pattern of its classes. */
@@ -28,6 +28,8 @@ export type SchoolDays = {
   closedDates: ReadonlySet<IsoDate>;
   /** The file lists a few weeks of a longer timetable. */
   isShort: boolean;
+  /** The file says which classes are in week A or B. */
+  hasWeekLetters: boolean;
   /** Has the term, and as days off every date without a lesson that would usually have one. */
   schedule: Schedule;
 };
@@ -88,6 +90,7 @@ export function createSchoolDays(lessons: readonly Lesson[], isShort: boolean): 
     weekdays,
     closedDates,
     isShort,
+    hasWeekLetters: lessons.some(hasWeekLetter),
     schedule: { ...EMPTY_SCHEDULE, term, daysOff },
   };
 }

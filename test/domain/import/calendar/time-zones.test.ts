@@ -81,7 +81,7 @@ test.each([
 
 test('computes the duration when DTEND is in another zone', () => {
   const event = buildWeeklyEvent({ 'DTSTART;TZID=Europe/Berlin': '20270301T090000', DTEND: '20270301T093000Z' });
-  expect(importEvents([event]).schedule.sessions[0].durationMin).toBe(90);
+  expect(importEvents([event]).schedule.sessions[0].time.durationMin).toBe(90);
 });
 
 test.each(['20270301T080000.000Z', '2027-03-01T08:00:00Z', '20270301T0900'])('reads the time %s', (DTSTART) => {

@@ -1,4 +1,4 @@
-import { buildSingleEvents, importEvents, listClasses } from '@test/support/calendar-files';
+import { buildSingleEvents, importEvents, listClasses, listSubjectWeeks } from '@test/support/calendar-files';
 
 const TERM_WEEKS = [0, 1, 2, 3, 4, 5, 6, 7];
 
