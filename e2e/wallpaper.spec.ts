@@ -1,10 +1,11 @@
 import { expect } from '@playwright/test';
+import { PNG } from 'pngjs';
 
 import { getContrastRatio } from '@/domain/layout/color';
 
 import { getControl, openApp, pressControl, test, waitForSheet } from './support/app';
 import { getCoverage, listPixels } from './support/png';
-import { choosePhoto, dragSlider, saveImage, saveWallpaper } from './support/wallpaper';
+import { choosePhoto, dragSlider, saveImage } from './support/wallpaper';
 
 const getGreen = () => [0, 160, 0];
 const isGreen = ({ r, g, b }) => r < 6 && Math.abs(g - 160) < 6 && b < 6;
@@ -29,8 +30,8 @@ test('acceptance check 8: Big text under clear glass over a photo is saved at th
   expect([png.width, png.height]).toEqual([1179, 2556]);
   expect(getCoverage(png, { bottom: 0.3 }, isGreen)).toBe(1);
   // The white name is above the card, and continues as grey under the tinted glass.
-  expect(getCoverage(png, { top: 0.34, bottom: 0.38 }, isWhite)).toBeGreaterThan(0.4);
-  expect(getCoverage(png, { top: 0.44, bottom: 0.54 }, ({ r }) => r > 80 && r < 130)).toBeGreaterThan(0.3);
+  expect(getCoverage(png, { top: 0.35, bottom: 0.39 }, isWhite)).toBeGreaterThan(0.4);
+  expect(getCoverage(png, { top: 0.44, bottom: 0.54 }, ({ r }) => r > 50 && r < 110)).toBeGreaterThan(0.3);
   await expect(await waitForSheet(page, 'Saved to Photos')).toContainText(/Open Photos.*Tap Share.*Use as Wallpaper/);
 });
 
@@ -61,20 +62,22 @@ for (const [screen, deviceName, expectedSize] of [
   });
 }
 
-/** Returns the text colour of the tall Coding block, and the region of the block between its marker and its text. */
-function measureCodingBlock(page) {
-  const preview = page.getByRole('img', { name: /^Lock screen preview/ });
-  return preview.getByText('Coding').evaluate((text) => {
-    const { width, height } = text.ownerSVGElement.viewBox.baseVal;
-    const box = text.getBBox();
-    const region = {
-      left: box.x / width,
-      right: (box.x + box.width) / width,
-      top: (box.y - 24) / height,
-      bottom: box.y / height,
-    };
-    return { textColor: text.getAttribute('fill'), region };
-  });
+/** Returns the colour of each text on the card, and its region in fractions of the picture. */
+function measureCardTexts(page) {
+  const layer = page.getByRole('img', { name: /^Lock screen preview/ }).locator('svg', { hasText: 'Coding' });
+  return layer.locator('text').evaluateAll((texts) =>
+    texts.map((text) => {
+      const { width, height } = text.ownerSVGElement.viewBox.baseVal;
+      const box = text.getBBox();
+      const region = {
+        left: box.x / width,
+        right: (box.x + box.width) / width,
+        top: box.y / height,
+        bottom: (box.y + box.height) / height,
+      };
+      return { color: text.getAttribute('fill'), region };
+    }),
+  );
 }
 
 for (const [photoName, getColor] of Object.entries({
@@ -82,17 +85,30 @@ for (const [photoName, getColor] of Object.entries({
   black: () => [0, 0, 0],
   busy: (x, y) => [x & 2, y & 2, (x + y) & 4].map((bit) => (bit ? 255 : 0)),
 })) {
-  test(`class text has a contrast of 4.5 in every theme over a ${photoName} photo`, async ({ page }) => {
-    await openBuilder(page, { device: { screen: '1080x2400' } });
+  test(`all text has a contrast of 4.5 on the weakest glass of every theme over a ${photoName} photo`, async ({
+    page,
+  }) => {
+    await page.setViewportSize({ width: 430, height: 1240 });
+    await openBuilder(page);
     await choosePhoto(page, getColor);
-    await pressControl(page, 'Theme', 'radio');
+    // The screenshots then hold only what is behind the text.
+    await page.addStyleTag({ content: 'text { opacity: 0 }' });
 
     for (const themeName of ['Glass', 'Flat', 'Mono', 'Pastel', 'Big text']) {
-      await pressControl(page, themeName, 'radio');
-      const png = await saveWallpaper(page);
-      const { textColor, region } = await measureCodingBlock(page);
+      for (const name of ['Theme', themeName, 'Material', 'Glass', 'Clear']) await pressControl(page, name, 'radio');
+      await expect(await dragSlider(page, 'Strength', 1)).toHaveAttribute('aria-valuenow', '0');
+      const png = PNG.sync.read(
+        await page
+          .getByRole('img', { name: /^Lock screen preview/ })
+          .locator('svg')
+          .first()
+          .screenshot(),
+      );
 
-      const contrasts = listPixels(png, region).map((pixel) => getContrastRatio(pixel, textColor));
+      const contrasts = (await measureCardTexts(page)).flatMap(({ color, region }) =>
+        listPixels(png, region).map((pixel) => getContrastRatio(pixel, color)),
+      );
+      expect(contrasts.length).toBeGreaterThan(1000);
       expect(Math.min(...contrasts), themeName).toBeGreaterThanOrEqual(4.5);
     }
   });

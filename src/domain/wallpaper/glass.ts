@@ -50,8 +50,8 @@ function findMinOpacity(
   return range.max;
 }
 
-function findLeastContrasting(colors: string[], textColor: string): string {
-  const contrasts = colors.map((color) => getContrastRatio(color, textColor));
+function findNearestInLuminance(colors: string[], targetColor: string): string {
+  const contrasts = colors.map((color) => getContrastRatio(color, targetColor));
   return colors[contrasts.indexOf(Math.min(...contrasts))]!;
 }
 
@@ -59,14 +59,9 @@ function findLeastContrasting(colors: string[], textColor: string): string {
 const getWorstColors = memoizeByIdentity((palette: Palette) => {
   const { backgroundColor, glows = [], discs = [], pattern, textColor } = palette;
   const shapeColors = [...glows, ...discs, ...(pattern ? [pattern] : [])].map(({ color }) => color);
-  return {
-    photo: findLeastContrasting([WHITE, BLACK], textColor),
-    background: findLeastContrasting([backgroundColor, ...shapeColors], textColor),
-    block: findLeastContrasting(
-      CLASS_COLORS.map((color) => getBlockColors(palette, color).fill),
-      textColor,
-    ),
-  };
+  const blockColors = CLASS_COLORS.map((color) => getBlockColors(palette, color).fill);
+  const photo = findNearestInLuminance([WHITE, BLACK], textColor);
+  return { photo, background: findNearestInLuminance([backgroundColor, ...shapeColors], photo), block: findNearestInLuminance(blockColors, photo) };
 });
 
 function getTintColor({ tintColor, photoTintColor, cardColor }: Palette, hasPhoto: boolean): string {
@@ -108,7 +103,7 @@ export function getGlass(theme: ThemeName, settings: ThemeSettings, hasPhoto: bo
     getDisplayColor(palette, hasPhoto),
     theme === 'bigText' ? coveredTextOpacity : 0,
   );
-  const backdropColor = findLeastContrasting([plainColor, letterColor], textColor);
+  const backdropColor = findNearestInLuminance([plainColor, letterColor], worstColors.photo);
   // Grain has white and black specks, and the reflection is white.
   const textureOpacity = getGrainOpacity(detail) + (worstColors.photo === WHITE ? reflectionOpacity : 0);
   const getCardColor = (opacity: number): string =>

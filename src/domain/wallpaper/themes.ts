@@ -1,4 +1,4 @@
-import { CLASS_COLORS, getBlockTextColor, getContrastRatio, MIN_TEXT_CONTRAST } from '@/domain/layout/color';
+import { getBlockTextColor, getContrastRatio, MIN_TEXT_CONTRAST } from '@/domain/layout/color';
 
 import type { ThemeName } from './config';
 import { buildRectsPath, type Rect } from './geometry';
@@ -24,13 +24,6 @@ export const DEFAULT_CARD_BORDER_COLOR = 'rgba(255, 255, 255, 0.18)';
 
 export function getPalette(theme: ThemeName, paletteIndex: number): (typeof THEMES)[ThemeName]['palettes'][number] {
   return THEMES[theme].palettes[paletteIndex]!;
-}
-
-/** Returns the two colours by which a palette is told from the others of its theme. */
-export function getSwatchColors(theme: ThemeName, palette: Palette): [string, string] {
-  const { backgroundColor, cardColor, displayColor, glows } = palette;
-  if (theme === 'glass') return [glows![0]!.color, cardColor];
-  return [backgroundColor, palette.blocks.fill ? displayColor : getClassTone(palette, CLASS_COLORS[2]!)];
 }
 
 /** An opaque block gets a text colour of its own unless it is a plain one on which the palette's is legible. */

@@ -1,12 +1,15 @@
 import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { WallpaperPlan } from '@/domain/wallpaper/wallpaper-plan';
+import { Chip } from '@/ui/Chip';
+import { ChipGroup } from '@/ui/ChipGroup';
 import { ScreenBody, ScreenFooter } from '@/ui/screen/ScreenContent';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { CompactText } from '@/ui/Text';
-import { useFontScale } from '@/ui/use-font-scale';
+import { useCompactFontScale } from '@/ui/use-font-scale';
 
 import { DevicePanel } from './DevicePanel';
 import { LayoutPanel } from './LayoutPanel';
@@ -18,6 +21,8 @@ import type { ConfigEditor } from './use-wallpaper-config';
 import type { WallpaperPhoto } from './use-wallpaper-photo';
 
 const PANEL_NAMES = ['theme', 'material', 'photo', 'layout', 'device'] as const;
+/** On a narrower screen, at the default text size, the tab names would break. The tabs then scroll. */
+const MIN_SEGMENTS_WIDTH = 300;
 
 type BuilderControlsProps = PropsWithChildren<{
   /** A sidebar shows every panel at once. Otherwise each panel has a tab. */
@@ -40,7 +45,8 @@ export function BuilderControls({
   children,
 }: BuilderControlsProps): ReactElement {
   const { t } = useTranslation();
-  const isTextEnlarged = useFontScale() > 1;
+  const fontScale = useCompactFontScale();
+  const fitsSegments = useSafeAreaFrame().width >= MIN_SEGMENTS_WIDTH * fontScale;
   const [tab, setTab] = useState<(typeof PANEL_NAMES)[number]>('theme');
   const tabs = PANEL_NAMES.map((value) => ({ value, label: t(`wallpaper.tabs.${value}`) }));
   const panels = {
@@ -81,11 +87,19 @@ export function BuilderControls({
   }
   return (
     <ScreenFooter>
-      <SegmentedControl accessibleName={t('wallpaper.controls')} options={tabs} value={tab} onChange={setTab} />
+      {fitsSegments ? (
+        <SegmentedControl accessibleName={t('wallpaper.controls')} options={tabs} value={tab} onChange={setTab} />
+      ) : (
+        <ChipGroup layout="scroll">
+          {tabs.map(({ value, label }) => (
+            <Chip key={value} label={label} isSelected={value === tab} onPress={() => setTab(value)} />
+          ))}
+        </ChipGroup>
+      )}
       <View
         aria-hidden={isLocked}
         collapsable={false}
-        style={[styles.panel, isTextEnlarged && styles.enlargedPanel, isLocked && styles.locked]}
+        style={[styles.panel, fontScale > 1 && styles.enlargedPanel, isLocked && styles.locked]}
       >
         {panels[tab]}
       </View>

@@ -1,6 +1,6 @@
 import Crop from 'lucide-react-native/icons/crop';
 import Info from 'lucide-react-native/icons/info';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { WallpaperPlan } from '@/domain/wallpaper/wallpaper-plan';
@@ -11,13 +11,21 @@ import type { WallpaperPhoto } from './use-wallpaper-photo';
 /** What the user should know before saving. */
 export function BuilderNotices({ plan, photo }: { plan: WallpaperPlan; photo: WallpaperPhoto }): ReactElement {
   const { t } = useTranslation();
+  const [isHintDismissed, setIsHintDismissed] = useState(false);
   const { unnamedCount, classes } = plan.layout.timetable;
   const lacksLocations =
     unnamedCount === 0 && plan.input.pages.length > 1 && classes.some(({ lacksLocation }) => lacksLocation);
   return (
     <>
       {unnamedCount > 0 && <Banner message={t('wallpaper.layout.unnamed', { count: unnamedCount })} />}
-      {lacksLocations && <Banner tone="accent" icon={Info} message={t('wallpaper.layout.noLocations')} />}
+      {lacksLocations && !isHintDismissed && (
+        <Banner
+          tone="accent"
+          icon={Info}
+          message={t('wallpaper.layout.noLocations')}
+          onDismiss={() => setIsHintDismissed(true)}
+        />
+      )}
       {photo.isMissing && (
         <Banner
           message={t('wallpaper.photo.missing')}

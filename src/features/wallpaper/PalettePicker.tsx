@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { getSwatchColors, THEMES } from '@/domain/wallpaper/themes';
+import { THEMES } from '@/domain/wallpaper/themes';
 import { MIN_TOUCH_SIZE, RADII } from '@/ui/theme/tokens';
 import { useColors } from '@/ui/theme/use-colors';
 
@@ -15,7 +15,7 @@ export function PalettePicker({ editor: { config, commitChanges } }: { editor: C
     <View role="radiogroup" aria-label={t('wallpaper.palette')} style={styles.row}>
       {THEMES[config.theme].palettes.map((palette, paletteIndex) => {
         const isSelected = paletteIndex === config.paletteIndex;
-        const [firstColor, secondColor] = getSwatchColors(config.theme, palette);
+        const [firstColor, secondColor] = palette.swatchColors;
         return (
           <Pressable
             key={paletteIndex}

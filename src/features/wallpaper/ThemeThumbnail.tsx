@@ -58,5 +58,12 @@ export function ThemeThumbnail({ theme, paletteIndex, material, photoSource }: T
 }
 
 const styles = StyleSheet.create({
-  frame: { height: SIZE.height, borderRadius: 11, overflow: 'hidden', pointerEvents: 'none' },
+  frame: {
+    width: '100%',
+    aspectRatio: 0.86,
+    maxHeight: SIZE.height,
+    borderRadius: 11,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
 });

@@ -1,11 +1,11 @@
-import { buildData, buildSession, buildTimetable } from '@test/support/builders';
+import { buildBellSchedule, buildData, buildRotation, buildSession, TIMETABLE_ID } from '@test/support/builders';
 import { advanceTime, pressControl, renderApp } from '@test/support/render-app';
 import { exportScene, getCaptureView, listSceneTexts } from '@test/support/scene';
 import { act, screen } from '@testing-library/react-native';
 
 async function openImage(timetableFields = {}) {
   const sessions = [buildSession({ teacher: 'Tutor', note: 'Quiz' })];
-  const app = await renderApp({ data: buildData({ timetables: [buildTimetable(timetableFields)], sessions }) });
+  const app = await renderApp({ data: buildData({ ...timetableFields, sessions }) });
   await pressControl('Send');
   await pressControl(/^Image/);
   return app;
@@ -13,14 +13,22 @@ async function openImage(timetableFields = {}) {
 
 test('exports the name, periods, subjects, rooms and chosen week, and no teacher or note', async () => {
   await openImage({
-    periods: [{ startMin: 540, durationMin: 50 }],
-    weekRotation: { anchorDate: '2027-03-08', pausesOverBreaks: false },
+    bellSchedules: [buildBellSchedule(['09:00-09:50'])],
+    rotation: buildRotation(),
   });
 
   await pressControl('Week B', 'radio');
   await pressControl('Save to Photos');
 
   expect(listSceneTexts(getCaptureView()).join('|')).toBe('Spring|Mon|Tue|Wed|Thu|Fri|1|09:00|Math|Room 3|Week B');
+});
+
+test('exports every week of a rotation by default', async () => {
+  await openImage({ rotation: buildRotation({ length: 3 }) });
+
+  await pressControl('Save to Photos');
+
+  expect(listSceneTexts(getCaptureView()).slice(-3)).toEqual(['A', 'B', 'C']);
 });
 
 test('confirms a save', async () => {
@@ -59,7 +67,7 @@ test('reports a failed share', async () => {
 test('has an empty state without classes', async () => {
   const { store } = await openImage();
 
-  act(() => store.applyEdit((data) => ({ ...data, sessions: [] })));
+  act(() => void store.editSchedule(TIMETABLE_ID, (schedule) => ({ ...schedule, sessions: [] })));
   await advanceTime();
 
   expect(screen.getByText(/your week becomes a picture/)).toBeOnTheScreen();

@@ -1,14 +1,15 @@
 import { buildData, buildSession } from '@test/support/builders';
 import { advanceTime, pressControl, renderApp } from '@test/support/render-app';
-import { layOutPreview } from '@test/support/scene';
+import { layOutPreview, listSceneTexts } from '@test/support/scene';
+import { buildDaySessions } from '@test/support/wallpaper';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import * as blockText from '@/domain/layout/block-text';
 import { DEFAULT_WALLPAPER_CONFIG } from '@/domain/wallpaper/config';
 
-async function openTab(tabName, changes = {}) {
+async function openTab(tabName, changes = {}, sessions = [buildSession()]) {
   const wallpaper = { ...DEFAULT_WALLPAPER_CONFIG, ...changes };
-  const app = await renderApp({ data: buildData({ sessions: [buildSession()], wallpaper }) });
+  const app = await renderApp({ data: buildData({ sessions, wallpaper }) });
   await pressControl('Make lock screen');
   await pressControl(tabName, 'radio');
   const preview = layOutPreview(/^Lock screen preview/);
@@ -59,7 +60,62 @@ describe.each([
   });
 });
 
+test('a palette fits no text again', async () => {
+  const fitBlockText = jest.spyOn(blockText, 'fitBlockText');
+  await openTab('Theme');
+  fitBlockText.mockClear();
+
+  await pressControl('Sunset', 'radio');
+
+  expect(fitBlockText).not.toHaveBeenCalled();
+});
+
+test('an edge stops before a name would vanish', async () => {
+  const { getData } = await openTab(
+    'Device',
+    { layout: 'grid', cardTopPercent: 45, cardBottomPercent: 73 },
+    buildDaySessions(12),
+  );
+
+  fireEvent(screen.getByRole('adjustable', { name: /^Bottom edge/ }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'decrement' },
+  });
+  await advanceTime();
+
+  expect(getData().wallpaper.cardBottomPercent).toBe(73);
+});
+
+test('the Rooms switch takes the rooms off the picture', async () => {
+  await openTab('Layout');
+
+  await pressControl('Rooms', 'switch');
+
+  expect(listSceneTexts(layOutPreview(/^Lock screen preview/))).not.toContain('Room 3');
+});
+
 describe('photo', () => {
+  test('keeps the old file when the new choice cannot be stored', async () => {
+    const { adapters } = await openTab('Photo');
+    await pressControl('Choose a photo');
+    jest.spyOn(adapters.storage, 'setMany').mockRejectedValue(new Error('disk full'));
+
+    await pressControl('Replace');
+
+    expect(adapters.photoPicker.photoUris).toContain('photo1.jpg');
+  });
+
+  test('offers another crop for a device of another shape', async () => {
+    const { adapters } = await openTab('Photo');
+    await pressControl('Choose a photo');
+    await pressControl('Device', 'radio');
+    await pressControl('Tablet portrait', 'radio');
+
+    await pressControl('Crop again');
+
+    expect(adapters.photoPicker.recropPhoto.mock.lastCall[1].pixelSize).toEqual({ width: 2048, height: 2732 });
+    expect(screen.queryByText('Crop again')).toBeNull();
+  });
+
   test('is cropped to the shape of the chosen device', async () => {
     const { adapters } = await openTab('Photo', { device: 'tabletLandscape' });
 

@@ -1,11 +1,11 @@
 import { createFakeAdapters } from '@test/fakes/adapters';
-import { buildLocalizer, buildSchedule, buildSession } from '@test/support/builders';
+import { buildSession } from '@test/support/builders';
+import { buildPlan } from '@test/support/wallpaper';
 import { render, screen } from '@testing-library/react-native';
 import { StyleSheet, View } from 'react-native';
 import * as svg from 'react-native-svg';
 
 import { DEFAULT_WALLPAPER_CONFIG, THEME_NAMES } from '@/domain/wallpaper/config';
-import { layOutWallpaper } from '@/domain/wallpaper/wallpaper-layout';
 import { WallpaperScene } from '@/features/wallpaper/scene/WallpaperScene';
 import { AdaptersContext } from '@/platform/adapters-context';
 
@@ -16,9 +16,10 @@ const SIZE = { width: 400, height: 800 };
 
 function renderScene(changes, adapters = createFakeAdapters()) {
   const config = { ...DEFAULT_WALLPAPER_CONFIG, ...changes };
-  const schedule = buildSchedule({ sessions: [buildSession()] });
-  const target = { device: 'phone', size: SIZE };
-  const layout = layOutWallpaper({ ...config, schedule, target, rotationWeek: 'A', localizer: buildLocalizer() }, true);
+  const { layout } = buildPlan(
+    { sessions: [buildSession()] },
+    { target: { device: 'phone', size: SIZE }, hasBigText: true },
+  );
   render(
     <AdaptersContext value={adapters}>
       <View>
@@ -31,7 +32,7 @@ function renderScene(changes, adapters = createFakeAdapters()) {
 
 describe.each([{ material: 'flat' }, { glassType: 'frosted' }, { glassType: 'clear' }])('with %j', (material) => {
   test.each(THEME_NAMES)('%s uses only SVG elements that phones implement', (theme) => {
-    renderScene({ theme, ...material });
+    renderScene({ theme, paletteIndex: 1, ...material });
 
     const usedNames = Object.keys(svg).filter(
       (name) => !/^(default|RNSVG)/.test(name) && screen.root.findAllByType(svg[name]).length > 0,

@@ -1,8 +1,16 @@
 import { createFakeAdapters } from '@test/fakes/adapters';
-import { buildData, buildSession, buildTimetable } from '@test/support/builders';
+import { buildData, buildRotation, buildSession, TIMETABLE_ID } from '@test/support/builders';
 import { advanceTime, pressControl, renderApp } from '@test/support/render-app';
 import { exportScene, getCaptureView, layOutCaptureView, layOutPreview, listSceneTexts } from '@test/support/scene';
+import { buildDaySessions } from '@test/support/wallpaper';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { SAMPLES } from '../../../dev/samples/samples';
+
+const TWO_WEEKS = buildData({
+  rotation: buildRotation(),
+  sessions: [buildSession({ rotationIndexes: [0] }), buildSession({ subject: 'Art', rotationIndexes: [1] })],
+});
 
 async function openBuilder({ data = buildData({ sessions: [buildSession()] }), adapters } = {}) {
   const app = await renderApp({ data, adapters });
@@ -16,6 +24,30 @@ test('has an empty state without classes', async () => {
   expect(screen.getByText(/your week becomes a wallpaper/)).toBeOnTheScreen();
 });
 
+test('explains why one-date classes give no picture', async () => {
+  await openBuilder({ data: buildData({ sessions: [buildSession({ date: '2027-03-11' })] }) });
+
+  expect(screen.getByText('No repeating classes')).toBeOnTheScreen();
+});
+
+test('says before saving that classes have no name', async () => {
+  await openBuilder({ data: buildData({ sessions: buildDaySessions(34) }) });
+  await pressControl('Layout', 'radio');
+
+  await pressControl('Grid', 'radio');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('This picture has no space to name 34 classes.');
+});
+
+test('mounts at most 400 SVG views for a full school week', async () => {
+  await openBuilder({ data: buildData(SAMPLES.school[0].draft.schedule) });
+  expect(listSceneTexts(layOutPreview(/^Lock screen preview/))).toContain('Coding');
+
+  const svgViews = screen.root.findAll(({ type }) => typeof type === 'string' && type.startsWith('RNSVG'));
+
+  expect(svgViews.length).toBeLessThanOrEqual(400);
+});
+
 test('stores the chosen theme with its material', async () => {
   const { adapters } = await openBuilder();
 
@@ -25,9 +57,8 @@ test('stores the chosen theme with its material', async () => {
 });
 
 test('shows the chosen week and says which it is', async () => {
-  const timetables = [buildTimetable({ weekRotation: { anchorDate: '2027-03-08', pausesOverBreaks: false } })];
-  const sessions = [buildSession({ rotationWeek: 'A' }), buildSession({ subject: 'Art', rotationWeek: 'B' })];
-  await openBuilder({ data: buildData({ timetables, sessions }) });
+  await openBuilder({ data: TWO_WEEKS });
+  await pressControl('Layout', 'radio');
 
   await pressControl('Week B', 'radio');
 
@@ -52,6 +83,26 @@ describe('saving', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Save to Photos' }));
 
     expect(screen.getByRole('button', { name: 'Saving…' })).toBeBusy();
+  });
+
+  test('finishes when Back is pressed during it', async () => {
+    const { adapters } = await openBuilder();
+    await pressControl('Save to Photos');
+
+    await pressControl('Back');
+    await layOutCaptureView();
+
+    expect(adapters.photoLibrary.saveImage).toHaveBeenCalled();
+  });
+
+  test('keeps its theme until it ends', async () => {
+    const { getData } = await openBuilder();
+    const pastelOption = screen.getByRole('radio', { name: 'Pastel' });
+    await pressControl('Save to Photos');
+
+    fireEvent.press(pastelOption);
+
+    expect(getData().wallpaper.theme).toBe('glass');
   });
 
   test('saves once after a double tap', async () => {
@@ -116,35 +167,55 @@ describe('saving', () => {
 });
 
 describe('offer on home', () => {
-  async function saveAndReturnHome() {
-    const { store } = await openBuilder();
-    await exportScene();
-    await pressControl('Done');
+  async function saveAndReturnHome(...weekNames) {
+    const { store } = await openBuilder({ data: TWO_WEEKS });
+    await pressControl('Layout', 'radio');
+    for (const weekName of weekNames) {
+      await pressControl(weekName, 'radio');
+      await exportScene();
+      await pressControl('Done');
+    }
     await pressControl('Back');
     return store;
   }
 
-  async function renameClass(store, subject) {
-    act(() => store.applyEdit((data) => ({ ...data, sessions: [buildSession({ subject })] })));
+  async function renameWeekBClass(store, subject) {
+    const [first, second] = TWO_WEEKS.timetables[0].schedule.sessions;
+    act(
+      () =>
+        void store.editSchedule(TIMETABLE_ID, (schedule) => ({
+          ...schedule,
+          sessions: [first, { ...second, subject }],
+        })),
+    );
     await advanceTime();
   }
 
   test('appears only after an edit to what the wallpaper shows', async () => {
-    const store = await saveAndReturnHome();
+    const store = await saveAndReturnHome('Every week');
     expect(screen.queryByRole('button', { name: 'Update' })).toBeNull();
 
-    await renameClass(store, 'Art');
+    await renameWeekBClass(store, 'Music');
 
     expect(screen.getByRole('button', { name: 'Update' })).toBeOnTheScreen();
   });
 
-  test('stays dismissed after another edit', async () => {
-    const store = await saveAndReturnHome();
-    await renameClass(store, 'Art');
-
+  test('returns with the next edit after a dismissal', async () => {
+    const store = await saveAndReturnHome('Every week');
+    await renameWeekBClass(store, 'Music');
     await pressControl('Dismiss');
-    await renameClass(store, 'Music');
-
     expect(screen.queryByRole('button', { name: 'Update' })).toBeNull();
+
+    await renameWeekBClass(store, 'Drama');
+
+    expect(screen.getByRole('button', { name: 'Update' })).toBeOnTheScreen();
+  });
+
+  test('opens the builder on the week that changed', async () => {
+    await renameWeekBClass(await saveAndReturnHome('Week B', 'Week A'), 'Music');
+
+    await pressControl('Update');
+
+    expect(screen.getByRole('img', { name: /^Lock screen preview.*Week B$/ })).toBeOnTheScreen();
   });
 });

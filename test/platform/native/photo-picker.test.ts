@@ -3,7 +3,7 @@ import { Image, Platform } from 'react-native';
 import { openCropper } from 'react-native-image-crop-picker';
 import { launchImageLibrary } from 'react-native-image-picker';
 
-import { wallpaperConfigSchema } from '@/domain/wallpaper/config';
+import { wallpaperRecordSchema } from '@/domain/formats/v2/wallpaper-record';
 import { createPhotoPicker } from '@/platform/native/photo-picker';
 
 jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
@@ -35,7 +35,7 @@ test('stores the crop under a name that the stored configuration accepts', async
   const photoUri = await pickPhoto();
 
   expect(copyFile).toHaveBeenCalledWith('/cache/crop.jpg', `/documents/wallpaper/${photoUri}`);
-  expect(wallpaperConfigSchema.shape.photoUri.parse(photoUri)).toBe(photoUri);
+  expect(wallpaperRecordSchema.shape.photoUri.parse(photoUri)).toBe(photoUri);
 });
 
 test('excludes the photo directory from iCloud backup', async () => {
@@ -97,7 +97,7 @@ test('crops again from the original', async () => {
 test('resolves a photo in the current document directory', async () => {
   jest.spyOn(Image, 'getSize').mockResolvedValue({ width: 1080, height: 2400 });
 
-  expect(await picker.resolvePhoto('a.jpg')).toBe('file:///documents/wallpaper/a.jpg');
+  expect((await picker.resolvePhoto('a.jpg')).uri).toBe('file:///documents/wallpaper/a.jpg');
 });
 
 test('rejects a file without image dimensions', async () => {

@@ -3,6 +3,7 @@ import { cycleTones, definePalettes } from './palette';
 export const BIG_TEXT_PALETTES = definePalettes([
   {
     name: 'electric',
+    swatchColors: ['#181D7E', '#85B7FF'],
     backgroundColor: '#181D7E',
     glows: [
       { x: 0, y: 0, radius: 0.55, color: '#1A4BE0' },
@@ -17,6 +18,7 @@ export const BIG_TEXT_PALETTES = definePalettes([
   },
   {
     name: 'tomato',
+    swatchColors: ['#D93F28', '#FFF1DC'],
     backgroundColor: '#D93F28',
     cardColor: '#8F1C10',
     tintColor: '#6E0F06',
@@ -28,6 +30,7 @@ export const BIG_TEXT_PALETTES = definePalettes([
   },
   {
     name: 'volt',
+    swatchColors: ['#0C0D0A', '#D4FF3A'],
     backgroundColor: '#0C0D0A',
     glows: [{ x: 0.5, y: 1.1, radius: 0.45, color: '#2F4006' }],
     cardColor: '#191B14',
@@ -39,6 +42,7 @@ export const BIG_TEXT_PALETTES = definePalettes([
   },
   {
     name: 'bubblegum',
+    swatchColors: ['#FFB3D1', '#C40E3E'],
     backgroundColor: '#FFB3D1',
     cardColor: '#FFE9F2',
     textColor: '#47061F',
@@ -48,6 +52,7 @@ export const BIG_TEXT_PALETTES = definePalettes([
   },
   {
     name: 'pine',
+    swatchColors: ['#0F5138', '#FFB9C8'],
     backgroundColor: '#0F5138',
     cardColor: '#0A3827',
     tintColor: '#052B1D',
@@ -59,6 +64,7 @@ export const BIG_TEXT_PALETTES = definePalettes([
   },
   {
     name: 'lemon',
+    swatchColors: ['#FFDD33', '#0B7A35'],
     backgroundColor: '#FFDD33',
     cardColor: '#FFF8D1',
     textColor: '#0F2913',

@@ -7,6 +7,7 @@ export const FLAT_PALETTES = definePalettes([
   {
     ...PLAIN_CARD,
     name: 'teal',
+    swatchColors: ['#0B6F69', '#FFFFFF'],
     backgroundColor: '#0B6F69',
     discs: [
       { x: 0.98, y: 0.12, radius: 0.24, color: '#19978D' },
@@ -16,6 +17,7 @@ export const FLAT_PALETTES = definePalettes([
   },
   {
     name: 'sunshine',
+    swatchColors: ['#FFC629', '#FFF3C4'],
     backgroundColor: '#FFC629',
     pattern: { name: 'rays', color: '#FFDD66', opacity: 0.7 },
     cardColor: '#FFFDF5',
@@ -26,6 +28,7 @@ export const FLAT_PALETTES = definePalettes([
   },
   {
     name: 'ocean',
+    swatchColors: ['#1745D1', '#A8D8FF'],
     backgroundColor: '#1745D1',
     pattern: { name: 'waves', color: '#7FC4FF', opacity: 0.3 },
     cardColor: '#FFFFFF',
@@ -36,6 +39,7 @@ export const FLAT_PALETTES = definePalettes([
   },
   {
     name: 'clay',
+    swatchColors: ['#C65A3A', '#EFD9B4'],
     backgroundColor: '#C65A3A',
     pattern: { name: 'waves', color: '#5E1F14', opacity: 0.24 },
     cardColor: '#FBF2E4',
@@ -46,6 +50,7 @@ export const FLAT_PALETTES = definePalettes([
   },
   {
     name: 'neon',
+    swatchColors: ['#0E0F1A', '#FF80BD'],
     backgroundColor: '#0E0F1A',
     discs: [
       { x: 0.02, y: 0.3, radius: 0.17, color: '#5B35F0' },
@@ -59,6 +64,7 @@ export const FLAT_PALETTES = definePalettes([
   },
   {
     name: 'retro',
+    swatchColors: ['#1E3D33', '#F0C58E'],
     backgroundColor: '#F5EAD0',
     pattern: { name: 'checks', color: '#E9A25B', opacity: 0.42 },
     cardColor: '#1E3D33',

@@ -18,6 +18,7 @@ export const GLASS_PALETTES = definePalettes([
   {
     ...DARK_GLASS,
     name: 'aurora',
+    swatchColors: ['#0FB5A8', '#3B35B5'],
     backgroundColor: '#141C4B',
     glows: [
       { x: 1, y: 0.04, radius: 0.44, color: '#2A62F0' },
@@ -36,6 +37,7 @@ export const GLASS_PALETTES = definePalettes([
   {
     ...DARK_GLASS,
     name: 'sunset',
+    swatchColors: ['#FF7433', '#8A1F6B'],
     backgroundColor: '#2B0F45',
     glows: [
       { x: 1, y: 0.36, radius: 0.5, color: '#E8347C' },
@@ -50,6 +52,7 @@ export const GLASS_PALETTES = definePalettes([
   {
     ...DARK_GLASS,
     name: 'lagoon',
+    swatchColors: ['#22B389', '#04302E'],
     backgroundColor: '#03201F',
     glows: [
       { x: -0.05, y: 0.3, radius: 0.46, color: '#0C9A6A' },
@@ -67,6 +70,7 @@ export const GLASS_PALETTES = definePalettes([
   {
     ...LIGHT_GLASS,
     name: 'sky',
+    swatchColors: ['#7DB7FA', '#E4EFFD'],
     backgroundColor: '#D5E8FC',
     glows: [
       { x: 0.1, y: 0.02, radius: 0.52, color: '#7DB7FA' },
@@ -84,6 +88,7 @@ export const GLASS_PALETTES = definePalettes([
   {
     ...LIGHT_GLASS,
     name: 'peach',
+    swatchColors: ['#FFA07D', '#FFE2D2'],
     backgroundColor: '#FFE2D2',
     glows: [
       { x: 1, y: 0.06, radius: 0.5, color: '#FFA07D' },
@@ -101,6 +106,7 @@ export const GLASS_PALETTES = definePalettes([
   {
     ...LIGHT_GLASS,
     name: 'opal',
+    swatchColors: ['#86DFBA', '#D9C9FA'],
     backgroundColor: '#E6F3EA',
     glows: [
       { x: 0, y: 0.08, radius: 0.48, color: '#86DFBA' },

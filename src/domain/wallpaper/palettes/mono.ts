@@ -3,6 +3,7 @@ import { definePalettes } from './palette';
 export const MONO_PALETTES = definePalettes([
   {
     name: 'black',
+    swatchColors: ['#000000', '#3A3A3E'],
     backgroundColor: '#000000',
     cardColor: '#0F0F10',
     tintColor: '#56565C',
@@ -13,6 +14,7 @@ export const MONO_PALETTES = definePalettes([
   },
   {
     name: 'paper',
+    swatchColors: ['#E4DDC8', '#FBF9F3'],
     backgroundColor: '#F1EDE2',
     pattern: { name: 'graph', color: '#B9B19B', opacity: 0.45 },
     cardColor: '#FBF9F3',
@@ -23,6 +25,7 @@ export const MONO_PALETTES = definePalettes([
   },
   {
     name: 'ink',
+    swatchColors: ['#FFFFFF', '#18181B'],
     backgroundColor: '#F2F2F4',
     cardColor: '#FFFFFF',
     cardBorderColor: '#DEDEE3',
@@ -32,6 +35,7 @@ export const MONO_PALETTES = definePalettes([
   },
   {
     name: 'blueprint',
+    swatchColors: ['#14428F', '#DCE9FF'],
     backgroundColor: '#14428F',
     pattern: { name: 'graph', color: '#5D8FDB', opacity: 0.5 },
     cardColor: '#0F3678',
@@ -43,6 +47,7 @@ export const MONO_PALETTES = definePalettes([
   },
   {
     name: 'terminal',
+    swatchColors: ['#030B06', '#4FE58C'],
     backgroundColor: '#030B06',
     glows: [{ x: 0.5, y: 0.6, radius: 0.6, color: '#08331A' }],
     pattern: { name: 'graph', color: '#0F4A26', opacity: 0.5 },
@@ -54,6 +59,7 @@ export const MONO_PALETTES = definePalettes([
   },
   {
     name: 'latte',
+    swatchColors: ['#B0906E', '#F6EEE3'],
     backgroundColor: '#CDB59B',
     pattern: { name: 'waves', color: '#8A6748', opacity: 0.2 },
     cardColor: '#F6EEE3',

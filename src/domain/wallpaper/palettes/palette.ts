@@ -22,6 +22,7 @@ export type CardPalette = {
 
 export type Palette<Name extends string = string> = CardPalette & {
   name: Name;
+  swatchColors: [string, string];
   backgroundColor: string;
   /** Circles that fade out from their centre. */
   glows?: BackgroundCircle[];

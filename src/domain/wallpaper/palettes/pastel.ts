@@ -6,6 +6,7 @@ import { cycleTones, definePalettes, SOLID_BLOCKS } from './palette';
 export const PASTEL_PALETTES = definePalettes([
   {
     name: 'dream',
+    swatchColors: ['#8E80E6', '#FFCBB0'],
     backgroundColor: '#F1D9EA',
     glows: [
       { x: 0.3, y: 0, radius: 0.56, color: '#8E80E6' },
@@ -22,6 +23,7 @@ export const PASTEL_PALETTES = definePalettes([
   },
   {
     name: 'matcha',
+    swatchColors: ['#A9C48C', '#F2E8C0'],
     backgroundColor: '#E9F0DA',
     pattern: { name: 'gingham', color: '#A9C48C', opacity: 0.34 },
     cardColor: '#FCFCF4',
@@ -32,6 +34,7 @@ export const PASTEL_PALETTES = definePalettes([
   },
   {
     name: 'strawberry',
+    swatchColors: ['#FFAEC2', '#FFE9E4'],
     backgroundColor: '#FFD6DF',
     pattern: { name: 'dots', color: '#FFFFFF', opacity: 0.9 },
     cardColor: '#FFFAF8',
@@ -42,6 +45,7 @@ export const PASTEL_PALETTES = definePalettes([
   },
   {
     name: 'cloud',
+    swatchColors: ['#A3C9F5', '#E8F1FC'],
     backgroundColor: '#CFE3FA',
     pattern: { name: 'stripes', color: '#FFFFFF', opacity: 0.5 },
     cardColor: '#FCFDFF',
@@ -52,6 +56,7 @@ export const PASTEL_PALETTES = definePalettes([
   },
   {
     name: 'daisy',
+    swatchColors: ['#F9DB70', '#FFF7DB'],
     backgroundColor: '#FBE7A1',
     pattern: { name: 'flowers', color: '#FFFFFF', opacity: 0.92 },
     cardColor: '#FFFDF5',
@@ -62,6 +67,7 @@ export const PASTEL_PALETTES = definePalettes([
   },
   {
     name: 'starlight',
+    swatchColors: ['#26224D', '#C9BDF7'],
     backgroundColor: '#26224D',
     glows: [
       { x: 0.9, y: 1, radius: 0.55, color: '#75559F' },
