@@ -57,3 +57,17 @@ test('a permission granted in the system settings schedules the reminders on ret
   await expect(getControl(page, 'Reminders On')).toBeVisible();
   await expect.poll(() => listPendingReminders(page)).not.toEqual([]);
 });
+
+test('the evening summary has a line for each child, and opens the timetable of the first', async ({ page }) => {
+  await page.clock.setFixedTime('2027-03-10T18:58+01:00');
+  await openApp(page, { sample: 'parent', time: '2027-03-10T18:58' });
+  await pressControl(page, 'Settings');
+  await pressControl(page, /^Evening summary/, 'switch');
+  await expect.poll(async () => (await listPendingReminders(page))[0]).toMatchObject({ title: 'Tomorrow' });
+
+  await page.clock.setFixedTime('2027-03-10T19:00+01:00');
+  await expect(page.getByRole('alert', { name: 'Notification' })).toHaveText(/Older child · .*\sYounger child · /);
+  await pressControl(page, 'Open notification');
+
+  await expect(getControl(page, /^Older child/)).toBeVisible();
+});
