@@ -3,7 +3,7 @@ export const linkImport = {
   continue: 'Continue',
   sources: {
     scan: { title: 'Scan a QR code', description: "From another phone's Send screen" },
-    file: { title: 'Choose a file', description: 'Calendar (.ics) or spreadsheet (.xlsx, .csv)' },
+    file: { title: 'Choose a file', description: 'Calendar (.ics), Excel (.xlsx) or CSV' },
     paste: { title: 'Paste what you copied', description: 'A link, or cells from a spreadsheet' },
   },
   paste: {

@@ -101,7 +101,8 @@ export const spreadsheetImport = {
     damaged: 'The workbook is damaged or cut off. Download or save it again.',
     inflatedTooLarge:
       'The workbook unpacks to more than {{maxMegabytes}} MB. Copy your timetable into a new workbook, or paste its cells.',
-    tooMuchText: 'It has more than a million characters. Copy just the cells of your timetable and paste them.',
+    tooMuchText:
+      'It has more than 100,000 cells or a million characters. Copy just the cells of your timetable and paste them.',
     tooManyRows: 'It has more than {{maxRowCount}} rows. Copy just the rows of your timetable and paste them.',
     tooManyColumns:
       'It has more than {{maxColumnCount}} columns. Copy just the cells of your timetable and paste them.',

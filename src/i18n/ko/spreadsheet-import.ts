@@ -99,7 +99,7 @@ export const spreadsheetImport = {
     damaged: '엑셀 파일이 손상됐거나 중간에 잘렸어요. 다시 내려받거나 저장해 주세요.',
     inflatedTooLarge:
       '압축을 풀면 {{maxMegabytes}}MB가 넘는 엑셀 파일이에요. 시간표만 새 파일에 옮기거나 칸을 복사해서 붙여 넣어 주세요.',
-    tooMuchText: '글자 수가 100만 자를 넘어요. 시간표 칸만 복사해서 붙여 넣어 주세요.',
+    tooMuchText: '내용이 10만 칸이나 100만 자를 넘어요. 시간표 칸만 복사해서 붙여 넣어 주세요.',
     tooManyRows: '행이 {{maxRowCount}}개를 넘어요. 시간표 행만 복사해서 붙여 넣어 주세요.',
     tooManyColumns: '열이 {{maxColumnCount}}개를 넘어요. 시간표 칸만 복사해서 붙여 넣어 주세요.',
     noWeekdays:

@@ -95,7 +95,7 @@ test('prefers the name of a course to its code', () => {
   });
 });
 
-test.each(['Friday,TBA,,Drama,', 'Friday,11:00,10:00,Drama,', 'Funday,9:00,10:00,Drama,'])(
+test.each(['Friday,TBA,,Drama,', 'Friday,,10:00,Drama,', 'Friday,11:00,10:00,Drama,', 'Funday,9:00,10:00,Drama,'])(
   'lists the unreadable row %s',
   (row) => {
     expect(importLines([...LIST, row])).toMatchObject({ ...EXPECTED, unusedTexts: [expect.stringContaining('Drama')] });
@@ -116,6 +116,10 @@ describe('unknown headings', () => {
 
   test.each([[LINES], [['Aine,Päivä,Alku,Loppu,Tila', ...LINES]]])('are a question with suggested roles', (lines) => {
     expect(importLines(lines).question).toMatchObject({ kind: 'columns', suggestedRoles: ROLES });
+  });
+
+  test('do not make a grid of a list that starts with a weekday', () => {
+    expect(importLines(['Mon,3,Algebra', 'Tue,4,Botany']).question.kind).toBe('columns');
   });
 
   test('take the roles that the user gives', () => {

@@ -10,7 +10,7 @@ const HEADER = ['Time', 'Mon', 'Tue'];
 const ROWS = [HEADER, ['9:00-9:50', 'Art', 'Math'], ['10:00-10:50', '', '']];
 
 // As on a phone, hucre inflates in JavaScript and decodes with the polyfill.
-beforeAll(() => Object.assign(globalThis, { TextDecoder, DecompressionStream: undefined, ReadableStream: undefined }));
+Object.assign(globalThis, { TextDecoder, DecompressionStream: undefined, ReadableStream: undefined });
 
 async function importSheet(sheet) {
   const [{ table }] = (await openWorkbook(buildWorkbook(sheet))).value;

@@ -16,7 +16,7 @@ import { listVariants, mergeVariants } from './variant';
 type ContentResult = Result<TableContent, SpreadsheetError>;
 
 /** Holds the grids of all the groups in a school. */
-const MAX_CELL_COUNT = 20_000;
+const MAX_GRID_CELL_COUNT = 20_000;
 
 function readBlock(block: GridBlock): ContentResult {
   const columns = classifyColumns(block);
@@ -55,7 +55,7 @@ function readBlocks(blocks: readonly GridBlock[]): ContentResult {
   const cellCount = blocks
     .flatMap(({ body }) => body)
     .reduce((count, row) => count + row.cells.filter((_, index) => getShownText(row, index)).length, 0);
-  if (cellCount > MAX_CELL_COUNT) return { ok: false, error: { code: 'tooManyClasses' } };
+  if (cellCount > MAX_GRID_CELL_COUNT) return { ok: false, error: { code: 'tooManyClasses' } };
 
   const contents: TableContent[] = [];
   for (const block of blocks) {

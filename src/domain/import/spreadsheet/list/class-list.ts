@@ -48,7 +48,9 @@ function countHeadings({ cells }: TableRow): number {
 
 /** Returns the row with the most known headings or, without one, the first row that is about as wide as the widest. */
 function findFirstRowIndex(rows: readonly TableRow[]): number {
-  const headingCounts = rows.map((row) => (hasDayOrTime(row) ? 0 : countHeadings(row)));
+  const dataFlags = rows.map(hasDayOrTime);
+  const lastDataIndex = dataFlags.includes(true) ? dataFlags.lastIndexOf(true) : rows.length;
+  const headingCounts = rows.map((row, index) => (dataFlags[index] || index > lastDataIndex ? 0 : countHeadings(row)));
   const maxHeadingCount = Math.max(...headingCounts);
   if (maxHeadingCount >= MIN_HEADING_COUNT) return headingCounts.indexOf(maxHeadingCount);
   const cellCounts = rows.map(({ cells }) => cells.filter(Boolean).length);

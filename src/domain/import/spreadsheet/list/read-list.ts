@@ -100,7 +100,8 @@ export function readList(list: ClassList, roles: readonly ColumnRole[]): Result<
   for (const [rowIndex, meetings] of meetingsByRow.entries()) {
     const fields = fieldsByRow[rowIndex]!;
     const { subject } = fields;
-    if (isBreakText(subject)) continue;
+    const { cells } = list.rows[rowIndex]!;
+    if (subject === '' ? cells.some(isBreakText) : isBreakText(subject)) continue;
     const slots = meetings.map((meeting) =>
       subject === '' ? null : findSlot(meeting, parseDuration(fields.duration)),
     );
@@ -113,7 +114,7 @@ export function readList(list: ClassList, roles: readonly ColumnRole[]): Result<
     const areWeeksRead = EVERY_WEEK_PATTERN.test(fields.weeks) || parseWeeks(fields.weeks);
     const isRead =
       areWeeksRead && slots.length > 0 && slots.every(Boolean) && meetings.every(({ words }) => words.length === 0);
-    if (!isRead) unusedTexts.push(joinText(list.rows[rowIndex]!.cells));
+    if (!isRead) unusedTexts.push(joinText(cells));
   }
   if (rowEntries.length === 0) return { ok: false, error: { code: 'noClasses' } };
 

@@ -45,7 +45,21 @@ export function hasDay({ weekdays, dates, rotationDay }: Meeting): boolean {
   return dates.length <= 2 && (weekdays.length > 0 || rotationDay !== undefined || isSingleDate);
 }
 
-/** Returns a function that combines the day and time columns of a row. The lines of several cells pair up in order. */
+/** Combines the meetings of the cells of a row. The lines of several cells pair up in order. */
+function pairMeetings(lists: readonly Meeting[][]): Meeting[] {
+  // Cells that each have a weekday and a time are separate meetings.
+  const isWhole = ([meeting]: Meeting[]): boolean =>
+    meeting!.weekdays.length > 0 && (meeting!.times.length === 2 || meeting!.span !== undefined);
+  const pairedLists = [lists.filter(isWhole).flat(), ...lists.filter((list) => !isWhole(list))].filter(
+    ({ length }) => length > 0,
+  );
+  const meetingCount = Math.max(0, ...pairedLists.map(({ length }) => length));
+  return Array.from({ length: meetingCount }, (_, index) =>
+    mergeMeetings(pairedLists.map((list) => list[index] ?? list[0]!)),
+  );
+}
+
+/** Returns a function that combines the day and time columns of a row. */
 export function createMeetingReader(
   { columns }: ClassList,
   roles: readonly ColumnRole[],
@@ -59,25 +73,20 @@ export function createMeetingReader(
         const [firstMeeting] = parseText(column.cells.find(Boolean) ?? '');
         const hasOnlyDays =
           role === 'day' && !column.isWeekdayColumn && firstMeeting?.times.length === 0 && !firstMeeting.span;
-        return { parseText, cells: hasOnlyDays ? fillDayColumn(column) : column.cells };
+        return { isEnd: role === 'end', parseText, cells: hasOnlyDays ? fillDayColumn(column) : column.cells };
       }),
   );
 
   return (rowIndex) => {
-    const lists = readers.flatMap(({ cells, parseText }) => {
+    const lists: Meeting[][] = [];
+    for (const { isEnd, cells, parseText } of readers) {
       const cell = cells[rowIndex]!;
-      if (cell === '') return [];
-      return [parseText(cell).length > 0 ? parseText(cell) : [{ ...EMPTY_MEETING, words: [cell] }]];
-    });
-    // Cells that each have a weekday and a time are separate meetings.
-    const isWhole = ([meeting]: Meeting[]): boolean =>
-      meeting!.weekdays.length > 0 && (meeting!.times.length === 2 || meeting!.span !== undefined);
-    const pairedLists = [lists.filter(isWhole).flat(), ...lists.filter((list) => !isWhole(list))].filter(
-      ({ length }) => length > 0,
-    );
-    const meetingCount = Math.max(0, ...pairedLists.map(({ length }) => length));
-    return Array.from({ length: meetingCount }, (_, index) =>
-      mergeMeetings(pairedLists.map((list) => list[index] ?? list[0]!)),
-    );
+      const meetings = parseText(cell);
+      const isEndWithoutStart =
+        isEnd && meetings[0]?.times.length === 1 && lists.every(([meeting]) => meeting!.times.length === 0);
+      if (meetings.length > 0 && !isEndWithoutStart) lists.push(meetings);
+      else if (cell !== '') lists.push([{ ...EMPTY_MEETING, words: [cell] }]);
+    }
+    return pairMeetings(lists);
   };
 }

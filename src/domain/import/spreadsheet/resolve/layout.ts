@@ -22,11 +22,11 @@ function convertResult(result: Result<TableContent, SpreadsheetError>): Resoluti
   return result.ok ? { status: 'resolved', value: result.value } : { status: 'failed', error: result.error };
 }
 
-/** Returns true when a row names days. One or two can also be in each row of a list, or in a second header row. */
+/** Returns true when a row names days. If it has only one or two, the rows below must not, as they would in a list. */
 function hasDayHeader(rows: readonly TableRow[]): boolean {
   const { index, dayCount } = findHeader(rows);
   if (dayCount === 0 || dayCount >= MIN_HEADER_DAY_COUNT) return dayCount > 0;
-  const laterRows = rows.slice(index + 2, index + 2 + SAMPLE_ROW_COUNT);
+  const laterRows = rows.slice(index + 1, index + 1 + SAMPLE_ROW_COUNT);
   const dayRowCount = laterRows.filter(({ cells }) => countDays(cells) >= dayCount).length;
   return dayRowCount <= (dayCount === 1 ? 0 : laterRows.length / 2);
 }
@@ -62,5 +62,5 @@ export function resolveLayout(rows: readonly TableRow[], { columnRoles }: Answer
   const hasDaysOrSubjects = suggestedRoles.includes('day') || roles.includes('subject') || isList;
   if (list.columns.length >= MIN_LIST_COLUMN_COUNT && (hasDaysOrSubjects || suggestedRoles.includes('end')))
     return { status: 'asking', question: { kind: 'columns', list, suggestedRoles } };
-  return convertResult(grid ?? { ok: false, error: { code: 'noWeekdays' } });
+  return convertResult(grid ?? { ok: false, error: { code: list.rows.length === 0 ? 'noClasses' : 'noWeekdays' } });
 }

@@ -4,7 +4,7 @@ import type { Result } from '@/domain/common/result';
 import { normalizeText } from '@/domain/import/import-text';
 import type { SpreadsheetError } from '@/domain/import/spreadsheet/spreadsheet-error';
 
-import { MAX_COLUMN_COUNT, MAX_ROW_COUNT, MAX_TEXT_LENGTH, type Table, type TableRow } from './table';
+import { MAX_CELL_COUNT, MAX_COLUMN_COUNT, MAX_ROW_COUNT, MAX_TEXT_LENGTH, type Table, type TableRow } from './table';
 
 /** In order of preference. A comma is more likely than a semicolon to be text within the cells of every row. */
 const DELIMITERS = ['\t', ';', ',', '|'];
@@ -40,11 +40,14 @@ export function readDelimitedText(rawText: string): Result<Table, SpreadsheetErr
   if (invalidRowIndex >= 0) return { ok: false, error: { code: 'invalidQuotes', rowNumber: invalidRowIndex + 1 } };
 
   const rows: TableRow[] = [];
+  let cellCount = 0;
   for (const [index, fields] of data.entries()) {
     if (fields.join('').trim() === '') continue;
     if (rows.length === MAX_ROW_COUNT) return { ok: false, error: { code: 'tooManyRows' } };
     if (fields.slice(MAX_COLUMN_COUNT).join('').trim() !== '') return { ok: false, error: { code: 'tooManyColumns' } };
     const cells = fields.slice(0, MAX_COLUMN_COUNT).map((field) => field && normalizeText(field.trim()));
+    cellCount += cells.filter(Boolean).length;
+    if (cellCount > MAX_CELL_COUNT) return { ok: false, error: { code: 'tooMuchText' } };
     rows.push({ rowNumber: index + 1, cells, mergedCells: [] });
   }
   return { ok: true, value: { rows, preservesMerges: false, floatingTexts: [] } };

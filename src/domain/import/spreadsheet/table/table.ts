@@ -1,5 +1,6 @@
 export const MAX_INFLATED_BYTES = 8 * 1024 * 1024;
 export const MAX_TEXT_LENGTH = 1_000_000;
+export const MAX_CELL_COUNT = 100_000;
 export const MAX_ROW_COUNT = 5000;
 export const MAX_COLUMN_COUNT = 200;
 

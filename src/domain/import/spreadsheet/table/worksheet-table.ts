@@ -6,7 +6,7 @@ import { normalizeText } from '@/domain/import/import-text';
 import type { SpreadsheetError } from '@/domain/import/spreadsheet/spreadsheet-error';
 import { MILLISECONDS_PER_MINUTE } from '@/domain/time/minutes';
 
-import { MAX_COLUMN_COUNT, MAX_ROW_COUNT, MAX_TEXT_LENGTH, type Table, type TableRow } from './table';
+import { MAX_CELL_COUNT, MAX_COLUMN_COUNT, MAX_ROW_COUNT, MAX_TEXT_LENGTH, type Table, type TableRow } from './table';
 
 type TextCell = { row: number; column: number; text: string };
 
@@ -28,7 +28,7 @@ function formatValue(value: CellValue): string {
   return value === null ? '' : normalizeText(String(value)).replace(/\r\n?/g, '\n').trim();
 }
 
-/** Returns null past `MAX_TEXT_LENGTH`. A shared string can fill many cells, so the inflated size does not bound it. */
+/** Returns null for too much text. A shared string can fill many cells, so the inflated size does not bound it. */
 function listTextCells(sheet: Sheet): TextCell[] | null {
   const textCells: TextCell[] = [];
   let textLength = 0;
@@ -36,7 +36,7 @@ function listTextCells(sheet: Sheet): TextCell[] | null {
     const text = formatValue(value);
     if (text === '') continue;
     textLength += text.length;
-    if (textLength > MAX_TEXT_LENGTH) return null;
+    if (textLength > MAX_TEXT_LENGTH || textCells.length === MAX_CELL_COUNT) return null;
     const [row = 0, column = 0] = key.split(',').map(Number);
     textCells.push({ row, column, text });
   }

@@ -41,11 +41,11 @@ function tokenizeBrackets(content: string, writtenText: string): CellToken[] {
 }
 
 function tokenizePhrase(phrase: string, bracketCount = 0): CellToken[] {
-  const token = createToken(phrase.replace(SEPARATOR_PATTERN, '').replace(/[,;]$/, '').trim(), phrase);
+  const token = createToken(phrase.replace(SEPARATOR_PATTERN, '').trim(), phrase);
   const match = TRAILING_BRACKETS_PATTERN.exec(phrase);
   if (!match || token.weeks || bracketCount === MAX_BRACKET_COUNT) return [token];
   return [
-    ...tokenizePhrase(phrase.slice(0, match.index).trim(), bracketCount + 1),
+    ...tokenizePhrase(phrase.slice(0, match.index).trim().replace(/,$/, ''), bracketCount + 1),
     ...tokenizeBrackets(match[1]!, match[0]),
   ];
 }
