@@ -70,16 +70,17 @@ export function listDatedColumns(schedule: Schedule, monday: IsoDate): DatedColu
     .filter(({ day, occurrences }) => !isWeekend(day.date) || occurrences.length + day.suspendedOccurrences.length > 0);
 }
 
-/** Returns the Monday of the week to show at `minute` of `today`, which is the coming week after this week's last class. */
+/**
+ * Returns the Monday of the week to show at `minute` of `today`. After this week's last class that is the coming week,
+ * though a coming week without classes waits until the weekend.
+ */
 export function getOpeningMonday(schedule: Schedule, today: IsoDate, minute: number): IsoDate {
   const monday = getMonday(today);
-  const lastDay = listWeekDays(schedule, monday)
-    .filter(({ occurrences }) => occurrences.length > 0)
-    .at(-1);
-  const hasEnded = ({ date, occurrences }: ResolvedDay): boolean =>
-    date < today || (date === today && occurrences.every((occurrence) => getEndMin(occurrence) <= minute));
-  const isWeekOver = lastDay ? hasEnded(lastDay) : isWeekend(today);
-  return isWeekOver ? addDays(monday, DAYS_PER_WEEK) : monday;
+  const nextMonday = addDays(monday, DAYS_PER_WEEK);
+  const hasClassLeft = ({ date, occurrences }: ResolvedDay): boolean =>
+    occurrences.some((occurrence) => date > today || (date === today && getEndMin(occurrence) > minute));
+  if (listWeekDays(schedule, monday).some(hasClassLeft)) return monday;
+  return isWeekend(today) || listWeekDays(schedule, nextMonday).some(hasClassLeft) ? nextMonday : monday;
 }
 
 /** Returns the Monday of the next class from `today` or, when none follows, of the first class of the term. */

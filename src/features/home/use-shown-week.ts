@@ -11,25 +11,27 @@ import { useAppState, useToday } from '@/store/hooks';
 /** `openingMonday` is the week that follows the clock. */
 export type ShownWeek = { monday: IsoDate; openingMonday: IsoDate; showWeek: (monday: IsoDate) => void };
 
-/** A chosen week lasts until the timetable or the date changes. */
+/** Another timetable, a new day and the end of the week's last class return to the opening week. An edit never pages. */
 export function useShownWeek({ id, schedule }: Timetable): ShownWeek {
   const navigation = useAppNavigation();
   const shownDate = useRoute<ScreenProps<'Home'>['route']>().params?.shownDate;
   const openingMonday = useAppState(({ now }) => getOpeningMonday(schedule, getLocalDate(now), getMinuteOfDay(now)));
-  const scope = `${id} ${useToday()}`;
-  const [choice, setChoice] = useState<{ monday: IsoDate; scope: string } | null>(null);
-  if (choice && choice.scope !== scope) setChoice(null);
+  const today = useToday();
+  const [monday, setMonday] = useState(openingMonday);
+
+  const [previous, setPrevious] = useState({ id, today, schedule, openingMonday });
+  const isEdited = schedule !== previous.schedule;
+  const needsReset =
+    id !== previous.id || today !== previous.today || (openingMonday !== previous.openingMonday && !isEdited);
+  if (isEdited || needsReset) setPrevious({ id, today, schedule, openingMonday });
+  if (needsReset) setMonday(openingMonday);
 
   useEffect(() => {
     if (shownDate === undefined) return;
-    setChoice({ monday: getMonday(shownDate), scope });
+    setMonday(getMonday(shownDate));
     // Clearing the parameter lets the same date be requested again.
     navigation.setParams({ shownDate: undefined });
-  }, [shownDate, scope, navigation]);
+  }, [shownDate, navigation]);
 
-  return {
-    monday: choice?.monday ?? openingMonday,
-    openingMonday,
-    showWeek: (monday) => setChoice(monday === openingMonday ? null : { monday, scope }),
-  };
+  return { monday, openingMonday, showWeek: setMonday };
 }

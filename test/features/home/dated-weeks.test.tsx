@@ -48,6 +48,40 @@ describe('paging', () => {
     expect(screen.getByText('Week B')).toBeOnTheScreen();
   });
 
+  test("pages on at the end of the week's last class", async () => {
+    const { adapters } = await renderHome({}, '2027-03-12T09:49');
+
+    adapters.clock.now = new Date('2027-03-12T09:50');
+    await advanceTime(60_000);
+
+    expect(screen.getByText('15–19 March')).toBeOnTheScreen();
+  });
+
+  test('stays on the week when an edit removes its last class', async () => {
+    await renderHome();
+
+    await pressControl('Friday 12 March');
+    await pressControl('No school');
+
+    expect(screen.getByText('8–12 March')).toBeOnTheScreen();
+  });
+
+  test('pages to a saved class of the other week, also a second time', async () => {
+    const sessions = ['Art', 'Biology'].map((subject, index) =>
+      buildSession({ subject, weekday: 4 + index, rotationIndexes: [0] }),
+    );
+    await renderHome({ rotation: buildRotation(), sessions });
+
+    for (const blockName of [/^Art, Thursday/, /^Biology, Friday/]) {
+      await pressControl(blockName);
+      await pressControl('Week B', 'radio');
+      await pressControl('Save');
+
+      expect(screen.getByText('15–19 March')).toBeOnTheScreen();
+      await pressControl('Previous week');
+    }
+  });
+
   test('returns to the current week on the next day', async () => {
     const { adapters } = await renderHome();
     await pressControl('Next week');
