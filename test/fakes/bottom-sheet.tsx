@@ -6,9 +6,23 @@ export const BottomSheetBackdrop = View;
 export const BottomSheetScrollView = ScrollView;
 export const BottomSheetTextInput = TextInput;
 
-export default function BottomSheet({ ref, onChange, onClose, backdropComponent: Backdrop, children }) {
-  useImperativeHandle(ref, () => ({ forceClose: () => setTimeout(onClose) }));
-  useEffect(() => onChange(0), [onChange]);
+/** `props` are those of the last sheet rendered. With `isStuck`, a sheet neither opens nor closes by itself. */
+export const fakeBottomSheet = { props: null, isStuck: false };
+
+export default function BottomSheet({ ref, ...props }) {
+  const { animatedIndex, onChange, onClose, backdropComponent: Backdrop, children } = props;
+  useImperativeHandle(ref, () => ({
+    forceClose: () => fakeBottomSheet.isStuck || setTimeout(onClose),
+    snapToIndex: (index) => animatedIndex.set(index),
+  }));
+  useEffect(() => {
+    fakeBottomSheet.props = props;
+  });
+  useEffect(() => {
+    if (fakeBottomSheet.isStuck) return;
+    animatedIndex.set(0);
+    onChange(0);
+  }, [animatedIndex, onChange]);
   return (
     <>
       <Backdrop />

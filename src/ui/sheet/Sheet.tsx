@@ -1,8 +1,8 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { type ReactElement, type Ref, useImperativeHandle, useRef, useState } from 'react';
+import { type ReactElement, type Ref, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { AccessibilityInfo, Keyboard, StyleSheet, TextInput, View } from 'react-native';
-import { Easing } from 'react-native-reanimated';
+import { Easing, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import useLatestCallback from 'use-latest-callback';
 
@@ -14,9 +14,17 @@ import { ToastHost } from '@/ui/toast/ToastHost';
 import { BackdropPressContext, SheetBackdrop, SheetBackground, SheetHandle } from './SheetChrome';
 import { SheetContent, type SheetContentProps } from './SheetContent';
 import { useBackPress } from './use-back-press';
+import { useTimeout } from './use-timeout';
 
 const ANIMATION_CONFIG = { duration: 220, easing: Easing.out(Easing.cubic) };
 const TOP_GAP = 12;
+/**
+ * When the keyboard or the content changes during a slide out, the library jumps to the end and calls no `onClose`,
+ * which would leave an invisible overlay. It is also reported to stay off screen when it mounts on a busy thread
+ * (gorhom/react-native-bottom-sheet#2721). Each slide is therefore checked after this time.
+ */
+const SLIDE_TIMEOUT_MS = 1000;
+const CLOSED_INDEX = -1;
 
 /** `close` slides the sheet out without confirmation, then calls `onClose`. */
 export type SheetRef = { close: () => void };
@@ -39,12 +47,21 @@ export function Sheet({ ref, onClose, hasUnsavedChanges = false, ...contentProps
   const contentRef = useRef<View>(null);
   const phaseRef = useRef<'open' | 'closing' | 'closed'>('open');
   const [isDiscardDialogOpen, setIsDiscardDialogOpen] = useState(false);
+  const animatedIndex = useSharedValue(CLOSED_INDEX);
+  const startSlideTimeout = useTimeout(SLIDE_TIMEOUT_MS);
+
+  function finishClosing(): void {
+    if (phaseRef.current === 'closed') return;
+    phaseRef.current = 'closed';
+    onClose();
+  }
 
   function close(): void {
     if (phaseRef.current === 'open') phaseRef.current = 'closing';
     setIsDiscardDialogOpen(false);
     Keyboard.dismiss();
     bottomSheetRef.current?.forceClose();
+    startSlideTimeout(finishClosing);
   }
 
   function requestClose(): void {
@@ -65,11 +82,21 @@ export function Sheet({ ref, onClose, hasUnsavedChanges = false, ...contentProps
       // The library ignores a snap request until it has reset its animation state, which follows this callback.
       requestAnimationFrame(() => bottomSheetRef.current?.snapToIndex(0));
       requestClose();
-    } else if (phaseRef.current !== 'closed') {
-      phaseRef.current = 'closed';
-      onClose();
+    } else {
+      finishClosing();
     }
   });
+
+  const handleSlideStart = useLatestCallback((_fromIndex: number, toIndex: number) => {
+    if (toIndex !== CLOSED_INDEX || phaseRef.current !== 'open') return;
+    startSlideTimeout(() => animatedIndex.get() === CLOSED_INDEX && handleSlideOut());
+  });
+
+  useEffect(() => {
+    startSlideTimeout(() => {
+      if (phaseRef.current === 'open' && animatedIndex.get() === CLOSED_INDEX) bottomSheetRef.current?.snapToIndex(0);
+    });
+  }, [animatedIndex, startSlideTimeout]);
 
   useImperativeHandle(ref, () => ({ close }));
   useBackPress(requestClose);
@@ -103,6 +130,8 @@ export function Sheet({ ref, onClose, hasUnsavedChanges = false, ...contentProps
           backdropComponent={SheetBackdrop}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
+          animatedIndex={animatedIndex}
+          onAnimate={handleSlideStart}
           onChange={focusContent}
           onClose={handleSlideOut}
           style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
