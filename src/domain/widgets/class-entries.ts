@@ -4,7 +4,7 @@ import type { Localizer } from '@/domain/text/localizer';
 import { getWaitStartMin } from '@/domain/text/status-card';
 import { getEndMin } from '@/domain/time/minutes';
 
-import { getNamingFields, getTaggedSubject } from './entry-text';
+import { appendTag, getNamingFields } from './entry-text';
 import type { ShownClass } from './shown-class';
 import type { WidgetCountdown, WidgetEntry } from './snapshot-format';
 
@@ -21,11 +21,18 @@ function createCountdown(startMin: number, endMin: number, phrase: string): Widg
 
 /** `Math 12:00, Room 3`. */
 function describeInline(shownClass: ShownClass, { formatTime }: Localizer): string {
-  return joinText([`${getTaggedSubject(shownClass)} ${formatTime(shownClass.startMin)}`, shownClass.location], ', ');
+  const { subject, startMin, location } = shownClass;
+  return appendTag(joinText([`${subject} ${formatTime(startMin)}`, location], ', '), shownClass);
+}
+
+/** `12:00 Math · Room 3`. */
+function describeInFooter(shownClass: ShownClass, { formatTime }: Localizer): string {
+  const { subject, startMin, location } = shownClass;
+  return appendTag(joinText([`${formatTime(startMin)} ${subject}`, location]), shownClass);
 }
 
 function getSpokenName(shownClass: ShownClass): string {
-  return joinText([getTaggedSubject(shownClass), shownClass.location], ', ');
+  return appendTag(joinText([shownClass.subject, shownClass.location], ', '), shownClass);
 }
 
 function describeCurrentClass(current: ShownClass, next: ShownClass | undefined, localizer: Localizer): PhaseFields {
@@ -37,7 +44,7 @@ function describeCurrentClass(current: ShownClass, next: ShownClass | undefined,
   return {
     heading: translate('widgets.status.current'),
     timeText,
-    inlineText: next ? describeInline(next, localizer) : `${getTaggedSubject(current)} ${timeText}`,
+    inlineText: next ? describeInline(next, localizer) : appendTag(`${current.subject} ${timeText}`, current),
     spokenText: translate('widgets.spoken.inClass', { name: getSpokenName(current), time }),
     countdown: createCountdown(current.startMin, endMin, phrase),
   };
@@ -67,9 +74,7 @@ function buildEntry(startMin: number, status: ActiveStatus, classes: ShownClass[
       ? describeCurrentClass(status.current, following, localizer)
       : describeUpcomingClass(status.phase === 'betweenClasses' ? status.previous : undefined, status.next, localizer)),
     dayText: '',
-    footer: following
-      ? joinText([`${localizer.formatTime(following.startMin)} ${getTaggedSubject(following)}`, following.location])
-      : localizer.translate('home.status.lastClass'),
+    footer: following ? describeInFooter(following, localizer) : localizer.translate('home.status.lastClass'),
     nextTemplateIndex: null,
   };
 }

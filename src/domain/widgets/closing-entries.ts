@@ -9,7 +9,7 @@ import { describeIdleDay, describeUpcomingDay } from '@/domain/text/status-card'
 import { countDaysBetween, type IsoDate } from '@/domain/time/date';
 import { getEndMin } from '@/domain/time/minutes';
 
-import { getNamingFields, getTaggedSubject } from './entry-text';
+import { appendTag, getNamingFields } from './entry-text';
 import { getShownClass } from './shown-class';
 import type { WidgetEntry } from './snapshot-format';
 
@@ -52,7 +52,7 @@ function createIdleEntry(schedule: Schedule, date: IsoDate, next: NextClass, loc
   const phase = resolveDay(schedule, date).occurrences.length > 0 ? 'done' : 'noClasses';
   const heading = describeIdleDay(schedule, date, phase, localizer);
   const shownClass = getShownClass(next.occurrence, schedule, localizer);
-  const name = getTaggedSubject(shownClass);
+  const name = appendTag(shownClass.subject, shownClass);
   const time = localizer.formatTime(shownClass.startMin);
   const day = describeUpcomingDay(next.date, countDaysBetween(date, next.date), localizer);
   const dayText = day.charAt(0).toUpperCase() + day.slice(1);

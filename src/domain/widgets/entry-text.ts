@@ -1,12 +1,11 @@
-import { joinText } from '@/domain/text/join-text';
 import type { Localizer } from '@/domain/text/localizer';
 
 import type { ShownClass } from './shown-class';
 import type { WidgetEntry } from './snapshot-format';
 
-/** Returns `Math` or `Math (Test)`, for a line of text that has no place for a separate tag. */
-export function getTaggedSubject({ subject, tagText }: ShownClass): string {
-  return tagText ? `${subject} (${tagText})` : subject;
+/** Returns `text` or `text (Test)`. The tag is last, so that a line that is too long loses it before the room. */
+export function appendTag(text: string, { tagText }: ShownClass): string {
+  return tagText ? `${text} (${tagText})` : text;
 }
 
 /** Returns the fields with which an entry names a class. */

@@ -162,7 +162,7 @@ export type WidgetBlock = WidgetRect & {
   shortTitle: string;
   /** The line above the title: a tag, or the period and time. */
   caption: string;
-  /** True for a class with a tag or a note. */
+  /** True for a class with a note, or with a tag that `caption` has no space for. */
   isMarked: boolean;
   color: string;
   textColor: string;

@@ -1,7 +1,8 @@
 import { listSubjects } from '@/domain/layout/block-text';
 import { CLASS_PALETTE, getBlockTextColor } from '@/domain/layout/color';
 import type { DatedColumn } from '@/domain/layout/dated-week';
-import { fitText, LINE_HEIGHT_RATIO, type Size } from '@/domain/layout/fit-text';
+import { type FittedText, fitText, LINE_HEIGHT_RATIO, type Size } from '@/domain/layout/fit-text';
+import { measureText } from '@/domain/layout/measure-text';
 import { enlargeShortBlocks } from '@/domain/layout/short-blocks';
 import { computeWeekLayout, getBlockCaption, type GridBlock, type GridColumn } from '@/domain/layout/week-layout';
 import type { Occurrence, Schedule } from '@/domain/schedule/types';
@@ -11,7 +12,7 @@ import { getWeekday } from '@/domain/time/date';
 import { getEndMin } from '@/domain/time/minutes';
 
 import { roundRect } from './fraction';
-import type { WidgetBlock } from './snapshot-format';
+import type { WidgetBlock, WidgetRect } from './snapshot-format';
 
 /** The week's body in the large widget of a 6.1-inch iPhone, below columns with a caption, in points. */
 export const WEEK_BODY_SIZE = { width: 308, height: 266 };
@@ -30,11 +31,30 @@ const STYLES: Record<Occurrence['status'], WidgetBlock['style']> = {
   suspended: 'muted',
 };
 
-/** A widget can wrap and shrink text, but it would cut two subjects with the same beginning to the same text. */
-function getShortTitle(title: string, box: Size, peerTexts: readonly string[]): string {
+function fitTitle(title: string, box: Size, peerTexts: readonly string[]): FittedText {
   const fontSizes = { maxFontSize: MIN_BLOCK_FONT_SIZE, minFontSize: MIN_BLOCK_FONT_SIZE };
-  const { lines } = fitText(title, { ...box, ...fontSizes, weight: 'bold', peerTexts });
+  return fitText(title, { ...box, ...fontSizes, weight: 'bold', peerTexts });
+}
+
+/** A widget can wrap and shrink text, but it would cut two subjects with the same beginning to the same text. */
+function getShortTitle(title: string, { lines }: FittedText): string {
   return lines.join(' ') === title ? '' : lines.join('\n');
+}
+
+/** Keeps `caption` only when it fits whole and `title` stays whole below it. */
+function fitTexts(
+  title: string,
+  caption: string,
+  rect: WidgetRect,
+  peerTexts: readonly string[],
+): Pick<WidgetBlock, 'title' | 'shortTitle' | 'caption'> {
+  const width = rect.width * WEEK_BODY_SIZE.width - BLOCK_INSET.width;
+  const height = rect.height * WEEK_BODY_SIZE.height - BLOCK_INSET.height;
+  if (caption !== '' && measureText(caption, 'medium') * MIN_BLOCK_FONT_SIZE <= width) {
+    const fitted = fitTitle(title, { width, height: height - BLOCK_LINE_HEIGHT }, peerTexts);
+    if (!fitted.isTruncated) return { title, shortTitle: getShortTitle(title, fitted), caption };
+  }
+  return { title, shortTitle: getShortTitle(title, fitTitle(title, { width, height }, peerTexts)), caption: '' };
 }
 
 function buildClassBlock(
@@ -47,18 +67,15 @@ function buildClassBlock(
   const { startMin, status, subject, color, dateNote } = occurrence;
   const style = STYLES[status];
   const tagText = style === 'muted' ? undefined : listOccurrenceTags(occurrence, localizer)[0];
-  const width = block.width * WEEK_BODY_SIZE.width - BLOCK_INSET.width;
-  const height = block.height * WEEK_BODY_SIZE.height - BLOCK_INSET.height;
-  const caption = height >= 2 * BLOCK_LINE_HEIGHT ? (tagText ?? getBlockCaption(block, localizer)) : '';
+  const texts = fitTexts(subject, tagText ?? getBlockCaption(block, localizer), block, subjects);
+  const hasHiddenTag = tagText !== undefined && texts.caption === '';
   return {
     weekday: getWeekday(day.date),
     startMin,
     endMin: getEndMin(occurrence),
     style,
-    title: subject,
-    shortTitle: getShortTitle(subject, { width, height: caption ? height - BLOCK_LINE_HEIGHT : height }, subjects),
-    caption,
-    isMarked: style === 'filled' && (tagText !== undefined || dateNote !== ''),
+    ...texts,
+    isMarked: style === 'filled' && (hasHiddenTag || dateNote !== ''),
     color,
     textColor: getBlockTextColor(color),
     ...roundRect(block),
@@ -66,19 +83,17 @@ function buildClassBlock(
 }
 
 function buildDayOffBlock({ day, left, width }: GridColumn<DatedColumn>, name: string): WidgetBlock {
-  const box = { width: width * WEEK_BODY_SIZE.width - BLOCK_INSET.width, height: WEEK_BODY_SIZE.height };
+  const rect = { left, top: 0, width, height: 1 };
   return {
     weekday: getWeekday(day.date),
     startMin: 0,
     endMin: 0,
     style: 'muted',
-    title: name,
-    shortTitle: getShortTitle(name, box, []),
-    caption: '',
+    ...fitTexts(name, '', rect, []),
     isMarked: false,
     color: CLASS_PALETTE.grey,
     textColor: getBlockTextColor(CLASS_PALETTE.grey),
-    ...roundRect({ left, top: 0, width, height: 1 }),
+    ...roundRect(rect),
   };
 }
 
@@ -89,7 +104,7 @@ export function listWeekBlocks(schedule: Schedule, columns: DatedColumn[], local
   const dayOffBlocks = layout.columns.flatMap((column) => {
     const { closure } = column.day;
     if (!closure || column.occurrences.length > 0) return [];
-    return buildDayOffBlock(column, closure.name || localizer.translate('week.noSchool'));
+    return buildDayOffBlock(column, closure.name || localizer.translate('week.tags.suspended'));
   });
   return [
     ...dayOffBlocks,

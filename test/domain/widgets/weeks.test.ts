@@ -29,8 +29,18 @@ test('a day off has its name in place of its classes', async () => {
 test('a test is marked only in its own week', async () => {
   const sessions = [buildSession({ overrides: [{ date: MONDAY, isTest: true }] })];
 
-  expect(await listBlocks({ sessions })).toMatchObject([{ caption: 'Test', isMarked: true }]);
-  expect(await listBlocks({ sessions }, '2027-03-22')).toMatchObject([{ caption: '', isMarked: false }]);
+  expect(await listBlocks({ sessions })).toMatchObject([{ caption: 'Test' }]);
+  expect(await listBlocks({ sessions }, '2027-03-22')).toMatchObject([{ caption: '' }]);
+});
+
+test('a test in a block of one line has a mark instead of a caption', async () => {
+  const sessions = [buildSession({ durationMin: 20, overrides: [{ date: MONDAY, isTest: true }] })];
+
+  expect(await listBlocks({ sessions })).toMatchObject([{ shortTitle: '', caption: '', isMarked: true }]);
+});
+
+test('a day off without a name says that there is no school', async () => {
+  expect(await listBlocks({ daysOff: [buildDaysOff(MONDAY)] })).toMatchObject([{ title: 'No school' }]);
 });
 
 test('a date with other times prints them in its blocks', async () => {

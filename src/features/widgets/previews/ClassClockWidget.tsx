@@ -32,7 +32,7 @@ export function ClassClockWidget({ preview }: PreviewProps): ReactElement {
   const colors = useColors();
   // Classes 12 hours apart share an arc, so the soonest is drawn last.
   const arcs = DRAWING_ORDER.flatMap((drawnStatus) => rows.filter(({ status }) => status === drawnStatus).reverse());
-  const captions = [contextText, timerCaption || entry.dayText].filter(Boolean);
+  const detail = joinText([entry.tagText, contextText]);
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.dial]}>
@@ -54,20 +54,17 @@ export function ClassClockWidget({ preview }: PreviewProps): ReactElement {
           {text}
         </WidgetText>
       ))}
-      {captions.map((caption, index) => (
-        <WidgetText key={index} isBold size={9.5} color="accent" style={styles.caption}>
-          {caption}
+      {detail !== '' && (
+        <WidgetText size={9.5} style={styles.caption}>
+          {detail}
         </WidgetText>
-      ))}
+      )}
+      <WidgetText isBold size={9.5} color="accent" style={styles.caption}>
+        {timerCaption || entry.dayText}
+      </WidgetText>
       <LargeTime preview={preview} />
-      <WidgetText
-        isBold
-        size={10.5}
-        color="textSecondary"
-        numberOfLines={captions.length > 1 ? 1 : 2}
-        style={styles.caption}
-      >
-        {joinText([entry.tagText, entry.title])}
+      <WidgetText isBold size={10.5} color="textSecondary" numberOfLines={detail ? 1 : 2} style={styles.caption}>
+        {entry.title}
       </WidgetText>
     </View>
   );

@@ -35,7 +35,7 @@ function ProgressFill({ preview }: PreviewProps): ReactElement {
 }
 
 export function NextClassWidget({ preview }: PreviewProps): ReactElement {
-  const { entry, contextText } = preview;
+  const { entry, contextText, timetable, scheduleTemplate } = preview;
   const { countdown } = entry;
   const colors = useColors();
   // An Android widget cannot animate a bar, so it prints the time that the countdown runs to.
@@ -44,7 +44,7 @@ export function NextClassWidget({ preview }: PreviewProps): ReactElement {
   return (
     <>
       <View style={styles.group}>
-        <WidgetHeader heading={entry.heading} detail={contextText || periodText} />
+        <WidgetHeader heading={entry.heading} detail={countdown ? contextText || periodText : timetable.label} />
         <FittedWidgetText
           text={entry.title}
           width={SMALL_CONTENT_WIDTH}
@@ -75,7 +75,9 @@ export function NextClassWidget({ preview }: PreviewProps): ReactElement {
             <ProgressFill preview={preview} />
           </View>
         )}
-        <WidgetText size={11.5}>{countdown ? entry.footer : entry.dayText}</WidgetText>
+        <WidgetText size={11.5}>
+          {countdown ? entry.footer : joinText([entry.dayText, scheduleTemplate.rotationText])}
+        </WidgetText>
       </View>
     </>
   );

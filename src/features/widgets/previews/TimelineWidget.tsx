@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { truncateText } from '@/domain/layout/wrap-text';
 import { joinText } from '@/domain/text/join-text';
+import type { WidgetRow } from '@/domain/widgets/snapshot-format';
+import { BLOCK_INSET, MIN_BLOCK_FONT_SIZE } from '@/domain/widgets/week-blocks';
 
 import { WIDE_CONTENT_WIDTH } from './appearance';
 import { TimerPhrase } from './LiveText';
@@ -12,6 +15,12 @@ import { WidgetTag } from './WidgetTag';
 import { WidgetText } from './WidgetText';
 
 const BAR_SIZE = { width: WIDE_CONTENT_WIDTH, height: 48 };
+
+/** Like the system, this cuts a word that is wider than its block instead of hyphenating it. Korean wraps instead. */
+function truncateWords({ subject, width }: WidgetRow): string {
+  const maxWidthEm = (width * BAR_SIZE.width - BLOCK_INSET.width) / MIN_BLOCK_FONT_SIZE;
+  return subject.replace(/[a-z\u00c0-\u052f]+/gi, (word) => truncateText(word, maxWidthEm, 'bold'));
+}
 
 export function TimelineWidget({ preview }: PreviewProps): ReactElement {
   const { entry, labels, contextText, scheduleTemplate } = preview;
@@ -39,7 +48,7 @@ export function TimelineWidget({ preview }: PreviewProps): ReactElement {
             key={index}
             block={{
               ...row,
-              title: row.subject,
+              title: truncateWords(row),
               style: status === 'done' ? 'muted' : 'filled',
               caption: '',
               isMarked: row.tagText !== '' || row.note !== '',
