@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 
-import { memoize } from '@/domain/common/memoize';
 import type { DateStyle, Localizer } from '@/domain/text/localizer';
 import { countDaysBetween, type DateRange, getWeekday, type IsoDate, splitDate } from '@/domain/time/date';
 import { getMonthStart } from '@/domain/time/month-calendar';
@@ -25,26 +24,23 @@ export function createDateFormatters(t: TFunction, languageTag: string): DateFor
   const months = t('calendar.months', { returnObjects: true });
   const shortMonths = t('calendar.shortMonths', { returnObjects: true });
 
-  // Each widget snapshot formats the same 400 dates.
-  const getFormatter = memoize((style: DateStyle) =>
-    memoize((date: IsoDate): string => {
-      const { year, month, day } = splitDate(date);
-      const pattern = style === 'dayShortMonth' || style === 'dayMonthYear' ? 'dayMonth' : style;
-      return t(`calendar.dates.${order}.${pattern}`, {
-        year,
-        month: (style === 'dayShortMonth' ? shortMonths : months)[month - 1]!,
-        day,
-        weekday: weekdays[style === 'short' ? 'short' : 'long'][getWeekday(date)],
-      });
-    }),
-  );
+  function applyPattern(date: IsoDate, style: DateStyle): string {
+    const { year, month, day } = splitDate(date);
+    const pattern = style === 'dayShortMonth' || style === 'dayMonthYear' ? 'dayMonth' : style;
+    return t(`calendar.dates.${order}.${pattern}`, {
+      year,
+      month: (style === 'dayShortMonth' ? shortMonths : months)[month - 1]!,
+      day,
+      weekday: weekdays[style === 'short' ? 'short' : 'long'][getWeekday(date)],
+    });
+  }
 
   function addYear(text: string, date: IsoDate): string {
     return t(`calendar.dates.${order}.withYear`, { date: text, year: splitDate(date).year });
   }
 
   function formatDate(date: IsoDate, style: DateStyle, today?: IsoDate): string {
-    const text = getFormatter(style)(date);
+    const text = applyPattern(date, style);
     const needsYear = style === 'dayMonthYear' || (style !== 'monthYear' && isInOtherYear(date, today));
     return needsYear ? addYear(text, date) : text;
   }

@@ -1,11 +1,10 @@
-import type { i18n as I18n } from 'i18next';
+import type { i18n as I18n, TFunction } from 'i18next';
 
 import { memoize } from '@/domain/common/memoize';
 import type { Locale, Localizer } from '@/domain/text/localizer';
 import { getEndMin, HOURS_PER_DAY, MINUTES_PER_HOUR } from '@/domain/time/minutes';
 
 import { createDateFormatters } from './create-date-formatters';
-import { createTranslate } from './create-translate';
 
 const NOON_HOUR = 12;
 
@@ -17,9 +16,14 @@ function padNumber(value: number | string): string {
   return String(value).padStart(2, '0');
 }
 
+/** A widget snapshot asks for each text about ten times, and takes twice as long without this cache. */
+function cacheTranslations(t: TFunction): TFunction {
+  const getText = memoize((argumentsJson: string) => Reflect.apply(t, undefined, JSON.parse(argumentsJson)));
+  return new Proxy(t, { apply: (_target, _receiver, args) => getText(JSON.stringify(args)) });
+}
+
 export function createLocalizer(i18n: I18n, { languageTag, uses24HourClock }: Locale): Localizer {
-  const t = i18n.getFixedT(languageTag);
-  const translate = createTranslate(t);
+  const translate = cacheTranslations(i18n.getFixedT(languageTag));
 
   function formatHour(minute: number): string {
     return String(uses24HourClock ? getHour(minute) : getHour(minute) % NOON_HOUR || NOON_HOUR);
@@ -38,12 +42,12 @@ export function createLocalizer(i18n: I18n, { languageTag, uses24HourClock }: Lo
 
   return {
     uses24HourClock,
-    hasLeadingDayPeriod: t('calendar.timeAm', { time: '0' }).startsWith(t('calendar.am')),
+    hasLeadingDayPeriod: translate('calendar.timeAm', { time: '0' }).startsWith(translate('calendar.am')),
     translate,
     formatHour,
     formatShortTime,
     formatTime,
-    ...createDateFormatters(t, languageTag),
+    ...createDateFormatters(translate, languageTag),
     formatTimeRange: (range) => `${formatTime(range.startMin)}–${formatTime(getEndMin(range))}`,
     formatDuration(minuteCount) {
       const hours = getHour(minuteCount);

@@ -20,7 +20,6 @@ export type Localizer = {
   uses24HourClock: boolean;
   /** True when AM or PM precedes the time, as in Korean. */
   hasLeadingDayPeriod: boolean;
-  /** Takes `count` and placeholder values, and none of i18next's other options. */
   translate: TFunction;
   /** `09:00` or `9:00 AM`. */
   formatTime: (minute: number) => string;

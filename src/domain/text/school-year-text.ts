@@ -4,6 +4,7 @@ import { type IsoDate, MONDAY_TO_FRIDAY } from '@/domain/time/date';
 import { type ConversionOptions, hasDifferentWeeks } from '@/domain/timetable/rotation-conversion';
 import type { RotationCycle } from '@/domain/timetable/rotation-edits';
 
+import { describeSourceDate } from './day-text';
 import { joinText } from './join-text';
 import type { Localizer } from './localizer';
 import { describeRotationIndex } from './rotation-text';
@@ -20,10 +21,10 @@ function describeChangedClasses({ changedOccurrences }: ChangedDay, { translate 
 
 /** Returns what sets the day apart: `Follows Fri 9 April · Late start · Math cancelled`. */
 export function describeChangedDay(changedDay: ChangedDay, today: IsoDate, localizer: Localizer): string {
-  const { translate, formatDate } = localizer;
+  const { translate } = localizer;
   const { day, bellSchedule } = changedDay;
   return joinText([
-    day.sourceDate && translate('schoolYear.changedDays.follows', { date: formatDate(day.sourceDate, 'short', today) }),
+    day.sourceDate && describeSourceDate(day.sourceDate, today, localizer),
     bellSchedule && (bellSchedule.name || translate('schoolYear.changedDays.usualTimes')),
     describeChangedClasses(changedDay, localizer),
   ]);

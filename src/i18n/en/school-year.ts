@@ -66,7 +66,6 @@ export const schoolYear = {
     title: 'Changed days',
     hint: 'For a late start, an exam or a make-up Saturday.',
     add: 'Change a day',
-    follows: 'Follows {{date}}',
     usualTimes: 'Usual times',
     cancelled: '{{subject}} cancelled',
     changed: '{{subject}} changed',
