@@ -1,6 +1,5 @@
-import type { IsoDate } from '@/domain/time/date';
+import { compareDates, type IsoDate } from '@/domain/time/date';
 
-import type { DatedOccurrence } from './next-occurrence';
 import { resolveDay } from './resolve-day';
 import type { BellSchedule, Occurrence, ResolvedDay, Schedule } from './types';
 
@@ -11,6 +10,9 @@ export type ChangedDay = {
   /** The classes that are cancelled, changed or added on this date, or that have a note for it. */
   changedOccurrences: Occurrence[];
 };
+
+/** `startMin` is null when a day off or a shift of the rotation has taken the class off `date`. */
+export type DatedTest = { date: IsoDate; subject: string; note: string; startMin: number | null };
 
 /** Returns, ascending, each date that has an override or a one-date class. */
 function listExceptionalDays(schedule: Schedule): ResolvedDay[] {
@@ -39,11 +41,15 @@ export function listChangedDays(schedule: Schedule): ChangedDay[] {
     );
 }
 
-/** Returns the tests from `fromDate` on, in time order. */
-export function listTests(schedule: Schedule, fromDate: IsoDate): DatedOccurrence[] {
-  return listExceptionalDays(schedule)
-    .filter(({ date }) => date >= fromDate)
-    .flatMap(({ date, occurrences }) =>
-      occurrences.filter(({ isTest }) => isTest).map((occurrence) => ({ date, occurrence })),
-    );
+/** Returns the tests from `fromDate` on that the user has not cancelled, in time order. */
+export function listTests(schedule: Schedule, fromDate: IsoDate): DatedTest[] {
+  const tests = schedule.sessions.flatMap((session) =>
+    session.overrides
+      .filter(({ date, isTest, isCancelled }) => isTest && !isCancelled && date >= fromDate)
+      .map(({ date, subject = session.subject, note = '' }) => {
+        const occurrence = resolveDay(schedule, date).occurrences.find(({ sessionId }) => sessionId === session.id);
+        return { date, subject, note: occurrence?.dateNote ?? note, startMin: occurrence?.startMin ?? null };
+      }),
+  );
+  return tests.sort((first, second) => compareDates(first, second) || (first.startMin ?? 0) - (second.startMin ?? 0));
 }

@@ -1,8 +1,8 @@
 import type { ChangedDay } from '@/domain/schedule/changed-days';
 import type { Schedule } from '@/domain/schedule/types';
-import { type IsoDate, MONDAY_TO_FRIDAY } from '@/domain/time/date';
+import type { IsoDate } from '@/domain/time/date';
 import { type ConversionOptions, hasDifferentWeeks } from '@/domain/timetable/rotation-conversion';
-import type { RotationCycle } from '@/domain/timetable/rotation-edits';
+import { getSchoolWeekdays, type RotationCycle } from '@/domain/timetable/rotation-edits';
 
 import { describeSourceDate } from './day-text';
 import { joinText } from './join-text';
@@ -40,7 +40,7 @@ export function describeRotationChange(
   const { translate, formatWeekday } = localizer;
   const { rotation } = schedule;
   const getName = (index: number): string => describeRotationIndex(schedule, index, localizer) ?? '';
-  const weekday = formatWeekday((rotation?.schoolWeekdays ?? MONDAY_TO_FRIDAY)[0]!, 'long');
+  const weekday = formatWeekday(getSchoolWeekdays(schedule)[0]!, 'long');
   if (cycle && cycle.unit === rotation?.unit)
     return translate('schoolYear.rotation.effects.shortened', { name: getName(cycle.length) });
   if (rotation?.unit === 'day')

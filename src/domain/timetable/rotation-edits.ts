@@ -1,7 +1,7 @@
 import { findClosure } from '@/domain/schedule/closures';
 import { getUpcomingRotationIndex } from '@/domain/schedule/rotation';
 import type { Rotation, Schedule } from '@/domain/schedule/types';
-import { addDays, getMonday, getWeekday, type IsoDate, MONDAY_TO_FRIDAY } from '@/domain/time/date';
+import { addDays, getMonday, getWeekday, type IsoDate, MONDAY_TO_FRIDAY, type Weekday } from '@/domain/time/date';
 
 import { correctRotationIndex } from './day-edits';
 import { ROTATION_LENGTH_RANGES } from './limits';
@@ -10,9 +10,13 @@ import { type ConversionOptions, convertSessions } from './rotation-conversion';
 export type RotationCycle = Pick<Rotation, 'unit' | 'length'>;
 export type RotationCounting = Pick<Rotation, 'pausesOverBreaks' | 'schoolWeekdays'>;
 
+export function getSchoolWeekdays({ rotation }: Schedule): Weekday[] {
+  return rotation?.schoolWeekdays ?? [...MONDAY_TO_FRIDAY];
+}
+
 /** Returns the first school day from `today`, or `today` itself after the term. Settings keep the index of this date. */
 export function getReferenceDate(schedule: Schedule, today: IsoDate): IsoDate {
-  const schoolWeekdays = schedule.rotation?.schoolWeekdays ?? MONDAY_TO_FRIDAY;
+  const schoolWeekdays = getSchoolWeekdays(schedule);
   let date = today;
   for (;;) {
     const closure = findClosure(schedule, date);
@@ -23,22 +27,29 @@ export function getReferenceDate(schedule: Schedule, today: IsoDate): IsoDate {
 }
 
 /** Returns the shortest cycle of `unit` that has a column for each class that can be converted. */
-export function suggestCycle({ rotation, sessions }: Schedule, unit: Rotation['unit']): RotationCycle {
+export function suggestCycle(schedule: Schedule, unit: Rotation['unit']): RotationCycle {
+  const { rotation, sessions } = schedule;
   const { min, max } = ROTATION_LENGTH_RANGES[unit];
-  const weekdayCount = (rotation?.schoolWeekdays ?? MONDAY_TO_FRIDAY).length;
+  const weekdayCount = getSchoolWeekdays(schedule).length;
   if (unit === 'day') return { unit, length: sessions.length > 0 ? Math.max(min, weekdayCount) : min };
   const weekCount = Math.ceil((rotation?.length ?? 0) / weekdayCount);
   return { unit, length: Math.min(max, Math.max(min, weekCount)) };
 }
 
+/** Returns the index under which `date` keeps the classes that it has. */
+function getInitialIndex(schedule: Schedule, { unit }: RotationCycle, date: IsoDate): number {
+  if (unit === schedule.rotation?.unit) return getUpcomingRotationIndex(schedule, date)!;
+  if (unit === 'week' || schedule.sessions.length === 0) return 0;
+  return getSchoolWeekdays(schedule).filter((weekday) => weekday < getWeekday(date)).length;
+}
+
 function createRotation(schedule: Schedule, cycle: RotationCycle, today: IsoDate): Rotation {
   const { rotation } = schedule;
   const date = getReferenceDate(schedule, today);
-  const index = rotation?.unit === cycle.unit ? getUpcomingRotationIndex(schedule, date)! % cycle.length : 0;
+  const index = getInitialIndex(schedule, cycle, date) % cycle.length;
   return {
-    schoolWeekdays: [...MONDAY_TO_FRIDAY],
-    pausesOverBreaks: true,
-    ...rotation,
+    schoolWeekdays: getSchoolWeekdays(schedule),
+    pausesOverBreaks: rotation?.pausesOverBreaks ?? true,
     ...cycle,
     anchors: [{ date, index }],
   };

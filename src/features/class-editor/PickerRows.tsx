@@ -1,3 +1,4 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Clock from 'lucide-react-native/icons/clock';
 import Palette from 'lucide-react-native/icons/palette';
@@ -17,6 +18,21 @@ import { useLocalizer } from '@/ui/use-localizer';
 import { useFormField, useFormState } from './form-store';
 import { useFormTime } from './use-form-time';
 
+export function DateRow(): ReactElement {
+  const { translate, formatDate } = useLocalizer();
+  const today = useToday();
+  const openPicker = useFormState((state) => state.openPicker);
+  const [date] = useFormField('date');
+  return (
+    <ListRow
+      icon={CalendarDays}
+      title={translate('classEditor.date')}
+      value={formatDate(date, 'short', today)}
+      onPress={() => openPicker('date')}
+    />
+  );
+}
+
 export function DateTimeRow(): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useLocalizer();
@@ -25,7 +41,7 @@ export function DateTimeRow(): ReactElement {
   const openPicker = useFormState((state) => state.openPicker);
   const [date] = useFormField('date');
   const { range } = useFormTime();
-  const isMoved = isOccurrenceEdit(target, 'date') && date !== target.date;
+  const isMoved = date !== target.date;
   return (
     <ListRow
       icon={Clock}

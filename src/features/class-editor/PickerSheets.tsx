@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ColorSheet } from './ColorSheet';
-import { DateTimeSheet } from './DateTimeSheet';
+import { ClassDateSheet, DateTimeSheet } from './DateSheets';
 import { useFormState } from './form-store';
 import { NoteSheet } from './NoteSheet';
 import { EndTimeSheet, StartTimeSheet } from './TimeSheets';
@@ -13,6 +13,7 @@ const PICKERS = {
   color: ColorSheet,
   note: NoteSheet,
   weeks: WeeksSheet,
+  date: ClassDateSheet,
   dateAndTime: DateTimeSheet,
 };
 

@@ -9,7 +9,7 @@ import { SwitchRow } from '@/ui/SwitchRow';
 
 import { DayFields } from './DayFields';
 import { useFormField, useFormState } from './form-store';
-import { ColorRow, DateTimeRow, NoteRow, WeeksRow } from './PickerRows';
+import { ColorRow, DateRow, DateTimeRow, NoteRow, WeeksRow } from './PickerRows';
 import { TimeFields } from './TimeFields';
 
 function DatedFields(): ReactElement {
@@ -22,7 +22,7 @@ function DatedFields(): ReactElement {
     <>
       {isSingleDateClass && <TimeFields />}
       <View>
-        <DateTimeRow />
+        {isSingleDateClass ? <DateRow /> : <DateTimeRow />}
         {isSingleDateClass && <ColorRow />}
         <NoteRow />
         <SwitchRow icon={PencilLine} title={t('week.tags.test')} isOn={isTest} onChange={setIsTest} />

@@ -6,8 +6,12 @@ import { StyleSheet, View } from 'react-native';
 import { listTermWeeks } from '@/domain/schedule/term-weeks';
 import { describeCourseDates } from '@/domain/text/course-text';
 import type { DateRange, IsoDate } from '@/domain/time/date';
-import { getEnclosingRange } from '@/domain/time/date-ranges';
-import { listWeekPresets, setCourseEnd, setCourseStart } from '@/domain/timetable/class-form/course-dates';
+import {
+  getCourseBounds,
+  listWeekPresets,
+  setCourseEnd,
+  setCourseStart,
+} from '@/domain/timetable/class-form/course-dates';
 import { useToday } from '@/store/hooks';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
@@ -31,7 +35,7 @@ export function WeeksSheet({ onClose }: PickerProps): ReactElement {
   const term = useFormState((state) => state.target.schedule.term);
   const [dateRanges, setDateRanges] = useFormField('dateRanges');
   const [editedBound, setEditedBound] = useState<keyof DateRange | null>(null);
-  const bounds = getEnclosingRange(dateRanges ?? []) ?? term;
+  const bounds = getCourseBounds(dateRanges, term);
   const weeks = listTermWeeks(term);
 
   function applyBound(bound: keyof DateRange, date: IsoDate | null): void {

@@ -14,7 +14,7 @@ import type { SharingChoice } from '@/domain/timetable/class-form/shared-fields'
 
 export type PickerProps = { onClose: () => void };
 
-type PickerName = 'startTime' | 'endTime' | 'color' | 'note' | 'weeks' | 'dateAndTime';
+type PickerName = 'startTime' | 'endTime' | 'color' | 'note' | 'weeks' | 'date' | 'dateAndTime';
 
 type FormState = {
   target: FormTarget;

@@ -21,14 +21,15 @@ export function TestsSection(): ReactElement {
     <Section title={t('schoolYear.tests.title')} hint={tests.length === 0 && t('schoolYear.tests.hint')}>
       <CollapsedList
         items={tests}
-        renderItem={({ date, occurrence }, index) => (
+        renderItem={({ date, subject, note, startMin }, index) => (
           <ListRow
             key={index}
             icon={PencilLine}
-            title={occurrence.subject}
+            title={subject}
             description={joinText([
-              `${formatDate(date, 'short', today)}, ${formatTime(occurrence.startMin)}`,
-              occurrence.dateNote,
+              formatDate(date, 'short', today),
+              startMin === null ? t('schoolYear.tests.noClass') : formatTime(startMin),
+              note,
             ])}
             onPress={() => navigation.navigate('Day', { date })}
           />

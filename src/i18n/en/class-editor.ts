@@ -21,6 +21,7 @@ export const classEditor = {
   applyToSubject: 'Use for every {{subject}} class',
   sharedColor: 'For every {{subject}} class',
   overlapDays: 'Both meet on {{days}}.',
+  date: 'Date',
   dateAndTime: 'Date and time',
   movedFrom: 'Moved from {{date}}',
   dateNote: 'Note for this date',

@@ -75,6 +75,7 @@ export const schoolYear = {
   },
   tests: {
     title: 'Coming tests',
+    noClass: 'No longer meets that day',
     hint: 'To mark a test, tap a class and choose its date.',
   },
 } as const;

@@ -21,6 +21,7 @@ export const classEditor = {
   applyToSubject: '모든 {{subject}} 수업에 적용',
   sharedColor: '모든 {{subject}} 수업에 적용돼요',
   overlapDays: '겹치는 때: {{days}}',
+  date: '날짜',
   dateAndTime: '날짜와 시간',
   movedFrom: '{{date}}에서 옮김',
   dateNote: '이날의 메모',

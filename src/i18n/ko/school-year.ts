@@ -71,6 +71,7 @@ export const schoolYear = {
   },
   tests: {
     title: '다가오는 시험',
+    noClass: '이날 수업이 없어졌어요',
     hint: '수업을 누르고 날짜를 고르면 시험으로 표시할 수 있어요.',
   },
 };

@@ -5,7 +5,7 @@ import { useLocalizer } from '@/ui/use-localizer';
 import { useShowToast } from './ToastProvider';
 
 /** Returns a function that shows `message` with Undo for a successful edit, and otherwise the edit's error. */
-export function useEditToast(): (outcome: EditOutcome, message: string) => void {
+export function useEditToast(): (outcome: EditOutcome, message: string, toastId?: string) => void {
   const localizer = useLocalizer();
   const showToast = useShowToast();
 
@@ -13,9 +13,9 @@ export function useEditToast(): (outcome: EditOutcome, message: string) => void 
     if (error) showToast({ message: describeEditError(error, localizer) });
   }
 
-  return (outcome, message) => {
+  return (outcome, message, toastId) => {
     if (!outcome.ok) return showError(outcome.error);
     const action = { label: localizer.translate('common.undo'), onPress: () => showError(outcome.value.undoEdit()) };
-    showToast({ message, action });
+    showToast({ id: toastId, message, action });
   };
 }

@@ -46,3 +46,11 @@ test('lists the tests that are neither past nor cancelled', () => {
     { date: '2027-03-22' },
   ]);
 });
+
+test('keeps a test whose class a day off has removed', () => {
+  const sessions = [buildSession({ overrides: [{ date: '2027-03-15', isTest: true, note: 'Chapter 4' }] })];
+
+  expect(listTests(buildSchedule({ sessions, daysOff: [buildDaysOff('2027-03-15')] }), TODAY)).toEqual([
+    { date: '2027-03-15', subject: 'Math', note: 'Chapter 4', startMin: null },
+  ]);
+});

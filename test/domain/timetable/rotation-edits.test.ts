@@ -51,6 +51,10 @@ describe('indexes', () => {
     expect(['2027-03-11', '2027-03-12'].map((date) => getRotationIndex(schedule, date))).toEqual([1, 5]);
   });
 
+  test('a Wednesday whose classes move to the third rotation day is that day', () => {
+    expect(getRotationIndex(applyCycle({ sessions: [buildSession({ weekday: 3 })] }, SIX_DAYS), TODAY)).toBe(2);
+  });
+
   test('a longer cycle keeps the index of today', () => {
     expect(getRotationIndex(applyCycle({ rotation: buildRotation(SIX_DAYS) }, { unit: 'day', length: 8 }), TODAY)).toBe(
       2,

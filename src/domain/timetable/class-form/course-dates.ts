@@ -38,6 +38,14 @@ export function toggleWeek(dateRanges: CourseDates, week: TermWeek): CourseDates
   return remainingRanges.length > 0 ? remainingRanges : null;
 }
 
+/** Returns the first and last date of the course within `term`. */
+export function getCourseBounds(dateRanges: CourseDates, term: Term): Term {
+  const range = getEnclosingRange(dateRanges ?? []);
+  if (!range) return term;
+  const termRange = { startDate: term.startDate ?? range.startDate, endDate: term.endDate ?? range.endDate };
+  return clipDateRanges([range], termRange)[0] ?? range;
+}
+
 /** Clips or extends the course to `bounds`, and keeps the gaps between them. */
 function resizeCourse(dateRanges: CourseDates, bounds: DateRange): DateRange[] {
   const previousBounds = dateRanges && getEnclosingRange(dateRanges);

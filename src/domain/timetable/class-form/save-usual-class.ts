@@ -10,6 +10,7 @@ import { addSessions, updateSession } from '@/domain/timetable/session-edits';
 import type { SubjectField } from '@/domain/timetable/subjects';
 
 import type { TimedValues } from './form-values';
+import { DEFAULT_TIME_RANGE } from './time-entry';
 
 function listRecurrences({ weekdays, rotationDays, rotationWeeks, dateRanges }: TimedValues): Recurrence[] {
   return [
@@ -23,12 +24,10 @@ function listRecurrences({ weekdays, rotationDays, rotationWeeks, dateRanges }: 
   ];
 }
 
-/** A closed date counts, because the override applies again when the date is opened. */
+/** A closed date and a period that is not held count, because the override applies again when they are reverted. */
 function isRecurringOn(schedule: Schedule, session: ClassSession, date: IsoDate): boolean {
-  const { occurrences, suspendedOccurrences } = resolveDay(
-    { ...schedule, sessions: [{ ...session, overrides: [] }] },
-    date,
-  );
+  const sessions: ClassSession[] = [{ ...session, time: { kind: 'clock', ...DEFAULT_TIME_RANGE }, overrides: [] }];
+  const { occurrences, suspendedOccurrences } = resolveDay({ ...schedule, sessions }, date);
   return occurrences.length + suspendedOccurrences.length > 0;
 }
 
