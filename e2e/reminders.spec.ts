@@ -62,6 +62,7 @@ test('the evening summary has a line for each child, and opens the timetable of 
   await page.clock.setFixedTime('2027-03-10T18:58+01:00');
   await openApp(page, { sample: 'parent', time: '2027-03-10T18:58' });
   await pressControl(page, 'Settings');
+  await pressControl(page, /^Younger child/, 'switch');
   await pressControl(page, /^Evening summary/, 'switch');
   await expect.poll(async () => (await listPendingReminders(page))[0]).toMatchObject({ title: 'Tomorrow' });
 

@@ -4,7 +4,7 @@ export const settings = {
   firstClassOnly: '하루 첫 수업만 알림',
   eveningSummary: {
     title: '저녁 요약 알림',
-    description: '내일 첫 수업, 끝나는 시간, 시험, 메모를 {{time}}에 알려 드려요',
+    description: '{{time}}에 내일 첫 수업, 끝나는 시간, 시험, 메모를 알려 드려요',
   },
   remindAbout: '알림 받을 시간표',
   reminders: {
@@ -14,7 +14,7 @@ export const settings = {
     denied: '꺼짐 (권한 없음)',
     failed: '예약 안 됨',
     noClasses: '남은 수업 없음',
-    endDate: '{{date}}까지 예약됐어요. 앱을 열면 이어서 예약되고, 위젯이 있으면 자동으로 이어질 수 있어요.',
+    endDate: '{{date}}까지 예약됐어요. 앱을 열면 연장되고, 위젯으로도 연장될 수 있어요.',
     inexact: '알림이 늦게 올 수 있어요.',
     allowAlarms: '알람 허용',
   },
