@@ -5,8 +5,12 @@ import FileShare from 'react-native-share';
 import { createId } from '@/domain/common/id';
 import type { SharedFile, ShareSheet } from '@/platform/share-sheet';
 
+import { waitForTimeout } from './wait-for-timeout';
+
 /** A file name can contain a term name, which is user text. */
 const RESERVED_FILE_NAME_CHARACTERS = /[/\\:*?"<>|#%]/g;
+
+const DOUBLE_TAP_TIMEOUT_MS = 400;
 
 export function createShareSheet(): ShareSheet {
   const sharedDirectory = `${CachesDirectoryPath}/shared`;
@@ -28,7 +32,8 @@ export function createShareSheet(): ShareSheet {
 
   return {
     async shareText(text) {
-      await Share.share({ message: text });
+      // Android resolves before its chooser covers the screen, which would let a double tap open two.
+      await Promise.all([Share.share({ message: text }), waitForTimeout(DOUBLE_TAP_TIMEOUT_MS)]);
     },
     shareFile: (file) => openFileShare(file, (path) => copyFile(file.uri, path)),
     shareTextFile: (file) => openFileShare(file, (path) => writeFile(path, file.text, 'utf8')),
