@@ -27,7 +27,7 @@ export function BellNameSheet({ initialName, onRename, onDelete, onClose }: Bell
 
   function submitName(): void {
     if (name === undefined) return;
-    onRename(name);
+    if (name !== initialName) onRename(name);
     sheetRef.current?.close();
   }
 

@@ -41,7 +41,7 @@ export function DayTimesFields({ schedule, times, onChange, onCreate }: DayTimes
         <Chip role="button" icon={Plus} label={translate('periods.day.create')} onPress={onCreate} />
       </BellScheduleChips>
       {ADJUSTMENTS.map(({ field, name, choices }) => (
-        <ChipGroup key={field} label={translate(`periods.day.${name}`)}>
+        <ChipGroup key={field} layout="scroll" label={translate(`periods.day.${name}`)}>
           {choices
             .filter((minutes) => arePeriodsValid(computePeriods({ ...baseTimes, [field]: minutes })))
             .map((minutes) => (

@@ -6,6 +6,7 @@ import { useActiveTimetable, useAppStore, useToday } from '@/store/hooks';
 import { Button } from '@/ui/Button';
 import { Sheet, type SheetRef } from '@/ui/sheet/Sheet';
 import { Text } from '@/ui/Text';
+import { useShowToast } from '@/ui/toast/ToastProvider';
 import { useEditToast } from '@/ui/toast/use-edit-toast';
 import { useLocalizer } from '@/ui/use-localizer';
 
@@ -19,6 +20,7 @@ export function DayTimesSheet({ navigation, route }: ScreenProps<'DayTimes'>): R
   const today = useToday();
   const { editSchedule } = useAppStore();
   const showEditToast = useEditToast();
+  const showToast = useShowToast();
   const sheetRef = useRef<SheetRef>(null);
   const { id: timetableId, schedule } = useActiveTimetable();
   // The choices stay as they are while the sheet slides out after a save.
@@ -26,6 +28,8 @@ export function DayTimesSheet({ navigation, route }: ScreenProps<'DayTimes'>): R
   const [times, setTimes] = useState(() => getDayTimes(schedule, date));
 
   function saveTimes(): void {
+    // The Undo of an earlier edit, whose toast is above this sheet, can remove the chosen bell schedule.
+    if (!schedule.bellSchedules.includes(times.base)) return showToast({ message: translate('errors.conflict') });
     const edited = setDayTimes(schedule, date, times, localizer);
     if (edited !== schedule) {
       const outcome = editSchedule(timetableId, () => edited);

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { PeriodTimes } from '@/domain/schedule/types';
+import { getEndMin } from '@/domain/time/minutes';
 import { CompactText } from '@/ui/Text';
 import { RADII } from '@/ui/theme/tokens';
 import { useColors } from '@/ui/theme/use-colors';
@@ -25,7 +26,7 @@ export function PeriodPreview({ periods, firstNumber }: { periods: PeriodTimes; 
           </CompactText>
           <CompactText variant="label" color={period ? 'text' : 'textSecondary'}>
             {period
-              ? `${formatShortTime(period.startMin)}–${formatShortTime(period.startMin + period.durationMin)}`
+              ? `${formatShortTime(period.startMin)}–${formatShortTime(getEndMin(period))}`
               : translate('periods.notHeld')}
           </CompactText>
         </View>

@@ -5,7 +5,7 @@ import { Pressable, StyleSheet } from 'react-native';
 import type { GridRect } from '@/domain/layout/week-layout';
 import type { Schedule } from '@/domain/schedule/types';
 import { joinText } from '@/domain/text/join-text';
-import { describeCellSession, type PlacedCell } from '@/domain/timetable/quick-fill/cell-layout';
+import { describeCellSession, describeUnheldCell, type PlacedCell } from '@/domain/timetable/quick-fill/cell-layout';
 import { hasPresetInSlot, type Slot } from '@/domain/timetable/quick-fill/slots';
 import type { SubjectPreset } from '@/domain/timetable/quick-fill/subject-presets';
 import { Icon } from '@/ui/Icon';
@@ -21,6 +21,7 @@ type CellProps = GridRect &
     periodNumber: number;
     contentText: string;
     isHeld: boolean;
+    isHeldOnSomeDates: boolean;
     /** The period's start, on a day with other times than the rows show. */
     shownStartMin: number | null;
     isChecked: boolean;
@@ -31,11 +32,12 @@ type CellProps = GridRect &
 const Cell = memo(function Cell(props: CellProps): ReactElement {
   const { weekday, rotationIndex, periodIndex, contentText, isHeld, shownStartMin, onPress } = props;
   const colors = useColors();
-  const { translate, formatShortTime } = useLocalizer();
+  const localizer = useLocalizer();
+  const expectsClass = isHeld || props.isHeldOnSomeDates;
   const isEmpty = contentText === '';
-  const timeText = shownStartMin === null ? '' : formatShortTime(shownStartMin);
-  const caption = isEmpty && !isHeld ? translate('periods.notHeld') : timeText;
-  const periodName = translate('common.period', { number: props.periodNumber });
+  const timeText = shownStartMin === null ? '' : localizer.formatShortTime(shownStartMin);
+  const caption = isEmpty && !isHeld ? describeUnheldCell(props, localizer) : timeText;
+  const periodName = localizer.translate('common.period', { number: props.periodNumber });
   return (
     <Pressable
       role="checkbox"
@@ -45,7 +47,7 @@ const Cell = memo(function Cell(props: CellProps): ReactElement {
       style={({ pressed }) => [
         getRectStyle(props),
         styles.cell,
-        isEmpty && !isHeld && { backgroundColor: colors.surface },
+        isEmpty && !expectsClass && { backgroundColor: colors.surface },
         pressed && [styles.pressed, { backgroundColor: colors.accent }],
       ]}
     >
@@ -54,7 +56,7 @@ const Cell = memo(function Cell(props: CellProps): ReactElement {
           {caption}
         </CompactText>
       )}
-      {isEmpty && isHeld && <Icon icon={Plus} color="control" size={16} />}
+      {isEmpty && expectsClass && <Icon icon={Plus} color="control" size={16} />}
     </Pressable>
   );
 });
@@ -88,6 +90,7 @@ export function PeriodCellLayer({
         ', ',
       )}
       isHeld={cell.range !== null}
+      isHeldOnSomeDates={cell.isHeldOnSomeDates}
       shownStartMin={cell.showsTime && cell.range ? cell.range.startMin : null}
       isChecked={selectedPreset !== undefined && hasPresetInSlot(schedule, cell, selectedPreset)}
       onPress={onPressCell}

@@ -2,21 +2,24 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { Schedule } from '@/domain/schedule/types';
 import { getRotationSymbol } from '@/domain/text/rotation-text';
 import { getWeekIndex, listRotationDayPages, listWeekdayColumns } from '@/domain/timetable/quick-fill/columns';
-import { useActiveSchedule, useToday } from '@/store/hooks';
+import { useToday } from '@/store/hooks';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { MAX_CONTENT_WIDTH } from '@/ui/theme/tokens';
 import { useScaledWidth } from '@/ui/use-scaled-width';
 import { WeekSelector } from '@/ui/WeekSelector';
 
-import { QuickFillGrid, type QuickFillGridProps } from './QuickFillGrid';
+import type { FillProps } from './CellLayers';
+import { QuickFillGrid } from './QuickFillGrid';
 
 /** The screen width per rotation day that leaves each a 44 pt column beside the row axis. */
 const MIN_WIDTH_PER_DAY = 53;
 
-type QuickFillPagesProps = Pick<QuickFillGridProps, 'selectedPreset' | 'onPressCell'> & {
-  /** An index among the pages of rotation days. Any other value shows weekdays. */
+type QuickFillPagesProps = FillProps & {
+  schedule: Schedule;
+  /** An index among the pages of rotation days, or null for weekdays. */
   pageIndex: number | null;
   showsWeekend: boolean;
   onChangePage: (pageIndex: number | null) => void;
@@ -24,35 +27,34 @@ type QuickFillPagesProps = Pick<QuickFillGridProps, 'selectedPreset' | 'onPressC
 
 /** The grid, below the choice of its week or its rotation days. */
 export function QuickFillPages({
+  schedule,
   pageIndex,
   showsWeekend,
-  selectedPreset,
   onChangePage,
-  onPressCell,
+  ...fillProps
 }: QuickFillPagesProps): ReactElement {
   const { t } = useTranslation();
-  const schedule = useActiveSchedule();
   const today = useToday();
-  // Quick fill never changes the rotation, so the selectors do not have to render again for each tap.
-  const [initialSchedule] = useState(schedule);
-  const initialWeekIndex = getWeekIndex(initialSchedule, today);
+  const initialWeekIndex = getWeekIndex(schedule, today);
   const [weekIndex, setWeekIndex] = useState(initialWeekIndex);
-  const dayPages = listRotationDayPages(initialSchedule, Math.floor(useScaledWidth() / MIN_WIDTH_PER_DAY));
+  const dayPages = listRotationDayPages(schedule, Math.floor(useScaledWidth() / MIN_WIDTH_PER_DAY));
   const pageOptions = dayPages.map((indexes, value) => ({
     value,
     label: t('quickFill.dayRange', {
-      first: getRotationSymbol(initialSchedule, indexes[0]!),
-      last: getRotationSymbol(initialSchedule, indexes.at(-1)!),
+      first: getRotationSymbol(schedule, indexes[0]!),
+      last: getRotationSymbol(schedule, indexes.at(-1)!),
     }),
   }));
-  const rotationIndexes = pageIndex === null ? undefined : dayPages[pageIndex];
+  // A tablet has fewer pages after it is turned.
+  const shownPageIndex = pageIndex === null ? null : Math.min(pageIndex, dayPages.length - 1);
+  const rotationIndexes = shownPageIndex === null ? undefined : dayPages[shownPageIndex];
 
   return (
     <>
       {initialWeekIndex !== null && (
         <View style={styles.selector}>
           <WeekSelector
-            schedule={initialSchedule}
+            schedule={schedule}
             accessibleName={t('quickFill.weekSelector')}
             value={weekIndex}
             onChange={setWeekIndex}
@@ -65,7 +67,7 @@ export function QuickFillPages({
           <SegmentedControl
             accessibleName={t('quickFill.daySelector')}
             options={[...pageOptions, { value: null, label: t('quickFill.weekdays') }]}
-            value={rotationIndexes ? pageIndex : null}
+            value={shownPageIndex}
             onChange={onChangePage}
           />
         </View>
@@ -76,8 +78,7 @@ export function QuickFillPages({
           rotationIndexes?.map((rotationIndex) => ({ weekday: null, rotationIndex })) ??
           listWeekdayColumns(schedule, weekIndex, showsWeekend)
         }
-        selectedPreset={selectedPreset}
-        onPressCell={onPressCell}
+        {...fillProps}
       />
     </>
   );

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Schedule } from '@/domain/schedule/types';
 import { getActiveTimetable } from '@/domain/timetable/app-data';
 import { type CellChange, planCellTap } from '@/domain/timetable/quick-fill/cell-tap';
 import { hasRotationDays } from '@/domain/timetable/quick-fill/columns';
@@ -12,7 +13,7 @@ import {
   type PresetEdit,
   savePresetEdit,
 } from '@/domain/timetable/quick-fill/subject-presets';
-import { useAppState, useAppStore, useToday } from '@/store/hooks';
+import { useAppStore, useToday } from '@/store/hooks';
 import { Screen } from '@/ui/screen/Screen';
 
 import { AddSubjectsSheet } from './AddSubjectsSheet';
@@ -25,15 +26,17 @@ import { UnusedSubjectsGuard } from './UnusedSubjectsGuard';
 import { useEditHistory } from './use-edit-history';
 import { useSubjectPresets } from './use-subject-presets';
 
-/** It does not subscribe to the schedule, so that a tap renders only the grid. */
 export function QuickFillScreen(): ReactElement {
   const { t } = useTranslation();
   const { state } = useAppStore();
   const today = useToday();
-  const { presets, typedPresets, selectedPreset, selectPreset, addPreset, editPreset } = useSubjectPresets();
+  const getSchedule = (): Schedule => getActiveTimetable(state.getState().data).schedule;
+  // Quick fill changes neither the periods nor the rotation, so only the cells need to follow the store.
+  const [initialSchedule] = useState(getSchedule);
+  const { presets, typedPresets, selectedPreset, selectPreset, addPreset, editPreset } =
+    useSubjectPresets(initialSchedule);
   const { recentMessage, canUndo, commitEdit, undoLastEdit } = useEditHistory();
-  const opensOnRotationDays = useAppState(({ data }) => hasRotationDays(getActiveTimetable(data).schedule));
-  const [pageIndex, setPageIndex] = useState(opensOnRotationDays ? 0 : null);
+  const [pageIndex, setPageIndex] = useState(hasRotationDays(initialSchedule) ? 0 : null);
   const [showsWeekend, setShowsWeekend] = useState(false);
   const [pendingTap, setPendingTap] = useState<{ change: CellChange; details: LostDetails } | null>(null);
   const [openSheet, setOpenSheet] = useState<'add' | 'edit' | null>(presets.length === 0 ? 'add' : null);
@@ -47,7 +50,7 @@ export function QuickFillScreen(): ReactElement {
 
   function handleCellPress(slot: Slot): void {
     if (!selectedPreset) return setOpenSheet('add');
-    const change = planCellTap(getActiveTimetable(state.getState().data).schedule, slot, selectedPreset, today);
+    const change = planCellTap(getSchedule(), slot, selectedPreset, today);
     const details = findLostDetails(change, presets);
     if (details) setPendingTap({ change, details });
     else commitTap(change);
@@ -89,6 +92,8 @@ export function QuickFillScreen(): ReactElement {
         }
       >
         <QuickFillPages
+          schedule={initialSchedule}
+          presets={presets}
           pageIndex={pageIndex}
           showsWeekend={showsWeekend}
           selectedPreset={selectedPreset}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { isRepeating } from '@/domain/schedule/recurrence';
-import { getActiveTimetable } from '@/domain/timetable/app-data';
+import type { Schedule } from '@/domain/schedule/types';
 import {
   applyPresetEdit,
   isSamePreset,
@@ -9,7 +9,6 @@ import {
   type PresetEdit,
   type SubjectPreset,
 } from '@/domain/timetable/quick-fill/subject-presets';
-import { useAppStore } from '@/store/hooks';
 
 type SubjectPresets = {
   presets: SubjectPreset[];
@@ -23,12 +22,9 @@ type SubjectPresets = {
 };
 
 /** Reads the presets from the classes once, so that the chips keep their order and outlive their last class. */
-export function useSubjectPresets(): SubjectPresets {
-  const { state } = useAppStore();
+export function useSubjectPresets(initialSchedule: Schedule): SubjectPresets {
   // An edit can make two entries equal. Both stay, so that undoing it separates them again.
-  const [entries, setEntries] = useState(() =>
-    listPresets(getActiveTimetable(state.getState().data).schedule.sessions.filter(isRepeating)),
-  );
+  const [entries, setEntries] = useState(() => listPresets(initialSchedule.sessions.filter(isRepeating)));
   const [storedCount] = useState(entries.length);
   const [selectedEntry, selectPreset] = useState(entries[0]);
   const presets = listPresets(entries);

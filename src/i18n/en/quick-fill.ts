@@ -9,6 +9,7 @@ export const quickFill = {
   daySelector: 'Days to fill',
   dayRange: 'Days {{first}}–{{last}}',
   weekdays: 'Weekdays',
+  someDates: 'Some dates',
   addChip: 'Subject',
   showWeekend: 'Show weekend',
   hideWeekend: 'Hide weekend',
@@ -20,7 +21,7 @@ export const quickFill = {
   },
   edit: {
     title: 'Edit subject',
-    merge: 'You already have {{subject}}. Saving merges the two.',
+    merge: 'You already have {{subject}}. Saving merges them.',
     hint: 'This also changes the classes you have filled in. For a second location, add the subject again.',
   },
   remove: {

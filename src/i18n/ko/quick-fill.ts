@@ -9,6 +9,7 @@ export const quickFill = {
   daySelector: '입력할 날',
   dayRange: '{{first}}–{{last}}일차',
   weekdays: '요일별',
+  someDates: '일부 날짜',
   addChip: '과목',
   showWeekend: '주말 보기',
   hideWeekend: '주말 숨기기',

@@ -13,7 +13,7 @@ import { createUniqueName } from './bell-names';
 import { listBellDates } from './periods-draft';
 
 export const DELAY_CHOICES_MIN = [30, 60, 90, 120, 180];
-export const REDUCTION_CHOICES_MIN = [5, 10, 15, 20, 30];
+export const REDUCTION_CHOICES_MIN = [5, 10, 15, 20];
 
 /** The times of `base`, starting `delayMin` later, with each period `reductionMin` shorter. */
 export type DayTimes = { base: BellSchedule; delayMin: number; reductionMin: number };

@@ -14,8 +14,6 @@ import { countWeeks, getDayPeriods, listWeekIndexes, type RepeatingSession } fro
 
 export type PlacedCell = PeriodCell & { rect: GridRect; columnIndex: number; showsTime: boolean };
 
-export type CellLayout = WeekLayout & { cells: PlacedCell[] };
-
 const MIN_ROW_COUNT = 4;
 /** A row of the minimum height has space for the classes of this many weeks. */
 const WEEKS_PER_ROW = 2;
@@ -35,18 +33,26 @@ function listRows(schedule: Schedule, weight: number, totalWeight: number): Grid
   }));
 }
 
+/** Returns the text of a cell whose day does not hold its period. */
+export function describeUnheldCell(
+  { isHeldOnSomeDates }: Pick<PeriodCell, 'isHeldOnSomeDates'>,
+  { translate }: Localizer,
+): string {
+  return translate(isHeldOnSomeDates ? 'quickFill.someDates' : 'periods.notHeld');
+}
+
 /** Returns the line under the subject: that the period is not held, the weeks in a cell of every week, or the room. */
 export function describeCellSession(
   schedule: Schedule,
-  { slot, range }: PeriodCell,
+  cell: PeriodCell,
   session: RepeatingSession,
-  { translate }: Localizer,
+  localizer: Localizer,
 ): string {
-  if (range === null) return translate('periods.notHeld');
+  if (cell.range === null) return describeUnheldCell(cell, localizer);
   const weekIndexes = listWeekIndexes(schedule, session.recurrence);
-  if (slot.rotationIndex !== null || weekIndexes.length === countWeeks(schedule)) return session.location;
+  if (cell.slot.rotationIndex !== null || weekIndexes.length === countWeeks(schedule)) return session.location;
   const letter = weekIndexes.map((index) => getRotationSymbol(schedule, index)).join('/');
-  return translate('common.rotationWeek', { letter });
+  return localizer.translate('common.rotationWeek', { letter });
 }
 
 /** Stacks the classes of `cell`. Each is cut to the cell's period, which is what a tap replaces. */
@@ -75,12 +81,7 @@ function listBlocks(schedule: Schedule, cell: PlacedCell, row: GridRow, localize
 }
 
 /** Unlike `computeWeekLayout`, this has a row for each period index, whatever the times of each day are. */
-export function computeCellLayout(
-  schedule: Schedule,
-  days: DayType[],
-  today: IsoDate,
-  localizer: Localizer,
-): CellLayout {
+export function computeEmptyLayout(schedule: Schedule, days: DayType[]): WeekLayout {
   const showsEveryWeek = days.some(({ rotationIndex }) => rotationIndex === null);
   const rowWeight = showsEveryWeek ? Math.max(1, countWeeks(schedule) / WEEKS_PER_ROW) : 1;
   const totalWeight = Math.max(MIN_ROW_COUNT, getUsualPeriods(schedule).length * rowWeight);
@@ -92,8 +93,19 @@ export function computeCellLayout(
     left: index * width,
     width,
   }));
+  return { columns, rows, blocks: [], totalWeight };
+}
+
+/** Places the cells, and the classes that they have around `today`, on the empty layout. */
+export function computeCellLayout(
+  schedule: Schedule,
+  days: DayType[],
+  today: IsoDate,
+  localizer: Localizer,
+): { cells: PlacedCell[]; blocks: GridBlock[] } {
+  const { columns, rows } = computeEmptyLayout(schedule, days);
   const cells = days.flatMap((day, columnIndex) => {
-    const { left, periods } = columns[columnIndex]!;
+    const { left, width, periods } = columns[columnIndex]!;
     const showsTime = periods.some((period, index) => period && !isEqual(period, getUsualPeriods(schedule)[index]));
     return listPeriodCells(schedule, day, today).map((cell, rowIndex): PlacedCell => {
       const { top, height } = rows[rowIndex]!;
@@ -101,5 +113,5 @@ export function computeCellLayout(
     });
   });
   const blocks = cells.flatMap((cell) => listBlocks(schedule, cell, rows[cell.slot.periodIndex]!, localizer));
-  return { columns, rows, blocks, totalWeight, cells };
+  return { cells, blocks };
 }

@@ -27,6 +27,18 @@ test('shows the real time of a class on a day with other times', () => {
   expect(blocks).toMatchObject([{ top: 0, showsTime: true, occurrence: { startMin: 780 } }]);
 });
 
+test('marks a period that its weekday holds only on a date with other times', () => {
+  const block = buildBellSchedule(['09:00-10:30', null], { id: 'block', weekdays: [1, 2] });
+  const dayOverrides = [{ date: '2027-03-09', sourceDate: null, bellScheduleId: 'usual' }];
+
+  const { cells } = computeLayout({ bellSchedules: [USUAL, block], dayOverrides });
+
+  expect(cells.filter(({ range }) => range === null)).toMatchObject([
+    { slot: { weekday: 1 }, isHeldOnSomeDates: false },
+    { slot: { weekday: 2 }, isHeldOnSomeDates: true },
+  ]);
+});
+
 test('names the weeks of each class in a cell of every week', () => {
   const sessions = [[0, 2], [1]].map((rotationIndexes) => buildSession({ periods: [0], rotationIndexes }));
 
