@@ -20,8 +20,10 @@ type DatedSchedule = { schedule: Schedule; candidates: ClassCandidate[] };
 const MIN_PERIOD_LESSON_SHARE = 0.75;
 
 function* buildWithPeriods(clockDays: SchoolDays, periods: PeriodTimes): Steps<DatedSchedule> {
-  const days = periods.length > 0 ? createSchoolDays(assignPeriods(clockDays, periods), clockDays.isShort) : clockDays;
+  const days = periods.length > 0 ? createSchoolDays(yield* assignPeriods(clockDays, periods), clockDays.isShort) : clockDays;
+  yield 0;
   const bellTimes = findBellTimes(days, periods);
+  yield 0;
   const pattern = yield* findPattern(days);
   const emptySchedule = { ...pattern.schedule, bellSchedules: bellTimes.bellSchedules };
 
@@ -41,6 +43,7 @@ function countEntries({ schedule, candidates }: DatedSchedule): number {
 /** Returns a schedule that has exactly the lessons of `days`. It has periods if the file keeps to them, or is shorter with them. */
 export function* buildSchedule(days: SchoolDays, statedPeriods: PeriodTimes): Steps<DatedSchedule> {
   if (statedPeriods.length > 0) return yield* buildWithPeriods(days, statedPeriods);
+  yield 0;
   const periods = findUsualPeriods(days);
   const periodLessonCount = days.lessons.filter((lesson) => matchPeriods(lesson, periods).kind === 'periods').length;
   if (periods.length === 0 || periodLessonCount >= MIN_PERIOD_LESSON_SHARE * days.lessons.length)

@@ -1,4 +1,3 @@
-import { groupByKey } from '@/domain/common/group-by-key';
 import { memoizeByIdentity } from '@/domain/common/memoize';
 import type { Steps } from '@/domain/import/steps';
 import { findOverlap } from '@/domain/schedule/overlap';
@@ -11,26 +10,25 @@ import { createCourseSession } from './course-session';
 import { type Course, listCourseRuns } from './courses';
 import type { SchoolDays } from './school-days';
 
-function listLessonDates({ lessons }: Course): Set<IsoDate> {
-  return new Set(lessons.map(({ date }) => date));
-}
+const mapLessonsByDate = memoizeByIdentity(({ lessons }: Course) => new Map(lessons.map((lesson) => [lesson.date, lesson])));
 
 /** Also removes each run of dates that is left without a lesson. */
 function removeDates(course: Course, isRemoved: (date: IsoDate) => boolean): Course {
   const lessons = course.lessons.filter(({ date }) => !isRemoved(date));
   const shortenedCourse = { ...course, lessons, dates: new Set([...course.dates].filter((date) => !isRemoved(date))) };
-  const lessonDates = listLessonDates(shortenedCourse);
-  const runs = listCourseRuns(shortenedCourse).filter((run) => run.some((date) => lessonDates.has(date)));
+  const lessonsByDate = mapLessonsByDate(shortenedCourse);
+  const runs = listCourseRuns(shortenedCourse).filter((run) => run.some((date) => lessonsByDate.has(date)));
   return { ...shortenedCourse, dates: new Set(runs.flat()) };
 }
 
 /** Returns true when most lessons of `minor` are at the time of one of `major`, so that the user attends only one. */
 function isRegularClash(major: Course, minor: Course): boolean {
-  if (minor.usual.exportedClassId) return false;
-  const majorLessons = groupByKey(major.lessons, ({ date }) => date);
-  const clashingLessons = minor.lessons.filter((lesson) =>
-    majorLessons.get(lesson.date)?.some((other) => areRangesOverlapping(lesson, other)),
-  );
+  if (minor.usual.exportedClassId || !areRangesOverlapping(major.usual, minor.usual)) return false;
+  const majorLessons = mapLessonsByDate(major);
+  const clashingLessons = minor.lessons.filter((lesson) => {
+    const other = majorLessons.get(lesson.date);
+    return other && areRangesOverlapping(lesson, other);
+  });
   return clashingLessons.length > minor.lessons.length / 2;
 }
 
@@ -38,9 +36,9 @@ function isRegularClash(major: Course, minor: Course): boolean {
 function divideDates(major: Course, minor: Course, { closedDates, isShort }: SchoolDays): [Course, Course] {
   // The classes of a short file repeat without end, so they cannot take turns.
   if (isShort) return [major, removeDates(minor, () => true)];
-  const majorDates = listLessonDates(major);
-  const minorDates = listLessonDates(minor);
-  const shortenedMajor = removeDates(major, (date) => minorDates.has(date) && !majorDates.has(date));
+  const majorLessons = mapLessonsByDate(major);
+  const minorLessons = mapLessonsByDate(minor);
+  const shortenedMajor = removeDates(major, (date) => minorLessons.has(date) && !majorLessons.has(date));
   return [shortenedMajor, removeDates(minor, (date) => shortenedMajor.dates.has(date) && !closedDates.has(date))];
 }
 
@@ -54,7 +52,7 @@ export function* separateCourses(courses: readonly Course[], schedule: Schedule,
   const keptCourses: Course[] = [];
   for (let minor of sortedCourses.slice(0, SCHEDULE_LIMITS.repeatingSessions)) {
     for (const [index, major] of keptCourses.entries()) {
-      if (findOverlap(schedule, getSession(minor), [getSession(major)]) && !isRegularClash(major, minor))
+      if (!isRegularClash(major, minor) && findOverlap(schedule, getSession(minor), [getSession(major)]))
         [keptCourses[index], minor] = divideDates(major, minor, days);
     }
     if (minor.lessons.length > 0) keptCourses.push(minor);

@@ -1,5 +1,6 @@
 import { groupByKey } from '@/domain/common/group-by-key';
 import { groupByFrequency } from '@/domain/common/most-frequent';
+import type { Steps } from '@/domain/import/steps';
 import { matchPeriods } from '@/domain/schedule/session-time';
 import type { PeriodTimes, SessionTime } from '@/domain/schedule/types';
 import { areRangesOverlapping, compareStarts, type TimeRange } from '@/domain/time/minutes';
@@ -64,10 +65,12 @@ function applyPeriodIndexes(day: readonly Lesson[], indexes: readonly (number | 
  * Returns the lessons in `periods`. On a day with other bell times, a lesson gets its period from a usual day with the
  * same subjects, or else from its subject, or else from its position in the day.
  */
-export function assignPeriods({ lessonsByDate }: SchoolDays, periods: PeriodTimes): Lesson[] {
-  const days = [...lessonsByDate.values()].map((day) =>
-    day.map((lesson) => ({ ...lesson, time: matchPeriods(lesson, periods) })),
-  );
+export function* assignPeriods({ lessonsByDate }: SchoolDays, periods: PeriodTimes): Steps<Lesson[]> {
+  const days: Lesson[][] = [];
+  for (const day of lessonsByDate.values()) {
+    days.push(day.map((lesson) => ({ ...lesson, time: matchPeriods(lesson, periods) })));
+    yield 0;
+  }
   const usualDays = days.filter((day) => day.every(isInPeriods));
   const usualDaysBySubjects = groupByKey(usualDays, getSubjectsKey);
   const indexesBySubject = new Map(
