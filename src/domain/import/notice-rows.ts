@@ -37,6 +37,7 @@ export function listNoticeRows(
     .map((notice, index): NoticeRow => ({ kind: 'daysOff', key: `daysOff-${index}`, ...notice }));
   const titleRows = notices
     .filter((notice) => 'title' in notice)
+    .sort((first, second) => Number(first.reason === 'textShortened') - Number(second.reason === 'textShortened'))
     .map((notice, index): NoticeRow => ({ kind: 'title', key: `title-${index}`, reason: notice.reason, notice }));
 
   const rowsByReason = groupByKey([...sessionRows, ...daysOffRows, ...titleRows], ({ reason }) => reason);

@@ -58,16 +58,16 @@ function describeCourseDates(recurrence: Recurrence, { formatDateRange }: Locali
   return range && formatDateRange(range);
 }
 
-/** Returns `Mon 09:00–09:50 · Week A · Room 3 · 1 Mar – 11 Apr`. */
+/** Returns `Mon 09:00–09:50 · Week A · Room 3`, and the dates of the course on a second line. */
 export function describeSlot(schedule: Schedule, session: SessionDraft, localizer: Localizer): string {
   const { recurrence, location } = session;
   const times = listUsualRanges(schedule, session).map(localizer.formatTimeRange).join(', ');
-  return joinText([
+  const slot = joinText([
     joinText([describeDay(schedule, recurrence, localizer), times], ' '),
     listWeekIndexes(session)
       .map((index) => describeRotationWeek(schedule, index, localizer))
       .join(', '),
     location,
-    describeCourseDates(recurrence, localizer),
   ]);
+  return joinText([slot, describeCourseDates(recurrence, localizer)], '\n');
 }

@@ -7,7 +7,7 @@ test.each([
   ['Day 3 · 09:00–09:50 · Room 3', { rotationIndex: 2 }, { rotation: buildRotation({ unit: 'day', length: 6 }) }],
   ['Mon 08:00–08:45 · Room 3', { periods: [0] }, { bellSchedules: [buildBellSchedule(['08:00-08:45'])] }],
   ['Fri 19 March · 09:00–09:50 · Room 3', { date: '2027-03-19' }, {}],
-  ['Mon 09:00–09:50 · Room 3 · 1–28 March', { dateRanges: [{ startDate: '2027-03-01', endDate: '2027-03-28' }] }, {}],
+  ['Mon 09:00–09:50 · Room 3\n1–28 March', { dateRanges: [{ startDate: '2027-03-01', endDate: '2027-03-28' }] }, {}],
 ])('describes a class as %s', (expected, sessionFields, scheduleFields) => {
   expect(describeSlot(buildSchedule(scheduleFields), buildSession(sessionFields), buildLocalizer())).toBe(expected);
 });

@@ -6,7 +6,6 @@ import type { PeriodTimes, Schedule } from '@/domain/schedule/types';
 import { findBellTimes } from './bell-schedules';
 import { separateCourses } from './clashes';
 import { createCourseSession } from './course-session';
-import { extendToTerm } from './courses';
 import { applyDateChanges } from './date-changes';
 import { listDayOverrides } from './day-overrides';
 import { findPattern } from './pattern';
@@ -20,14 +19,15 @@ type DatedSchedule = { schedule: Schedule; candidates: ClassCandidate[] };
 const MIN_PERIOD_LESSON_SHARE = 0.75;
 
 function* buildWithPeriods(clockDays: SchoolDays, periods: PeriodTimes): Steps<DatedSchedule> {
-  const days = periods.length > 0 ? createSchoolDays(yield* assignPeriods(clockDays, periods), clockDays.isShort) : clockDays;
+  const days =
+    periods.length > 0 ? createSchoolDays(yield* assignPeriods(clockDays, periods), clockDays.isShort) : clockDays;
   yield 0;
   const bellTimes = findBellTimes(days, periods);
   yield 0;
   const pattern = yield* findPattern(days);
   const emptySchedule = { ...pattern.schedule, bellSchedules: bellTimes.bellSchedules };
 
-  const courses = yield* separateCourses(pattern.courses.map(extendToTerm), emptySchedule, days);
+  const courses = yield* separateCourses(pattern.courses, emptySchedule, days);
   const coursesById = new Map(courses.map((course, index) => [String(index), course]));
   const sessions = [...coursesById].map(([id, course]) => createCourseSession(course, id, days));
   const dayOverrides = yield* listDayOverrides({ ...emptySchedule, sessions }, days, bellTimes);

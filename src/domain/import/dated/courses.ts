@@ -84,7 +84,7 @@ export function extendToTerm(course: Course): Course {
   const edgeGaps = splitRuns(column.dates, (date) => !dates.has(date)).filter(
     (gap) => isAtEdge(gap, column) && gap.length <= MAX_EDGE_SHARE * lessons.length,
   );
-  return { ...course, dates: new Set([...dates, ...edgeGaps.flat()]) };
+  return edgeGaps.length > 0 ? { ...course, dates: new Set([...dates, ...edgeGaps.flat()]) } : course;
 }
 
 /** Returns the runs of consecutive dates of its column on which `course` recurs. */

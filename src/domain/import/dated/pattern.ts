@@ -13,6 +13,7 @@ import {
   mergeFits,
 } from './class-groups';
 import { mapDatesToColumns } from './columns';
+import { extendToTerm } from './courses';
 import { listRotations } from './rotations';
 import type { SchoolDays } from './school-days';
 
@@ -34,7 +35,8 @@ function* createPattern(groups: readonly ClassGroup[], rotation: Rotation | null
     );
     yield 0;
   }
-  const { courses, exceptionCount } = mergeFits(fits);
+  const fit = mergeFits(fits);
+  const courses = fit.courses.map(extendToTerm);
   // Empty dates are days off only where they suspend a class or pause the rotation.
   const daysOff = schedule.daysOff.filter(
     (range) =>
@@ -45,7 +47,7 @@ function* createPattern(groups: readonly ClassGroup[], rotation: Rotation | null
   return {
     schedule: { ...schedule, daysOff },
     courses,
-    exceptionCount: exceptionCount + daysOff.length + restartCount,
+    exceptionCount: fit.exceptionCount + daysOff.length + restartCount,
   };
 }
 

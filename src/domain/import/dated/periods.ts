@@ -22,7 +22,7 @@ export function findUsualPeriods({ lessons, lessonsByDate }: SchoolDays): TimeRa
     .filter(({ length }) => length > 1 && length >= MIN_ORDINARY_SHARE * dayGroups[0]!.length)
     .map(([day]) => day)
     .sort((first, second) => second.length - first.length);
-  const minCount = Math.max(2, MIN_PERIOD_SHARE * lessonsByDate.size);
+  const minCount = MIN_PERIOD_SHARE * lessonsByDate.size;
   const frequentLessons = groupByFrequency(lessons, getRangeKey).flatMap((group) =>
     group.length >= minCount ? group[0] : [],
   );

@@ -50,6 +50,13 @@ describe('a term of single events', () => {
     expect(schedule.daysOff).toEqual([{ startDate: '2027-03-22', endDate: '2027-03-26', name: '' }]);
   });
 
+  test('gives a class no course dates when its first date is a day off', () => {
+    const weeks = [...Array(30).keys()];
+    const { schedule } = importEvents([buildSingleEvents(weeks, { weekday: 5 }), buildSingleEvents(weeks.slice(2))]);
+    expect(schedule.daysOff).toMatchObject([{ startDate: '2027-03-08' }]);
+    expect(schedule.sessions[1]).toMatchObject({ recurrence: { dateRanges: null }, overrides: [] });
+  });
+
   test('keeps what one description adds to the usual one as the note of its date', () => {
     const { schedule } = importEvents([
       buildSingleEvents([0, 1, 2, 3], { DESCRIPTION: 'Set 2' }),
