@@ -23,14 +23,14 @@ test('acceptance check 2: an added class is in the grid and its start time becom
 
 test('acceptance check 3: the Saturday column exists only while it holds a class', async ({ page }) => {
   await addClass(page, { subject: 'Swimming', weekdays: ['Saturday'] });
-  await expect(getControl(page, 'Saturday', 'heading')).toBeVisible();
+  await expect(getControl(page, /^Saturday \d/)).toBeVisible();
   await addClass(page, MATH);
 
   await deleteClass(page, /^Swimming/);
 
   await expect(getControl(page, 'Undo')).toBeHidden();
-  await expect(getControl(page, 'Friday', 'heading')).toBeVisible();
-  await expect(getControl(page, 'Saturday', 'heading')).toBeHidden();
+  await expect(getControl(page, /^Friday \d/)).toBeVisible();
+  await expect(getControl(page, /^Saturday \d/)).toBeHidden();
 });
 
 test('acceptance check 4: Undo restores a deleted class with all its fields', async ({ page }) => {
