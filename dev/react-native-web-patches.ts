@@ -9,7 +9,9 @@ const createJavaScriptTiming: typeof createTiming = (value, config) =>
   createTiming(value, { ...config, useNativeDriver: false });
 Object.assign(Animated, { timing: createJavaScriptTiming });
 
-Object.assign(TextInput.State, { currentlyFocusedInput: () => document.querySelector('input:focus, textarea:focus') });
+Object.assign(TextInput.State, {
+  currentlyFocusedInput: () => document.querySelector('input:not([role=switch]):focus, textarea:focus'),
+});
 
 // `findNodeHandle` throws in a browser. The sheet's text input then calls this method, and warns if it is missing.
 for (const { prototype } of [HTMLInputElement, HTMLTextAreaElement]) {

@@ -31,14 +31,15 @@ export function SchoolYearScreen({ navigation }: ScreenProps<'SchoolYear'>): Rea
   const { t } = useTranslation();
   const today = useToday();
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
-  /** A school's calendar is entered in date order, so each calendar opens where the last one was left. */
-  const [lastDate, setLastDate] = useState<IsoDate>();
+  /** A school's calendar is entered in date order, so each calendar opens where it was left. */
+  const [lastDayOff, setLastDayOff] = useState<IsoDate>();
+  const [lastChangedDate, setLastChangedDate] = useState<IsoDate>();
   const closeSheet = (): void => setSheet(null);
 
   function openPickedDay(date: IsoDate | null): void {
     closeSheet();
     if (date === null) return;
-    setLastDate(date);
+    setLastChangedDate(date);
     navigation.navigate('Day', { date });
   }
 
@@ -53,9 +54,15 @@ export function SchoolYearScreen({ navigation }: ScreenProps<'SchoolYear'>): Rea
             onEditIndex={() => setSheet({ name: 'rotationDate' })}
           />
           <Divider />
-          <DaysOffSection showsAll={lastDate !== undefined} onEdit={(entry) => setSheet({ name: 'daysOff', entry })} />
+          <DaysOffSection
+            showsAll={lastDayOff !== undefined}
+            onEdit={(entry) => setSheet({ name: 'daysOff', entry })}
+          />
           <Divider />
-          <ChangedDaysSection showsAll={lastDate !== undefined} onPickDate={() => setSheet({ name: 'changedDay' })} />
+          <ChangedDaysSection
+            showsAll={lastChangedDate !== undefined}
+            onPickDate={() => setSheet({ name: 'changedDay' })}
+          />
           <Divider />
           <TestsSection />
         </ScreenBody>
@@ -64,7 +71,7 @@ export function SchoolYearScreen({ navigation }: ScreenProps<'SchoolYear'>): Rea
       {sheet?.name === 'rotationChange' && <RotationChangeSheet cycle={sheet.cycle} onClose={closeSheet} />}
       {sheet?.name === 'rotationDate' && <RotationDateSheet onClose={closeSheet} />}
       {sheet?.name === 'daysOff' && (
-        <DaysOffSheet entry={sheet.entry} lastDate={lastDate} onSave={setLastDate} onClose={closeSheet} />
+        <DaysOffSheet entry={sheet.entry} lastDate={lastDayOff} onSave={setLastDayOff} onClose={closeSheet} />
       )}
       {sheet?.name === 'changedDay' && (
         <DateSheet
@@ -72,7 +79,7 @@ export function SchoolYearScreen({ navigation }: ScreenProps<'SchoolYear'>): Rea
           description={t('schoolYear.changedDays.hint')}
           today={today}
           value={null}
-          initialDate={lastDate}
+          initialDate={lastChangedDate}
           onClose={openPickedDay}
         />
       )}
