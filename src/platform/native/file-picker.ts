@@ -25,7 +25,7 @@ export function createFilePicker(): FilePicker {
       try {
         // No type filter: providers report .ics, .csv and .json files under inconsistent MIME types.
         const [{ uri, name, size }] = await pick();
-        // A provider may omit `name` and `size`. Their type says null, but iOS converts nil to undefined.
+        // A provider may omit `name` and `size`. iOS converts NSNull to null but nil to undefined, so accept both.
         if ((size ?? 0) > maxByteCount) return { status: 'tooLarge' };
         return await readPickedFile(uri, name ?? '', maxByteCount);
       } catch (error) {

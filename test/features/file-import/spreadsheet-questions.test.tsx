@@ -120,7 +120,7 @@ test('reads the dates in the chosen order', async () => {
 
 test('counts week numbers from the week of the tapped date', async () => {
   const app = await chooseFile('Subject,Day,Time,Weeks\nArt,Mon,9-10,1-8');
-  await pressControl(/17 March/);
+  await pressControl(/17 March/, 'checkbox');
   expect((await saveImport(app)).term).toEqual({ startDate: '2027-03-15', endDate: '2027-05-09' });
 });
 

@@ -9,6 +9,7 @@ import { ScreenBody, ScreenFooter } from '@/ui/screen/ScreenContent';
 import { ScreenHeader } from '@/ui/screen/ScreenHeader';
 import { Text } from '@/ui/Text';
 import { useAnnouncement } from '@/ui/use-announcement';
+import { useIsLargeText } from '@/ui/use-font-scale';
 
 import { StepBackGuard } from './StepBackGuard';
 
@@ -34,6 +35,7 @@ export function QuestionScreen({
   children,
 }: QuestionScreenProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   // The steps share one route, so a screen reader would not notice the next one.
   useAnnouncement(title);
 
@@ -52,7 +54,7 @@ export function QuestionScreen({
       <Screen header={<ScreenHeader title={t('timetables.import')} />} footer={footer}>
         <ScreenBody>
           <View style={styles.heading}>
-            <Text role="heading" variant="title">
+            <Text role="heading" variant={isLargeText ? 'bodyBold' : 'title'}>
               {title}
             </Text>
             <Text color="textSecondary">{message}</Text>

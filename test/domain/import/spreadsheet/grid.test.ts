@@ -161,6 +161,8 @@ describe('notices', () => {
   test.each([
     ['a row without a time', [HEADER, BODY[0], 'Assembly,Hall,Hall', BODY[1]], 'Assembly · Hall'],
     ['a title', ['Spring term', ...GRID], 'Spring term'],
+    ['a name in the corner', ['7b,Mon,Tue', ...BODY], '7b'],
+    ['a name beside a time', [...GRID, 'Clubs 15:00-16:00,Chess'], 'Clubs 15:00-16:00'],
     ['a legend', [...GRID, 'BIO 011,ART 012'], 'BIO 011 · ART 012'],
     ['a footer under a weekday', [...GRID, ',,Bring your kit'], 'Bring your kit'],
     ['a column that is not a weekday', [`${HEADER},Notes`, `${BODY[0]},Test week`], 'Notes · Test week'],

@@ -65,7 +65,8 @@ export function collectBlockContent(rows: readonly SlotRow[], dayColumns: readon
         });
       }
     }
-    if (!row.slot) unusedTexts.push(joinText([row.isBreak ? '' : row.labelText, ...untimedTexts]));
+    if (!row.slot || row.hasLabelRemainder)
+      unusedTexts.push(joinText([row.isBreak ? '' : row.labelText, ...untimedTexts]));
   }
   return {
     entries,

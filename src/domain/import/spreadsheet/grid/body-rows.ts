@@ -26,6 +26,8 @@ export type BodyRow = {
   labelText: string;
   /** Null when `labelText` has a number that is neither a period nor a time. */
   label: TimeLabel | null;
+  /** True when `labelText` has more than a period and a time. */
+  hasLabelRemainder: boolean;
   variant: Variant;
   isBreak: boolean;
   isLunch: boolean;
@@ -59,9 +61,10 @@ function parseBodyRow(row: TableRow, variant: Variant, { dayColumns, labelColumn
     labelColumns.map(({ index }) => row.cells[index]),
     ' ',
   );
-  const label = mergeTimeLabels(
-    labelColumns.map(({ index, bareNumberUnit }) => parseTimeLabel(row.cells[index] ?? '', bareNumberUnit)),
+  const labels = labelColumns.map(({ index, bareNumberUnit }) =>
+    parseTimeLabel(row.cells[index] ?? '', bareNumberUnit),
   );
+  const hasLabelRemainder = labels.some((label) => label?.words.length !== 0);
   const cells = dayColumns.map((column) => readDayCell(row, column));
   // The word can be spread over the weekdays, one letter each.
   const spellsBreak = isBreakText(cells.map(({ text }) => text).join(''));
@@ -73,7 +76,16 @@ function parseBodyRow(row: TableRow, variant: Variant, { dayColumns, labelColumn
     return breakFlags[index] || isCovered ? { ...cell, text: '' } : cell;
   });
   const isLunch = isBreak && isLunchText(row.cells.join(''));
-  return { rowNumber: row.rowNumber, labelText, label, variant, isBreak, isLunch, dayCells };
+  return {
+    rowNumber: row.rowNumber,
+    labelText,
+    label: mergeTimeLabels(labels),
+    hasLabelRemainder,
+    variant,
+    isBreak,
+    isLunch,
+    dayCells,
+  };
 }
 
 /** Returns true when `row` can be the rest of `group`: the time of its period, or text below its classes. */

@@ -13,6 +13,7 @@ import {
   findLabelColumns,
   findVariantColumns,
   type LabelColumn,
+  listUnusedLabels,
   type VariantColumn,
 } from './label-columns';
 
@@ -22,7 +23,6 @@ export type GridColumns = {
   variantColumns: VariantColumn[];
   /** The rows below the header, which has one row or two. */
   body: TableRow[];
-  /** The content of each other column. */
   unusedTexts: string[];
 };
 
@@ -97,7 +97,10 @@ export function classifyColumns(block: GridBlock): Result<GridColumns, Spreadshe
       labelColumns,
       variantColumns,
       body: subdividedColumns ? body.slice(1) : body,
-      unusedTexts: unusedIndexes.map((index) => joinText([header.cells[index], ...listDistinctCells(body, index)])),
+      unusedTexts: [
+        ...listUnusedLabels(block, labelColumns, variantColumns),
+        ...unusedIndexes.map((index) => joinText([header.cells[index], ...listDistinctCells(body, index)])),
+      ],
     },
   };
 }

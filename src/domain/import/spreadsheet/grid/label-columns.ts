@@ -7,7 +7,7 @@ import {
   isPeriodOrTime,
   parseTimeLabel,
 } from '@/domain/import/spreadsheet/values/time-label';
-import { parseNamedWeeks } from '@/domain/import/spreadsheet/values/weeks';
+import { namesEveryWeek, parseNamedWeeks, parseWeeks } from '@/domain/import/spreadsheet/values/weeks';
 
 import type { GridBlock } from './grid-blocks';
 
@@ -16,6 +16,7 @@ export type LabelColumn = { index: number; bareNumberUnit: BareNumberUnit };
 /** Says to which week or group each row belongs. */
 export type VariantColumn = { index: number; isWeekColumn: boolean };
 
+const AXIS_TERMS = ['time', 'end', 'period', 'day', 'code'] as const;
 const OTHER_TERMS = ['location', 'note', 'duration', 'weeks', 'group'] as const;
 
 /** `cells` are distinct. Numbers that do not count upwards, such as credits, are no periods. */
@@ -45,6 +46,22 @@ export function findVariantColumns({ header, body }: GridBlock, indexes: readonl
     const isWeekColumn = mentionsTerm(heading, 'weeks') || cells.every(parseNamedWeeks);
     return cells.length > 1 && (isWeekColumn || mentionsTerm(heading, 'group')) ? { index, isWeekColumn } : [];
   });
+}
+
+/** Returns the headings of `labelColumns` that say something else, and the cells of week columns that name no weeks. */
+export function listUnusedLabels(
+  { header, body }: GridBlock,
+  labelColumns: readonly LabelColumn[],
+  variantColumns: readonly VariantColumn[],
+): string[] {
+  const headings = labelColumns.map(({ index }) => header.cells[index] ?? '');
+  const weekCells = variantColumns.flatMap(({ index, isWeekColumn }) =>
+    isWeekColumn ? listDistinctCells(body, index) : [],
+  );
+  return [
+    ...headings.filter((heading) => !AXIS_TERMS.some((term) => mentionsTerm(heading, term))),
+    ...weekCells.filter((cell) => !parseWeeks(cell) && !namesEveryWeek(cell)),
+  ];
 }
 
 /** Names the first cell in the columns at `indexes` that was probably meant as a time, if there is one. */

@@ -78,7 +78,7 @@ function readBlocks(blocks: readonly GridBlock[]): ContentResult {
     value: {
       entries: removeSingleWeekDates(entries),
       slots: contents.flatMap(({ slots }) => slots),
-      unusedTexts: [...titles, ...contents.flatMap(({ unusedTexts }) => unusedTexts)],
+      unusedTexts: [...titles, ...contents.flatMap(({ unusedTexts }) => unusedTexts.filter(isUnused))],
       periodNumberBeforeLunch: contents[0]?.periodNumberBeforeLunch,
       rotationDayCount: Math.max(...contents.map(({ rotationDayCount = 0 }) => rotationDayCount)),
     },

@@ -12,7 +12,7 @@ import { isBreakText } from '@/domain/import/spreadsheet/values/cell-marks';
 import { createPart } from '@/domain/import/spreadsheet/values/cell-part';
 import { resolveSlot, uses24HourClock } from '@/domain/import/spreadsheet/values/label-slot';
 import { hasPeriodOrTime } from '@/domain/import/spreadsheet/values/time-label';
-import { parseWeeks } from '@/domain/import/spreadsheet/values/weeks';
+import { namesEveryWeek, parseWeeks } from '@/domain/import/spreadsheet/values/weeks';
 import { joinText } from '@/domain/text/join-text';
 import { MAX_PERIOD_COUNT } from '@/domain/timetable/limits';
 
@@ -24,7 +24,6 @@ import { createMeetingReader, hasDay } from './row-meetings';
 
 const SAMPLE_ROW_COUNT = 30;
 const FIELD_ROLES = ['subject', 'location', 'teacher', 'note'] as const;
-const EVERY_WEEK_PATTERN = /^(?:|ab|all|both|weekly|every(?: week)?|매주|毎週|每周|全周?)$/i;
 
 /** Returns what the first rows of `list` lack when its columns have `roles`. */
 export function findMissingRole(list: ClassList, roles: readonly ColumnRole[]): 'subject' | 'day' | 'time' | null {
@@ -111,7 +110,7 @@ export function readList(list: ClassList, roles: readonly ColumnRole[]): Result<
       if (slot) rowEntries.push(...createEntries(meetings[index]!, slot, { ...fields, location }));
     }
 
-    const areWeeksRead = EVERY_WEEK_PATTERN.test(fields.weeks) || parseWeeks(fields.weeks);
+    const areWeeksRead = namesEveryWeek(fields.weeks) || parseWeeks(fields.weeks);
     const isRead =
       areWeeksRead && slots.length > 0 && slots.every(Boolean) && meetings.every(({ words }) => words.length === 0);
     if (!isRead) unusedTexts.push(joinText(cells));

@@ -9,6 +9,11 @@ const LETTERS = 'abcd';
 const WEEK_WORD_PATTERN = /\b(?:weeks?|wks?|wochen?|kw|semaines?|semanas?)(?![a-z])|주차?|週目?|周[次数]?/g;
 const ODD_PATTERN = /\b(?:odd|ungerade|impaires?|impar(?:es)?)\b|홀수|奇数|[单單]/;
 const EVEN_PATTERN = /\b(?:even|gerade|paires?|par(?:es)?)\b|짝수|偶数|[双雙]/;
+const EVERY_WEEK_PATTERN = /^(?:|ab|all|both|weekly|every(?: week)?|매주|毎週|每周|全周?)$/i;
+
+export function namesEveryWeek(text: string): boolean {
+  return EVERY_WEEK_PATTERN.test(text);
+}
 
 function matchesParity(text: string, weekNumber: number): boolean {
   return !(weekNumber % 2 === 0 ? ODD_PATTERN : EVEN_PATTERN).test(text);
