@@ -148,10 +148,10 @@ export type WidgetWeek = {
   blockIndexes: number[];
 };
 
-/** `caption` is the rotation day, or the name of a day off that has a class. */
+/** `caption` is the rotation day: `Day 3`. */
 export type WidgetColumn = { weekday: number; text: string; caption: string };
 
-/** A class, or the name of a day off. */
+/** A class, or the name of adjacent days off. */
 export type WidgetBlock = WidgetRect & {
   weekday: number;
   startMin: number;

@@ -1,11 +1,13 @@
 import { listSubjects } from '@/domain/layout/block-text';
 import { CLASS_PALETTE, getBlockTextColor } from '@/domain/layout/color';
 import type { DatedColumn } from '@/domain/layout/dated-week';
+import { type DayOffPanel, listDayOffPanels } from '@/domain/layout/day-off-panels';
 import { type FittedText, fitText, LINE_HEIGHT_RATIO, type Size } from '@/domain/layout/fit-text';
 import { measureText } from '@/domain/layout/measure-text';
 import { enlargeShortBlocks } from '@/domain/layout/short-blocks';
-import { computeWeekLayout, getBlockCaption, type GridBlock, type GridColumn } from '@/domain/layout/week-layout';
+import { computeWeekLayout, getBlockCaption, type GridBlock } from '@/domain/layout/week-layout';
 import type { Occurrence, Schedule } from '@/domain/schedule/types';
+import { describeClosure } from '@/domain/text/day-text';
 import type { Localizer } from '@/domain/text/localizer';
 import { listOccurrenceTags } from '@/domain/text/occurrence-text';
 import { getWeekday } from '@/domain/time/date';
@@ -82,30 +84,28 @@ function buildClassBlock(
   };
 }
 
-function buildDayOffBlock({ day, left, width }: GridColumn<DatedColumn>, name: string): WidgetBlock {
-  const rect = { left, top: 0, width, height: 1 };
+function buildDayOffBlock({ closure, dates, labelRect }: DayOffPanel, localizer: Localizer): WidgetBlock {
   return {
-    weekday: getWeekday(day.date),
+    weekday: getWeekday(dates[0]!),
     startMin: 0,
     endMin: 0,
     style: 'muted',
-    ...fitTexts(name, '', rect, []),
+    ...fitTexts(describeClosure(closure, localizer), '', labelRect, []),
     isMarked: false,
     color: CLASS_PALETTE.grey,
     textColor: getBlockTextColor(CLASS_PALETTE.grey),
-    ...roundRect(rect),
+    ...roundRect(labelRect),
   };
 }
 
-/** Returns a block for each class of `columns`, and one that fills each closed column without any. */
+/** Returns a block for each class of `columns`, and one for each run of days off. */
 export function listWeekBlocks(schedule: Schedule, columns: DatedColumn[], localizer: Localizer): WidgetBlock[] {
-  const layout = enlargeShortBlocks(computeWeekLayout(schedule, columns), MIN_BLOCK_HEIGHT / WEEK_BODY_SIZE.height);
+  const minHeight = MIN_BLOCK_HEIGHT / WEEK_BODY_SIZE.height;
+  const layout = enlargeShortBlocks(computeWeekLayout(schedule, columns), minHeight);
   const subjects = listSubjects(layout.blocks);
-  const dayOffBlocks = layout.columns.flatMap((column) => {
-    const { closure } = column.day;
-    if (!closure || column.occurrences.length > 0) return [];
-    return buildDayOffBlock(column, closure.name || localizer.translate('week.tags.suspended'));
-  });
+  const dayOffBlocks = listDayOffPanels(layout)
+    .filter(({ labelRect }) => labelRect.height >= minHeight)
+    .map((panel) => buildDayOffBlock(panel, localizer));
   return [
     ...dayOffBlocks,
     ...layout.blocks.map((block) => buildClassBlock(block, columns[block.columnIndex]!, subjects, localizer)),

@@ -11,10 +11,9 @@ import type { InternTable } from './intern-table';
 import type { WidgetBlock, WidgetColumn, WidgetWeek } from './snapshot-format';
 import { listWeekBlocks } from './week-blocks';
 
-function buildColumn({ day, occurrences }: DatedColumn, schedule: Schedule, localizer: Localizer): WidgetColumn {
+function buildColumn({ day }: DatedColumn, schedule: Schedule, localizer: Localizer): WidgetColumn {
   const weekday = getWeekday(day.date);
-  const closureName = occurrences.length > 0 ? day.closure?.name : '';
-  const caption = day.closure ? closureName : describeRotationDay(schedule, day.rotationIndex, localizer);
+  const caption = describeRotationDay(schedule, day.closure ? null : day.rotationIndex, localizer);
   return { weekday, text: localizer.formatWeekday(weekday, 'short'), caption: caption ?? '' };
 }
 

@@ -21,9 +21,11 @@ test.each([
 });
 
 test('a day off has its name in place of its classes', async () => {
-  const blocks = await listBlocks({ daysOff: [buildDaysOff(MONDAY, MONDAY, 'Staff day')], sessions: [buildSession()] });
+  const sessions = [buildSession(), buildSession({ subject: 'Art', weekday: 5 })];
 
-  expect(blocks).toMatchObject([{ title: 'Staff day', style: 'muted', left: 0, top: 0, height: 1 }]);
+  const blocks = await listBlocks({ daysOff: [buildDaysOff(MONDAY, MONDAY, 'Staff day')], sessions });
+
+  expect(blocks).toMatchObject([{ title: 'Staff day', style: 'muted', left: 0, top: 0, height: 1 }, { title: 'Art' }]);
 });
 
 test('a test is marked only in its own week', async () => {
