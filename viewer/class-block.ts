@@ -53,7 +53,7 @@ export function createClassBlock(occurrence: Occurrence, date: IsoDate, localize
       createLines('span', caption),
       createLines('b', subject),
       createLines(isLocationChanged ? 'u' : 'span', location),
-      createElement('b', { class: 'test-pill' }, testLabel),
+      createElement('span', { class: 'test-pill' }, testLabel && createLines('b', testLabel)),
       createElement('span', { class: 'marks' }, ...marks.map(createIcon)),
     );
   }

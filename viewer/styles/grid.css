@@ -140,13 +140,12 @@
 }
 
 .test-pill:not(:empty) {
+  display: flex;
   margin-top: 1px;
   padding: 0 5px;
   border-radius: var(--radius-pill);
   background: var(--block-text);
   color: var(--block-fill);
-  font-size: 10px;
-  line-height: 13px;
 }
 
 .marks {

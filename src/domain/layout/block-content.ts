@@ -1,9 +1,9 @@
 import type { Occurrence } from '@/domain/schedule/types';
 import type { Localizer } from '@/domain/text/localizer';
 
-import { type BlockText, fitBlockText, MIN_LINE_HEIGHT } from './block-text';
+import { type BlockText, fitBlockText, MIN_FONT_SIZE, MIN_LINE_HEIGHT } from './block-text';
 import { getBlockTextColor, mixColors } from './color';
-import type { Size } from './fit-text';
+import type { FittedText, Size } from './fit-text';
 import { enlargeShortBlocks } from './short-blocks';
 import { getBlockCaption, type GridBlock, type WeekLayout } from './week-layout';
 
@@ -13,7 +13,7 @@ export type BlockMark = 'test' | 'changed' | 'added' | 'note';
 /** What the app and the viewer draw in a block. `padding` keeps the text clear of `marks`. */
 export type BlockContent = BlockText & {
   /** The text of the pill below the location. A block that is too small for it has the `test` mark instead. */
-  testLabel: string | null;
+  testLabel: FittedText | null;
   marks: BlockMark[];
   padding: { top: number; right: number };
   isLocationChanged: boolean;
@@ -23,7 +23,8 @@ type BlockContext = { gridSize: Size; subjects?: readonly string[]; fontScale: n
 
 export const BLOCK_MARGIN = 1.5;
 export const MARK_SIZE = 11;
-export const TEST_PILL_HEIGHT = 14;
+const TEST_PILL_HEIGHT = 14;
+const TEST_LABEL_METRICS = { fontSize: MIN_FONT_SIZE, lineHeight: 13, isTruncated: false };
 /** Less than `MARK_SIZE`, because an icon and a line of text both have empty edges. */
 const MARK_ROW_HEIGHT = 9;
 const TEXT_PADDING = 2;
@@ -90,7 +91,7 @@ export function fitBlockContent(
   );
   return {
     ...text,
-    testLabel: pillHeight > 0 ? localizer.translate('week.tags.test') : null,
+    testLabel: pillHeight > 0 ? { ...TEST_LABEL_METRICS, lines: [localizer.translate('week.tags.test')] } : null,
     marks,
     padding,
     isLocationChanged: usual !== null && usual.location !== location,

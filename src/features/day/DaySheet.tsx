@@ -46,7 +46,7 @@ export function DaySheet({ navigation, route }: ScreenProps<'Day'>): ReactElemen
   function followDay(targetDate: IsoDate, sourceDate: IsoDate): void {
     applyAndClose(
       (current) => followDate(current, targetDate, sourceDate),
-      translate('day.follow.done', {
+      translate(sourceDate === targetDate ? 'day.restored.classes' : 'day.follow.done', {
         date: formatDate(targetDate, 'short', today),
         sourceDate: formatDate(sourceDate, 'short', today),
       }),

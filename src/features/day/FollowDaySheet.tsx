@@ -27,10 +27,11 @@ export function FollowDaySheet({ schedule, date, onSelect, onClose }: FollowDayS
   const today = useToday();
   const sheetRef = useRef<SheetRef>(null);
   const [targetDate, setTargetDate] = useState(date);
+  const currentSourceDate = resolveDay(schedule, targetDate).sourceDate;
   const weekendDates = WEEKEND_OFFSETS.map((offset) => addDays(getMonday(date), offset));
 
   function selectSourceDate(sourceDate: IsoDate): void {
-    onSelect(targetDate, sourceDate);
+    if (sourceDate !== currentSourceDate) onSelect(targetDate, sourceDate);
     sheetRef.current?.close();
   }
 
@@ -49,12 +50,7 @@ export function FollowDaySheet({ schedule, date, onSelect, onClose }: FollowDayS
       <Text variant="caption" color="textSecondary">
         {translate('day.follow.source')}
       </Text>
-      <MonthCalendar
-        today={today}
-        selection={resolveDay(schedule, targetDate).sourceDate}
-        initialDate={date}
-        onSelectDate={selectSourceDate}
-      />
+      <MonthCalendar today={today} selection={currentSourceDate} initialDate={date} onSelectDate={selectSourceDate} />
     </Sheet>
   );
 }

@@ -3,7 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   BLOCK_MARGIN,
@@ -11,11 +11,9 @@ import {
   type BlockMark,
   getBlockColors,
   MARK_SIZE,
-  TEST_PILL_HEIGHT,
 } from '@/domain/layout/block-content';
-import { MIN_FONT_SIZE } from '@/domain/layout/block-text';
 import type { Occurrence } from '@/domain/schedule/types';
-import { FONT_FAMILIES, RADII } from '@/ui/theme/tokens';
+import { RADII } from '@/ui/theme/tokens';
 import { useColors } from '@/ui/theme/use-colors';
 
 import { FittedLines } from './FittedLines';
@@ -51,9 +49,7 @@ export function BlockFace({ occurrence, content }: { occurrence: Occurrence; con
       />
       {testLabel !== null && (
         <View style={[styles.pill, { backgroundColor: color }]}>
-          <Text allowFontScaling={false} style={[styles.pillText, { color: fill }]}>
-            {testLabel}
-          </Text>
+          <FittedLines text={testLabel} weight="bold" color={fill} />
         </View>
       )}
       {marks.length > 0 && (
@@ -71,11 +67,5 @@ const styles = StyleSheet.create({
   block: { flex: 1, justifyContent: 'center', margin: BLOCK_MARGIN, borderRadius: RADII.block, overflow: 'hidden' },
   cancelled: { borderWidth: 1, borderStyle: 'dashed' },
   pill: { alignSelf: 'center', marginTop: 1, paddingHorizontal: 5, borderRadius: RADII.pill },
-  pillText: {
-    fontFamily: FONT_FAMILIES.bold,
-    fontSize: MIN_FONT_SIZE,
-    lineHeight: TEST_PILL_HEIGHT - 1,
-    includeFontPadding: false,
-  },
   marks: { position: 'absolute', top: 2, right: 3, flexDirection: 'row', gap: 1 },
 });

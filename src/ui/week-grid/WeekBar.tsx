@@ -9,6 +9,7 @@ import { describeWeekDates } from '@/domain/text/week-text';
 import { addDays, DAYS_PER_WEEK, type IsoDate } from '@/domain/time/date';
 import { IconButton } from '@/ui/IconButton';
 import { CompactText } from '@/ui/Text';
+import { MIN_TOUCH_SIZE } from '@/ui/theme/tokens';
 import { useLocalizer } from '@/ui/use-localizer';
 
 type WeekBarProps = {
@@ -36,7 +37,7 @@ export function WeekBar({ schedule, monday, today, onChange, tag, action }: Week
   return (
     <View style={styles.bar}>
       <View style={styles.title}>
-        <CompactText role="heading" variant="labelBold">
+        <CompactText role="heading" variant="labelBold" style={styles.dates}>
           {describeWeek(monday)}
         </CompactText>
         {tag}
@@ -61,7 +62,17 @@ export function WeekBar({ schedule, monday, today, onChange, tag, action }: Week
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingLeft: 16, paddingRight: 5 },
-  title: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  // The buttons stay at the top, so that they do not move under the finger when the title wraps.
+  bar: { flexDirection: 'row', alignItems: 'flex-start', gap: 8, paddingLeft: 16, paddingRight: 5 },
+  title: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    alignContent: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+  },
+  dates: { paddingVertical: 4 },
   buttons: { flexDirection: 'row' },
 });

@@ -28,7 +28,7 @@ test.each([
 });
 
 test('labels a test', () => {
-  expect(fitContent({}, { isTest: true })).toMatchObject({ testLabel: 'Test', marks: [] });
+  expect(fitContent({}, { isTest: true })).toMatchObject({ testLabel: { lines: ['Test'] }, marks: [] });
 });
 
 test('marks a test with an icon when its block has no space for the label', () => {
