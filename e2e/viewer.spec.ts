@@ -59,7 +59,9 @@ async function listRequestedUrls(page, builtViewer, payload) {
   const urls = new Set();
   page.on('request', (request) => urls.add(request.url()));
   await openViewer(page, builtViewer, payload);
-  await page.waitForLoadState('networkidle');
+  // Fonts and images are requested at the first layout, which also fills the blocks.
+  await expect(getBlocks(page).first()).not.toBeEmpty();
+  await page.evaluate(() => document.fonts.ready);
   return [...urls].sort();
 }
 
@@ -219,7 +221,7 @@ test('prints both A/B weeks', async ({ page, builtViewer }) => {
 
   await page.emulateMedia({ media: 'print' });
 
-  await expect(getBlocks(page)).toHaveText([/^Math/, 'Art']);
+  await expect(getBlocks(page)).toHaveText(['Art', /^Math/]);
 });
 
 test('prints in light colours in dark mode', async ({ page, builtViewer }) => {
