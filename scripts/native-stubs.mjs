@@ -24,7 +24,11 @@ const NATIVE_MODULES = {
 function createStub(members = {}) {
   const properties = { [Symbol.toPrimitive]: () => 0, [Symbol.iterator]: function* () {}, ...members };
   return new Proxy(function () {}, {
-    get: (_target, key) => (properties[key] ??= createStub()),
+    get(target, key) {
+      // A proxy must return the real value of a non-configurable property, such as Reanimated defines on shared values.
+      if (Object.getOwnPropertyDescriptor(target, key)?.configurable === false) return target[key];
+      return (properties[key] ??= createStub());
+    },
     apply: () => createStub(),
   });
 }
@@ -44,6 +48,8 @@ export function createNativeGlobals(reportError) {
     RN$LegacyInterop_UIManager_getConstantsForViewManager: () => null,
     RN$registerCallableModule: createStub(),
     HermesInternal: createStub(),
+    // Hermes has this built in, and a new context does not.
+    TextEncoder,
     nativeModuleProxy: new Proxy({}, { get: (_target, name) => getNativeModule(name) }),
     nativeFabricUIManager: createStub(),
     nativeLoggingHook: createStub(),
