@@ -73,6 +73,8 @@ export default defineConfig({
   },
   optimizeDeps: {
     entries: ['dev/index.html', 'viewer/index.html'],
+    // The compiler adds this import after the scan, and a late discovery would reload the page.
+    include: ['react/compiler-runtime'],
     rolldownOptions: { resolve: { extensions: EXTENSIONS }, moduleTypes: { '.js': 'jsx' }, plugins: [workletsPlugin] },
   },
   server: { watch: { ignored: ['**/android/**', '**/ios/**', '**/build/**', '**/test-results/**'] } },
