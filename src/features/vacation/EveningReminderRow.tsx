@@ -9,7 +9,7 @@ import { findCountdownDate } from '@/domain/schedule/term-status';
 import type { Vacation } from '@/domain/schedule/types';
 import { readWallClock, splitWallClockMinute } from '@/domain/time/wall-clock';
 import { useAppNavigation } from '@/navigation/routes';
-import { useActiveTimetable, useAppState } from '@/store/hooks';
+import { useActiveTimetable, useAppState, useToday } from '@/store/hooks';
 import { useReminderStatus } from '@/store/use-reminder-status';
 import { ListRow } from '@/ui/ListRow';
 import { useLocalizer } from '@/ui/use-localizer';
@@ -20,6 +20,7 @@ export function EveningReminderRow({ vacation: { resumeDate } }: { vacation: Vac
   const navigation = useAppNavigation();
   const { formatDate, formatTime } = useLocalizer();
   const { notificationPermission, hasFailed } = useReminderStatus();
+  const today = useToday();
   const { id, schedule } = useActiveTimetable();
   // A term that starts after the vacation postpones the reminder.
   const wallClockMinute = getEveningBefore(findCountdownDate(schedule, resumeDate) ?? resumeDate);
@@ -45,6 +46,6 @@ export function EveningReminderRow({ vacation: { resumeDate } }: { vacation: Vac
     );
   }
   const { date, minute } = splitWallClockMinute(wallClockMinute);
-  const description = t('vacation.reminder.time', { date: formatDate(date, 'full'), time: formatTime(minute) });
+  const description = t('vacation.reminder.time', { date: formatDate(date, 'full', today), time: formatTime(minute) });
   return <ListRow icon={Bell} title={t('vacation.reminder.title')} description={description} />;
 }

@@ -28,3 +28,9 @@ test('gives the evening before a term that starts after the vacation', async () 
 
   expect(screen.getByText('Sunday 28 March at 19:00')).toBeOnTheScreen();
 });
+
+test('gives the year of an evening in another school year', async () => {
+  await openVacation({ vacation: { startDate: '2027-03-10', resumeDate: '2028-09-04' } });
+
+  expect(screen.getByText('Sunday 3 September 2028 at 19:00')).toBeOnTheScreen();
+});
