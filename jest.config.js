@@ -8,7 +8,7 @@ const UNTRANSPILED_PACKAGES = [
   '@dr.pogodin',
   '@exodus',
   '@gorhom',
-  'hucre',
+  'saxen',
   'lucide-react-native',
   'standard-navigation',
 ];

@@ -14,7 +14,7 @@ const HOME_GRID_PATH = 'src/ui/week-grid/WeekGrid.tsx';
 /** Camera, calendar, spreadsheet and image code, which must not be evaluated at launch. */
 const DEFERRED_PATTERNS = [
   /^node_modules\/(react-native-(vision-camera|nitro|qrcode|image|view-shot)|@react-native-camera-roll)/,
-  /^node_modules\/(ical\.js|papaparse|hucre|fflate|qrcode|pako)\//,
+  /^node_modules\/(ical\.js|papaparse|saxen|fflate|qrcode|pako)\//,
   /^src\/domain\/(import\/(calendar|dated|spreadsheet)|formats\/calendar-export|wallpaper\/scene)/,
   /^src\/features\/(calendar-export|file-import|share|wallpaper)\//,
 ];

@@ -1,7 +1,11 @@
 import { strToU8, zipSync } from 'fflate';
 
 const RELATIONSHIP_TYPES = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
-const STYLES = '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="20"/><xf numFmtId="14"/></cellXfs></styleSheet>';
+const STYLES = `<styleSheet>
+  <numFmts><numFmt numFmtId="164" formatCode="[$-409]d\\ mmm"/><numFmt numFmtId="165" formatCode="0&quot;th&quot;"/></numFmts>
+  <cellStyleXfs><xf numFmtId="0"/></cellStyleXfs>
+  <cellXfs>${[0, 20, 164, 165, 2].map((id) => `<xf numFmtId="${id}"/>`).join('')}</cellXfs>
+</styleSheet>`;
 
 function buildRelationships(targets) {
   const elements = targets.map(
@@ -11,8 +15,9 @@ function buildRelationships(targets) {
   return `<Relationships>${elements.join('')}</Relationships>`;
 }
 
-/** A number below 1 has a time format, and any other a date format. */
+/** A number below 1 has a time format, and any other a date format. An object is `{ attributes, content }`. */
 function buildCell(reference, value) {
+  if (typeof value === 'object') return `<c ${value.attributes}><v>${value.content}</v></c>`;
   return typeof value === 'number'
     ? `<c r="${reference}" s="${value < 1 ? 1 : 2}"><v>${value}</v></c>`
     : `<c r="${reference}" t="inlineStr"><is><t>${value}</t></is></c>`;
@@ -35,7 +40,7 @@ export function buildArchive(textsByPath) {
   );
 }
 
-/** Returns the bytes of an .xlsx file. A sheet is `{ name, state, rows, merges, distantCells }`. */
+/** Returns the bytes of an .xlsx file. A sheet is `{ name, state, rows, merges, distantCells, sharedStrings }`. */
 export function buildWorkbook(...sheets) {
   const sheetElements = sheets.map(
     ({ name, state = 'visible' }, index) =>
@@ -48,8 +53,10 @@ export function buildWorkbook(...sheets) {
     'xl/_rels/workbook.xml.rels': buildRelationships([
       ...sheets.map((_, index) => ['worksheet', `worksheets/${index}.xml`]),
       ['styles', 'styles.xml'],
+      ['sharedStrings', '/xl/sharedStrings.xml'],
     ]),
     'xl/styles.xml': STYLES,
+    'xl/sharedStrings.xml': `<sst>${sheets.map(({ sharedStrings }) => sharedStrings).join('')}</sst>`,
     ...Object.fromEntries(sheets.map((sheet, index) => [`xl/worksheets/${index}.xml`, buildWorksheet(sheet)])),
   });
 }

@@ -1,6 +1,5 @@
 import { isomorphicDecode } from '@exodus/bytes/encoding-lite.js';
-
-import { listZipEntries } from './zip-entries';
+import { unzipSync } from 'fflate';
 
 export type BinaryFormat =
   | 'workbook'
@@ -27,10 +26,28 @@ const FORMATS_BY_ENTRY_NAME: [RegExp, BinaryFormat][] = [
   [/^content\.xml$/, 'openDocument'],
 ];
 
+/** Reads the directory of a zip archive and inflates nothing. Returns null when `bytes` has no valid directory. */
+function listEntryNames(bytes: Uint8Array): string[] | null {
+  const names: string[] = [];
+  try {
+    unzipSync(bytes, {
+      filter({ name }) {
+        // fflate trusts the declared entry count, and reads empty names past the end of `bytes`.
+        if (name === '') throw new RangeError(`entry ${names.length} must have a name`);
+        names.push(name);
+        return false;
+      },
+    });
+    return names;
+  } catch {
+    return null;
+  }
+}
+
 function identifyArchive(bytes: Uint8Array): BinaryFormat {
-  const entries = listZipEntries(bytes);
-  if (!entries) return 'damaged';
-  return FORMATS_BY_ENTRY_NAME.find(([pattern]) => entries.some(({ name }) => pattern.test(name)))?.[1] ?? 'archive';
+  const names = listEntryNames(bytes);
+  if (!names) return 'damaged';
+  return FORMATS_BY_ENTRY_NAME.find(([pattern]) => names.some((name) => pattern.test(name)))?.[1] ?? 'archive';
 }
 
 /** Old Office files, Hangul files and encrypted Office files share this container, whose stream names are UTF-16. */

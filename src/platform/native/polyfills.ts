@@ -3,5 +3,5 @@ import 'intl-pluralrules';
 
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 
-// Hermes has no TextDecoder, which `decodeShareLink` and the workbook reader take from the global scope.
+// Hermes has no TextDecoder, which `decodeShareLink` takes from the global scope.
 Object.assign(globalThis, { TextDecoder });

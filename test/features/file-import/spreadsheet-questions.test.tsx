@@ -6,9 +6,6 @@ import { getActiveTimetable } from '@/domain/timetable/app-data';
 
 const TEACHER_GRID = ',Mon,Tue\n1,Maths (ABC),Art (DEF)';
 
-// Hermes has no DecompressionStream, and Node's does not follow fake timers.
-Object.assign(globalThis, { DecompressionStream: undefined });
-
 async function chooseFile(content) {
   const app = await renderApp();
   await pressControl('Import a timetable');

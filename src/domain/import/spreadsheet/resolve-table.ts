@@ -35,6 +35,6 @@ export function resolveTable(table: Table, answers: Answers, today: IsoDate): Re
     resolveLayout(table.rows, answers),
   );
   if (resolution.status !== 'resolved') return resolution;
-  const unusedTexts = [...resolution.value.unusedTexts, ...table.floatingTexts].filter(Boolean);
+  const unusedTexts = resolution.value.unusedTexts.filter(Boolean);
   return { status: 'resolved', value: { ...resolution.value, unusedTexts } };
 }

@@ -1,12 +1,10 @@
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 
-import { describeSpreadsheetError } from '@/domain/import/spreadsheet/spreadsheet-error';
-import { listColumnIndexes } from '@/domain/import/spreadsheet/table/table';
-import type { Worksheet } from '@/domain/import/spreadsheet/table/workbook';
+import type { Result } from '@/domain/common/result';
+import { describeSpreadsheetError, type SpreadsheetError } from '@/domain/import/spreadsheet/spreadsheet-error';
+import { listColumnIndexes, type Table } from '@/domain/import/spreadsheet/table/table';
 import { Banner } from '@/ui/Banner';
-import { useColors } from '@/ui/theme/use-colors';
 import { useLocalizer } from '@/ui/use-localizer';
 
 import { OptionCard } from './OptionCard';
@@ -17,17 +15,17 @@ const PREVIEW_ROW_COUNT = 5;
 const PREVIEW_COLUMN_COUNT = 10;
 
 type WorksheetStepProps = {
-  worksheets: readonly Worksheet[];
-  selection: Worksheet;
-  onSelect: (worksheet: Worksheet) => void;
+  names: readonly string[];
+  selectedIndex: number;
+  /** The content of the selected sheet. */
+  table: Result<Table, SpreadsheetError>;
+  onSelect: (index: number) => void;
   onContinue: () => void;
 };
 
-function WorksheetPreview({ table }: Pick<Worksheet, 'table'>): ReactElement {
+function WorksheetPreview({ table }: Pick<WorksheetStepProps, 'table'>): ReactElement {
   const { t } = useTranslation();
-  const colors = useColors();
   const localizer = useLocalizer();
-  if (!table) return <ActivityIndicator aria-label={t('spreadsheetImport.reading')} color={colors.accent} />;
   if (!table.ok) return <Banner message={describeSpreadsheetError(table.error, localizer)} />;
   if (table.value.rows.length === 0) return <Banner message={t('spreadsheetImport.worksheet.empty')} />;
 
@@ -38,24 +36,19 @@ function WorksheetPreview({ table }: Pick<Worksheet, 'table'>): ReactElement {
   return <TablePreview accessibleName={t('spreadsheetImport.firstRows')} columns={columns} />;
 }
 
-export function WorksheetStep({ worksheets, selection, onSelect, onContinue }: WorksheetStepProps): ReactElement {
+export function WorksheetStep({ names, selectedIndex, table, onSelect, onContinue }: WorksheetStepProps): ReactElement {
   const { t } = useTranslation();
-  const { table } = selection;
   return (
     <QuestionScreen
       title={t('spreadsheetImport.worksheet.title')}
       message={t('spreadsheetImport.worksheet.message')}
-      isAnswered={table?.ok === true && table.value.rows.length > 0}
+      isAnswered={table.ok && table.value.rows.length > 0}
       onContinue={onContinue}
     >
-      {worksheets.map((worksheet) => (
-        <Fragment key={worksheet.index}>
-          <OptionCard
-            title={worksheet.name}
-            isSelected={worksheet.index === selection.index}
-            onPress={() => onSelect(worksheet)}
-          />
-          {worksheet.index === selection.index && <WorksheetPreview table={table} />}
+      {names.map((name, index) => (
+        <Fragment key={index}>
+          <OptionCard title={name} isSelected={index === selectedIndex} onPress={() => onSelect(index)} />
+          {index === selectedIndex && <WorksheetPreview table={table} />}
         </Fragment>
       ))}
     </QuestionScreen>

@@ -41,6 +41,7 @@ export function importTable(table, answers = {}) {
     schedule,
     notices,
     sessions: schedule.sessions,
+    locations: schedule.sessions.map(({ location }) => location).sort(),
     classes: listClasses(schedule),
     periods: getUsualPeriods(schedule).map(formatTimeRange),
     unusedTexts: notices.filter(({ reason }) => reason === 'unusedText').map(({ title }) => title),

@@ -3,7 +3,7 @@ import { importLines, listClasses } from './import-table';
 const LIST = ['Day,Start,End,Subject,Room', 'Monday,09:00,10:00,Algebra,R1', 'Tuesday,13:15,14:15,Botany,R2'];
 const EXPECTED = {
   classes: ['Mon 09:00–10:00 Algebra', 'Tue 13:15–14:15 Botany'],
-  sessions: [{ location: 'R1' }, { location: 'R2' }],
+  locations: ['R1', 'R2'],
 };
 const PERIODS = [540, 600, 660].map((startMin) => ({ startMin, durationMin: 50 }));
 

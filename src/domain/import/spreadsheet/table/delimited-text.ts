@@ -50,5 +50,5 @@ export function readDelimitedText(rawText: string): Result<Table, SpreadsheetErr
     if (cellCount > MAX_CELL_COUNT) return { ok: false, error: { code: 'tooMuchText' } };
     rows.push({ rowNumber: index + 1, cells, mergedCells: [] });
   }
-  return { ok: true, value: { rows, preservesMerges: false, floatingTexts: [] } };
+  return { ok: true, value: { rows, preservesMerges: false } };
 }

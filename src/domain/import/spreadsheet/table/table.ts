@@ -17,8 +17,6 @@ export type Table = {
   rows: TableRow[];
   /** False for delimited text, in which a merged range is indistinguishable from empty cells. */
   preservesMerges: boolean;
-  /** The text of the boxes that are drawn over a worksheet. */
-  floatingTexts: string[];
 };
 
 /** Returns the text that a spreadsheet shows at `index`. */

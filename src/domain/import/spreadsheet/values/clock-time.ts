@@ -36,10 +36,14 @@ const FILLER_PATTERN = /\b(?:from|to|until|hr?s?|uhr|von|bis|de)\b|부터|까지
 /** A spreadsheet stores a time as a fraction of a day, which shows in a cell without a time format. */
 const DAY_FRACTION_PATTERN = /^\s*0[.,](?:\d{3,}|25|5|75)\s*$/;
 
-function formatDayFraction(text: string): string {
-  const minute = Math.round(Number(text.replace(',', '.')) * MINUTES_PER_DAY);
+/** Returns `09:50`. */
+export function formatClockTime(minute: number): string {
   const fields = [Math.floor(minute / MINUTES_PER_HOUR), minute % MINUTES_PER_HOUR];
   return fields.map((field) => String(field).padStart(2, '0')).join(':');
+}
+
+function formatDayFraction(text: string): string {
+  return formatClockTime(Math.round(Number(text.replace(',', '.')) * MINUTES_PER_DAY));
 }
 
 function createClockTime(match: RegExpMatchArray): ClockTime | null {
