@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { PNG } from 'pngjs';
 
-import { getControl, pressControl, waitForSheet } from './app';
+import { getControl, pressControl } from './app';
 import { createPngFile } from './png';
 
 export async function choosePhoto(page, getColor) {
@@ -18,15 +18,6 @@ export async function saveImage(page) {
   const download = page.waitForEvent('download');
   await pressControl(page, 'Save to Photos');
   return PNG.sync.read(await readFile(await (await download).path()));
-}
-
-/** Saves the wallpaper and closes the guide. */
-export async function saveWallpaper(page) {
-  const png = await saveImage(page);
-  const guide = await waitForSheet(page, 'Saved to Photos');
-  await pressControl(guide, 'Done');
-  await expect(guide).toBeHidden();
-  return png;
 }
 
 /** Drags the slider named `name` to the horizontal page position `x`. */

@@ -30,6 +30,10 @@ export function countLines(height: number, lineHeight: number): number {
  */
 export function fitText(text: string, options: FitOptions): FittedText {
   const { width, height, weight, maxFontSize, minFontSize, lineHeightRatio = LINE_HEIGHT_RATIO } = options;
+  const minMetrics = { fontSize: minFontSize, lineHeight: minFontSize * lineHeightRatio };
+  const maxLineCount = countLines(height, minMetrics.lineHeight);
+  if (maxLineCount === 0) return { lines: [], ...minMetrics, isTruncated: text.trim() !== '' };
+
   const maxWordWidth = Math.max(...splitWords(text).map((word) => measureText(word, weight)));
 
   for (let fontSize = maxFontSize; fontSize > minFontSize; fontSize -= FONT_SIZE_STEP) {
@@ -40,14 +44,11 @@ export function fitText(text: string, options: FitOptions): FittedText {
   }
 
   const maxWidth = width / minFontSize;
-  const lineHeight = minFontSize * lineHeightRatio;
   function canFit(form: string): boolean {
     const lines = wrapText(form, maxWidth, weight);
-    return (
-      lines.length <= countLines(height, lineHeight) && lines.every((line) => measureText(line, weight) <= maxWidth)
-    );
+    return lines.length <= maxLineCount && lines.every((line) => measureText(line, weight) <= maxWidth);
   }
   const isTruncated = !canFit(text);
   const shownText = isTruncated ? shortenText(text, options.peerTexts ?? [], canFit) : text;
-  return { lines: wrapText(shownText, maxWidth, weight), fontSize: minFontSize, lineHeight, isTruncated };
+  return { lines: wrapText(shownText, maxWidth, weight), ...minMetrics, isTruncated };
 }

@@ -5,7 +5,14 @@ import { type Rect, sumValues } from './geometry';
 import { countGroupLines, limitGroup, type ListGroup, removePeriodNumbers } from './list-groups';
 
 /** Where the parts of a row are, in ems from the left edge of its column. The number and the time end there. */
-export type ListTabs = { periodNumber: number; time: number; marker: number; subject: number };
+export type ListTabs = {
+  periodNumber: number;
+  time: number;
+  marker: number;
+  subject: number;
+  inlineEnd: number;
+  stackedEnd: number;
+};
 
 export type ListArrangement = {
   columns: ListGroup[][];
@@ -23,6 +30,7 @@ export type ListArrangement = {
 export const LIST_SPACING = { row: 1.22, stackedRow: 2.5, groupGap: 0.6, weekHeading: 2, locationGap: 0.7 };
 export const DETAIL_FONT_RATIO = 0.92;
 export const COLUMN_GAP_FRACTION = 0.04;
+const TAB_GAPS = { text: 0.55, marker: 0.5, subject: 1.25 };
 const MAX_FONT_SIZE = 14;
 const COLUMN_WIDTH_RANGE = { min: 150, max: 520 };
 
@@ -32,7 +40,7 @@ function measureWidest(texts: string[], weight: FontWeight): number {
 
 function measureTabs(groups: ListGroup[]): ListTabs {
   const rows = groups.flatMap((group) => group.rows);
-  const addGap = (width: number): number => (width > 0 ? width + 0.55 : 0);
+  const addGap = (width: number): number => (width > 0 ? width + TAB_GAPS.text : 0);
   const dayNameWidth = measureWidest(
     groups.map(({ dayName }) => dayName),
     'bold',
@@ -53,7 +61,16 @@ function measureTabs(groups: ListGroup[]): ListTabs {
         'medium',
       ),
     );
-  return { periodNumber, time, marker: time + 0.5, subject: time + 1.25 };
+  const subject = time + TAB_GAPS.subject;
+  const widths = rows.map((row) => [measureText(row.subject, 'bold'), measureText(row.location, 'medium')]);
+  return {
+    periodNumber,
+    time,
+    marker: time + TAB_GAPS.marker,
+    subject,
+    inlineEnd: subject + Math.max(0, ...widths.map(sumValues)) + LIST_SPACING.locationGap,
+    stackedEnd: subject + Math.max(0, ...widths.flat()),
+  };
 }
 
 export function getGroupHeightEm(group: ListGroup, isStacked: boolean): number {
@@ -79,11 +96,6 @@ function distributeGroups(groups: ListGroup[], columnCount: number): ListGroup[]
 }
 
 function listArrangements(groups: ListGroup[], tabs: ListTabs, frame: Rect): ListArrangement[] {
-  const widths = groups.flatMap(({ rows }) =>
-    rows.map(({ subject, location }) => [measureText(subject, 'bold'), measureText(location, 'medium')]),
-  );
-  const stackedWidth = tabs.subject + Math.max(0, ...widths.flat());
-  const inlineWidth = tabs.subject + Math.max(0, ...widths.map(sumValues)) + LIST_SPACING.locationGap;
   const minColumnCount = Math.ceil(frame.width / COLUMN_WIDTH_RANGE.max);
   const maxColumnCount = Math.max(minColumnCount, Math.floor(frame.width / COLUMN_WIDTH_RANGE.min));
 
@@ -97,7 +109,7 @@ function listArrangements(groups: ListGroup[], tabs: ListTabs, frame: Rect): Lis
       const fontSize = Math.min(
         MAX_FONT_SIZE,
         maxFontSizeByHeight,
-        columnWidth / (isStacked ? stackedWidth : inlineWidth),
+        columnWidth / (isStacked ? tabs.stackedEnd : tabs.inlineEnd),
       );
       return { columns, columnWidth, tabs, isStacked, maxFontSizeByHeight, fontSize: Math.floor(fontSize * 2) / 2 };
     }),

@@ -79,7 +79,7 @@ function layOutBlock(block: GridBlock, fontScale: number, options: BlockOptions)
   const lacksTime = showsTimes && (block.showsTime || !labelledMinutes.includes(startMin));
   let text = fitWithCaption(getRequiredCaption(block, options));
   const isInPeriodRow = periodSpan !== null && block.periodNumber === null && !schedule.prefersHourRows;
-  if (lacksTime && !block.showsTime && !isInPeriodRow) {
+  if (lacksTime && !block.showsTime && !isInPeriodRow && !text.subject.isTruncated) {
     const timedText = fitWithCaption(getBlockCaption({ ...block, showsTime: true }, localizer));
     if (getCoverage(details, timedText, 0) >= getCoverage(details, text, 0)) text = timedText;
   }

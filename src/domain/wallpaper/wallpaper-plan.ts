@@ -22,15 +22,15 @@ function applySpan(input: WallpaperInput, span: number): WallpaperInput {
   return { ...input, cardTopPercent: cardBottomPercent - span, cardBottomPercent };
 }
 
-function namesEveryClass(input: WallpaperInput, span: number): boolean {
-  return layOutWallpaper(applySpan(input, span)).timetable.unnamedCount === 0;
-}
-
 /** Bisects for the least span that names every class. It is `maxSpan` when no smaller one does. */
 function findMinSpan(input: WallpaperInput, minSpan: number, maxSpan: number): number {
-  if (minSpan >= maxSpan) return maxSpan;
-  const span = Math.floor((minSpan + maxSpan) / 2);
-  return namesEveryClass(input, span) ? findMinSpan(input, minSpan, span) : findMinSpan(input, span + 1, maxSpan);
+  const range = { min: minSpan, max: maxSpan };
+  // Most timetables fit the least span, so it is tried first.
+  for (let span = minSpan; range.min < range.max; span = Math.floor((range.min + range.max) / 2)) {
+    if (layOutWallpaper(applySpan(input, span)).timetable.unnamedCount === 0) range.max = span;
+    else range.min = span + 1;
+  }
+  return range.max;
 }
 
 /** Widens edges that were chosen for another timetable, theme or device and are too close for this one. */
@@ -58,8 +58,11 @@ export function planWallpaper(input: WallpaperInput, today: IsoDate, chosenIndex
 }
 
 /** Returns the range in which each edge can move before a name would vanish. */
-export function findEdgeLimits({ input }: WallpaperPlan): Record<keyof CardEdges, { min: number; max: number }> {
-  const minSpan = namesEveryClass(input, MIN_SPAN) ? MIN_SPAN : findMinSpan(input, MIN_SPAN + 1, getSpan(input));
+export function findEdgeLimits({
+  input,
+  layout,
+}: WallpaperPlan): Record<keyof CardEdges, { min: number; max: number }> {
+  const minSpan = layout.timetable.unnamedCount > 0 ? MAX_SPAN : findMinSpan(input, MIN_SPAN, getSpan(input));
   const { cardTopPercent: topRange, cardBottomPercent: bottomRange } = CONFIG_RANGES;
   return {
     cardTopPercent: { ...topRange, max: Math.min(topRange.max, input.cardBottomPercent - minSpan) },
