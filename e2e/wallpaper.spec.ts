@@ -62,18 +62,21 @@ for (const [screen, deviceName, expectedSize] of [
   });
 }
 
-/** Returns the colour of each text on the card, and its region in fractions of the picture. */
-function measureCardTexts(page) {
+/** Uncovers what is behind each text on the card. Returns its colour, and its region in fractions of the picture. */
+function hideCardTexts(page) {
   const layer = page.getByRole('img', { name: /^Lock screen preview/ }).locator('svg', { hasText: 'Coding' });
   return layer.locator('text').evaluateAll((texts) =>
     texts.map((text) => {
       const { width, height } = text.ownerSVGElement.viewBox.baseVal;
       const box = text.getBBox();
+      const baseline = text.getStartPositionOfChar(0).y;
+      const fontSize = parseFloat(getComputedStyle(text).fontSize);
+      text.style.opacity = '0';
       const region = {
         left: box.x / width,
         right: (box.x + box.width) / width,
-        top: box.y / height,
-        bottom: (box.y + box.height) / height,
+        top: (baseline - 0.71 * fontSize) / height,
+        bottom: (baseline + 0.15 * fontSize) / height,
       };
       return { color: text.getAttribute('fill'), region };
     }),
@@ -91,12 +94,11 @@ for (const [photoName, getColor] of Object.entries({
     await page.setViewportSize({ width: 430, height: 1240 });
     await openBuilder(page);
     await choosePhoto(page, getColor);
-    // The screenshots then hold only what is behind the text.
-    await page.addStyleTag({ content: 'text { opacity: 0 }' });
 
     for (const themeName of ['Glass', 'Flat', 'Mono', 'Pastel', 'Big text']) {
       for (const name of ['Theme', themeName, 'Material', 'Glass', 'Clear']) await pressControl(page, name, 'radio');
       await expect(await dragSlider(page, 'Strength', 1)).toHaveAttribute('aria-valuenow', '0');
+      const texts = await hideCardTexts(page);
       const png = PNG.sync.read(
         await page
           .getByRole('img', { name: /^Lock screen preview/ })
@@ -105,7 +107,7 @@ for (const [photoName, getColor] of Object.entries({
           .screenshot(),
       );
 
-      const contrasts = (await measureCardTexts(page)).flatMap(({ color, region }) =>
+      const contrasts = texts.flatMap(({ color, region }) =>
         listPixels(png, region).map((pixel) => getContrastRatio(pixel, color)),
       );
       expect(contrasts.length).toBeGreaterThan(1000);

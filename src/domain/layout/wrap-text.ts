@@ -39,10 +39,19 @@ function findBreakIndex(word: string, maxLength: number): number {
   );
 }
 
+/** Returns `word` without the last graphemes, which stay together so that no line has a lone letter. */
+function removeEnding(word: string): string {
+  const graphemes = [...splitGraphemes(word)];
+  return graphemes.slice(0, Math.max(graphemes.length - MIN_PART_LENGTH, Math.ceil(graphemes.length / 2))).join('');
+}
+
 /** A part is wider than `maxWidth` only when not even one grapheme fits. */
 function breakWord(word: string, maxWidth: number, weight: FontWeight): string[] {
   if (measureText(word, weight) <= maxWidth) return [word];
-  const breakIndex = findBreakIndex(word, takePrefix(word, maxWidth - measureText(HYPHEN, weight), weight).length);
+  const breakIndex = findBreakIndex(
+    word,
+    takePrefix(removeEnding(word), maxWidth - measureText(HYPHEN, weight), weight).length,
+  );
   if (breakIndex === 0) return [word];
   const part = word.slice(0, breakIndex);
   return [

@@ -19,6 +19,10 @@ describe('fitText', () => {
     expect(fitText('Thermodynamics', OPTIONS)).toMatchObject({ lines: ['Thermody-', 'namics'], isTruncated: false });
   });
 
+  test('leaves no lone letter after a break', () => {
+    expect(fitText('Chemistry', { ...OPTIONS, width: 48.5 }).lines).toEqual(['Chemis-', 'try']);
+  });
+
   test('breaks a word after its own punctuation', () => {
     expect(fitText('Design/Technik', OPTIONS).lines).toEqual(['Design/', 'Technik']);
   });
