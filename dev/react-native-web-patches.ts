@@ -39,3 +39,16 @@ window.addEventListener(
   },
   { capture: true },
 );
+
+// On a phone a drag cancels the press under it. A browser clicks whenever the view has moved along with the mouse.
+const MAX_CLICK_DISTANCE = 14;
+let pointerDownX = 0;
+window.addEventListener('pointerdown', (event) => (pointerDownX = event.clientX), { capture: true });
+window.addEventListener(
+  'click',
+  (event) => {
+    const isFromMouse = event.pointerType === 'mouse';
+    if (isFromMouse && Math.abs(event.clientX - pointerDownX) > MAX_CLICK_DISTANCE) event.stopPropagation();
+  },
+  { capture: true },
+);

@@ -73,6 +73,11 @@ function arrangeMarks(
   return { marks: [], padding: { top: 0, right: 0 }, pillHeight: 0 };
 }
 
+/** Returns true for a clock time that holds on this date alone, which the reader cannot know from other weeks. */
+function hasOneDateTime({ status, periodSpan, startMin, usual }: Occurrence): boolean {
+  return periodSpan === null && (status === 'added' || (usual !== null && usual.startMin !== startMin));
+}
+
 export function fitBlockContent(
   block: GridBlock,
   { gridSize, subjects, fontScale, localizer }: BlockContext,
@@ -83,11 +88,12 @@ export function fitBlockContent(
     height: block.height * gridSize.height - 2 * BLOCK_MARGIN - TEXT_PADDING,
   };
   const { marks, padding, pillHeight } = arrangeMarks(block.occurrence, box);
+  const showsTime = block.showsTime || hasOneDateTime(block.occurrence);
   const text = fitBlockText(
     { subject, location: status === 'cancelled' ? localizer.translate('week.tags.cancelled') : location },
     { width: box.width - padding.right, height: box.height - padding.top - pillHeight },
     getBlockFontScale(fontScale, box.width),
-    { caption: getBlockCaption(block, localizer), subjects },
+    { caption: getBlockCaption({ ...block, showsTime }, localizer), subjects },
   );
   return {
     ...text,

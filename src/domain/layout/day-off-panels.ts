@@ -5,7 +5,7 @@ import type { DatedColumn } from './dated-week';
 import { type FittedText, fitText, type Size } from './fit-text';
 import type { GridRect, WeekLayout } from './week-layout';
 
-/** Adjacent days off with one name. `labelRect` is the tallest part of `rect` that no one-date class covers. */
+/** Adjacent empty days off with one name, or one with a class. `labelRect` is the tallest part that no class covers. */
 export type DayOffPanel = { closure: Closure; dates: IsoDate[]; rect: GridRect; labelRect: GridRect };
 
 export const PANEL_ICON_SIZE = 22;
@@ -25,7 +25,9 @@ export function listDayOffPanels({ columns, blocks }: WeekLayout<DatedColumn>): 
   for (const [index, { day }] of columns.entries()) {
     if (day.closure?.reason !== 'dayOff') continue;
     const run = runs.at(-1);
-    if (run?.columnIndexes.at(-1) === index - 1 && run.closure.name === day.closure.name) run.columnIndexes.push(index);
+    const canJoin = columns.slice(index - 1, index + 1).every(({ occurrences }) => occurrences.length === 0);
+    if (canJoin && run?.columnIndexes.at(-1) === index - 1 && run.closure.name === day.closure.name)
+      run.columnIndexes.push(index);
     else runs.push({ closure: day.closure, columnIndexes: [index] });
   }
   return runs.map(({ closure, columnIndexes }) => {

@@ -3,7 +3,7 @@ import { type DatedOccurrence, findNextOccurrence } from '@/domain/schedule/next
 import { resolveDay } from '@/domain/schedule/resolve-day';
 import { isTermOver } from '@/domain/schedule/term-status';
 import type { Occurrence, PeriodTimes, Schedule } from '@/domain/schedule/types';
-import { countDaysBetween, DAYS_PER_WEEK, getLocalDate, getWeekday, type IsoDate } from '@/domain/time/date';
+import { addDays, countDaysBetween, DAYS_PER_WEEK, getLocalDate, getWeekday, type IsoDate } from '@/domain/time/date';
 import { createTimeRange, getEndMin, getMinuteOfDay, MINUTES_PER_HOUR, type TimeRange } from '@/domain/time/minutes';
 
 import { joinText } from './join-text';
@@ -97,7 +97,7 @@ export function describeUpcomingDay(date: IsoDate, dayCount: number, localizer: 
   if (dayCount === 1) return localizer.translate('home.status.tomorrow');
   return dayCount < DAYS_PER_WEEK
     ? localizer.formatWeekday(getWeekday(date), 'long')
-    : localizer.formatDate(date, 'short');
+    : localizer.formatDate(date, 'short', addDays(date, -dayCount));
 }
 
 /** Returns the reason why no class remains on `date`. */

@@ -45,7 +45,7 @@ function Panel({ panel, onPressDate }: { panel: DayOffPanel } & Pick<DayOffLayer
         </View>
       </View>
       <View aria-hidden style={[getRectStyle(panel.labelRect), styles.label]}>
-        <Icon icon={TreePalm} color="textSecondary" size={PANEL_ICON_SIZE} />
+        {label.lines.length > 0 && <Icon icon={TreePalm} color="textSecondary" size={PANEL_ICON_SIZE} />}
         <FittedLines text={label} weight="bold" color={colors.textSecondary} />
       </View>
     </>

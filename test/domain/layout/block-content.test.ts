@@ -27,6 +27,13 @@ test.each([
   expect(fitContent(sessionFields, override).marks).toEqual(expectedMarks);
 });
 
+test.each([
+  ['a one-date class', { date: MONDAY, startMin: 615 }, {}],
+  ['a class at another time', {}, { time: { kind: 'clock', startMin: 615, durationMin: 50 } }],
+])('prints the start of %s', (_, sessionFields, override) => {
+  expect(fitContent(sessionFields, override).caption.lines).toEqual(['10:15']);
+});
+
 test('labels a test', () => {
   expect(fitContent({}, { isTest: true })).toMatchObject({ testLabel: { lines: ['Test'] }, marks: [] });
 });

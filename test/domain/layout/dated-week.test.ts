@@ -126,6 +126,15 @@ describe('listDayOffPanels', () => {
     ]);
   });
 
+  test('keeps a day off with a class apart', () => {
+    const layout = computeLayout({
+      daysOff: [buildDaysOff(MONDAY, '2027-03-09')],
+      sessions: [buildSession({ date: MONDAY })],
+    });
+
+    expect(listDayOffPanels(layout)).toHaveLength(2);
+  });
+
   test('puts the name below an exam', () => {
     const layout = computeLayout({
       daysOff: [buildDaysOff(MONDAY)],

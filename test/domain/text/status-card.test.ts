@@ -57,6 +57,12 @@ test('gives the date of a class that is a week or more away', () => {
   });
 });
 
+test('gives the year of a class in another school year', () => {
+  const sessions = [buildSession({ date: '2028-06-05' })];
+
+  expect(getCard('2027-03-08T09:10', { sessions }).description).toContain('2028');
+});
+
 describe('between two classes', () => {
   const bellSchedules = [buildBellSchedule(['09:00-09:50', '10:00-10:50', '11:00-11:50', '12:00-12:50'])];
 
