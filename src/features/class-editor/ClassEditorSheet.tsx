@@ -1,6 +1,6 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ComponentProps, type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -14,13 +14,19 @@ import { Sheet, type SheetRef } from '@/ui/sheet/Sheet';
 import { TextButton } from '@/ui/TextButton';
 
 import { ConfirmSaveDialog } from './ConfirmSaveDialog';
-import { createFormStore, FormStoreContext, hasUnsavedChanges } from './form-store';
+import { createFormStore, FormStoreContext, hasUnsavedChanges, useFormState } from './form-store';
 import { FormError } from './FormError';
 import { PickerSheets } from './PickerSheets';
 import { ScopeControl } from './ScopeControl';
 import { ScopeFields } from './ScopeFields';
 import { SubjectFields } from './SubjectFields';
 import { useClassActions } from './use-class-actions';
+
+/** Subscribes below the editor, so that the first keystroke does not render the editor again. */
+function FormSheet(props: ComponentProps<typeof Sheet>): ReactElement {
+  const hasChanges = useFormState(hasUnsavedChanges);
+  return <Sheet {...props} hasUnsavedChanges={hasChanges} />;
+}
 
 export function ClassEditorSheet({ navigation, route }: ScreenProps<'ClassEditor'>): ReactElement {
   const { t } = useTranslation();
@@ -33,7 +39,6 @@ export function ClassEditorSheet({ navigation, route }: ScreenProps<'ClassEditor
   );
   const { session, scopes, canReset } = useStore(store, (state) => state.target);
   const isOccurrence = useStore(store, ({ target, values }) => isOccurrenceEdit(target, values.scope));
-  const hasChanges = useStore(store, hasUnsavedChanges);
   const sheetRef = useRef<SheetRef>(null);
   const shownDateRef = useRef<IsoDate | null>(null);
   const { saveClass, deleteClass, resetClass, confirmation } = useClassActions(store, timetable.id, (shownDate) => {
@@ -49,7 +54,7 @@ export function ClassEditorSheet({ navigation, route }: ScreenProps<'ClassEditor
   const newClassTitle = t(scopes[0] === 'date' ? 'classEditor.addOnceTitle' : 'common.addClass');
   return (
     <FormStoreContext value={store}>
-      <Sheet
+      <FormSheet
         ref={sheetRef}
         title={session ? t('classEditor.editTitle') : newClassTitle}
         action={
@@ -63,13 +68,12 @@ export function ClassEditorSheet({ navigation, route }: ScreenProps<'ClassEditor
             <Button label={t('common.save')} onPress={saveClass} />
           </>
         }
-        hasUnsavedChanges={hasChanges}
         onClose={leaveEditor}
       >
         {scopes.length > 1 && <ScopeControl />}
         <SubjectFields />
         <ScopeFields />
-      </Sheet>
+      </FormSheet>
       <PickerSheets />
       {confirmation && <ConfirmSaveDialog {...confirmation} />}
     </FormStoreContext>
