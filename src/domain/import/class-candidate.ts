@@ -18,7 +18,11 @@ import type { AddNotice } from './notice-list';
 import { shortenLocation } from './shorten-location';
 
 /** A class as a file states it. Its text may be too long, and its time may be invalid or taken. */
-export type ClassCandidate = Pick<SessionDraft, 'subject' | 'recurrence' | 'time'> & Partial<SessionDraft>;
+export type ClassCandidate = Pick<SessionDraft, 'subject' | 'recurrence' | 'time'> &
+  Partial<SessionDraft> & {
+    /** Tells apart two classes of a Weekglass export that are otherwise identical. */
+    exportedClassId?: string;
+  };
 
 type ClassText = Omit<ClassDetails, 'color'>;
 type TextField = keyof ClassText;

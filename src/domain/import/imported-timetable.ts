@@ -78,7 +78,7 @@ function createSessions(candidates: readonly ClassCandidate[], addNotice: AddNot
     const color = parseColor(candidate.color) ?? getSubjectColor(text.subject);
     for (const time of splitTime(candidate.time)) {
       const draft = { ...text, color, recurrence, time, overrides };
-      sessionsByKey.set(JSON.stringify(draft), { id: createId(), ...draft });
+      sessionsByKey.set(JSON.stringify([draft, candidate.exportedClassId]), { id: createId(), ...draft });
     }
   }
   return [...sessionsByKey.values()];

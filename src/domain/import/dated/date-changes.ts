@@ -60,12 +60,13 @@ function createOverride(
 }
 
 function createOneDateClass(lesson: Lesson, periods: PeriodTimes): ClassCandidate {
-  const { date, subject, location, teacher, color, isTest } = lesson;
+  const { date, subject, location, teacher, color, isTest, exportedClassId } = lesson;
   return {
     subject,
     location,
     teacher,
     color,
+    exportedClassId,
     note: joinText([lesson.note, lesson.dateNote], '\n'),
     recurrence: { kind: 'singleDate', date },
     time: matchPeriods(lesson, periods),
