@@ -35,7 +35,7 @@ export function QuickFillScreen(): ReactElement {
   const [initialSchedule] = useState(getSchedule);
   const { presets, typedPresets, selectedPreset, selectPreset, addPreset, editPreset } =
     useSubjectPresets(initialSchedule);
-  const { recentMessage, canUndo, commitEdit, undoLastEdit } = useEditHistory();
+  const { historyStore, commitEdit, undoLastEdit } = useEditHistory();
   const [pageIndex, setPageIndex] = useState(hasRotationDays(initialSchedule) ? 0 : null);
   const [showsWeekend, setShowsWeekend] = useState(false);
   const [pendingTap, setPendingTap] = useState<{ change: CellChange; details: LostDetails } | null>(null);
@@ -74,8 +74,7 @@ export function QuickFillScreen(): ReactElement {
         header={
           <QuickFillHeader
             subjectLabel={selectedPreset && getPresetLabel(selectedPreset, presets)}
-            changeMessage={recentMessage}
-            canUndo={canUndo}
+            historyStore={historyStore}
             onUndo={undoLastEdit}
           />
         }

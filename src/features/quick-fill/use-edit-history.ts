@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
+import { createStore, type StoreApi } from 'zustand';
 
 import { describeEditError } from '@/domain/text/edit-error-text';
 import type { EditError } from '@/domain/timetable/edit-error';
@@ -8,19 +9,24 @@ import { useAppState, useAppStore } from '@/store/hooks';
 import { useShowToast } from '@/ui/toast/ToastProvider';
 import { useLocalizer } from '@/ui/use-localizer';
 
-const MESSAGE_DURATION_MS = 2500;
-
 type EditOptions = { message: string | null; onUndo?: () => void };
 type HistoryEntry = EditOptions & { undoEdit: () => EditError | null };
 
+/** `recentEntry` is the last edit while its message is shown. */
+type HistoryState = { entries: HistoryEntry[]; recentEntry: HistoryEntry | null };
+export type HistoryStore = StoreApi<HistoryState>;
+
 type EditHistory = {
-  /** The message of the last edit, for a few seconds after it. */
-  recentMessage: string | null;
-  canUndo: boolean;
+  /** A store, so that an edit renders only the components that read it. */
+  historyStore: HistoryStore;
   /** Returns false, and shows why, when the store refuses `edit`. */
   commitEdit: (edit: ScheduleEdit, options: EditOptions) => boolean;
   undoLastEdit: () => void;
 };
+
+function createHistoryStore(): HistoryStore {
+  return createStore<HistoryState>(() => ({ entries: [], recentEntry: null }));
+}
 
 /** Stores each edit of the active timetable at once, and can undo them in reverse order while the screen is open. */
 export function useEditHistory(): EditHistory {
@@ -29,15 +35,7 @@ export function useEditHistory(): EditHistory {
   const { haptics } = useAdapters();
   const localizer = useLocalizer();
   const showToast = useShowToast();
-  const entriesRef = useRef<HistoryEntry[]>([]);
-  const [canUndo, setCanUndo] = useState(false);
-  const [recentEntry, setRecentEntry] = useState<EditOptions | null>(null);
-
-  useEffect(() => {
-    if (!recentEntry) return;
-    const timer = setTimeout(() => setRecentEntry(null), MESSAGE_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [recentEntry]);
+  const [historyStore] = useState(createHistoryStore);
 
   function commitEdit(edit: ScheduleEdit, options: EditOptions): boolean {
     const outcome = editSchedule(timetableId, edit);
@@ -46,20 +44,22 @@ export function useEditHistory(): EditHistory {
       return false;
     }
     haptics.playLightImpact();
-    entriesRef.current.push({ ...options, ...outcome.value });
-    setCanUndo(true);
-    setRecentEntry(options.message === null ? null : options);
+    const entry = { ...options, ...outcome.value };
+    historyStore.setState(({ entries }) => ({
+      entries: [...entries, entry],
+      recentEntry: entry.message === null ? null : entry,
+    }));
     return true;
   }
 
   function undoLastEdit(): void {
-    const error = entriesRef.current.at(-1)?.undoEdit();
+    const { entries } = historyStore.getState();
+    const error = entries.at(-1)?.undoEdit();
     if (error) return showToast({ message: describeEditError(error, localizer) });
     haptics.playLightImpact();
-    entriesRef.current.pop()?.onUndo?.();
-    setCanUndo(entriesRef.current.length > 0);
-    setRecentEntry(null);
+    entries.at(-1)?.onUndo?.();
+    historyStore.setState({ entries: entries.slice(0, -1), recentEntry: null });
   }
 
-  return { recentMessage: recentEntry?.message ?? null, canUndo, commitEdit, undoLastEdit };
+  return { historyStore, commitEdit, undoLastEdit };
 }

@@ -70,8 +70,7 @@ export const periods = {
     orphaned_other: '{{count}} classes are in a removed period',
   },
   orphans: {
-    message:
-      'A class that you keep stays at its time, outside the periods. You then edit it from the week, not in quick fill.',
+    message: 'A class that you keep stays at its time, outside quick fill.',
     delete_one: 'Delete the class',
     delete_other: 'Delete {{count}} classes',
     keep: 'Keep without a period',
