@@ -9,13 +9,15 @@ export const test = baseTest.extend({
       if (['warning', 'error'].includes(message.type())) messages.push(message.text());
     });
     await runTest(page);
-    expect(messages.filter((message) => !LIBRARY_WARNING_PATTERNS.some((pattern) => pattern.test(message)))).toEqual(
+    expect(messages.filter((message) => !EXPECTED_MESSAGE_PATTERNS.some((pattern) => pattern.test(message)))).toEqual(
       [],
     );
   },
 });
 
-const LIBRARY_WARNING_PATTERNS = [
+const EXPECTED_MESSAGE_PATTERNS = [
+  // The app logs each failure that a test has switched on.
+  /Simulated failure: /,
   // react-native-web logs these for props that Paper and React Navigation pass.
   /props\.pointerEvents is deprecated|"shadow\*" style props|`useNativeDriver` is not supported/,
   // Reanimated logs this in development when a test turns on Reduce Motion.
