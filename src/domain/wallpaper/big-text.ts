@@ -6,7 +6,7 @@ import { measureText } from '@/domain/layout/measure-text';
 import { CAP_HEIGHT, type Rect, sumValues, type TextLine } from './geometry';
 
 /** The first line is the headline above the card, and the others are behind the card. */
-export type BigText = { lines: TextLine[]; headlineBottom: number; bottom: number };
+type BigText = { lines: TextLine[]; headlineBottom: number; bottom: number };
 
 /** A wider word is split, because on one line it would no longer be large. */
 const MAX_WORD_WIDTH_EM = 10;

@@ -14,7 +14,7 @@ export type ListTabs = {
   stackedEnd: number;
 };
 
-export type ListArrangement = {
+type ListArrangement = {
   columns: ListGroup[][];
   columnWidth: number;
   tabs: ListTabs;

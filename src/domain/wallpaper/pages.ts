@@ -2,7 +2,7 @@ import { getUpcomingRotationIndex } from '@/domain/schedule/rotation';
 import type { Occurrence, PatternPage, Schedule } from '@/domain/schedule/types';
 import { addDays, DAYS_PER_WEEK, getMonday, getWeekday, type IsoDate } from '@/domain/time/date';
 
-export type CurrentWeek = { monday: IsoDate; rotationIndex: number | null };
+type CurrentWeek = { monday: IsoDate; rotationIndex: number | null };
 
 export function listPageOccurrences(pages: readonly PatternPage[]): Occurrence[] {
   return pages.flatMap(({ columns }) => columns.flatMap(({ occurrences }) => occurrences));

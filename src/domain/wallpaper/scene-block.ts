@@ -14,7 +14,7 @@ import { insetRect, positionText, type Rect, type TextLine } from './geometry';
 import { getCoverage, type SceneClass, type SceneOptions } from './scene-timetable';
 
 /** `labelledMinutes` are the start times that the axis prints. */
-export type BlockOptions = SceneOptions & { body: Rect; subjects: string[]; labelledMinutes: number[] };
+type BlockOptions = SceneOptions & { body: Rect; subjects: string[]; labelledMinutes: number[] };
 
 const BLOCK_MARGIN = 1.25;
 const TEXT_PADDING = { width: 2.5, height: 0.75 };

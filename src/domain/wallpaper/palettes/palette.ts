@@ -5,7 +5,7 @@ import { CLASS_COLORS } from '@/domain/layout/color';
 import type { PatternName } from '@/domain/wallpaper/patterns';
 
 /** `x` and `y` are fractions of the screen's width and height, and `radius` is a fraction of its longer side. */
-export type BackgroundCircle = { x: number; y: number; radius: number; color: string };
+type BackgroundCircle = { x: number; y: number; radius: number; color: string };
 
 /** Without `fill`, a block has the tone of its class. */
 type BlockPaint = { fill?: string; fillOpacity: number; borderColor?: string; hasMarker?: boolean };
