@@ -35,7 +35,7 @@ const VIEW_GROUPS = {
     views: [
       ['No classes yet'],
       ['Nothing to send yet', 'Send'],
-      ['Pause over holidays', 'Back', 'Fill in school periods', selectOption(/^A\/B weeks/, 'switch')],
+      ['Periods a day', 'Back', 'Fill in school periods'],
       ['Move later periods too', /^Period 2/],
       ['Start filling', closeSheet, 'Continue'],
     ],
@@ -67,13 +67,16 @@ const VIEW_GROUPS = {
       [/^Which day is/, closeSheet, /^Day \d$/],
       ['No school on Fri 19 March', closeSheet, /^Friday 19 March/, 'No school'],
       ['Restore classes', 'No school, Friday'],
+      ['2 h later', closeSheet, /^Thursday 18 March/, 'Other times'],
+      ['Note for this date', closeSheet, /Thursday 09:00–/, selectOption('Only 18 March')],
+      ['Days in the rotation', closeSheet, /switch or edit/, /^School year/],
     ],
   },
   'vacation and settings': {
     sample: 'university',
     views: [
       [/^Back on/, 'Vacation', selectOption('Monday 22 March', 'checkbox')],
-      ['No days off coming up', /^Days off/],
+      ['The timetable repeats', /^School year/],
       ['Add 1 day', 'Add days off', selectOption('Friday 26 March', 'checkbox')],
       ['Fri 26 March', 'Add 1 day'],
       ['Minutes before class', 'Back', 'Back', 'Settings'],
@@ -107,8 +110,8 @@ const VIEW_GROUPS = {
       ["This link can't be read.", 'Back', importText(LINK.slice(0, -8))],
       ['When are your periods?', 'Back', importText('Period\tMon\tTue\n1\tArt\tMusic')],
       ['Use as my own', 'Continue'],
-      ['Whose timetable is this?', (page) => page.goto(`/${new URL(LINK).hash}`)],
-      ['Keep both', 'Save as separate timetable'],
+      ['In the new version', (page) => page.goto(`/${new URL(LINK).hash}`)],
+      ['Whose timetable is this?', 'Keep both'],
     ],
   },
 };
