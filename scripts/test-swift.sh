@@ -13,7 +13,7 @@ fi
 output_directory="$(mktemp -d)"
 trap 'rm -rf "$output_directory"' EXIT
 
-# Arguments: the file of cases, then the sources.
+# Arguments: the file of cases or an empty string, then the sources.
 run_test() {
   swiftc -swift-version 5 -warnings-as-errors -parse-as-library "${@:2}" -o "$output_directory/test"
   "$output_directory/test" "$1"
@@ -21,5 +21,6 @@ run_test() {
 
 run_test test/fixtures/renewal-cases.json test/native/ios/ReminderRenewalTest.swift \
   ios/Shared/Reminders/ReminderRenewal.swift
+run_test '' test/native/ios/ReminderRenewerTest.swift ios/Shared/Reminders/Reminder{Renewal,Renewer}.swift
 run_test test/fixtures/widget-cases.generated.json test/native/ios/WidgetLookupTest.swift \
   ios/Shared/SnapshotFile.swift ios/WeekglassWidgets/Snapshot/*.swift
