@@ -67,7 +67,7 @@ const VIEW_GROUPS = {
       [/^Which day is/, closeSheet, /^Day \d$/],
       ['No school on Fri 19 March', closeSheet, /^Friday 19 March/, 'No school'],
       ['Restore classes', 'No school, Friday'],
-      ['2 h later', closeSheet, /^Thursday 18 March/, 'Other times'],
+      ['Start later', closeSheet, /^Thursday 18 March/, 'Other times'],
       ['Note for this date', closeSheet, /Thursday 09:00–/, selectOption('Only 18 March')],
       ['Days in the rotation', closeSheet, /switch or edit/, /^School year/],
     ],

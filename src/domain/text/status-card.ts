@@ -8,7 +8,6 @@ import { createTimeRange, getEndMin, getMinuteOfDay, MINUTES_PER_HOUR, type Time
 
 import { joinText } from './join-text';
 import type { Localizer } from './localizer';
-import { listOccurrenceTags } from './occurrence-text';
 
 /** A longer gap between two classes is free time, not a break. */
 const MAX_BREAK_DURATION_MIN = 90;
@@ -26,9 +25,13 @@ export type StatusCardContent = {
 
 type ClassStatus = Omit<StatusCardContent, 'date'>;
 
+function describeTest({ isTest }: Occurrence, { translate }: Localizer): string | null {
+  return isTest ? translate('week.tags.test') : null;
+}
+
 /** Returns `Math · Room 3 · Test`, with `separator` between the parts. */
 function describeClass(occurrence: Occurrence, localizer: Localizer, separator?: string): string {
-  return joinText([occurrence.subject, occurrence.location, ...listOccurrenceTags(occurrence, localizer)], separator);
+  return joinText([occurrence.subject, occurrence.location, describeTest(occurrence, localizer)], separator);
 }
 
 function describeCurrentClass(
@@ -116,7 +119,7 @@ export function describeIdleDay(
 function describeLaterClass(next: DatedOccurrence | null, today: IsoDate, localizer: Localizer): string {
   if (!next) return localizer.translate('home.status.nothingAhead');
   return localizer.translate('home.status.nextLater', {
-    name: joinText([next.occurrence.subject, ...listOccurrenceTags(next.occurrence, localizer)]),
+    name: joinText([next.occurrence.subject, describeTest(next.occurrence, localizer)]),
     day: describeUpcomingDay(next.date, countDaysBetween(today, next.date), localizer),
     time: localizer.formatTime(next.occurrence.startMin),
   });
