@@ -3,6 +3,7 @@ import { enterText, pressControl, renderApp } from '@test/support/render-app';
 import { screen } from '@testing-library/react-native';
 
 import { addDays } from '@/domain/time/date';
+import { readWallClock } from '@/domain/time/wall-clock';
 
 const STAFF_DAY = buildDaysOff('2027-03-19', '2027-03-19', 'Staff day');
 
@@ -47,7 +48,11 @@ describe('rotation', () => {
     await pressControl(/^Wed 10 March is/);
     await pressControl('Day 3', 'radio');
 
-    expect(getSchedule().rotation).toMatchObject({ unit: 'day', length: 3, anchors: [{ date: '2027-03-10', index: 2 }] });
+    expect(getSchedule().rotation).toMatchObject({
+      unit: 'day',
+      length: 3,
+      anchors: [{ date: '2027-03-10', index: 2 }],
+    });
   });
 
   test('says how many classes an end would delete, before it changes any', async () => {
@@ -101,7 +106,7 @@ describe('days off', () => {
     await pressControl('Monday 15 March', 'checkbox');
     await pressControl('Add 1 day');
 
-    expect(new Date(adapters.scheduler.reminders[0].timestamp)).toEqual(new Date('2027-03-22T08:50'));
+    expect(adapters.scheduler.reminders[0].wallClockMinute).toBe(readWallClock(new Date('2027-03-22T08:50')));
   });
 
   test('lists a past day that was just added', async () => {
@@ -136,7 +141,9 @@ describe('days off', () => {
   });
 
   test('says why the 401st entry is refused', async () => {
-    await openSchoolYear({ daysOff: Array.from({ length: 400 }, (_, index) => buildDaysOff(addDays('2025-01-01', index))) });
+    await openSchoolYear({
+      daysOff: Array.from({ length: 400 }, (_, index) => buildDaysOff(addDays('2025-01-01', index))),
+    });
     await pressControl('Add days off');
 
     await pressControl('Monday 15 March', 'checkbox');
