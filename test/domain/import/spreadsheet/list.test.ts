@@ -122,6 +122,10 @@ describe('unknown headings', () => {
     expect(importLines(['Mon,3,Algebra', 'Tue,4,Botany']).question.kind).toBe('columns');
   });
 
+  test('do not hide the weekdays below a title that names a group', () => {
+    expect(importLines(['Spring,Grade ten,Draft', ...LINES]).question.suggestedRoles).toContain('day');
+  });
+
   test('take the roles that the user gives', () => {
     expect(importLines(LINES, { columnRoles: ROLES })).toMatchObject(EXPECTED);
   });

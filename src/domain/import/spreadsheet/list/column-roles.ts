@@ -1,5 +1,6 @@
 import { isFreeText } from '@/domain/import/spreadsheet/values/cell-marks';
 import { recognizePart } from '@/domain/import/spreadsheet/values/cell-part';
+import { countDays } from '@/domain/import/spreadsheet/values/day-heading';
 import { mentionsTerm } from '@/domain/import/spreadsheet/values/headings';
 import { parseNamedWeeks, parseWeeks } from '@/domain/import/spreadsheet/values/weeks';
 
@@ -26,6 +27,11 @@ function hasDays(column: ListColumn): boolean {
     column,
     ({ weekdays, dates, rotationDay }) => weekdays.length + dates.length > 0 || rotationDay !== undefined,
   );
+}
+
+/** A name of one or two letters can also be that of a group. */
+function hasDayNames(column: ListColumn): boolean {
+  return isMostly(column, (cell) => cell.length > 2 && countDays([cell]) > 0);
 }
 
 function fitsRole(column: ListColumn, role: (typeof HEADING_ROLES)[number]): boolean {
@@ -64,8 +70,9 @@ export function recognizeColumnRoles(columns: readonly ListColumn[]): ColumnRole
   const roles = columns.map(findHeadingRole);
   const [subjectColumn] = listSubjectCandidates(columns, roles);
   return roles.map((role, index) => {
-    if (columns[index] === subjectColumn) return 'subject';
-    return role === 'unused' && mentionsTerm(columns[index]!.heading, 'group') ? 'group' : role;
+    const column = columns[index]!;
+    if (column === subjectColumn) return 'subject';
+    return role === 'unused' && mentionsTerm(column.heading, 'group') && !hasDayNames(column) ? 'group' : role;
   });
 }
 
