@@ -27,7 +27,6 @@
             android:layout_width="0dp"
             android:layout_weight="3"
             android:layout_marginStart="10dp"
-            android:textAllCaps="true"
             android:textColor="@color/board_text" />
 
         <TextView
