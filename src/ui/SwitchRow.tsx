@@ -25,7 +25,8 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
       </Pressable>
       <View style={styles.control}>
         <Switch
-          aria-label={joinText([rowProps.title, rowProps.description], ' ')}
+          // Only View, Text and a few other components translate `aria-label`. The native switch drops it.
+          accessibilityLabel={joinText([rowProps.title, rowProps.description], ' ')}
           value={isOn}
           onValueChange={onChange}
         />
