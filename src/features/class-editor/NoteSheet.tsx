@@ -15,7 +15,7 @@ function NoteCounter(): ReactElement {
   return <CompactText variant="caption" color="textSecondary">{`${note.length} / ${MAX_NOTE_LENGTH}`}</CompactText>;
 }
 
-function NoteField(): ReactElement {
+function NoteField({ label }: { label: string }): ReactElement {
   const { t } = useTranslation();
   const [note, setNote] = useFormField('note');
   return (
@@ -23,7 +23,7 @@ function NoteField(): ReactElement {
       multiline
       autoFocus
       autoCorrect
-      label={t('classEditor.noteLabel')}
+      label={label}
       placeholder={t('classEditor.notePlaceholder')}
       maxLength={MAX_NOTE_LENGTH}
       value={note}
@@ -44,7 +44,7 @@ export function NoteSheet({ onClose }: PickerProps): ReactElement {
       footer={<Button label={t('common.done')} onPress={() => sheetRef.current?.close()} />}
       onClose={onClose}
     >
-      <NoteField />
+      <NoteField label={t(isOccurrence ? 'classEditor.dateNoteLabel' : 'classEditor.noteLabel')} />
     </Sheet>
   );
 }

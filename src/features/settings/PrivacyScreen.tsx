@@ -1,3 +1,4 @@
+import Bell from 'lucide-react-native/icons/bell';
 import Camera from 'lucide-react-native/icons/camera';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import EyeOff from 'lucide-react-native/icons/eye-off';
@@ -23,6 +24,7 @@ import { type LicenseNotice, LicenseSheet } from './LicenseSheet';
 const STATEMENTS = [
   { key: 'noAccount', icon: EyeOff },
   { key: 'sharing', icon: Link },
+  { key: 'lockScreen', icon: Bell },
   { key: 'photos', icon: Camera },
   { key: 'backup', icon: CloudOff },
 ] as const;

@@ -17,6 +17,7 @@ export const classEditor = {
   endTime: 'End time',
   endBeforeStart: 'The end time has to be after the start.',
   noteLabel: 'Only you see this note',
+  dateNoteLabel: 'Also shown in widgets and reminders',
   notePlaceholder: 'What to bring, where to meet…',
   applyToSubject: 'Use for every {{subject}} class',
   sharedColor: 'For every {{subject}} class',

@@ -31,7 +31,13 @@ export const settings = {
     },
     sharing: {
       title: 'You choose what leaves',
-      description: 'Anyone with your link or QR code can read that timetable. It never holds teachers or notes.',
+      description:
+        'Anyone with your link or QR code can read that timetable. It never holds teachers or notes. Calendar and backup files do.',
+    },
+    lockScreen: {
+      title: 'Widgets and reminders',
+      description:
+        'They show tests, substitute teachers and notes for a date, and can be read while the phone is locked.',
     },
     photos: {
       title: 'Photos and camera',

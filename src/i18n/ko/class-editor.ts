@@ -17,6 +17,7 @@ export const classEditor = {
   endTime: '종료 시간',
   endBeforeStart: '종료 시간은 시작 시간보다 늦어야 해요.',
   noteLabel: '나만 볼 수 있는 메모',
+  dateNoteLabel: '위젯과 알림에도 표시돼요',
   notePlaceholder: '준비물, 모이는 곳…',
   applyToSubject: '모든 {{subject}} 수업에 적용',
   sharedColor: '모든 {{subject}} 수업에 적용돼요',

@@ -33,7 +33,7 @@ test('marks a test with a note for its date', async () => {
 
   await pressControl('Test', 'switch');
   await pressControl('Note for this date');
-  enterText('Only you see this note', 'Chapter 4');
+  enterText('Also shown in widgets and reminders', 'Chapter 4');
   await pressControl('Done');
   await pressControl('Save');
 
