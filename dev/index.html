@@ -3,7 +3,7 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
-    <title>Weekglass preview</title>
+    <title>Weekglass</title>
     <link rel="icon" href="/assets/icon.svg" />
     <link rel="stylesheet" href="/dev/preview.css" />
   </head>

@@ -62,6 +62,31 @@ body {
 .device * {
   scrollbar-width: none;
 }
+/* react-native-web draws a switch as a thin track and a thumb before its input. These rules give it a phone's shape. */
+.device :has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+
+  > :nth-child(1) {
+    height: 100%;
+    border-radius: 16px !important;
+    background: light-dark(#c9cdd2, #55585f) !important;
+  }
+  > :nth-child(2) {
+    inset-inline-start: 0;
+    width: 27px !important;
+    height: 27px !important;
+    margin: 2px !important;
+    background: #fff !important;
+    box-shadow: 0 1px 3px #0003 !important;
+  }
+  &:has(:checked) > :nth-child(1) {
+    background: var(--accent) !important;
+  }
+  &:has(:checked) > :nth-child(2) {
+    inset-inline-start: 20px;
+  }
+}
 .panel {
   display: none;
 }

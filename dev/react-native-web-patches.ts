@@ -3,6 +3,10 @@ import { AccessibilityInfo, Animated, BackHandler, TextInput } from 'react-nativ
 
 Object.assign(AccessibilityInfo, { sendAccessibilityEvent: () => {} });
 
+// In a browser, React Navigation replaces the tab's title with the name of the current route.
+const { title: previewTitle } = document;
+Object.defineProperty(document, 'title', { get: () => previewTitle, set: () => {} });
+
 // A browser has no native animation driver, and logs a warning when Paper's spinner requests it.
 const { timing: createTiming } = Animated;
 const createJavaScriptTiming: typeof createTiming = (value, config) =>

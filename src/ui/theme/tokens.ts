@@ -3,7 +3,7 @@ export const LIGHT_COLORS = {
   surface: '#F4F5F6',
   sheet: '#FFFFFF',
   line: '#E6E8EB',
-  /** Sheet handles and the track of a switch that is off. */
+  /** Sheet handles and other inactive parts of controls. */
   control: '#C9CDD2',
   text: '#111315',
   textSecondary: '#5F646B',
