@@ -1,6 +1,6 @@
 import type { WidgetSnapshot } from '@/domain/widgets/snapshot-format';
 
-/** Longer than the time between two taps in quick fill. */
+/** Longer than the time between two taps in quick fill. Reminders are planned after the same pause. */
 export const WIDGET_DEBOUNCE_MS = 600;
 
 export type WidgetBridge = {

@@ -58,7 +58,8 @@ export function createAppStore(adapters: Adapters): AppStore {
     const haveTimetablesChanged = hasChanged(({ data }) => data.timetables) || hasChanged(canReplaceOutputs);
     if (hasChanged(({ data }) => data) || hasChanged(({ hasPendingRecovery }) => hasPendingRecovery))
       void syncStorage();
-    if (haveTimetablesChanged || hasChanged(({ data }) => data.settings)) void reminders.syncReminders();
+    if (hasChanged(canReplaceOutputs) || hasChanged(({ data }) => data.settings)) void reminders.syncReminders();
+    else if (haveTimetablesChanged) void reminders.syncAfterEdits();
     if (haveTimetablesChanged || hasChanged(({ data }) => data.settings.activeTimetableId)) void syncWidgets();
   });
 

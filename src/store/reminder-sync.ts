@@ -11,11 +11,17 @@ import type { SchedulerPermissions } from '@/platform/scheduler';
 
 import { type AppState, canReplaceOutputs, reportFailure, type StateStore } from './app-state';
 import { createSerialJob } from './serial-job';
+import { waitUntilStable } from './wait-until-stable';
 
 /** The outcome of the last synchronisation. `endDate` is that of the scheduled plan. */
 export type ReminderStatus = SchedulerPermissions & { endDate: IsoDate | null; hasFailed: boolean };
 
-export type ReminderSync = { status: StoreApi<ReminderStatus>; syncReminders: () => Promise<void> };
+export type ReminderSync = {
+  status: StoreApi<ReminderStatus>;
+  syncReminders: () => Promise<void>;
+  /** Plans once for a burst of timetable edits: when they pause, or as soon as the app leaves the foreground. */
+  syncAfterEdits: () => Promise<void>;
+};
 
 type PlanInputs = ReminderInputs & { permissions: SchedulerPermissions; zoneId: string; today: IsoDate };
 
@@ -34,7 +40,7 @@ function isPlanCurrent(
 
 export function createReminderSync(
   state: StateStore,
-  { scheduler, clock, deviceInfo, errorLog, widgetBridge: { waitForIdle } }: Adapters,
+  { scheduler, clock, deviceInfo, errorLog, widgetBridge: { waitForIdle, waitForDebounce } }: Adapters,
 ): ReminderSync {
   const status = createStore<ReminderStatus>(() => ({
     notificationPermission: 'undetermined',
@@ -96,5 +102,10 @@ export function createReminderSync(
     }
   });
 
-  return { status, syncReminders };
+  const syncAfterEdits = createSerialJob(async () => {
+    await waitUntilStable(() => state.getState().data.timetables, waitForDebounce);
+    await syncReminders();
+  });
+
+  return { status, syncReminders, syncAfterEdits };
 }

@@ -7,6 +7,7 @@ import type { Adapters } from '@/platform/adapters';
 
 import { canReplaceOutputs, reportFailure, type StateStore } from './app-state';
 import { createSerialJob } from './serial-job';
+import { waitUntilStable } from './wait-until-stable';
 
 /** Returns a function that writes the snapshot if its inputs have changed. Its promise never rejects. */
 export function createWidgetSync(state: StateStore, { clock, errorLog, widgetBridge }: Adapters): () => Promise<void> {
@@ -21,11 +22,8 @@ export function createWidgetSync(state: StateStore, { clock, errorLog, widgetBri
   }
 
   async function waitUntilEditsPause(): Promise<void> {
-    let inputs = writtenInputs;
-    while (inputs && !shallow(inputs, listInputs())) {
-      inputs = listInputs();
-      await widgetBridge.waitForDebounce();
-    }
+    if (writtenInputs && !shallow(writtenInputs, listInputs()))
+      await waitUntilStable(listInputs, widgetBridge.waitForDebounce);
   }
 
   async function writeSnapshot(): Promise<void> {

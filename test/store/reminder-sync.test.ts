@@ -1,6 +1,6 @@
 import { createFakeAdapters } from '@test/fakes/adapters';
 import { allowLoggedErrors } from '@test/fakes/error-log';
-import { buildData, buildSession, buildTimetable } from '@test/support/builders';
+import { buildData, buildSession, buildTimetable, TIMETABLE_ID } from '@test/support/builders';
 import { launchStore } from '@test/support/launch-store';
 
 import { activateTimetable } from '@/domain/timetable/settings-edits';
@@ -119,5 +119,38 @@ describe('with a scheduled plan', () => {
     ['another permission', ({ scheduler }) => (scheduler.canScheduleExactAlarms = false)],
   ])('plans again after %s', async (_name, applyChange) => {
     expect(await countPlans(applyChange)).toBe(1);
+  });
+});
+
+describe('after an edit of a timetable', () => {
+  function renameSubject(store, subject) {
+    store.editSchedule(TIMETABLE_ID, (schedule) => ({ ...schedule, sessions: [{ ...schedule.sessions[0], subject }] }));
+  }
+
+  test('a burst of edits is scheduled once, with the last edit', async () => {
+    const { store, adapters } = await launchStore({ data: buildData({ sessions: [buildSession()] }) });
+    let endDebounce;
+    adapters.widgetBridge.waitForDebounce.mockReturnValue(new Promise((resolve) => (endDebounce = resolve)));
+    adapters.scheduler.replaceReminders.mockClear();
+
+    for (const subject of ['Art', 'Music', 'Latin']) {
+      renameSubject(store, subject);
+      await new Promise(setImmediate);
+    }
+    endDebounce();
+    await new Promise(setImmediate);
+
+    expect(adapters.scheduler.replaceReminders).toHaveBeenCalledTimes(1);
+    expect(adapters.scheduler.reminders).toMatchObject([{ title: 'Latin' }]);
+  });
+
+  test('a requested synchronisation does not wait for the edits to pause', async () => {
+    const { store, adapters } = await launchStore({ data: buildData({ sessions: [buildSession()] }) });
+    adapters.widgetBridge.waitForDebounce.mockReturnValue(new Promise(() => {}));
+
+    renameSubject(store, 'Art');
+    await store.reminders.syncReminders();
+
+    expect(adapters.scheduler.reminders).toMatchObject([{ title: 'Art' }]);
   });
 });
