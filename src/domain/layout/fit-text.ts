@@ -1,3 +1,5 @@
+import { memoizeByIdentity, memoizeByKey } from '@/domain/common/memoize';
+
 import { type FontWeight, measureText } from './measure-text';
 import { shortenText } from './shorten-text';
 import { splitWords, wrapText } from './wrap-text';
@@ -24,11 +26,7 @@ export function countLines(height: number, lineHeight: number): number {
   return Math.floor(Math.max(0, height) / lineHeight + EPSILON);
 }
 
-/**
- * Wraps `text` between words, shrinks it to `minFontSize`, breaks a word that is still too wide, and only then shortens
- * it. The result never exceeds the box.
- */
-export function fitText(text: string, options: FitOptions): FittedText {
+function computeFittedText(text: string, options: FitOptions): FittedText {
   const { width, height, weight, maxFontSize, minFontSize, lineHeightRatio = LINE_HEIGHT_RATIO } = options;
   const minMetrics = { fontSize: minFontSize, lineHeight: minFontSize * lineHeightRatio };
   const maxLineCount = countLines(height, minMetrics.lineHeight);
@@ -51,4 +49,23 @@ export function fitText(text: string, options: FitOptions): FittedText {
   const isTruncated = !canFit(text);
   const shownText = isTruncated ? shortenText(text, options.peerTexts ?? [], canFit) : text;
   return { lines: wrapText(shownText, maxWidth, weight), ...minMetrics, isTruncated };
+}
+
+function getFitKey([text, options]: [string, FitOptions]): string {
+  const { width, height, weight, maxFontSize, minFontSize, lineHeightRatio } = options;
+  // Equal rows differ in height by floating-point error.
+  return [width, Math.round(height / EPSILON), weight, maxFontSize, minFontSize, lineHeightRatio, text].join();
+}
+
+/** A grid shows each subject several times in boxes of one size. The cache is released with the grid's `peerTexts`. */
+const getCachedFitter = memoizeByIdentity(() =>
+  memoizeByKey(([text, options]: [string, FitOptions]) => computeFittedText(text, options), getFitKey),
+);
+
+/**
+ * Wraps `text` between words, shrinks it to `minFontSize`, breaks a word that is still too wide, and only then shortens
+ * it. The result never exceeds the box.
+ */
+export function fitText(text: string, options: FitOptions): FittedText {
+  return options.peerTexts ? getCachedFitter(options.peerTexts)([text, options]) : computeFittedText(text, options);
 }

@@ -39,6 +39,7 @@ function growIntoEmptyTime(
     const upperLimit = getUpperLimit(blocks, index);
     const lowerLimit = getLowerLimit(blocks, index);
     const height = Math.min(getHeight(block), lowerLimit - upperLimit);
+    if (Math.abs(lowerLimit - upperLimit - block.height) < EPSILON) continue;
     const firstRow = rows.find((row) => getBottom(row) > block.top + EPSILON) ?? block;
     const lastRow = rows.find((row) => getBottom(row) > getBottom(block) - EPSILON) ?? block;
     const top = Math.max(firstRow.top, Math.min(block.top, getBottom(lastRow) - height));
