@@ -1,5 +1,6 @@
 import type * as z from 'zod';
 
+import { memoizeByIdentity } from '@/domain/common/memoize';
 import { getUsualRange } from '@/domain/schedule/session-time';
 import type { ClassSession } from '@/domain/schedule/types';
 import type { AppData, Timetable } from '@/domain/timetable/app-data';
@@ -24,12 +25,15 @@ type SectionRecords = {
   baselines: z.infer<typeof baselineRecordSchema>[];
 };
 
+/** Each edit stores its whole timetable, but shares the sessions that it does not change. */
+const getSessionRecord = memoizeByIdentity(buildSessionRecord);
+
 function buildStoredSessionRecord(
   { id, schedule }: Timetable,
   session: ClassSession,
   deletedAt: string | null,
 ): SectionRecords['sessions'][number] {
-  return { ...buildSessionRecord(session), ...getUsualRange(schedule, session.time), timetableId: id, deletedAt };
+  return { ...getSessionRecord(session), ...getUsualRange(schedule, session.time), timetableId: id, deletedAt };
 }
 
 function listSessionRecords(timetable: Timetable): SectionRecords['sessions'] {
@@ -48,7 +52,7 @@ function listVacationRecords({ id: timetableId, schedule, lastResumeDate }: Time
 
 function listBaselineRecords({ id: timetableId, baseline }: Timetable): SectionRecords['baselines'] {
   if (!baseline) return [];
-  return [{ timetableId, ...buildCalendarRecord(baseline), sessions: baseline.sessions.map(buildSessionRecord) }];
+  return [{ timetableId, ...buildCalendarRecord(baseline), sessions: baseline.sessions.map(getSessionRecord) }];
 }
 
 function listTimetableRecords({
