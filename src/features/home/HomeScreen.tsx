@@ -34,8 +34,8 @@ export function HomeScreen(): ReactElement {
         <View style={styles.notices}>
           <StorageBanner />
           <TodayCards schedule={schedule} />
-          <ReminderBanner />
-          <WallpaperBanner />
+          <ReminderBanner timetable={timetable} />
+          <WallpaperBanner timetable={timetable} />
         </View>
         <View style={styles.week}>
           <View style={StyleSheet.absoluteFill}>

@@ -11,17 +11,17 @@ import {
   isTimetableReminded,
 } from '@/domain/reminders/reminder-settings';
 import { getTimetableTitle } from '@/domain/text/timetable-text';
-import { useActiveTimetable, useAppState, useAppStore, useToday } from '@/store/hooks';
+import type { Timetable } from '@/domain/timetable/app-data';
+import { useAppState, useAppStore, useToday } from '@/store/hooks';
 import { useReminderStatus } from '@/store/use-reminder-status';
 import { Banner } from '@/ui/Banner';
 import { useShowToast } from '@/ui/toast/ToastProvider';
 import { useOpenAppSettings } from '@/ui/use-open-app-settings';
 
 /** Reports a denied permission for a reminded timetable, or offers reminders for one that has none. */
-export function ReminderBanner(): ReactElement | null {
+export function ReminderBanner({ timetable }: { timetable: Timetable }): ReactElement | null {
   const { t } = useTranslation();
   const { applyEdit, reminders } = useAppStore();
-  const timetable = useActiveTimetable();
   const today = useToday();
   const showToast = useShowToast();
   const openAppSettings = useOpenAppSettings();

@@ -3,19 +3,19 @@ import Tablet from 'lucide-react-native/icons/tablet';
 import type { ReactElement } from 'react';
 
 import { describeRotationWeek } from '@/domain/text/rotation-text';
+import type { Timetable } from '@/domain/timetable/app-data';
 import { updateWallpaper } from '@/domain/wallpaper/edits';
 import { dismissUpdateOffers, findUpdateOffer, type UpdateOffer } from '@/domain/wallpaper/update-offer';
 import { useAppNavigation } from '@/navigation/routes';
-import { useActiveTimetable, useAppState, useAppStore, useToday } from '@/store/hooks';
+import { useAppState, useAppStore, useToday } from '@/store/hooks';
 import { Banner } from '@/ui/Banner';
 import { useLocalizer } from '@/ui/use-localizer';
 
-/** Offers to update a lock screen that was made from the active timetable. */
-export function WallpaperBanner(): ReactElement | null {
+/** Offers to update a lock screen that was made from `timetable`. */
+export function WallpaperBanner({ timetable }: { timetable: Timetable }): ReactElement | null {
   const localizer = useLocalizer();
   const navigation = useAppNavigation();
   const { applyEdit } = useAppStore();
-  const timetable = useActiveTimetable();
   const today = useToday();
   const savedWallpapers = useAppState((state) => state.data.wallpaper.savedWallpapers);
   const offer = findUpdateOffer(savedWallpapers, timetable, today);
