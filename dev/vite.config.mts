@@ -4,7 +4,7 @@ import { transformAsync } from '@babel/core';
 import { defineConfig, type Plugin } from 'vite';
 
 const EXTENSIONS = ['.web.js', '.web.mjs', '.mjs', '.js', '.ts', '.tsx', '.json'];
-const REACT_MODULE_PATTERN = /\.tsx$|\/use-[\w-]+\.ts$/;
+const HOOK_PATTERN = /\bfunction use[A-Z]/;
 const WORKLET_MODULE_PATTERN = /node_modules\/(@gorhom|react-native-(reanimated|gesture-handler|worklets))\/.*\.js$/;
 
 function resolvePath(relativePath: string): string {
@@ -35,7 +35,8 @@ const reactCompilerPlugin: Plugin = {
   name: 'react-compiler',
   enforce: 'pre',
   async transform(code, id) {
-    if (!id.startsWith(resolvePath('../src/')) || !REACT_MODULE_PATTERN.test(id)) return null;
+    const isReactModule = id.endsWith('.tsx') || HOOK_PATTERN.test(code);
+    if (!id.startsWith(resolvePath('../src/')) || !isReactModule) return null;
     const result = await transformAsync(code, {
       filename: id,
       configFile: false,

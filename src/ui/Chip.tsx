@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { type ReactElement, useContext, useRef } from 'react';
+import { type ReactElement, useContext, useRef, useState } from 'react';
 import { type LayoutChangeEvent, Pressable, StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { RevealChipContext } from './ChipScroller';
 import { ColorDot } from './ColorDot';
@@ -34,7 +35,10 @@ export function Chip({
   const colors = useColors();
   const contentColor = isSelected ? 'onAccent' : 'text';
   const revealChip = useContext(RevealChipContext);
-  const needsRevealRef = useRef(isSelected);
+  const [wasSelectedOnMount] = useState(isSelected);
+  const needsRevealRef = useRef(true);
+  // The React Compiler does not memoize a callback that is created for each element of a list.
+  const handlePress = useLatestCallback(onPress);
 
   function handleLayout(event: LayoutChangeEvent): void {
     if (needsRevealRef.current) revealChip?.(event.nativeEvent.layout);
@@ -43,11 +47,11 @@ export function Chip({
 
   return (
     <Pressable
-      onLayout={revealChip ? handleLayout : undefined}
+      onLayout={revealChip && wasSelectedOnMount ? handleLayout : undefined}
       role={role}
       aria-label={accessibleName}
       aria-checked={role === 'button' ? undefined : isSelected}
-      onPress={onPress}
+      onPress={handlePress}
       style={({ pressed }) => [
         styles.target,
         columnCount ? { width: `${Math.floor(10_000 / columnCount) / 100}%` } : styles.intrinsicTarget,

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { IconButton } from './IconButton';
 import { CompactText, Text } from './Text';
@@ -38,15 +39,10 @@ export function Stepper({
 
   // Yoga widens a content-sized row to all available space when a child has `flexGrow`, which would hide the label.
   const valueStyle = [styles.value, isLargeText && styles.stackedValue];
-  const renderButton = (direction: 'decrease' | 'increase', nextValue: number): ReactElement => (
-    <IconButton
-      icon={direction === 'decrease' ? Minus : Plus}
-      size={18}
-      label={t(`periods.stepper.${direction}`, { label })}
-      isDisabled={!isAllowed(nextValue)}
-      onPress={() => onChange(nextValue)}
-    />
-  );
+  // The callbacks depend on a whole form, whose other steppers should not render these buttons.
+  const decreaseValue = useLatestCallback(() => onChange(value - step));
+  const increaseValue = useLatestCallback(() => onChange(value + step));
+  const handleValuePress = useLatestCallback(() => onPressValue?.());
   const text = (
     <CompactText variant="bodyBold" color={onPressValue ? 'accent' : 'text'} align="center" numberOfLines={1}>
       {valueText}
@@ -57,9 +53,15 @@ export function Stepper({
     <View role="group" aria-label={label} style={isLargeText ? styles.stack : styles.row}>
       <Text style={!isLargeText && styles.label}>{label}</Text>
       <View style={[styles.control, { backgroundColor: colors.surface }]}>
-        {renderButton('decrease', value - step)}
+        <IconButton
+          icon={Minus}
+          size={18}
+          label={t('periods.stepper.decrease', { label })}
+          isDisabled={!isAllowed(value - step)}
+          onPress={decreaseValue}
+        />
         {onPressValue ? (
-          <Touchable aria-label={`${label}, ${valueText}`} onPress={onPressValue} style={valueStyle}>
+          <Touchable aria-label={`${label}, ${valueText}`} onPress={handleValuePress} style={valueStyle}>
             {text}
           </Touchable>
         ) : (
@@ -67,7 +69,13 @@ export function Stepper({
             {text}
           </View>
         )}
-        {renderButton('increase', value + step)}
+        <IconButton
+          icon={Plus}
+          size={18}
+          label={t('periods.stepper.increase', { label })}
+          isDisabled={!isAllowed(value + step)}
+          onPress={increaseValue}
+        />
       </View>
     </View>
   );

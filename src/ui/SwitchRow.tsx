@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
+import useLatestCallback from 'use-latest-callback';
 
 import { joinText } from '@/domain/text/join-text';
 
@@ -12,23 +13,25 @@ type SwitchRowProps = Pick<ListRowProps, 'title' | 'description' | 'icon'> & {
 };
 
 /** A tap on the text also toggles the switch. Screen readers and keyboards reach the switch alone, under that text. */
-export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): ReactElement {
+export function SwitchRow({ title, description, icon, isOn, onChange }: SwitchRowProps): ReactElement {
+  // `onChange` usually depends on a whole form, whose other fields should not render this row.
+  const handleChange = useLatestCallback(onChange);
   return (
     <View style={styles.row}>
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={() => onChange(!isOn)}
+        onPress={() => handleChange(!isOn)}
         style={({ pressed }) => [styles.text, pressed && styles.pressed]}
       >
-        <ListRow {...rowProps} />
+        <ListRow title={title} description={description} icon={icon} />
       </Pressable>
       <View style={styles.control}>
         <Switch
           // Only View, Text and a few other components translate `aria-label`. The native switch drops it.
-          accessibilityLabel={joinText([rowProps.title, rowProps.description], ' ')}
+          accessibilityLabel={joinText([title, description], ' ')}
           value={isOn}
-          onValueChange={onChange}
+          onValueChange={handleChange}
         />
       </View>
     </View>

@@ -6,10 +6,10 @@ export function useExclusiveTask(): <Value>(runTask: () => Promise<Value>) => Pr
   return async (runTask) => {
     if (isRunningRef.current) return null;
     isRunningRef.current = true;
-    try {
-      return await runTask();
-    } finally {
+    // The React Compiler skips a hook with a `finally` clause. `async` turns a synchronous throw into a rejection.
+    const startTask: typeof runTask = async () => runTask();
+    return startTask().finally(() => {
       isRunningRef.current = false;
-    }
+    });
   };
 }

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
 import type { Size } from '@/domain/layout/fit-text';
@@ -6,9 +6,10 @@ import type { Size } from '@/domain/layout/fit-text';
 /** Returns a view's size, which is null until its first layout, and the handler for its `onLayout` prop. */
 export function useLayoutSize(): [Size | null, (event: LayoutChangeEvent) => void] {
   const [size, setSize] = useState<Size | null>(null);
-  const handleLayout = useCallback(({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A screen that is covered by another one can report an empty layout.
     if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
-  }, []);
+  }
   return [size, handleLayout];
 }

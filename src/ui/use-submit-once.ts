@@ -4,6 +4,6 @@ import { useRef } from 'react';
 export function useSubmitOnce(): (submit: () => boolean) => void {
   const hasSucceededRef = useRef(false);
   return (submit) => {
-    hasSucceededRef.current ||= submit();
+    if (!hasSucceededRef.current) hasSucceededRef.current = submit();
   };
 }

@@ -1,6 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
-import { Dimensions, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { createI18n } from '@/i18n/create-i18n';
@@ -10,7 +10,6 @@ import { Touchable } from '@/ui/Touchable';
 afterEach(() => jest.restoreAllMocks());
 
 test("a stepper's value does not grow beside its label, which Yoga would leave no width", () => {
-  jest.spyOn(Dimensions, 'get').mockReturnValue({ width: 393, height: 852, scale: 3, fontScale: 1 });
   const handlers = { isAllowed: () => true, onChange: jest.fn(), onPressValue: jest.fn() };
 
   render(

@@ -1,5 +1,5 @@
 import Unlink from 'lucide-react-native/icons/unlink';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { decodeShareLink } from '@/domain/formats/link/decode-share-link';
@@ -14,7 +14,7 @@ import { LinkPreview } from './LinkPreview';
 export function LinkImportScreen({ navigation, route }: ScreenProps<'LinkImport'>): ReactElement {
   const { t } = useTranslation();
   const { text } = route.params;
-  const result = useMemo(() => decodeShareLink(text), [text]);
+  const result = decodeShareLink(text);
   if (result.ok) return <LinkPreview draft={result.value} />;
 
   return (

@@ -1,6 +1,8 @@
-import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StatusBar, useColorScheme, useWindowDimensions } from 'react-native';
 import { configureFonts, DefaultTheme, type MD3Theme, PaperProvider } from 'react-native-paper';
+
+import { FontScaleContext } from '@/ui/use-font-scale';
 
 import { type Colors, DARK_COLORS, FONT_FAMILIES, LIGHT_COLORS } from './tokens';
 import { ColorsContext } from './use-colors';
@@ -32,12 +34,14 @@ function createPaperTheme(isDark: boolean, colors: Colors): MD3Theme {
 export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
   const isDark = useColorScheme() === 'dark';
   const colors = isDark ? DARK_COLORS : LIGHT_COLORS;
-  const paperTheme = useMemo(() => createPaperTheme(isDark, colors), [isDark, colors]);
+  const { fontScale } = useWindowDimensions();
 
   return (
     <ColorsContext value={colors}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+      <FontScaleContext value={fontScale}>
+        <PaperProvider theme={createPaperTheme(isDark, colors)}>{children}</PaperProvider>
+      </FontScaleContext>
     </ColorsContext>
   );
 }

@@ -3,7 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import {
   BLOCK_MARGIN,
@@ -25,27 +25,32 @@ function MarkIcon({ mark, color }: { mark: BlockMark; color: string }): ReactEle
   return <Glyph color={color} size={MARK_SIZE} strokeWidth={2.75} />;
 }
 
+type BlockFaceProps = ViewProps & { occurrence: Occurrence; content: BlockContent };
+
 /** The visible part of a class block. */
-export function BlockFace({ occurrence, content }: { occurrence: Occurrence; content: BlockContent }): ReactElement {
+export function BlockFace({ occurrence, content, style, ...viewProps }: BlockFaceProps): ReactElement {
   const colors = useColors();
   const { caption, subject, location, testLabel, marks, padding, isLocationChanged } = content;
   const { fill, text: color } = getBlockColors(occurrence, colors);
   const isCancelled = occurrence.status === 'cancelled';
   return (
     <View
+      {...viewProps}
       style={[
         styles.block,
-        { backgroundColor: fill, paddingTop: padding.top, paddingRight: padding.right },
+        { backgroundColor: fill },
+        marks.length > 0 && { paddingTop: padding.top, paddingRight: padding.right },
         isCancelled && [styles.cancelled, { borderColor: colors.control }],
+        style,
       ]}
     >
       <FittedLines text={caption} weight="medium" color={color} />
-      <FittedLines text={subject} weight="bold" color={color} decoration={isCancelled ? 'line-through' : 'none'} />
+      <FittedLines text={subject} weight="bold" color={color} decoration={isCancelled ? 'line-through' : undefined} />
       <FittedLines
         text={location}
         weight="medium"
         color={color}
-        decoration={isLocationChanged ? 'underline' : 'none'}
+        decoration={isLocationChanged ? 'underline' : undefined}
       />
       {testLabel !== null && (
         <View style={[styles.pill, { backgroundColor: color }]}>

@@ -1,8 +1,9 @@
 import isEqual from 'fast-deep-equal';
 import { memo, type ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, type ViewStyle } from 'react-native';
 
-import { fitBlockContent } from '@/domain/layout/block-content';
+import { BLOCK_MARGIN, fitBlockContent } from '@/domain/layout/block-content';
+import type { Size } from '@/domain/layout/fit-text';
 import type { GridBlock } from '@/domain/layout/week-layout';
 import { describeOccurrence } from '@/domain/text/occurrence-text';
 import { useFontScale } from '@/ui/use-font-scale';
@@ -19,6 +20,16 @@ type ClassBlockProps = {
   onPress?: (block: GridBlock) => void;
 };
 
+function getFaceStyle({ left, top, width, height }: GridBlock, gridSize: Size): ViewStyle {
+  return {
+    position: 'absolute',
+    left: left * gridSize.width,
+    top: top * gridSize.height,
+    width: Math.max(0, width * gridSize.width - 2 * BLOCK_MARGIN),
+    height: Math.max(0, height * gridSize.height - 2 * BLOCK_MARGIN),
+  };
+}
+
 /** Each layout has new blocks, and the React Compiler compares by identity, so the props are compared by value. */
 export const ClassBlock = memo(function ClassBlock({
   block,
@@ -27,15 +38,21 @@ export const ClassBlock = memo(function ClassBlock({
   onPress,
 }: ClassBlockProps): ReactElement {
   const localizer = useLocalizer();
-  const content = fitBlockContent(block, { gridSize: useGridSize(), subjects, fontScale: useFontScale(), localizer });
+  const gridSize = useGridSize();
+  const content = fitBlockContent(block, { gridSize, subjects, fontScale: useFontScale(), localizer });
   const accessibleName = describeOccurrence(block.occurrence, columnName, localizer);
-  const face = <BlockFace occurrence={block.occurrence} content={content} />;
+  const faceProps = { occurrence: block.occurrence, content };
 
+  // Only a touch target has to cover the margin, so a read-only block needs no view around its face.
   if (!onPress)
     return (
-      <View accessible role="img" aria-label={accessibleName} style={getRectStyle(block)}>
-        {face}
-      </View>
+      <BlockFace
+        {...faceProps}
+        accessible
+        role="img"
+        aria-label={accessibleName}
+        style={getFaceStyle(block, gridSize)}
+      />
     );
   return (
     <Pressable
@@ -44,7 +61,7 @@ export const ClassBlock = memo(function ClassBlock({
       onPress={() => onPress(block)}
       style={({ pressed }) => [getRectStyle(block), pressed && styles.pressed]}
     >
-      {face}
+      <BlockFace {...faceProps} />
     </Pressable>
   );
 }, isEqual);

@@ -1,21 +1,25 @@
 import type { ReactElement } from 'react';
-import type { TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { fitText, LINE_HEIGHT_RATIO, type Size } from '@/domain/layout/fit-text';
-import { Text } from '@/ui/Text';
-import type { ColorToken } from '@/ui/theme/tokens';
+import { type ColorToken, FONT_FAMILIES } from '@/ui/theme/tokens';
+import { useColors } from '@/ui/theme/use-colors';
 
 type WidgetTextProps = TextProps & { size?: number; isBold?: boolean; color?: ColorToken };
 
 /** Text in a widget preview. A preview has a fixed layout, so it ignores the user's text size. */
 export function WidgetText({ size = 12, isBold = false, color, style, ...props }: WidgetTextProps): ReactElement {
+  const textColor = useColors()[color ?? (isBold ? 'text' : 'textSecondary')];
   return (
     <Text
-      variant={isBold ? 'bodyBold' : 'body'}
-      color={color ?? (isBold ? 'text' : 'textSecondary')}
+      lineBreakStrategyIOS="hangul-word"
       allowFontScaling={false}
       numberOfLines={1}
-      style={[{ fontSize: size, lineHeight: size * LINE_HEIGHT_RATIO }, style]}
+      style={[
+        isBold ? styles.bold : styles.medium,
+        { color: textColor, fontSize: size, lineHeight: size * LINE_HEIGHT_RATIO },
+        style,
+      ]}
       {...props}
     />
   );
@@ -37,3 +41,8 @@ export function FittedWidgetText({ text, style, ...options }: FittedWidgetTextPr
     </WidgetText>
   );
 }
+
+const styles = StyleSheet.create({
+  medium: { fontFamily: FONT_FAMILIES.medium },
+  bold: { fontFamily: FONT_FAMILIES.bold },
+});
