@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getSharedSchedule } from '@/domain/formats/link/shared-schedule';
 import type { TimetableDraft } from '@/domain/timetable/app-data';
 import { useToday } from '@/store/hooks';
 import { CompactText } from '@/ui/Text';
@@ -18,7 +19,7 @@ export function TimetableCard({ draft }: { draft: TimetableDraft }): ReactElemen
         <CompactText role="heading" variant="heading" numberOfLines={1} style={styles.name}>
           {draft.name}
         </CompactText>
-        <DraftWeek draft={draft} today={today} />
+        <DraftWeek draft={{ name: draft.name, schedule: getSharedSchedule(draft.schedule) }} today={today} />
       </View>
     </View>
   );

@@ -18,6 +18,12 @@ test('passes the link to the share sheet', async () => {
   expect(adapters.shareSheet.shareText).toHaveBeenCalledWith(buildLink());
 });
 
+test('previews the week without its dated notes', async () => {
+  await openSend({ sessions: [{ weekday: 4, overrides: [{ date: '2027-03-11', note: 'Ruler' }] }] });
+
+  expect(screen.getAllByLabelText(/^Math, Thu/).at(-1)).not.toHaveAccessibleName(/Ruler/);
+});
+
 test('opens one share sheet after a double tap', async () => {
   const { adapters } = await openSend();
   const button = screen.getByRole('button', { name: /^Share link/ });
