@@ -9,7 +9,7 @@ import { getEnclosingRange } from '@/domain/time/date-ranges';
 import type { TimeRange } from '@/domain/time/minutes';
 
 /** Returns no range for a class whose periods are not held. */
-function listUsualRanges(schedule: Schedule, { recurrence, time }: SessionDraft): TimeRange[] {
+export function listUsualRanges(schedule: Schedule, { recurrence, time }: SessionDraft): TimeRange[] {
   if (time.kind === 'clock') return [time];
   if (recurrence.kind === 'singleDate') return resolveTime(time, resolveDay(schedule, recurrence.date).periods);
   const weekday = recurrence.kind === 'weekday' ? recurrence.weekday : null;

@@ -1,9 +1,11 @@
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ChangeRow } from '@/domain/import/update/session-changes';
 import { joinText } from '@/domain/text/join-text';
+import { Icon } from '@/ui/Icon';
 import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
 import { RADII } from '@/ui/theme/tokens';
@@ -28,10 +30,16 @@ export function UpdateChangeRow({ change }: { change: ChangeRow }): ReactElement
     >
       {!isLargeText && (
         <View style={styles.placement}>
-          <Text variant="captionBold">{dayText}</Text>
-          <Text variant="caption" color="textSecondary">
-            {timeText}
-          </Text>
+          {color === null ? (
+            <Icon icon={CalendarRange} color="textSecondary" size={20} />
+          ) : (
+            <>
+              <Text variant="captionBold">{dayText}</Text>
+              <Text variant="caption" color="textSecondary">
+                {timeText}
+              </Text>
+            </>
+          )}
         </View>
       )}
       <View style={[styles.colorBar, { backgroundColor: color && !isRemoved ? color : colors.line }]} />
@@ -40,14 +48,18 @@ export function UpdateChangeRow({ change }: { change: ChangeRow }): ReactElement
         <Text variant="bodyBold" color={isRemoved ? 'textSecondary' : 'text'} style={isRemoved && styles.struckThrough}>
           {title}
         </Text>
-        {(previousText !== '' || text !== '') && (
-          <Text variant="caption" color="textSecondary">
-            <Text variant="caption" color="textSecondary" style={styles.struckThrough}>
+        <View style={styles.details}>
+          {previousText !== '' && (
+            <Text variant="caption" color="textSecondary" style={[styles.detail, styles.struckThrough]}>
               {previousText}
             </Text>
-            {previousText === '' ? text : ` ${text}`}
-          </Text>
-        )}
+          )}
+          {text !== '' && (
+            <Text variant="caption" color="textSecondary" style={styles.detail}>
+              {text}
+            </Text>
+          )}
+        </View>
       </View>
       {!isLargeText && <Tag label={statusText} />}
     </View>
@@ -59,5 +71,7 @@ const styles = StyleSheet.create({
   placement: { width: 62 },
   colorBar: { width: 4, alignSelf: 'stretch', marginVertical: 3, borderRadius: RADII.pill },
   text: { flex: 1 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 5 },
+  detail: { flexShrink: 1 },
   struckThrough: { textDecorationLine: 'line-through' },
 });

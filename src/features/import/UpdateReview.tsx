@@ -1,3 +1,4 @@
+import Users from 'lucide-react-native/icons/users';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -5,11 +6,12 @@ import { StyleSheet, View } from 'react-native';
 import { mergeSchedules } from '@/domain/import/update/merge-schedules';
 import { keepRemovals, planUpdate, type Removal, type UpdatePlan } from '@/domain/import/update/update-plan';
 import { summarizeUpdate } from '@/domain/import/update/update-summary';
-import { listUpdateTargets } from '@/domain/import/update/update-targets';
+import { listUpdateTargets, type UpdateTarget } from '@/domain/import/update/update-targets';
 import { joinText } from '@/domain/text/join-text';
 import { getTimetableTitle } from '@/domain/text/timetable-text';
-import type { AppData, TimetableDraft } from '@/domain/timetable/app-data';
+import type { AppData, Timetable, TimetableDraft } from '@/domain/timetable/app-data';
 import { useToday } from '@/store/hooks';
+import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
 import { ChipGroup } from '@/ui/ChipGroup';
@@ -19,6 +21,7 @@ import { ScrollingFooter } from '@/ui/screen/ScrollingFooter';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { CompactText } from '@/ui/Text';
 import { MAX_CONTENT_WIDTH, PAGE_MARGIN } from '@/ui/theme/tokens';
+import { useColors } from '@/ui/theme/use-colors';
 import { useLocalizer } from '@/ui/use-localizer';
 import { DraftWeek } from '@/ui/week-grid/DraftWeek';
 
@@ -31,10 +34,18 @@ type UpdateReviewProps = {
   onKeepBoth: () => void;
 };
 
+/** Adds the term name when two of `targets` have the same title. */
+function getTargetLabel(timetable: Timetable, targets: UpdateTarget[]): string {
+  const title = getTimetableTitle(timetable);
+  const isUnique = targets.filter((target) => getTimetableTitle(target.timetable) === title).length === 1;
+  return isUnique ? title : joinText([timetable.label, timetable.name]);
+}
+
 /** Shows what `draft` would change in a stored timetable. `data` has at least one that can be updated. */
 export function UpdateReview({ data, draft, onReplace, onKeepBoth }: UpdateReviewProps): ReactElement {
   const { t } = useTranslation();
   const localizer = useLocalizer();
+  const colors = useColors();
   const today = useToday();
   const [targetIndex, setTargetIndex] = useState(0);
   const [tab, setTab] = useState<'changes' | 'week'>('changes');
@@ -86,7 +97,7 @@ export function UpdateReview({ data, draft, onReplace, onKeepBoth }: UpdateRevie
           {targets.map((target, index) => (
             <Chip
               key={target.timetable.id}
-              label={joinText([target.timetable.label, target.timetable.name])}
+              label={getTargetLabel(target.timetable, targets)}
               isSelected={index === targetIndex}
               onPress={() => selectTarget(index)}
             />
@@ -99,33 +110,37 @@ export function UpdateReview({ data, draft, onReplace, onKeepBoth }: UpdateRevie
         value={tab}
         onChange={setTab}
       />
+      {!isSimilar && tab === 'changes' && <Banner tone="accent" icon={Users} message={t('update.dissimilar')} />}
     </View>
   );
 
   return (
     <Screen header={<ScreenHeader title={t('update.title')} />} footer={footer}>
-      {tab === 'changes' ? (
-        <UpdateChangeList
-          {...summary}
-          header={heading}
-          plan={plan}
-          keptRemovals={keptRemovals}
-          onChangeKept={({ key }, isKept) => setKeepChoices({ ...keepChoices, [key]: isKept })}
-        />
-      ) : (
-        <>
-          <View style={styles.weekHeading}>{heading}</View>
-          <DraftWeek
-            draft={{ name: draft.name, schedule: mergeSchedules(keepRemovals(plan, keptRemovals)) }}
-            today={today}
+      <View style={[styles.content, { borderColor: colors.line }]}>
+        {tab === 'changes' ? (
+          <UpdateChangeList
+            {...summary}
+            header={heading}
+            plan={plan}
+            keptRemovals={keptRemovals}
+            onChangeKept={({ key }, isKept) => setKeepChoices({ ...keepChoices, [key]: isKept })}
           />
-        </>
-      )}
+        ) : (
+          <>
+            <View style={styles.weekHeading}>{heading}</View>
+            <DraftWeek
+              draft={{ name: draft.name, schedule: mergeSchedules(keepRemovals(plan, keptRemovals)) }}
+              today={today}
+            />
+          </>
+        )}
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { flex: 1, borderBottomWidth: StyleSheet.hairlineWidth },
   heading: { gap: 12, paddingBottom: 6 },
   weekHeading: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center', paddingHorizontal: PAGE_MARGIN },
   // The text button has no fill, so its own padding serves as the footer's.

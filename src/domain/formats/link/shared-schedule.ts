@@ -2,7 +2,7 @@ import { listBreaks } from '@/domain/schedule/closures';
 import type { ClassSession, Schedule } from '@/domain/schedule/types';
 import { hasEffect } from '@/domain/timetable/occurrence-edits';
 
-function removePrivateText(session: ClassSession): ClassSession {
+export function removePrivateText(session: ClassSession): ClassSession {
   const overrides = session.overrides.map((override) => ({ ...override, teacher: undefined, note: undefined }));
   return { ...session, teacher: '', note: '', overrides: overrides.filter(hasEffect) };
 }

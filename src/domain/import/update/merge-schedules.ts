@@ -1,4 +1,4 @@
-import type { BellSchedule, ClassSession, DaysOff, OccurrenceOverride, Schedule } from '@/domain/schedule/types';
+import type { BellSchedule, ClassSession, DaysOff, OccurrenceOverride, Schedule, Term } from '@/domain/schedule/types';
 import { areDateRangesOverlapping, compareDates } from '@/domain/time/date';
 import { compareStartDates, subtractDateRange } from '@/domain/time/date-ranges';
 import { hasEffect } from '@/domain/timetable/occurrence-edits';
@@ -48,6 +48,13 @@ function mergeSession({
   };
 }
 
+/** Each bound is merged alone, unless the term would then end before it starts. */
+function mergeTerm(versions: MergeVersions<Term>): Term {
+  const startDate = mergeValue(selectVersions(versions, 'startDate'));
+  const endDate = mergeValue(selectVersions(versions, 'endDate'));
+  return startDate !== null && endDate !== null && endDate < startDate ? versions.incoming : { startDate, endDate };
+}
+
 function subtractRanges(daysOff: DaysOff[], ranges: DaysOff[]): DaysOff[] {
   return ranges.reduce<DaysOff[]>(subtractDateRange, daysOff);
 }
@@ -85,7 +92,7 @@ function mergeBellSchedules({ baseline, current, incoming }: MergeVersions<BellS
 /** Applies the sender's changes since `baseline` to `current`. All three share the identifiers of what they share. */
 export function mergeSchedules(versions: MergeVersions<Schedule>): Schedule {
   const schedule = {
-    term: mergeValue(selectVersions(versions, 'term')),
+    term: mergeTerm(selectVersions(versions, 'term')),
     rotation: mergeValue(selectVersions(versions, 'rotation')),
     firstPeriodNumber: mergeValue(selectVersions(versions, 'firstPeriodNumber')),
     prefersHourRows: mergeValue(selectVersions(versions, 'prefersHourRows')),

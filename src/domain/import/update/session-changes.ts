@@ -1,8 +1,9 @@
 import isEqual from 'fast-deep-equal';
 
+import { compareSlots, listUsualRanges } from '@/domain/import/session-slot';
 import { isRepeating } from '@/domain/schedule/recurrence';
 import { resolveDay } from '@/domain/schedule/resolve-day';
-import { findBellSchedule, getUsualRange, resolveTime } from '@/domain/schedule/session-time';
+import { getUsualRange, resolveTime } from '@/domain/schedule/session-time';
 import type { ClassSession, OccurrenceOverride, Schedule } from '@/domain/schedule/types';
 import { describeCourseDates } from '@/domain/text/course-text';
 import { joinText } from '@/domain/text/join-text';
@@ -23,14 +24,18 @@ export type ChangeRow = {
   color: string | null;
 };
 
+/** `slot` orders the rows. It has a clock time, because the two schedules can have different periods. */
+type SessionChange = ChangeRow & { slot: ClassSession };
+
 /** Returns `Mon` and `09:00`, where the day can also be `Mon A`, `Day 3` or `11 March`. */
 export function describePlacement(
-  { recurrence, time }: ClassSession,
+  session: ClassSession,
   schedule: Schedule,
   localizer: Localizer,
 ): Pick<ChangeRow, 'dayText' | 'timeText'> {
-  const periods = findBellSchedule(schedule, recurrence.kind === 'weekday' ? recurrence.weekday : null)?.periods ?? [];
-  const timeText = localizer.formatTime((resolveTime(time, periods)[0] ?? getUsualRange(schedule, time)).startMin);
+  const { recurrence, time } = session;
+  const { startMin } = listUsualRanges(schedule, session)[0] ?? getUsualRange(schedule, time);
+  const timeText = localizer.formatTime(startMin);
   if (recurrence.kind === 'singleDate')
     return { dayText: localizer.formatDate(recurrence.date, 'dayShortMonth'), timeText };
   if (recurrence.kind === 'rotationDay')
@@ -56,19 +61,20 @@ function describeOverride(
   return joinText([isTest ? translate('update.test') : null, subject, timeText, location, teacher, note]);
 }
 
-/** Returns the classes, and the dates of classes, that differ between `before` and `after`. */
+/** Returns the classes that differ between `before` and `after` in the order of the week, then the dates from `today`. */
 export function listSessionChanges(
   before: Schedule,
   after: Schedule,
   today: IsoDate,
   localizer: Localizer,
 ): ChangeRow[] {
-  function createRow(status: ChangeRow['status'], session: ClassSession, schedule: Schedule): ChangeRow {
+  function createRow(status: ChangeRow['status'], session: ClassSession, schedule: Schedule): SessionChange {
     const { subject: title, location: text, color } = session;
-    return { status, ...describePlacement(session, schedule, localizer), title, previousText: '', text, color };
+    const slot: ClassSession = { ...session, time: { kind: 'clock', ...getUsualRange(schedule, session.time) } };
+    return { status, ...describePlacement(session, schedule, localizer), title, previousText: '', text, color, slot };
   }
 
-  function listUsualChanges(previous: ClassSession, session: ClassSession): ChangeRow[] {
+  function listUsualChanges(previous: ClassSession, session: ClassSession): SessionChange[] {
     if (isEqual({ ...previous, overrides: [] }, { ...session, overrides: [] })) return [];
     const listParts = (version: ClassSession, schedule: Schedule): string[] => [
       describePlacement(version, schedule, localizer).dayText,
@@ -86,27 +92,30 @@ export function listSessionChanges(
     return [{ ...createRow('changed', session, after), text: localizer.translate('update.otherDetails') }];
   }
 
-  function listDatedChanges(previous: ClassSession, session: ClassSession): ChangeRow[] {
-    const dates = [...new Set([...previous.overrides, ...session.overrides].map(({ date }) => date))].sort();
+  function listDatedChanges(previous: ClassSession, session: ClassSession): SessionChange[] {
+    const dates = [...new Set([...previous.overrides, ...session.overrides].map(({ date }) => date))];
     return dates.flatMap((date) => {
       const [previousOverride, override] = [findOverride(previous, date), findOverride(session, date)];
       const previousText = previousOverride ? describeOverride(previousOverride, before, localizer) : '';
       const text = override ? describeOverride(override, after, localizer) : localizer.translate('update.asUsual');
-      const dayText = localizer.formatDate(date, 'dayShortMonth');
-      return previousText === text ? [] : { ...createRow('changed', session, after), dayText, previousText, text };
+      const datedSession: ClassSession = { ...session, recurrence: { kind: 'singleDate', date } };
+      return previousText === text ? [] : { ...createRow('changed', datedSession, after), previousText, text };
     });
   }
 
   const previousSessions = new Map(before.sessions.map((session) => [session.id, session]));
   const remainingIds = new Set(after.sessions.map(({ id }) => id));
-  return [
+  const changes = [
+    ...before.sessions
+      .filter(({ id }) => !remainingIds.has(id))
+      .map((session) => createRow('removed', session, before)),
     ...after.sessions.flatMap((session) => {
       const previous = previousSessions.get(session.id);
       if (!previous) return createRow('added', session, after);
       return [...listUsualChanges(previous, session), ...listDatedChanges(previous, session)];
     }),
-    ...before.sessions
-      .filter(({ id }) => !remainingIds.has(id))
-      .map((session) => createRow('removed', session, before)),
   ];
+  return changes
+    .filter(({ slot: { recurrence } }) => recurrence.kind !== 'singleDate' || recurrence.date >= today)
+    .sort((first, second) => compareSlots(after, first.slot, second.slot));
 }

@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
 
+import { removePrivateText } from '@/domain/formats/link/shared-schedule';
 import { EMPTY_SCHEDULE } from '@/domain/schedule/empty-schedule';
 import { findOverlap } from '@/domain/schedule/overlap';
 import { getUsualRange } from '@/domain/schedule/session-time';
@@ -34,6 +35,17 @@ function assumeBaseline(schedule: Schedule): Schedule {
   };
 }
 
+function hasPrivateText(session: ClassSession): boolean {
+  return [session, ...session.overrides].some(({ teacher, note }) => teacher || note);
+}
+
+/** A link has no teacher or note, so it must not remove those of a file. They count as added by the receiver. */
+function getBaseline({ baseline, schedule }: Timetable, incoming: Schedule): Schedule {
+  if (!baseline) return assumeBaseline(schedule);
+  if (incoming.sessions.some(hasPrivateText)) return baseline;
+  return { ...baseline, sessions: baseline.sessions.map(removePrivateText) };
+}
+
 function hasAnnotations(session: ClassSession, received: ClassSession): boolean {
   return (['teacher', 'note', 'overrides'] as const).some((field) => !isEqual(session[field], received[field]));
 }
@@ -61,7 +73,7 @@ function listRemovals(versions: MergeVersions<Schedule>, isBaselineAssumed: bool
 }
 
 export function planUpdate(timetable: Timetable, { name, schedule }: TimetableDraft): UpdatePlan {
-  const baseline = timetable.baseline ?? assumeBaseline(timetable.schedule);
+  const baseline = getBaseline(timetable, schedule);
   // What both sides have added since the baseline must become one class, not two.
   const addedSessions = timetable.schedule.sessions.filter(({ id }) => !findSession(baseline, id));
   const incoming = adoptIdentifiers(baseline, schedule, addedSessions);

@@ -1,4 +1,5 @@
 import {
+  buildBellSchedule,
   buildData,
   buildDaysOff,
   buildLocalizer,
@@ -109,6 +110,28 @@ test("the sender's new class keeps its time after the receiver has inserted a pe
   expect(applyPlan(planLinkUpdate(currentFields, sent, baseline)).schedule.sessions[0].time.firstIndex).toBe(1);
 });
 
+test('a link keeps the teacher and note that a file gave', () => {
+  const baseline = buildSchedule({ sessions: [{ ...MATH, teacher: 'Head of maths', note: 'Ruler' }, MUSIC] });
+
+  expect(applyPlan(planLinkUpdate(baseline, {}, baseline)).schedule).toEqual(baseline);
+});
+
+test("the receiver's last day stays when the sender sets a first day", () => {
+  const plan = planLinkUpdate(
+    { term: { startDate: null, endDate: '2027-07-16' } },
+    { term: { startDate: '2027-03-02', endDate: null } },
+  );
+
+  expect(applyPlan(plan).schedule.term).toEqual({ startDate: '2027-03-02', endDate: '2027-07-16' });
+});
+
+test("the receiver's last day goes when the sender's term starts after it", () => {
+  const term = { startDate: '2027-09-01', endDate: null };
+  const plan = planLinkUpdate({ term: { startDate: null, endDate: '2027-07-16' } }, { term });
+
+  expect(applyPlan(plan).schedule.term).toEqual(term);
+});
+
 test('undo restores the timetable', () => {
   const plan = planLinkUpdate(WITH_ADDITIONS, { ...WITH_NEW_ROOM, name: 'Summer' });
   const updated = applyPlan(plan);
@@ -128,6 +151,17 @@ test('lists changed, new and removed classes', () => {
     { status: 'changed', title: 'Math', dayText: 'Mon', timeText: '09:00', previousText: 'Room 3', text: 'Room 12' },
     { status: 'added', title: 'Drama' },
     { status: 'removed', title: 'Music' },
+  ]);
+});
+
+test('lists a removed class beside its replacement, and coming dates after the week', () => {
+  const music = buildSession({ subject: 'Music', weekday: 5, cancelledDates: ['2027-03-12', '2027-03-19'] });
+  const plan = planLinkUpdate({}, { sessions: [music, buildSession({ subject: 'Drama' })] });
+
+  expect(summarizeUpdate(plan, MONDAY, buildLocalizer()).changes).toMatchObject([
+    { status: 'removed', title: 'Math' },
+    { status: 'added', title: 'Drama' },
+    { title: 'Music', dayText: '19 Mar', text: 'Cancelled' },
   ]);
 });
 
