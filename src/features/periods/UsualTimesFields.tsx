@@ -1,4 +1,3 @@
-import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -21,16 +20,14 @@ export function UsualTimesFields({ form, prefersHourRows, onChangeHourRows }: Us
   const navigation = useAppNavigation();
   return (
     <>
-      <ListRow
-        icon={Repeat}
-        title={t('periods.rotation.title')}
-        description={t('periods.rotation.description')}
-        onPress={() => navigation.navigate('SchoolYear')}
-      />
-      <Divider />
       <PeriodForm form={form} />
       <Divider />
       <View>
+        <ListRow
+          title={t('periods.rotation.title')}
+          description={t('periods.rotation.description')}
+          onPress={() => navigation.navigate('SchoolYear')}
+        />
         <SwitchRow
           title={t('periods.periodZero.title')}
           description={t('periods.periodZero.description')}
