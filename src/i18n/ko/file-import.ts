@@ -2,7 +2,7 @@ export const fileImport = {
   pickErrors: {
     tooLarge: '{{max}}MB보다 큰 파일이에요. 한 학기만 내보낸 파일처럼 더 작은 파일을 골라 주세요.',
     legacyEncoding:
-      '예전 인코딩으로 저장된 파일이에요. 엑셀 파일(xlsx)을 고르거나, UTF-8(엑셀에서는 “CSV UTF-8”)로 다시 저장해 주세요.',
+      '예전 인코딩으로 저장된 파일이에요. 엑셀 파일(xlsx)을 고르거나, UTF-8(엑셀에서는 ‘CSV UTF-8’)로 다시 저장해 주세요.',
     oldWorkbook: '예전 형식이나 바이너리 형식의 엑셀 파일(xls, xlsb)이에요. xlsx로 저장한 뒤 골라 주세요.',
     encrypted: '암호가 걸린 파일이에요. 암호 없이 사본을 저장한 뒤 골라 주세요.',
     numbers: 'Numbers나 Pages 파일이에요. 엑셀로 내보내거나, 표를 복사해서 붙여 넣어 주세요.',
@@ -46,7 +46,8 @@ export const fileImport = {
     },
     tooManyClasses: {
       title: '수업이 너무 많아요',
-      message: '시간표 하나에 반복 수업은 {{maxClasses}}개, 하루 일정은 {{maxChanges}}개까지 넣을 수 있어요. 내 수업만 내보내 주세요.',
+      message:
+        '시간표 하나에 반복 수업은 {{maxClasses}}개, 하루 일정은 {{maxChanges}}개까지 넣을 수 있어요. 내 수업만 내보내 주세요.',
     },
     tooManyOccurrences: {
       title: '일정이 너무 많아요',

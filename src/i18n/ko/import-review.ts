@@ -16,7 +16,7 @@ export const importReview = {
   lastDay: {
     title: '마지막 수업일',
     clear: '정하지 않기',
-    unset: { message: '파일이 끝나는 {{date}} 뒤에도 반복돼요.', action: '종료일 정하기' },
+    unset: { message: '파일이 끝나는 {{date}} 뒤에도 반복돼요.', action: '마지막 날 정하기' },
     set: { message: '{{date}}까지 반복돼요.', action: '바꾸기' },
   },
   reasons: {

@@ -62,7 +62,7 @@ export const schoolYear = {
     title: '바뀐 날',
     hint: '늦은 등교, 시험, 토요일 보강처럼 평소와 다른 날이에요.',
     add: '하루 일정 바꾸기',
-    usualTimes: '평소 시간',
+    usualTimes: '평소 시정',
     cancelled: '{{subject}} 휴강',
     changed: '{{subject}} 변경',
     added: '{{subject}} 추가',

@@ -1,6 +1,6 @@
 export const spreadsheetImport = {
   reading: '표를 읽고 있어요',
-  continue: '계속',
+  continue: '다음',
   firstRows: '표의 첫 부분',
   roles: {
     subject: '과목',
@@ -43,12 +43,12 @@ export const spreadsheetImport = {
   parts: {
     title: '칸에 또 무엇이 적혀 있나요?',
     message: '모양이 같은 칸에 모두 적용돼요. 장소는 링크에 담기고, 선생님과 메모는 담기지 않아요.',
-    question: '“{{text}}” 부분은 무엇인가요?',
+    question: '‘{{text}}’ 부분은 무엇인가요?',
     others: '함께 적용: {{texts}}',
   },
   emptyCells: {
     title: '빈칸은 공강인가요?',
-    message: '“{{subject}}” 다음 칸이 비어 있어요. 공강일 수도 있고, 병합된 칸에서 이어지는 수업일 수도 있어요.',
+    message: '‘{{subject}}’ 다음 칸이 비어 있어요. 공강일 수도 있고, 병합된 칸에서 이어지는 수업일 수도 있어요.',
     free: '네, 공강이에요',
     continued: '아니요, 이어지는 수업이 있어요',
     lengths: '각 수업은 언제까지인가요?',
@@ -72,8 +72,8 @@ export const spreadsheetImport = {
       message: '{{length}}주마다 반복되는 시간표예요. {{date}}에 시작하는 주를 골라 주세요.',
     },
     day: {
-      title: '며칠째 시간표인가요?',
-      message: '등교일 {{length}}일마다 반복되는 시간표예요. {{date}}에 맞는 날을 골라 주세요.',
+      title: '몇 일차인가요?',
+      message: '수업일 {{length}}일마다 반복되는 시간표예요. {{date}}에 맞는 날을 골라 주세요.',
     },
   },
   periods: {
@@ -106,15 +106,15 @@ export const spreadsheetImport = {
       '요일이나 날짜가 적힌 행과 열이 없어요. 요일은 한국어, 영어, 독일어, 프랑스어, 스페인어, 일본어, 중국어로 읽을 수 있어요.',
     noTimes: '시간이나 교시가 적힌 열이 없어요. 요일 왼쪽에 추가해 주세요.',
     noClasses: '과목, 요일, 시간이 모두 있는 수업이 없어요.',
-    noValidClasses: '날짜가 올바르고 {{minDuration}}분 이상인 수업이 없어요. “{{value}}” 수업을 확인해 주세요.',
+    noValidClasses: '날짜가 올바르고 {{minDuration}}분 이상인 수업이 없어요. ‘{{value}}’ 수업을 확인해 주세요.',
     tooManyClasses: '수업이 너무 많아요. 반복 수업은 {{maxClassCount}}개까지 넣을 수 있으니 내 수업만 남겨 주세요.',
     tooManyRotationDays: '순환 시간표는 {{maxDayCount}}일차까지만 넣을 수 있어요.',
     invalidQuotes: '{{row}}행에 짝이 맞지 않는 큰따옴표가 있어요. 지우거나 CSV로 다시 저장해 주세요.',
-    unknownWeekday: '{{row}}행의 “{{value}}” 칸은 요일이 아니에요. 고치거나 지워 주세요.',
-    extraCell: '{{row}}행의 “{{value}}” 칸이 마지막 열을 벗어났어요. 쉼표가 들어간 내용은 큰따옴표로 묶어 주세요.',
-    invalidLabel: '{{row}}행의 “{{value}}” 칸을 읽을 수 없어요. 9:00~9:50 또는 1교시처럼 적어 주세요.',
-    endBeforeStart: '{{row}}행의 “{{value}}” 칸은 종료 시간이 시작 시간보다 늦어야 해요.',
-    missingTime: '{{row}}행의 “{{value}}” 칸에 시간이 없어요. 다른 교시처럼 시간을 적어 주세요.',
-    periodTooHigh: '{{row}}행의 “{{value}}” 칸을 넣을 수 없어요. 교시는 하루 {{maxPeriodCount}}개까지예요.',
+    unknownWeekday: '{{row}}행의 ‘{{value}}’ 칸은 요일이 아니에요. 고치거나 지워 주세요.',
+    extraCell: '{{row}}행의 ‘{{value}}’ 칸이 마지막 열을 벗어났어요. 쉼표가 들어간 내용은 큰따옴표로 묶어 주세요.',
+    invalidLabel: '{{row}}행의 ‘{{value}}’ 칸을 읽을 수 없어요. 9:00~9:50 또는 1교시처럼 적어 주세요.',
+    endBeforeStart: '{{row}}행의 ‘{{value}}’ 칸은 종료 시간이 시작 시간보다 늦어야 해요.',
+    missingTime: '{{row}}행의 ‘{{value}}’ 칸에 시간이 없어요. 다른 교시처럼 시간을 적어 주세요.',
+    periodTooHigh: '{{row}}행의 ‘{{value}}’ 칸을 넣을 수 없어요. 교시는 하루 {{maxPeriodCount}}개까지예요.',
   },
 };
