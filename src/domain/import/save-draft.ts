@@ -1,3 +1,4 @@
+import { EMPTY_SCHEDULE } from '@/domain/schedule/empty-schedule';
 import { getTimetableTitle } from '@/domain/text/timetable-text';
 import { getLocalDate, type IsoDate } from '@/domain/time/date';
 import type { AppData, Timetable, TimetableDraft } from '@/domain/timetable/app-data';
@@ -6,6 +7,7 @@ import { MAX_NAME_LENGTH } from '@/domain/timetable/limits';
 import { type StartOptions, startTimetable } from '@/domain/timetable/new-timetable';
 
 import { shortenText } from './import-text';
+import { applyUpdate, planUpdate } from './update/update-plan';
 
 /** Ignores letter case and the Unicode normalization form. */
 export function isSameName(first: string, second: string): boolean {
@@ -29,6 +31,11 @@ export function addOwnTimetable(
   now: Date,
 ): EditResult<AppData> {
   return startTimetable(data, draft, { ...options, baseline: draft.schedule }, now);
+}
+
+/** Stores `draft` in `timetable`, which has no classes. Its label, dates and periods stay where `draft` has none. */
+export function fillTimetable(data: AppData, timetable: Timetable, draft: TimetableDraft): EditResult<AppData> {
+  return applyUpdate(data, planUpdate({ ...timetable, baseline: EMPTY_SCHEDULE }, draft), []);
 }
 
 /** When an imported timetable has the same name and `label`, the new label gets a number, as in `Child (2)`. */

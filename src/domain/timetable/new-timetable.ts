@@ -1,9 +1,11 @@
 import { EMPTY_SCHEDULE, isScheduleEmpty } from '@/domain/schedule/empty-schedule';
+import { isTermOver } from '@/domain/schedule/term-status';
 import type { Schedule, Term } from '@/domain/schedule/types';
 import { addDays, DAYS_PER_WEEK, getLocalDate, getMonday, type IsoDate } from '@/domain/time/date';
 
 import { type AppData, getActiveTimetable, type Timetable, type TimetableDraft } from './app-data';
 import type { EditResult } from './edit-error';
+import { renewSessionIds } from './session-edits';
 import { removeDanglingIds, setTimetableReminded } from './settings-edits';
 import { addTimetable, applyHandover, updateTimetable } from './timetable-edits';
 
@@ -29,6 +31,25 @@ export function findPreviousTerm(data: AppData): Timetable | undefined {
   );
 }
 
+/** Returns the timetable that took over from `timetable`, or else the same person's that starts after its last class. */
+export function findNextTerm({ timetables }: AppData, timetable: Timetable): Timetable | undefined {
+  const { id, label, schedule } = timetable;
+  const laterTimetables = timetables.slice(timetables.findIndex((other) => other.id === id) + 1);
+  return (
+    laterTimetables.find(({ handover }) => handover?.timetableId === id) ??
+    laterTimetables.find((other) => {
+      const { startDate } = other.schedule.term;
+      return other.label === label && startDate !== null && isTermOver(schedule, startDate);
+    })
+  );
+}
+
+/** Returns the active timetable when the user has added it and it has no classes yet. */
+export function findUnfilledTimetable(data: AppData): Timetable | undefined {
+  const timetable = getActiveTimetable(data);
+  return timetable !== data.timetables[0] && timetable.schedule.sessions.length === 0 ? timetable : undefined;
+}
+
 /** Returns the first day of the term after `schedule`: the end of its vacation, or the Monday after its last day. */
 export function suggestNextTermStart({ vacation, term }: Schedule, today: IsoDate): IsoDate {
   const lastDate = term.endDate !== null && term.endDate > today ? term.endDate : today;
@@ -45,6 +66,14 @@ export function canHandOver(term: Term, startDate: IsoDate): boolean {
 /** Returns a schedule with the periods of `source` and nothing else. */
 export function copyPeriods({ bellSchedules, firstPeriodNumber, prefersHourRows }: Schedule): Schedule {
   return { ...EMPTY_SCHEDULE, bellSchedules, firstPeriodNumber, prefersHourRows };
+}
+
+/** Returns a copy of `source` for a term from `startDate`. Its earlier one-date classes would remind a second time. */
+export function copySchedule(source: Schedule, startDate: IsoDate | null): Schedule {
+  const sessions = source.sessions.filter(
+    ({ recurrence }) => startDate === null || recurrence.kind !== 'singleDate' || recurrence.date >= startDate,
+  );
+  return renewSessionIds({ ...source, sessions });
 }
 
 function startTerm(schedule: Schedule, startDate: IsoDate): Schedule {

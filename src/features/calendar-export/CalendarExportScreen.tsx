@@ -23,7 +23,7 @@ export function CalendarExportScreen({ navigation }: ScreenProps<'CalendarExport
       {hasSessions && !hasEnded && <ExportForm timetable={timetable} />}
       {hasEnded && (
         <EmptyState icon={CalendarPlus} title={t('common.termOver')} message={t('calendarExport.termOverMessage')}>
-          <Button label={t('calendarExport.nextTerm')} onPress={() => navigation.navigate('NextTerm')} />
+          <Button label={t('home.nextTerm')} onPress={() => navigation.navigate('NextTerm')} />
         </EmptyState>
       )}
       {!hasSessions && (

@@ -10,6 +10,7 @@ import { useLocalizer } from '@/ui/use-localizer';
 import { VacationCard } from '@/ui/VacationCard';
 
 import { StatusCard } from './StatusCard';
+import { TermOverCard } from './TermOverCard';
 
 /** The countdown to school, the end of the term, or the current class. An exam in a vacation shows with the countdown. */
 export function TodayCards({ schedule }: { schedule: Schedule }): ReactElement {
@@ -29,13 +30,7 @@ export function TodayCards({ schedule }: { schedule: Schedule }): ReactElement {
           onPress={() => navigation.navigate(closure?.reason === 'vacation' ? 'Vacation' : 'SchoolYear')}
         />
       )}
-      {isOver && (
-        <VacationCard
-          title={localizer.translate('common.termOver')}
-          description={localizer.translate('home.nextTerm')}
-          onPress={() => navigation.navigate('NextTerm')}
-        />
-      )}
+      {isOver && <TermOverCard />}
       {(isTermRunning || occurrences.length > 0) && <StatusCard schedule={schedule} />}
     </>
   );

@@ -2,9 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_NAME_LENGTH } from '@/domain/timetable/limits';
+import { findUnfilledTimetable } from '@/domain/timetable/new-timetable';
 import { nameSchema } from '@/domain/timetable/schemas';
 import type { ScreenProps } from '@/navigation/routes';
-import { useToday } from '@/store/hooks';
+import { useAppState, useToday } from '@/store/hooks';
 import { DateSheet } from '@/ui/pickers/DateSheet';
 import { TextField } from '@/ui/TextField';
 import { useShowToast } from '@/ui/toast/ToastProvider';
@@ -22,7 +23,8 @@ export function ImportPreviewScreen({ route }: ScreenProps<'ImportPreview'>): Re
   const showToast = useShowToast();
   const review = useDraftReview(imported);
   const { selectedDraft } = review;
-  const [name, setName] = useState(selectedDraft.name);
+  const initialName = useAppState(({ data }) => findUnfilledTimetable(data)?.name) ?? selectedDraft.name;
+  const [name, setName] = useState(initialName);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [isChoosingEndDate, setIsChoosingEndDate] = useState(false);
   const validName = nameSchema.safeParse(name).data;
@@ -40,7 +42,7 @@ export function ImportPreviewScreen({ route }: ScreenProps<'ImportPreview'>): Re
         draft={{ ...selectedDraft, name: validName ?? selectedDraft.name }}
         defaultKind="own"
         validateDraft={validateDraft}
-        isDraftEdited={review.isEdited || name !== selectedDraft.name}
+        isDraftEdited={review.isEdited || name !== initialName}
       >
         <ReviewSection>
           <TextField

@@ -4,8 +4,9 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { nameSchema } from '@/domain/formats/v2/values';
 import { canUpdate, listUpdateTargets } from '@/domain/import/update/update-targets';
+import { getTimetableTitle } from '@/domain/text/timetable-text';
 import type { AppData, Timetable, TimetableDraft } from '@/domain/timetable/app-data';
-import { findPreviousTerm } from '@/domain/timetable/new-timetable';
+import { findPreviousTerm, findUnfilledTimetable } from '@/domain/timetable/new-timetable';
 import { useAppStore } from '@/store/hooks';
 import { Button } from '@/ui/Button';
 import { DiscardGuard } from '@/ui/DiscardGuard';
@@ -29,7 +30,9 @@ type PreviewFrameProps = PropsWithChildren<{
   isDraftEdited?: boolean;
 }>;
 
+/** A user who has just added a timetable is filling it, however much `draft` resembles the term before. */
 function hasLikelyTarget(data: AppData, draft: TimetableDraft): boolean {
+  if (findUnfilledTimetable(data)) return false;
   return listUpdateTargets(data, draft).some(({ isSimilar, hasSameName }) => isSimilar || hasSameName);
 }
 
@@ -47,14 +50,17 @@ export function PreviewFrame({
   const { state } = useAppStore();
   // The data from when the screen opened, so that the choices do not change while it slides out after a save.
   const [data] = useState(() => state.getState().data);
+  // Only a reviewed draft has a name that the user chose.
+  const isReviewed = validateDraft !== undefined;
   const [updateOffer, setUpdateOffer] = useState<'pending' | 'shown' | 'declined'>(() =>
-    !validateDraft && hasLikelyTarget(data, draft) ? 'shown' : 'pending',
+    !isReviewed && hasLikelyTarget(data, draft) ? 'shown' : 'pending',
   );
   const [openSheet, setOpenSheet] = useState<'controls' | 'ownTerm' | null>(null);
   const [labelText, setLabelText] = useState('');
   const label = nameSchema.safeParse(labelText).data ?? null;
   const draftSaver = useSaveDraft(draft);
   const previousTerm = findPreviousTerm(data);
+  const unfilledTimetable = findUnfilledTimetable(data);
 
   /** Closes the inputs, and returns whether `draft` is valid. */
   function finishReview(): boolean {
@@ -67,6 +73,8 @@ export function PreviewFrame({
     if (!finishReview()) return;
     if (updateOffer === 'pending' && hasLikelyTarget(data, draft)) setUpdateOffer('shown');
     else if (kind === 'imported') draftSaver.saveAsImported(label);
+    else if (unfilledTimetable)
+      draftSaver.saveInto(unfilledTimetable, isReviewed ? draft.name : unfilledTimetable.name);
     else if (previousTerm) setOpenSheet('ownTerm');
     else draftSaver.saveAsOwn();
   }
@@ -77,7 +85,8 @@ export function PreviewFrame({
 
   const controls = (
     <SaveControls
-      defaultKind={defaultKind}
+      defaultKind={unfilledTimetable ? 'own' : defaultKind}
+      unfilledTitle={unfilledTimetable && getTimetableTitle(unfilledTimetable)}
       label={labelText}
       onChangeLabel={setLabelText}
       onSave={saveDraft}

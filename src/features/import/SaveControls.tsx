@@ -10,6 +10,8 @@ import { TextField } from '@/ui/TextField';
 type SaveControlsProps = {
   /** With `own`, the label field appears only after the user chooses a separate timetable. */
   defaultKind: Timetable['kind'];
+  /** The title of the timetable without classes that takes the place of a new own one. */
+  unfilledTitle?: string;
   label: string;
   onChangeLabel: (label: string) => void;
   onSave: (kind: Timetable['kind']) => void;
@@ -17,15 +19,25 @@ type SaveControlsProps = {
   onUpdate?: () => void;
 };
 
-export function SaveControls({ defaultKind, label, onChangeLabel, onSave, onUpdate }: SaveControlsProps): ReactElement {
+export function SaveControls({
+  defaultKind,
+  unfilledTitle,
+  label,
+  onChangeLabel,
+  onSave,
+  onUpdate,
+}: SaveControlsProps): ReactElement {
   const { t } = useTranslation();
   const [isLabelShown, setIsLabelShown] = useState(defaultKind === 'imported');
+  const ownButtonLabel = unfilledTitle
+    ? t('linkImport.preview.fillEmpty', { title: unfilledTitle })
+    : t('linkImport.preview.useAsOwn');
   const updateButton = onUpdate && <Button label={t('update.offer')} variant="text" onPress={onUpdate} />;
 
   if (!isLabelShown) {
     return (
       <View style={styles.buttons}>
-        <Button label={t('linkImport.preview.useAsOwn')} onPress={() => onSave('own')} />
+        <Button label={ownButtonLabel} onPress={() => onSave('own')} />
         <Button label={t('linkImport.preview.saveSeparate')} variant="text" onPress={() => setIsLabelShown(true)} />
         {updateButton}
       </View>
@@ -48,7 +60,7 @@ export function SaveControls({ defaultKind, label, onChangeLabel, onSave, onUpda
         {defaultKind === 'own' ? (
           <Button label={t('common.cancel')} variant="text" onPress={() => setIsLabelShown(false)} />
         ) : (
-          <Button label={t('linkImport.preview.useAsOwn')} variant="text" onPress={() => onSave('own')} />
+          <Button label={ownButtonLabel} variant="text" onPress={() => onSave('own')} />
         )}
         {updateButton}
       </View>

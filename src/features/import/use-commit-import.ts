@@ -1,4 +1,5 @@
 import { usePreventRemoveContext, useRoute } from '@react-navigation/native';
+import isEqual from 'fast-deep-equal';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -46,14 +47,18 @@ export function useCommitImport(): { commitImport: (edit: ImportEdit) => void; i
 
   function confirmImport(previousData: AppData, timetable: Timetable): void {
     const replacedTimetable = findTimetable(previousData, timetable.id);
+    const isUpdate = replacedTimetable !== undefined && replacedTimetable.schedule.sessions.length > 0;
+    const isChanged = isUpdate && !isEqual({ ...replacedTimetable, baseline: null }, { ...timetable, baseline: null });
     showToast({
-      message: t(replacedTimetable ? 'linkImport.preview.replaced' : 'linkImport.preview.saved', {
+      message: t(isUpdate ? 'linkImport.preview.replaced' : 'linkImport.preview.saved', {
         title: getTimetableTitle(timetable),
       }),
-      action: replacedTimetable && {
-        label: t('common.undo'),
-        onPress: () => tryEditOrShowError((data) => undoUpdate(data, replacedTimetable, timetable)),
-      },
+      action: isChanged
+        ? {
+            label: t('common.undo'),
+            onPress: () => tryEditOrShowError((data) => undoUpdate(data, replacedTimetable, timetable)),
+          }
+        : undefined,
     });
   }
 

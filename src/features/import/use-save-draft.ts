@@ -1,6 +1,6 @@
-import { addImportedTimetable, addOwnTimetable } from '@/domain/import/save-draft';
+import { addImportedTimetable, addOwnTimetable, fillTimetable } from '@/domain/import/save-draft';
 import { applyUpdate, type Removal, type UpdatePlan } from '@/domain/import/update/update-plan';
-import type { TimetableDraft } from '@/domain/timetable/app-data';
+import type { Timetable, TimetableDraft } from '@/domain/timetable/app-data';
 import type { StartOptions } from '@/domain/timetable/new-timetable';
 import { useAdapters } from '@/platform/adapters-context';
 
@@ -8,6 +8,7 @@ import { useCommitImport } from './use-commit-import';
 
 type DraftSaver = {
   saveAsOwn: (options?: StartOptions) => void;
+  saveInto: (timetable: Timetable, name: string) => void;
   saveAsImported: (label: string | null) => void;
   saveAsUpdate: (plan: UpdatePlan, keptRemovals: Removal[]) => void;
   isSaved: boolean;
@@ -21,6 +22,7 @@ export function useSaveDraft(draft: TimetableDraft): DraftSaver {
   return {
     saveAsOwn: (options) =>
       commitImport((data) => addOwnTimetable(data, draft, options ?? FIRST_TERM_OPTIONS, clock.getNow())),
+    saveInto: (timetable, name) => commitImport((data) => fillTimetable(data, timetable, { ...draft, name })),
     saveAsImported: (label) => commitImport((data) => addImportedTimetable(data, draft, label, clock.getNow())),
     saveAsUpdate: (plan, keptRemovals) => commitImport((data) => applyUpdate(data, plan, keptRemovals)),
     isSaved,

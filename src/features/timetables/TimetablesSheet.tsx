@@ -94,6 +94,7 @@ export function TimetablesSheet({ navigation }: ScreenProps<'Timetables'>): Reac
           <ListRow
             icon={CalendarRange}
             title={t('schoolYear.title')}
+            description={t('timetables.schoolYearHint')}
             onPress={() => navigation.replace('SchoolYear')}
           />
           <ListRow

@@ -2,11 +2,17 @@ import { useState } from 'react';
 
 import { nameSchema } from '@/domain/formats/v2/values';
 import { EMPTY_SCHEDULE } from '@/domain/schedule/empty-schedule';
+import { isTermOver } from '@/domain/schedule/term-status';
 import type { Schedule } from '@/domain/schedule/types';
 import { type AppData, getActiveTimetable, type Timetable } from '@/domain/timetable/app-data';
 import type { EditError } from '@/domain/timetable/edit-error';
-import { copyPeriods, findPreviousTerm, startTimetable, suggestNextTermStart } from '@/domain/timetable/new-timetable';
-import { renewSessionIds } from '@/domain/timetable/session-edits';
+import {
+  copyPeriods,
+  copySchedule,
+  findPreviousTerm,
+  startTimetable,
+  suggestNextTermStart,
+} from '@/domain/timetable/new-timetable';
 import { useAdapters } from '@/platform/adapters-context';
 import { useAppStore, useToday } from '@/store/hooks';
 import type { TermStart } from '@/ui/TermStartFields';
@@ -44,7 +50,8 @@ export function useNewTimetableForm(request: NewTimetableKind): NewTimetableForm
   const [enteredValues, setEnteredValues] = useState<Partial<NewTimetableValues>>({});
 
   const previous = findPrevious(request, initialData);
-  const isNextTerm = previous !== undefined && (request.kind === 'nextTerm' || previous.schedule.vacation !== null);
+  const isNextTerm =
+    previous !== undefined && (previous.schedule.vacation !== null || isTermOver(previous.schedule, today));
   const previousLabel = previous?.label ?? '';
   const baseValues = {
     name: '',
@@ -66,7 +73,7 @@ export function useNewTimetableForm(request: NewTimetableKind): NewTimetableForm
   const isReminded = enteredValues.isReminded ?? (values.isReminded && !isParallelCopy);
 
   function createSchedule(): Schedule {
-    if (request.kind === 'duplicate') return renewSessionIds(request.source.schedule);
+    if (request.kind === 'duplicate') return copySchedule(request.source.schedule, values.startDate);
     return previous && values.copiesPeriods ? copyPeriods(previous.schedule) : EMPTY_SCHEDULE;
   }
 

@@ -11,5 +11,4 @@ export const calendarExport = {
   failed: "Couldn't share the file. Free up some space and try again.",
   emptyMessage: 'Add your classes first, then put them in your calendar.',
   termOverMessage: 'There are no classes left to put in your calendar.',
-  nextTerm: 'Set up next term',
 } as const;

@@ -30,5 +30,6 @@ export const home = {
     dayOff: 'Day off',
     nothingAhead: 'No classes coming up',
   },
+  openNextTerm: 'Open “{{name}}”',
   nextTerm: 'Set up the next term',
 } as const;

@@ -42,6 +42,7 @@ export const linkImport = {
     title: 'Import',
     labelPlaceholder: 'e.g. Child',
     saveSeparate: 'Save as separate timetable',
+    fillEmpty: 'Add to “{{title}}”',
     useAsOwn: 'Use as my own',
     saved: '{{title}} saved',
     replaced: '{{title}} is up to date',

@@ -10,5 +10,4 @@ export const calendarExport = {
   failed: '파일을 공유하지 못했어요. 저장 공간을 확보한 뒤 다시 시도해 주세요.',
   emptyMessage: '수업을 먼저 추가하면 캘린더로 내보낼 수 있어요.',
   termOverMessage: '캘린더로 내보낼 수업이 남아 있지 않아요.',
-  nextTerm: '다음 학기 만들기',
 };

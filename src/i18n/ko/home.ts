@@ -29,5 +29,6 @@ export const home = {
     dayOff: '쉬는 날',
     nothingAhead: '예정된 수업이 없어요',
   },
+  openNextTerm: '‘{{name}}’ 열기',
   nextTerm: '다음 학기 시간표 만들기',
 };

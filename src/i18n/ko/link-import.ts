@@ -42,8 +42,9 @@ export const linkImport = {
     title: '가져오기',
     labelPlaceholder: '예: 첫째',
     saveSeparate: '별도 시간표로 저장',
+    fillEmpty: '‘{{title}}’에 넣기',
     useAsOwn: '내 시간표로 사용',
     saved: '{{title}} 저장됨',
-    replaced: '{{title}} 업데이트됨',
+    replaced: '{{title}}, 최신 상태예요',
   },
 };

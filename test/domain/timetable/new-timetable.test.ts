@@ -1,7 +1,7 @@
-import { buildData, buildDaysOff, buildSession, NOW, TIMETABLE_ID } from '@test/support/builders';
+import { buildData, buildDaysOff, buildSchedule, buildSession, NOW, TIMETABLE_ID } from '@test/support/builders';
 
 import { createEmptyDraft } from '@/domain/timetable/app-data';
-import { removeUntouchedTimetable, startTimetable } from '@/domain/timetable/new-timetable';
+import { copySchedule, findNextTerm, removeUntouchedTimetable, startTimetable } from '@/domain/timetable/new-timetable';
 import { deleteTimetable, restoreTimetable } from '@/domain/timetable/timetable-edits';
 
 const TODAY = '2027-03-10';
@@ -58,4 +58,17 @@ test.each([
   ['given a day off', { daysOff: [buildDaysOff(TODAY)] }, 2],
 ])('with a first timetable that is %s, an import leaves the expected count', (_, fields, expectedCount) => {
   expect(removeUntouchedTimetable(startFall({}, buildData(fields)), 'Spring').timetables).toHaveLength(expectedCount);
+});
+
+test('a copy for a later term leaves out the one-date classes before it', () => {
+  const sessions = [buildSession(), buildSession({ subject: 'Exam', date: '2027-03-18' })];
+
+  expect(copySchedule(buildSchedule({ sessions }), '2027-03-22').sessions).toMatchObject([{ subject: 'Math' }]);
+});
+
+test("another person's later timetable is not the next term", () => {
+  const endedData = buildData({ sessions: [buildSession()], term: { startDate: null, endDate: '2027-03-12' } });
+  const data = startFall({ startDate: '2027-03-22', label: 'Child' }, endedData);
+
+  expect(findNextTerm(data, data.timetables[0])).toBeUndefined();
 });

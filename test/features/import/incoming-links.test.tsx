@@ -103,6 +103,27 @@ describe('a shared link', () => {
     expect(listSubjects(app.getData())).toEqual([['Art']]);
   });
 
+  test('offers no Undo when it has changed nothing', async () => {
+    await openLink(buildLink(), PARENT_DATA);
+
+    await pressControl('Open “Child”');
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
+  test('fills a new term without classes, which keeps its name and first day', async () => {
+    const term = { startDate: '2027-03-22', endDate: null };
+    const timetables = [...STUDENT_DATA.timetables, buildTimetable({ id: 'fall', name: 'Fall', term })];
+    const { getData } = await openLink(ART_LINK, buildData({ timetables, settings: { activeTimetableId: 'fall' } }));
+
+    await pressControl('Add to “Fall”');
+
+    expect(getData().timetables).toMatchObject([
+      { name: 'Spring' },
+      { name: 'Fall', schedule: { term, sessions: [{ subject: 'Art' }] } },
+    ]);
+  });
+
   test('is saved beside a timetable of the same name after "Keep both"', async () => {
     const { getData } = await openLink(ART_LINK, PARENT_DATA);
 

@@ -150,3 +150,24 @@ describe('during a vacation', () => {
     expect(getData().timetables[0]).toEqual(vacationData.timetables[0]);
   });
 });
+
+describe('after the last day', () => {
+  const endedTerm = buildTimetable({ term: { startDate: null, endDate: '2027-02-26' }, sessions: [buildSession()] });
+
+  test('a duplicate is a new term', async () => {
+    const { getData } = await createFall(buildData({ timetables: [endedTerm] }), 'Edit', 'Duplicate Spring');
+
+    await pressControl('Create');
+
+    expect(getData().timetables[1].schedule.term).toEqual({ startDate: '2027-03-15', endDate: null });
+  });
+
+  test('home opens a next term that exists already', async () => {
+    const nextTerm = buildTimetable({ id: 'fall', name: 'Fall', term: { startDate: '2027-03-08', endDate: null } });
+    const { getData } = await renderApp({ data: buildData({ timetables: [endedTerm, nextTerm] }) });
+
+    await pressControl(/Open “Fall”/);
+
+    expect(getData().settings.activeTimetableId).toBe('fall');
+  });
+});
