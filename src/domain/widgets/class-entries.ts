@@ -11,6 +11,9 @@ import type { WidgetCountdown, WidgetEntry } from './snapshot-format';
 type ActiveStatus = Exclude<DayStatus<ShownClass>, { phase: 'done' | 'noClasses' }>;
 type PhaseFields = Pick<WidgetEntry, 'heading' | 'timeText' | 'inlineText' | 'spokenText' | 'countdown'>;
 
+/** Everything that an entry is built from. `following` is the class after the one that the entry names. */
+export type EntrySource = { startMin: number; status: ActiveStatus; following: ShownClass | undefined };
+
 const TIMER_PLACEHOLDER = '<timer>';
 
 /** `phrase` contains `TIMER_PLACEHOLDER` where the system draws the running timer. */
@@ -63,9 +66,8 @@ function describeUpcomingClass(previous: ShownClass | undefined, next: ShownClas
   };
 }
 
-function buildEntry(startMin: number, status: ActiveStatus, classes: ShownClass[], localizer: Localizer): WidgetEntry {
+export function buildEntry({ startMin, status, following }: EntrySource, localizer: Localizer): WidgetEntry {
   const isInClass = status.phase === 'inClass';
-  const following = isInClass ? status.next : classes[classes.indexOf(status.next) + 1];
   return {
     startMin,
     phase: status.phase,
@@ -79,14 +81,15 @@ function buildEntry(startMin: number, status: ActiveStatus, classes: ShownClass[
   };
 }
 
-/** Returns an entry for midnight and for each start and end of `classes`, except for the last end. */
-export function listClassEntries(classes: ShownClass[], localizer: Localizer): WidgetEntry[] {
+/** Returns a source for midnight and for each start and end of `classes`, except for the last end. */
+export function listEntrySources(classes: ShownClass[]): EntrySource[] {
   const boundaries = new Set([0, ...classes.flatMap((shownClass) => [shownClass.startMin, getEndMin(shownClass)])]);
   return [...boundaries]
     .sort((first, second) => first - second)
     .flatMap((minute) => {
       const status = getDayStatus(classes, minute);
       if (status.phase === 'done' || status.phase === 'noClasses') return [];
-      return buildEntry(minute, status, classes, localizer);
+      const following = status.phase === 'inClass' ? status.next : classes[classes.indexOf(status.next) + 1];
+      return { startMin: minute, status, following };
     });
 }

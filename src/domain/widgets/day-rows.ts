@@ -1,11 +1,14 @@
 import { getBlockTextColor } from '@/domain/layout/color';
 import { assignLanes, type Lane } from '@/domain/layout/lanes';
 import type { Localizer } from '@/domain/text/localizer';
-import { createTimeRange, getEndMin, MINUTES_PER_HOUR, type TimeRange } from '@/domain/time/minutes';
+import { compareStarts, createTimeRange, getEndMin, MINUTES_PER_HOUR, type TimeRange } from '@/domain/time/minutes';
 
 import { roundFraction, roundRect } from './fraction';
 import type { ShownClass } from './shown-class';
 import type { WidgetRow, WidgetTick } from './snapshot-format';
+
+/** Everything that a row is built from. */
+export type RowSource = { shownClass: ShownClass; lane: Lane; axis: TimeRange };
 
 const MINUTES_PER_DIAL = 12 * MINUTES_PER_HOUR;
 const DEGREES_PER_MINUTE = 360 / MINUTES_PER_DIAL;
@@ -23,7 +26,7 @@ function listTicks(axis: TimeRange, { formatHour }: Localizer): WidgetTick[] {
   return ticks;
 }
 
-function buildRow(shownClass: ShownClass, lane: Lane, axis: TimeRange, localizer: Localizer): WidgetRow {
+export function buildRow({ shownClass, lane, axis }: RowSource, localizer: Localizer): WidgetRow {
   const { durationMin, periodNumbers, ...fields } = shownClass;
   const { startMin, color } = fields;
   const endMin = getEndMin(shownClass);
@@ -59,14 +62,17 @@ export function layOutDay(
   classes: ShownClass[],
   cancelledClasses: ShownClass[],
   localizer: Localizer,
-): { rows: WidgetRow[]; ticks: WidgetTick[] } {
+): { rows: RowSource[]; ticks: WidgetTick[] } {
   const range = getEnclosingRange([...classes, ...cancelledClasses]);
   if (!range) return { rows: [], ticks: [] };
   const axis = createTimeRange(range.startMin - (range.startMin % MINUTES_PER_HOUR), getEndMin(range));
   const lanes = assignLanes(classes);
   const rows = [
-    ...cancelledClasses.map((shownClass) => buildRow(shownClass, SINGLE_LANE, axis, localizer)),
-    ...classes.map((shownClass, index) => buildRow(shownClass, lanes[index]!, axis, localizer)),
+    ...cancelledClasses.map((shownClass) => ({ shownClass, lane: SINGLE_LANE, axis })),
+    ...classes.map((shownClass, index) => ({ shownClass, lane: lanes[index]!, axis })),
   ];
-  return { rows: rows.sort((first, second) => first.startMin - second.startMin), ticks: listTicks(axis, localizer) };
+  return {
+    rows: rows.sort((first, second) => compareStarts(first.shownClass, second.shownClass)),
+    ticks: listTicks(axis, localizer),
+  };
 }

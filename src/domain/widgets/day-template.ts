@@ -5,11 +5,11 @@ import { describeRotationIndex } from '@/domain/text/rotation-text';
 import { getWeekday, type Weekday } from '@/domain/time/date';
 import { getEndMin } from '@/domain/time/minutes';
 
-import { listClassEntries } from './class-entries';
+import { listEntrySources } from './class-entries';
+import type { ClassInterners } from './class-interners';
 import { getEnclosingRange, layOutDay } from './day-rows';
-import type { InternTable } from './intern-table';
 import { getShownClass, type ShownClass } from './shown-class';
-import type { WidgetDayTemplate, WidgetEntry, WidgetRow } from './snapshot-format';
+import type { WidgetDayTemplate } from './snapshot-format';
 
 /** Everything that a template is built from. */
 export type ShownDay = {
@@ -30,7 +30,7 @@ export function getShownDay(day: ResolvedDay, schedule: Schedule, localizer: Loc
 
 export function buildDayTemplate(
   { weekday, rotationText, classes, cancelledClasses }: ShownDay,
-  tables: { rows: InternTable<WidgetRow>; entries: InternTable<WidgetEntry> },
+  { internRow, internEntry }: ClassInterners,
   localizer: Localizer,
 ): WidgetDayTemplate {
   const { translate, formatWeekday, formatTime, formatTimeRange } = localizer;
@@ -48,7 +48,7 @@ export function buildDayTemplate(
     endText: range ? translate('home.status.ends', { time: formatTime(getEndMin(range)) }) : '',
     spokenText: `${joinText([weekdayText, rotationText, translate('common.classCount', { count }), rangeText], ', ')}.`,
     ticks,
-    rowIndexes: rows.map(tables.rows.intern),
-    entryIndexes: listClassEntries(classes, localizer).map(tables.entries.intern),
+    rowIndexes: rows.map(internRow),
+    entryIndexes: listEntrySources(classes).map(internEntry),
   };
 }

@@ -8,6 +8,7 @@ import { MINUTES_PER_DAY } from '@/domain/time/minutes';
 import type { Timetable } from '@/domain/timetable/app-data';
 
 import type { BuildContext } from './build-context';
+import { createClassInterners } from './class-interners';
 import { buildClosingEntry } from './closing-entries';
 import { buildDayTemplate, getShownDay } from './day-template';
 import { createInternTable, type InternTable } from './intern-table';
@@ -44,9 +45,10 @@ export function createTimetableBuilder(source: TimetableSource, context: BuildCo
   const countBytes = (): number => Object.values(tables).reduce((sum, table) => sum + table.getByteCount(), 0);
 
   const getDayKey = memoizeByIdentity((day: ResolvedDay) => JSON.stringify(getShownDay(day, schedule, localizer)));
+  const classInterners = createClassInterners(tables, localizer);
   const internTemplate = memoizeByKey(
     (day: ResolvedDay) =>
-      tables.templates.intern(buildDayTemplate(getShownDay(day, schedule, localizer), tables, localizer)),
+      tables.templates.intern(buildDayTemplate(getShownDay(day, schedule, localizer), classInterners, localizer)),
     getDayKey,
   );
   const internWeek = createWeekInterner(schedule, tables, getDayKey, localizer);

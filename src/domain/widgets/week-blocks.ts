@@ -33,9 +33,9 @@ const STYLES: Record<Occurrence['status'], WidgetBlock['style']> = {
   suspended: 'muted',
 };
 
-function fitTitle(title: string, box: Size, peerTexts: readonly string[]): FittedText {
-  const fontSizes = { maxFontSize: MIN_BLOCK_FONT_SIZE, minFontSize: MIN_BLOCK_FONT_SIZE };
-  return fitText(title, { ...box, ...fontSizes, weight: 'bold', peerTexts });
+function fitTitle(title: string, { width, height }: Size, peerTexts: readonly string[]): FittedText {
+  const fontSize = MIN_BLOCK_FONT_SIZE;
+  return fitText(title, { width, height, maxFontSize: fontSize, minFontSize: fontSize, weight: 'bold', peerTexts });
 }
 
 /** A widget can wrap and shrink text, but it would cut two subjects with the same beginning to the same text. */
