@@ -11,8 +11,11 @@ type Shortener = (text: string, length: number) => string;
 /** A word such as `to` or `and` between two others. */
 const CONNECTIVE_PATTERN = / (?:[a-z]{2,3}|&)(?= )/g;
 
+/** A bisection splits the same subject, and each of its peers, many times. */
+const listGraphemes = memoize((text: string): readonly string[] => Array.from(splitGraphemes(text)));
+
 function takeGraphemes(text: string, count: number): string {
-  return [...splitGraphemes(text)].slice(0, count).join('').trimEnd();
+  return listGraphemes(text).slice(0, count).join('').trimEnd();
 }
 
 /** `Introduct…` */
@@ -24,7 +27,7 @@ function keepStart(text: string, length: number): string {
 function abbreviateWords(text: string, length: number): string {
   return splitWords(text.replace(CONNECTIVE_PATTERN, ''))
     .map((word) => {
-      const graphemes = [...splitGraphemes(word)];
+      const graphemes = listGraphemes(word);
       const isKept = graphemes.length <= length + 1 || /\d/.test(word);
       return isKept ? word : `${graphemes.slice(0, length).join('')}.`;
     })
@@ -34,7 +37,7 @@ function abbreviateWords(text: string, length: number): string {
 /** `Microec…ics2` */
 function keepEnds(text: string, length: number): string {
   const endLength = Math.ceil(length / 3);
-  return keepStart(text, length - endLength) + [...splitGraphemes(text)].slice(-endLength).join('');
+  return keepStart(text, length - endLength) + listGraphemes(text).slice(-endLength).join('');
 }
 
 /** Finds the longest form that fits by bisection. Its `length` is 0 when none does. */

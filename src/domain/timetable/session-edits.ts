@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 
 import { createId } from '@/domain/common/id';
+import { memoizeByIdentity } from '@/domain/common/memoize';
 import { isRepeating } from '@/domain/schedule/recurrence';
 import type { ClassSession, OccurrenceKey, Schedule, SessionDraft } from '@/domain/schedule/types';
 
@@ -13,8 +14,12 @@ export function createSession(draft: SessionDraft): ClassSession {
   return { id: createId(), subject, location, teacher, color, note, recurrence, time, overrides };
 }
 
+const indexSessions = memoizeByIdentity(
+  (sessions: ClassSession[]) => new Map(sessions.map((session) => [session.id, session])),
+);
+
 export function findSession({ sessions }: Schedule, sessionId: string): ClassSession | undefined {
-  return sessions.find(({ id }) => id === sessionId);
+  return indexSessions(sessions).get(sessionId);
 }
 
 /** Returns true when both sessions happen on the same dates at the same time. */
