@@ -87,10 +87,10 @@ export function createReminderSync(
   }
 
   const syncReminders = createSerialJob(async () => {
-    // The edit that requested this run is drawn first.
-    await waitForIdle();
-    if (!canReplaceOutputs(state.getState())) return;
     try {
+      // The edit that requested this run is drawn first.
+      await waitForIdle();
+      if (!canReplaceOutputs(state.getState())) return;
       const permissions = await resolvePermissions();
       status.setState(permissions);
       await updatePlan(permissions);
