@@ -1,24 +1,40 @@
-// Writes the README's screenshots from the browser preview.
+// Writes the README's pictures from the browser preview.
 import { runWithPreview } from './preview-session.mjs';
 
 const OUTPUT_DIRECTORY = 'docs/screenshots';
 const ANIMATION_TIMEOUT_MS = 1500;
 
-const SCREENSHOTS = [
-  { name: 'home', sample: 'school', colorScheme: 'light', buttonNames: [] },
-  { name: 'editor', sample: 'university', colorScheme: 'dark', buttonNames: [/^Academic Writing, Monday/] },
-  { name: 'wallpaper', sample: 'school', colorScheme: 'light', buttonNames: ['Make lock screen'] },
-  { name: 'widgets', sample: 'school', colorScheme: 'dark', buttonNames: ['Settings', /^Widgets/] },
-  { name: 'send', sample: 'university', colorScheme: 'light', buttonNames: ['Send'] },
+const SCREENS = [
+  { name: 'home', sample: 'school', controlNames: [] },
+  { name: 'day', sample: 'late-start', colorScheme: 'dark', controlNames: [/^Thursday 11 March/] },
+  { name: 'builder', sample: 'school', controlNames: ['Make lock screen'] },
+  { name: 'widgets', sample: 'school', colorScheme: 'dark', controlNames: ['Settings', /^Widgets/] },
+  { name: 'send', sample: 'university', controlNames: ['Send'] },
 ];
 
+const WALLPAPERS = [
+  { name: 'glass', sample: 'school', controlNames: [] },
+  { name: 'pastel', sample: 'school', controlNames: ['Pastel', 'Matcha'] },
+  { name: 'big-text', sample: 'school', controlNames: ['Big text'] },
+  { name: 'list', sample: 'university', controlNames: ['Mono', 'Paper', 'Layout', 'List'] },
+  { name: 'two-weeks', sample: 'two-week', controlNames: ['Flat'] },
+].map(({ name, sample, controlNames }) => ({
+  name: `wallpaper-${name}`,
+  sample,
+  controlNames: ['Make lock screen', ...controlNames],
+  getSubject: (page) => page.getByRole('img', { name: /preview/i }),
+}));
+
 await runWithPreview(async ({ openSample }) => {
-  for (const { name, sample, colorScheme, buttonNames } of SCREENSHOTS) {
-    const page = await openSample(sample, { platform: 'ios', locale: 'en', colorScheme });
-    await page.getByRole('toolbar').waitFor();
-    for (const buttonName of buttonNames) await page.getByRole('button', { name: buttonName, exact: true }).tap();
+  for (const { name, sample, colorScheme, controlNames, getSubject = (page) => page } of [...SCREENS, ...WALLPAPERS]) {
+    const page = await openSample(sample, { platform: 'ios', locale: 'en-GB', colorScheme });
+    for (const controlName of controlNames) {
+      const getControl = (role) => page.getByRole(role, { name: controlName, exact: true });
+      await getControl('button').or(getControl('radio')).first().tap();
+    }
+    await page.getByRole('button').first().waitFor();
     await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
-    await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.png` });
+    await getSubject(page).screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.png` });
     await page.close();
   }
 });
