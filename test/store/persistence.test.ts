@@ -51,7 +51,7 @@ test('a fresh install keeps its timetable id across a restart', async () => {
 });
 
 test('writes an edit as one transaction of the changed keys', async () => {
-  const { store, adapters } = await launchStore({ data: DATA });
+  const { store, adapters } = await launchStore();
   const setMany = jest.spyOn(adapters.storage, 'setMany');
 
   await addArtClass(store);

@@ -8,7 +8,6 @@ export function ReviewList<Item>(props: FlatListProps<Item>): ReactElement {
   return (
     <FlatList
       keyboardShouldPersistTaps="handled"
-      tabIndex={0}
       windowSize={5}
       style={styles.list}
       contentContainerStyle={[styles.column, styles.content]}

@@ -28,7 +28,7 @@ export function LicenseSheet({ notice, onClose }: { notice: LicenseNotice; onClo
       </Text>
       {notice.licenseIds.map((licenseId) => (
         // Without focusable content, a keyboard could not scroll the sheet.
-        <View key={licenseId} tabIndex={0}>
+        <View key={licenseId}>
           <Text variant="caption" color="textSecondary">
             {termsByLicenseId[licenseId]}
           </Text>

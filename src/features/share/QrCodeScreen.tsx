@@ -31,7 +31,7 @@ export function QrCodeScreen({ navigation }: ScreenProps<'QrCode'>): ReactElemen
 
   return (
     <Screen header={header}>
-      <ScrollView alwaysBounceVertical={false} tabIndex={0} contentContainerStyle={styles.content}>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
         <CompactText role="heading" variant="title" align="center">
           {draft.name}
         </CompactText>
