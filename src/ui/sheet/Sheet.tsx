@@ -38,7 +38,16 @@ type SheetProps = SheetContentProps & {
 };
 
 /** A drag-to-dismiss sheet that is open while it is mounted. It fills its parent, so render it last in the route. */
-export function Sheet({ ref, onClose, hasUnsavedChanges = false, ...contentProps }: SheetProps): ReactElement {
+export function Sheet({
+  ref,
+  onClose,
+  hasUnsavedChanges = false,
+  title,
+  header,
+  action,
+  footer,
+  children,
+}: SheetProps): ReactElement {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
   const { width, height } = useSafeAreaFrame();
@@ -136,7 +145,9 @@ export function Sheet({ ref, onClose, hasUnsavedChanges = false, ...contentProps
           onClose={handleSlideOut}
           style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
         >
-          <SheetContent ref={contentRef} {...contentProps} />
+          <SheetContent ref={contentRef} title={title} header={header} action={action} footer={footer}>
+            {children}
+          </SheetContent>
         </BottomSheet>
       </BackdropPressContext>
       <ToastHost edge="top" />
