@@ -3,7 +3,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getTimetableTitle } from '@/domain/text/timetable-text';
+import { getFullTitle } from '@/domain/text/timetable-text';
 import { addDays, type IsoDate } from '@/domain/time/date';
 import type { Timetable } from '@/domain/timetable/app-data';
 import { canHandOver } from '@/domain/timetable/new-timetable';
@@ -45,7 +45,7 @@ export function TermStartFields({ value, previous, today, onChange, onPickDate }
       {previous && canHandOver(previous.schedule.term, startDate ?? today) && (
         <SwitchRow
           icon={Flag}
-          title={t('timetables.endsPrevious', { name: getTimetableTitle(previous) })}
+          title={t('timetables.endsPrevious', { name: getFullTitle(previous) })}
           description={endsPrevious ? endText : t('timetables.endsPreviousOff')}
           isOn={endsPrevious}
           onChange={(isOn) => onChange({ endsPrevious: isOn })}

@@ -25,17 +25,17 @@ export function HomeHeader({ timetable }: { timetable: Timetable }): ReactElemen
         onPress={() => navigation.navigate('Timetables')}
         style={styles.titleButton}
       >
-        <View style={styles.titleText}>
-          <CompactText variant="title" numberOfLines={1}>
+        <View style={styles.titleLine}>
+          <CompactText variant="title" numberOfLines={1} style={styles.title}>
             {getTimetableTitle(timetable)}
           </CompactText>
-          {timetable.label !== null && (
-            <CompactText variant="caption" color="textSecondary" numberOfLines={1}>
-              {timetable.name}
-            </CompactText>
-          )}
+          <Icon icon={ChevronDown} size={20} />
         </View>
-        <Icon icon={ChevronDown} size={20} />
+        {timetable.label !== null && (
+          <CompactText variant="caption" color="textSecondary" numberOfLines={1}>
+            {timetable.name}
+          </CompactText>
+        )}
       </Touchable>
       <IconButton icon={TreePalm} label={t('home.vacation')} onPress={() => navigation.navigate('Vacation')} />
       <IconButton icon={Settings} label={t('home.settings')} onPress={() => navigation.navigate('Settings')} />
@@ -48,12 +48,11 @@ const styles = StyleSheet.create({
   titleButton: {
     minHeight: MIN_TOUCH_SIZE,
     flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 5,
+    justifyContent: 'center',
     marginRight: 'auto',
     paddingHorizontal: 8,
     borderRadius: RADII.button,
   },
-  titleText: { flexShrink: 1 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+  title: { flexShrink: 1 },
 });

@@ -9,7 +9,7 @@ import { useAppState, useAppStore } from '@/store/hooks';
 import { VacationCard } from '@/ui/VacationCard';
 
 /** Opens the term after the active one, or offers to create it. */
-export function TermOverCard(): ReactElement {
+export function TermOverCard({ title }: { title: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { applyEdit } = useAppStore();
@@ -22,7 +22,7 @@ export function TermOverCard(): ReactElement {
 
   return (
     <VacationCard
-      title={t('common.termOver')}
+      title={title}
       description={nextTerm ? t('home.openNextTerm', { name: nextTerm.name }) : t('home.nextTerm')}
       onPress={openNextTerm}
     />

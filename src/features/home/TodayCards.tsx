@@ -24,13 +24,13 @@ export function TodayCards({ schedule }: { schedule: Schedule }): ReactElement {
 
   return (
     <>
-      {countdown && (
+      {countdown && !isOver && (
         <VacationCard
           {...countdown}
           onPress={() => navigation.navigate(closure?.reason === 'vacation' ? 'Vacation' : 'SchoolYear')}
         />
       )}
-      {isOver && <TermOverCard />}
+      {isOver && <TermOverCard title={countdown?.title ?? localizer.translate('common.termOver')} />}
       {(isTermRunning || occurrences.length > 0) && <StatusCard schedule={schedule} />}
     </>
   );

@@ -71,8 +71,7 @@ export function PreviewFrame({
 
   function saveDraft(kind: Timetable['kind']): void {
     if (!finishReview()) return;
-    if (updateOffer === 'pending' && hasLikelyTarget(data, draft)) setUpdateOffer('shown');
-    else if (kind === 'imported') draftSaver.saveAsImported(label);
+    if (kind === 'imported') draftSaver.saveAsImported(label);
     else if (unfilledTimetable)
       draftSaver.saveInto(unfilledTimetable, isReviewed ? draft.name : unfilledTimetable.name);
     else if (previousTerm) setOpenSheet('ownTerm');
@@ -93,9 +92,14 @@ export function PreviewFrame({
       onUpdate={data.timetables.some(canUpdate) ? showUpdate : undefined}
     />
   );
+  const isUpdateNext = updateOffer === 'pending' && hasLikelyTarget(data, draft);
   const footer = (
     <ScrollingFooter>
-      {canFitFooter ? controls : <Button label={t('linkImport.continue')} onPress={() => setOpenSheet('controls')} />}
+      {canFitFooter && !isUpdateNext ? (
+        controls
+      ) : (
+        <Button label={t('linkImport.continue')} onPress={isUpdateNext ? showUpdate : () => setOpenSheet('controls')} />
+      )}
     </ScrollingFooter>
   );
 

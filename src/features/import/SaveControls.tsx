@@ -38,8 +38,10 @@ export function SaveControls({
     return (
       <View style={styles.buttons}>
         <Button label={ownButtonLabel} onPress={() => onSave('own')} />
-        <Button label={t('linkImport.preview.saveSeparate')} variant="text" onPress={() => setIsLabelShown(true)} />
-        {updateButton}
+        <View style={styles.textButtons}>
+          <Button label={t('linkImport.preview.saveSeparate')} variant="text" onPress={() => setIsLabelShown(true)} />
+          {updateButton}
+        </View>
       </View>
     );
   }
@@ -57,12 +59,14 @@ export function SaveControls({
       />
       <View style={styles.buttons}>
         <Button label={t('linkImport.preview.saveSeparate')} onPress={() => onSave('imported')} />
-        {defaultKind === 'own' ? (
-          <Button label={t('common.cancel')} variant="text" onPress={() => setIsLabelShown(false)} />
-        ) : (
-          <Button label={ownButtonLabel} variant="text" onPress={() => onSave('own')} />
-        )}
-        {updateButton}
+        <View style={styles.textButtons}>
+          {defaultKind === 'own' ? (
+            <Button label={t('common.cancel')} variant="text" onPress={() => setIsLabelShown(false)} />
+          ) : (
+            <Button label={ownButtonLabel} variant="text" onPress={() => onSave('own')} />
+          )}
+          {updateButton}
+        </View>
       </View>
     </>
   );
@@ -71,4 +75,5 @@ export function SaveControls({
 const styles = StyleSheet.create({
   // The text button has no fill, so its own padding serves as the footer's.
   buttons: { gap: 2, marginBottom: -8 },
+  textButtons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
 });

@@ -8,7 +8,7 @@ import { keepRemovals, planUpdate, type Removal, type UpdatePlan } from '@/domai
 import { summarizeUpdate } from '@/domain/import/update/update-summary';
 import { listUpdateTargets, type UpdateTarget } from '@/domain/import/update/update-targets';
 import { joinText } from '@/domain/text/join-text';
-import { getTimetableTitle } from '@/domain/text/timetable-text';
+import { getFullTitle, getTimetableTitle } from '@/domain/text/timetable-text';
 import type { AppData, Timetable, TimetableDraft } from '@/domain/timetable/app-data';
 import { useToday } from '@/store/hooks';
 import { Banner } from '@/ui/Banner';
@@ -17,7 +17,7 @@ import { Chip } from '@/ui/Chip';
 import { ChipGroup } from '@/ui/ChipGroup';
 import { Screen } from '@/ui/screen/Screen';
 import { ScreenHeader } from '@/ui/screen/ScreenHeader';
-import { ScrollingFooter } from '@/ui/screen/ScrollingFooter';
+import { ScrollingFooter, useCanFitTallFooter } from '@/ui/screen/ScrollingFooter';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { CompactText } from '@/ui/Text';
 import { MAX_CONTENT_WIDTH, PAGE_MARGIN } from '@/ui/theme/tokens';
@@ -38,7 +38,7 @@ type UpdateReviewProps = {
 function getTargetLabel(timetable: Timetable, targets: UpdateTarget[]): string {
   const title = getTimetableTitle(timetable);
   const isUnique = targets.filter((target) => getTimetableTitle(target.timetable) === title).length === 1;
-  return isUnique ? title : joinText([timetable.label, timetable.name]);
+  return isUnique ? title : getFullTitle(timetable);
 }
 
 /** Shows what `draft` would change in a stored timetable. `data` has at least one that can be updated. */
@@ -46,6 +46,7 @@ export function UpdateReview({ data, draft, onReplace, onKeepBoth }: UpdateRevie
   const { t } = useTranslation();
   const localizer = useLocalizer();
   const colors = useColors();
+  const canFitHeading = useCanFitTallFooter();
   const today = useToday();
   const [targetIndex, setTargetIndex] = useState(0);
   const [tab, setTab] = useState<'changes' | 'week'>('changes');
@@ -79,6 +80,14 @@ export function UpdateReview({ data, draft, onReplace, onKeepBoth }: UpdateRevie
     </ScrollingFooter>
   );
 
+  const tabs = (
+    <SegmentedControl
+      accessibleName={t('update.tabs')}
+      options={(['changes', 'week'] as const).map((value) => ({ value, label: t(`update.${value}`) }))}
+      value={tab}
+      onChange={setTab}
+    />
+  );
   const heading = (
     <View style={styles.heading}>
       <View>
@@ -104,12 +113,7 @@ export function UpdateReview({ data, draft, onReplace, onKeepBoth }: UpdateRevie
           ))}
         </ChipGroup>
       )}
-      <SegmentedControl
-        accessibleName={t('update.tabs')}
-        options={(['changes', 'week'] as const).map((value) => ({ value, label: t(`update.${value}`) }))}
-        value={tab}
-        onChange={setTab}
-      />
+      {tabs}
       {!isSimilar && tab === 'changes' && <Banner tone="accent" icon={Users} message={t('update.dissimilar')} />}
     </View>
   );
@@ -127,7 +131,7 @@ export function UpdateReview({ data, draft, onReplace, onKeepBoth }: UpdateRevie
           />
         ) : (
           <>
-            <View style={styles.weekHeading}>{heading}</View>
+            <View style={styles.weekHeading}>{canFitHeading ? heading : tabs}</View>
             <DraftWeek
               draft={{ name: draft.name, schedule: mergeSchedules(keepRemovals(plan, keptRemovals)) }}
               today={today}

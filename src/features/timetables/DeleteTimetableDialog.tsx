@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getTimetableTitle } from '@/domain/text/timetable-text';
+import { getFullTitle } from '@/domain/text/timetable-text';
 import type { Timetable } from '@/domain/timetable/app-data';
 import { Button } from '@/ui/Button';
 import { Dialog } from '@/ui/Dialog';
@@ -12,7 +12,7 @@ export function DeleteTimetableDialog({ timetable, onConfirm, onCancel }: Delete
   const { t } = useTranslation();
   return (
     <Dialog
-      title={t('timetables.deleteTitle', { title: getTimetableTitle(timetable) })}
+      title={t('timetables.deleteTitle', { title: getFullTitle(timetable) })}
       message={t('timetables.deleteMessage', { count: timetable.schedule.sessions.length })}
       onDismiss={onCancel}
     >

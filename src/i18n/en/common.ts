@@ -25,7 +25,14 @@ export const common = {
   termOver: 'The term is over',
   everyWeek: 'Every week',
   today: 'today',
-  fields: { subject: 'Subject', location: 'Location', teacher: 'Teacher', note: 'Note', color: 'Colour', week: 'Week' },
+  fields: {
+    subject: 'Subject',
+    location: 'Location',
+    teacher: 'Teacher',
+    note: 'Note',
+    color: 'Colour',
+    week: 'Repeats',
+  },
   discard: {
     title: 'Discard your changes?',
     message: 'What you entered has not been saved.',

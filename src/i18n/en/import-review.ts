@@ -1,6 +1,6 @@
 export const importReview = {
   tabs: 'View',
-  week: 'Weeks',
+  week: 'Week',
   classes: 'Classes',
   classesWithCount: 'Classes ({{total}})',
   leftOut: 'Left out ({{total}})',

@@ -1,6 +1,6 @@
 export const update = {
   title: 'Update',
-  offer: 'Update a timetable I have',
+  offer: 'Update existing',
   target: 'Timetable to update',
   changeCount_one: '{{count}} change',
   changeCount_other: '{{count}} changes',

@@ -1,6 +1,6 @@
 export const update = {
   title: '업데이트',
-  offer: '가지고 있는 시간표 업데이트',
+  offer: '기존 시간표 업데이트',
   target: '업데이트할 시간표',
   changeCount_other: '변경 {{count}}건',
   noChanges: '바뀐 내용이 없어요',

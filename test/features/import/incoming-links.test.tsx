@@ -138,7 +138,7 @@ describe('a shared link', () => {
       PARENT_DATA,
     );
 
-    for (const name of ['Update a timetable I have', 'Replace “Child”']) await pressControl(name);
+    for (const name of ['Update existing', 'Replace “Child”']) await pressControl(name);
 
     expect(getData().timetables[1]).toMatchObject({ label: 'Child', name: 'Fall' });
   });

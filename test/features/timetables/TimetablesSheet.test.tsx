@@ -70,7 +70,7 @@ test('Undo restores a deleted timetable', async () => {
 test('asks before it deletes a timetable with classes', async () => {
   const { getData } = await openSheet('Edit', 'Delete Child');
 
-  expect(screen.getByText('Delete “Child”?')).toBeOnTheScreen();
+  expect(screen.getByText('Delete “Child · Spring”?')).toBeOnTheScreen();
   expect(getData()).toEqual(DATA);
 });
 
