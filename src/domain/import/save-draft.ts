@@ -1,6 +1,6 @@
 import { EMPTY_SCHEDULE } from '@/domain/schedule/empty-schedule';
 import { getTimetableTitle } from '@/domain/text/timetable-text';
-import { getLocalDate, type IsoDate } from '@/domain/time/date';
+import type { IsoDate } from '@/domain/time/date';
 import type { AppData, Timetable, TimetableDraft } from '@/domain/timetable/app-data';
 import type { EditResult } from '@/domain/timetable/edit-error';
 import { MAX_NAME_LENGTH } from '@/domain/timetable/limits';
@@ -15,13 +15,9 @@ export function isSameName(first: string, second: string): boolean {
 }
 
 /** Returns the first day of `draft` when it is still ahead, or else the end of the vacation of `previous`. */
-export function findImportStartDate(
-  { schedule }: TimetableDraft,
-  previous: Timetable | undefined,
-  today: IsoDate,
-): IsoDate | null {
+export function findImportStartDate({ schedule }: TimetableDraft, previous: Timetable, today: IsoDate): IsoDate | null {
   const { startDate } = schedule.term;
-  return startDate !== null && startDate > today ? startDate : (previous?.schedule.vacation?.resumeDate ?? null);
+  return startDate !== null && startDate > today ? startDate : (previous.schedule.vacation?.resumeDate ?? null);
 }
 
 export function addOwnTimetable(
@@ -51,19 +47,26 @@ function getUniqueLabel({ timetables }: AppData, name: string, label: string | n
   return uniqueLabel;
 }
 
-/** The timetable does not remind until the user turns that on. A child's next term starts after that child's vacation. */
+/** Returns the latest timetable with classes that has `label` and another name than `draft`: that person's earlier term. */
+export function findLabeledTerm(
+  { timetables }: AppData,
+  draft: TimetableDraft,
+  label: string | null,
+): Timetable | undefined {
+  return timetables
+    .filter((other) => label !== null && other.label === label && other.schedule.sessions.length > 0)
+    .filter(({ name }) => !isSameName(name, draft.name))
+    .at(-1);
+}
+
+/** Without `options`, the timetable does not remind until the user turns that on. */
 export function addImportedTimetable(
   data: AppData,
   draft: TimetableDraft,
   label: string | null,
   now: Date,
+  options: StartOptions = { startDate: null, previousTimetableId: null, isReminded: false },
 ): EditResult<AppData> {
-  const previous = data.timetables.find((other) => label !== null && other.label === label && other.schedule.vacation);
-  const options = {
-    startDate: findImportStartDate(draft, previous, getLocalDate(now)),
-    previousTimetableId: null,
-    isReminded: false,
-  };
   const fields = {
     kind: 'imported',
     label: getUniqueLabel(data, draft.name, label),

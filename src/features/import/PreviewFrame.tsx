@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { nameSchema } from '@/domain/formats/v2/values';
-import { canUpdate, listUpdateTargets } from '@/domain/import/update/update-targets';
+import { findLabeledTerm } from '@/domain/import/save-draft';
+import { canUpdate, hasLikelyTarget } from '@/domain/import/update/update-targets';
 import { getTimetableTitle } from '@/domain/text/timetable-text';
-import type { AppData, Timetable, TimetableDraft } from '@/domain/timetable/app-data';
+import type { Timetable, TimetableDraft } from '@/domain/timetable/app-data';
 import { findPreviousTerm, findUnfilledTimetable } from '@/domain/timetable/new-timetable';
 import { useAppStore } from '@/store/hooks';
 import { Button } from '@/ui/Button';
@@ -16,8 +17,8 @@ import { ScrollingFooter, useCanFitTallFooter } from '@/ui/screen/ScrollingFoote
 import { Sheet } from '@/ui/sheet/Sheet';
 import { useColors } from '@/ui/theme/use-colors';
 
-import { OwnTermSheet } from './OwnTermSheet';
 import { SaveControls } from './SaveControls';
+import { TermStartSheet } from './TermStartSheet';
 import { UpdateReview } from './UpdateReview';
 import { useSaveDraft } from './use-save-draft';
 
@@ -29,12 +30,6 @@ type PreviewFrameProps = PropsWithChildren<{
   validateDraft?: () => boolean;
   isDraftEdited?: boolean;
 }>;
-
-/** A user who has just added a timetable is filling it, however much `draft` resembles the term before. */
-function hasLikelyTarget(data: AppData, draft: TimetableDraft): boolean {
-  if (findUnfilledTimetable(data)) return false;
-  return listUpdateTargets(data, draft).some(({ isSimilar, hasSameName }) => isSimilar || hasSameName);
-}
 
 /** The screen around a previewed draft, which saves it as a new timetable or as the update of a stored one. */
 export function PreviewFrame({
@@ -55,11 +50,12 @@ export function PreviewFrame({
   const [updateOffer, setUpdateOffer] = useState<'pending' | 'shown' | 'declined'>(() =>
     !isReviewed && hasLikelyTarget(data, draft) ? 'shown' : 'pending',
   );
-  const [openSheet, setOpenSheet] = useState<'controls' | 'ownTerm' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'controls' | 'ownTerm' | 'labeledTerm' | null>(null);
   const [labelText, setLabelText] = useState('');
   const label = nameSchema.safeParse(labelText).data ?? null;
   const draftSaver = useSaveDraft(draft);
   const previousTerm = findPreviousTerm(data);
+  const labeledTerm = findLabeledTerm(data, draft, label);
   const unfilledTimetable = findUnfilledTimetable(data);
 
   /** Closes the inputs, and returns whether `draft` is valid. */
@@ -71,7 +67,8 @@ export function PreviewFrame({
 
   function saveDraft(kind: Timetable['kind']): void {
     if (!finishReview()) return;
-    if (kind === 'imported') draftSaver.saveAsImported(label);
+    if (kind === 'imported' && labeledTerm) setOpenSheet('labeledTerm');
+    else if (kind === 'imported') draftSaver.saveAsImported(label);
     else if (unfilledTimetable)
       draftSaver.saveInto(unfilledTimetable, isReviewed ? draft.name : unfilledTimetable.name);
     else if (previousTerm) setOpenSheet('ownTerm');
@@ -123,10 +120,20 @@ export function PreviewFrame({
         </Sheet>
       )}
       {openSheet === 'ownTerm' && previousTerm && (
-        <OwnTermSheet
+        <TermStartSheet
           draft={draft}
           previous={previousTerm}
+          isReminded
           onSave={draftSaver.saveAsOwn}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+      {openSheet === 'labeledTerm' && labeledTerm && (
+        <TermStartSheet
+          draft={draft}
+          previous={labeledTerm}
+          isReminded={data.settings.remindTimetableIds.includes(labeledTerm.id)}
+          onSave={(options) => draftSaver.saveAsImported(label, options)}
           onClose={() => setOpenSheet(null)}
         />
       )}

@@ -10,13 +10,17 @@ import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
 import { RADII } from '@/ui/theme/tokens';
 import { useColors } from '@/ui/theme/use-colors';
-import { useIsLargeText } from '@/ui/use-font-scale';
+import { useCompactFontScale, useIsLargeText } from '@/ui/use-font-scale';
+
+/** Fits `오전 10:00` at the default text size. */
+const PLACEMENT_WIDTH = 62;
 
 export function UpdateChangeRow({ change }: { change: ChangeRow }): ReactElement {
   const { status, dayText, timeText, title, previousText, text, color } = change;
   const { t } = useTranslation();
   const colors = useColors();
   const isLargeText = useIsLargeText();
+  const placementWidth = PLACEMENT_WIDTH * useCompactFontScale();
   const isRemoved = status === 'removed';
   const statusText = t(`update.status.${status}`);
   const spokenPreviousText = previousText && t('update.previously', { text: previousText });
@@ -29,7 +33,7 @@ export function UpdateChangeRow({ change }: { change: ChangeRow }): ReactElement
       style={styles.row}
     >
       {!isLargeText && (
-        <View style={styles.placement}>
+        <View style={{ width: placementWidth }}>
           {color === null ? (
             <Icon icon={CalendarRange} color="textSecondary" size={20} />
           ) : (
@@ -68,7 +72,6 @@ export function UpdateChangeRow({ change }: { change: ChangeRow }): ReactElement
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 7 },
-  placement: { width: 62 },
   colorBar: { width: 4, alignSelf: 'stretch', marginVertical: 3, borderRadius: RADII.pill },
   text: { flex: 1 },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 5 },

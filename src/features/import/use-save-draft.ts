@@ -9,7 +9,7 @@ import { useCommitImport } from './use-commit-import';
 type DraftSaver = {
   saveAsOwn: (options?: StartOptions) => void;
   saveInto: (timetable: Timetable, name: string) => void;
-  saveAsImported: (label: string | null) => void;
+  saveAsImported: (label: string | null, options?: StartOptions) => void;
   saveAsUpdate: (plan: UpdatePlan, keptRemovals: Removal[]) => void;
   isSaved: boolean;
 };
@@ -23,7 +23,8 @@ export function useSaveDraft(draft: TimetableDraft): DraftSaver {
     saveAsOwn: (options) =>
       commitImport((data) => addOwnTimetable(data, draft, options ?? FIRST_TERM_OPTIONS, clock.getNow())),
     saveInto: (timetable, name) => commitImport((data) => fillTimetable(data, timetable, { ...draft, name })),
-    saveAsImported: (label) => commitImport((data) => addImportedTimetable(data, draft, label, clock.getNow())),
+    saveAsImported: (label, options) =>
+      commitImport((data) => addImportedTimetable(data, draft, label, clock.getNow(), options)),
     saveAsUpdate: (plan, keptRemovals) => commitImport((data) => applyUpdate(data, plan, keptRemovals)),
     isSaved,
   };

@@ -79,6 +79,7 @@ export function useNewTimetableForm(request: NewTimetableKind): NewTimetableForm
 
   function saveTimetable(name: string): EditError | null {
     const options = {
+      kind: followsPrevious ? previous.kind : 'own',
       label: nameSchema.safeParse(values.label).data ?? null,
       startDate: values.startDate,
       previousTimetableId: previous && values.endsPrevious ? previous.id : null,

@@ -26,7 +26,7 @@ export const quickFill = {
   },
   remove: {
     title: 'Delete this {{subject}} class?',
-    message: 'Its details are deleted with it.',
+    message: 'This also deletes:',
     dates: 'The weeks in which it runs',
     overrides_one: '{{count}} date with a test, note or change',
     overrides_other: '{{count}} dates with a test, note or change',

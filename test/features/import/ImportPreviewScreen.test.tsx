@@ -34,6 +34,15 @@ test('saves an own timetable under the edited name', async () => {
   expect(screen.getByRole('button', { name: /^Autumn, switch/ })).toBeOnTheScreen();
 });
 
+test('the same file again continues to the update', async () => {
+  await openPreview();
+
+  for (const name of ['Use as my own', /switch or edit/, 'Import a timetable', /^Paste/, 'Continue'])
+    await pressControl(name);
+
+  expect(screen.getByText('You already have the latest version.')).toBeOnTheScreen();
+});
+
 test('asks for a label before it saves a separate timetable', async () => {
   const { getData } = await openPreview();
 

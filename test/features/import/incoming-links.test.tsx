@@ -10,6 +10,7 @@ import { buildLink } from '@test/support/links';
 import { advanceTime, enterText, pressControl, renderApp } from '@test/support/render-app';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { setTimetableReminded } from '@/domain/timetable/settings-edits';
 import { setVacation } from '@/domain/timetable/vacation';
 
 const LABEL_FIELD = 'Whose timetable is this?';
@@ -210,6 +211,31 @@ describe('a shared link', () => {
     await pressControl('Save');
 
     expect(listSubjects(app.getData())).toEqual([['Math', 'Biology'], ['Art']]);
+  });
+});
+
+describe("a child's next term, saved under the same label during a vacation", () => {
+  async function saveNextTerm() {
+    const data = setVacation(setTimetableReminded(PARENT_DATA, 'child', true), 'child', '2027-03-10', '2027-03-22');
+    const { getData } = await openLink(buildLink({ name: 'Fall', sessions: [buildSession({ subject: 'Art' })] }), data);
+    enterText(LABEL_FIELD, 'Child');
+    for (const name of [SAVE_SEPARATE, 'Save']) await pressControl(name);
+    return getData();
+  }
+
+  test("takes over from that child's term when the vacation ends", async () => {
+    const { timetables } = await saveNextTerm();
+
+    expect(timetables.slice(1).map(({ schedule }) => schedule.term)).toEqual([
+      { startDate: null, endDate: '2027-03-21' },
+      { startDate: '2027-03-22', endDate: null },
+    ]);
+  });
+
+  test('reminds as the term before it did', async () => {
+    const { timetables, settings } = await saveNextTerm();
+
+    expect(settings.remindTimetableIds).toContain(timetables[2].id);
   });
 });
 

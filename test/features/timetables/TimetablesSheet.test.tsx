@@ -151,7 +151,7 @@ describe('during a vacation', () => {
   });
 });
 
-describe('after the last day', () => {
+describe('after the last class', () => {
   const endedTerm = buildTimetable({ term: { startDate: null, endDate: '2027-02-26' }, sessions: [buildSession()] });
 
   test('a duplicate is a new term', async () => {
@@ -160,6 +160,31 @@ describe('after the last day', () => {
     await pressControl('Create');
 
     expect(getData().timetables[1].schedule.term).toEqual({ startDate: '2027-03-15', endDate: null });
+  });
+
+  test('the term after a received one is listed as received', async () => {
+    const { getData } = await renderApp({
+      data: buildData({ timetables: [{ ...endedTerm, kind: 'imported', label: 'Child' }] }),
+    });
+    await pressControl(/The term is over/);
+
+    enterText('Term name', 'Fall');
+    await pressControl('Create');
+
+    expect(getData().timetables[1]).toMatchObject({ kind: 'imported', label: 'Child' });
+  });
+
+  test("home has one card for a vacation's countdown and the next term", async () => {
+    await renderApp({
+      data: setVacation(
+        buildData({ term: { startDate: null, endDate: '2027-03-21' }, sessions: [buildSession()] }),
+        TIMETABLE_ID,
+        '2027-03-10',
+        '2027-03-22',
+      ),
+    });
+
+    expect(screen.getByRole('button', { name: /D-12 until school/ })).toHaveTextContent(/Set up the next term/);
   });
 
   test('home opens a next term that exists already', async () => {

@@ -1,5 +1,6 @@
 import { isSameName } from '@/domain/import/save-draft';
 import type { AppData, Timetable, TimetableDraft } from '@/domain/timetable/app-data';
+import { findUnfilledTimetable } from '@/domain/timetable/new-timetable';
 
 import { getSimilarity } from './match-sessions';
 
@@ -31,4 +32,10 @@ export function listUpdateTargets({ timetables }: AppData, draft: TimetableDraft
       return { timetable, isSimilar: similarity >= MIN_SIMILARITY, hasSameName, score };
     })
     .sort((first, second) => second.score - first.score);
+}
+
+/** A user who has just added a timetable is filling it, however much `draft` resembles the term before. */
+export function hasLikelyTarget(data: AppData, draft: TimetableDraft): boolean {
+  if (findUnfilledTimetable(data)) return false;
+  return listUpdateTargets(data, draft).some(({ isSimilar, hasSameName }) => isSimilar || hasSameName);
 }

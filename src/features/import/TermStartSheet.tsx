@@ -11,15 +11,16 @@ import { Button } from '@/ui/Button';
 import { Sheet } from '@/ui/sheet/Sheet';
 import { FirstDaySheet, type TermStart, TermStartFields } from '@/ui/TermStartFields';
 
-type OwnTermSheetProps = {
+type TermStartSheetProps = {
   draft: TimetableDraft;
   previous: Timetable;
+  isReminded: boolean;
   onSave: (options: StartOptions) => void;
   onClose: () => void;
 };
 
-/** Asks when an imported own timetable takes over from `previous`. */
-export function OwnTermSheet({ draft, previous, onSave, onClose }: OwnTermSheetProps): ReactElement {
+/** Asks when an imported timetable takes over from `previous`. */
+export function TermStartSheet({ draft, previous, isReminded, onSave, onClose }: TermStartSheetProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const [value, setValue] = useState<TermStart>({
@@ -30,7 +31,7 @@ export function OwnTermSheet({ draft, previous, onSave, onClose }: OwnTermSheetP
   const options = {
     startDate: value.startDate,
     previousTimetableId: value.endsPrevious ? previous.id : null,
-    isReminded: true,
+    isReminded,
   };
 
   function closeDatePicker(startDate: IsoDate | null): void {
