@@ -55,6 +55,10 @@ function isRunning({ recurrence: { dateRanges } }: Course, cycle: DateRange): bo
   return hasStarted && dateRanges.some(({ endDate }) => endDate >= cycle.startDate);
 }
 
+function isOnRotationDay({ recurrence }: ClassSession): boolean {
+  return recurrence.kind === 'rotationDay';
+}
+
 function resolveColumn(
   schedule: Schedule,
   courses: Course[],
@@ -99,7 +103,9 @@ export function resolvePattern(fullSchedule: Schedule, date: IsoDate): PatternPa
     })).filter(({ weekday, occurrences }) => baseWeekdays.includes(weekday) || occurrences.length > 0);
   }
 
-  if (!rotation) return [{ rotationIndex: null, columns: listWeekdayColumns(null, MONDAY_TO_FRIDAY) }];
+  // A school can change between rotation days and a plain week during the year.
+  const isPlainWeek = courses.length > 0 && !courses.some(isOnRotationDay) && schedule.sessions.some(isOnRotationDay);
+  if (!rotation || isPlainWeek) return [{ rotationIndex: null, columns: listWeekdayColumns(null, MONDAY_TO_FRIDAY) }];
   const indexes = Array.from({ length: rotation.length }, (_, index) => index);
   if (rotation.unit === 'week')
     return indexes.map((rotationIndex) => ({

@@ -53,3 +53,16 @@ test('follows the rotation days with the weekday of a club', () => {
     { weekday: 4 },
   ]);
 });
+
+test.each([
+  ['2027-03-10', [null, null]],
+  ['2027-04-07', [1, 2, 3, 4, 5]],
+])('on %s a school that changes from rotation days to a plain week has the weekday columns %j', (date, weekdays) => {
+  const rotatingCourse = {
+    ...FIRST_HALF,
+    recurrence: { ...FIRST_HALF.recurrence, kind: 'rotationDay', rotationIndex: 0 },
+  };
+  const schedule = buildSchedule({ rotation: buildRotation({ unit: 'day' }), sessions: [rotatingCourse, SECOND_HALF] });
+
+  expect(resolvePattern(schedule, date)[0].columns.map(({ weekday }) => weekday)).toEqual(weekdays);
+});
