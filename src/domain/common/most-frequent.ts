@@ -9,3 +9,8 @@ export function groupByFrequency<Item>(items: readonly Item[], getKey: (item: It
 export function findMostFrequent<Item>(items: readonly Item[], getKey: (item: Item) => unknown): Item {
   return groupByFrequency(items, getKey)[0]![0];
 }
+
+/** Returns true when more than half of `items` satisfy `isMatch`. */
+export function isMajority<Item>(items: readonly Item[], isMatch: (item: Item) => boolean): boolean {
+  return items.filter(isMatch).length > items.length / 2;
+}

@@ -1,3 +1,4 @@
+import { groupByKey } from '@/domain/common/group-by-key';
 import { memoize } from '@/domain/common/memoize';
 import type { ClassDetails, SessionDraft } from '@/domain/schedule/types';
 import { replaceLoneSurrogates } from '@/domain/text/surrogates';
@@ -17,11 +18,15 @@ import { normalizeLine, normalizeText, shortenText } from './import-text';
 import type { AddNotice } from './notice-list';
 import { shortenLocation } from './shorten-location';
 
+/** The classes of one subject or group. Series with one `choiceId` are parallel groups, and it is the default's `id`. */
+export type ClassSeries = { id: string; choiceId: string };
+
 /** A class as a file states it. Its text may be too long, and its time may be invalid or taken. */
 export type ClassCandidate = Pick<SessionDraft, 'subject' | 'recurrence' | 'time'> &
   Partial<SessionDraft> & {
     /** Tells apart two classes of a Weekglass export that are otherwise identical. */
     exportedClassId?: string;
+    series?: ClassSeries;
   };
 
 type ClassText = Omit<ClassDetails, 'color'>;
@@ -30,6 +35,7 @@ type CleanText = { text: string; fullText: string };
 
 /** The parts of a long class meet at a multiple of this from its start. */
 const SPLIT_STEP_MIN = 5;
+const SUBJECT_ENDING_PATTERN = / .{1,12}$/;
 
 function cleanField(field: TextField, rawText: string): CleanText {
   const fullText = replaceLoneSurrogates(field === 'note' ? normalizeText(rawText).trim() : normalizeLine(rawText));
@@ -38,10 +44,28 @@ function cleanField(field: TextField, rawText: string): CleanText {
   return { text: shortenText(fullText, maxLength), fullText };
 }
 
-/** Returns a function that fits the text of a class to the limits, and adds a notice for each text that it shortens. */
-export function createTextCleaner(addNotice: AddNotice): (fields: Partial<ClassText>, date?: IsoDate) => ClassText {
+/** Keeps the last words of a long subject whose start is that of another, as in `Fundamentals of… Lecture 1`. */
+function createSubjectCleaner(classes: readonly Pick<ClassText, 'subject'>[]): (rawText: string) => CleanText {
+  const cleanSubject = memoize((rawText: string) => cleanField('subject', rawText));
+  const longSubjects = classes.map(({ subject }) => subject).filter(({ length }) => length > MAX_SUBJECT_LENGTH);
+  const subjectsByText = groupByKey([...new Set(longSubjects)].map(cleanSubject), ({ text }) => text);
+  return (rawText) => {
+    const { text, fullText } = cleanSubject(rawText);
+    const isAmbiguous = subjectsByText.get(text)?.some((other) => other.fullText !== fullText);
+    const ending = isAmbiguous && SUBJECT_ENDING_PATTERN.exec(fullText)?.[0];
+    return { text: ending ? shortenText(fullText, MAX_SUBJECT_LENGTH - ending.length) + ending : text, fullText };
+  };
+}
+
+/** Returns a function that fits the text of one of `classes` to the limits, and reports each text that it shortens. */
+export function createTextCleaner(
+  classes: readonly Pick<ClassText, 'subject'>[],
+  addNotice: AddNotice,
+): (fields: Partial<ClassText>, date?: IsoDate) => ClassText {
   // A file repeats a few texts thousands of times.
-  const getFieldCleaner = memoize((field: TextField) => memoize((rawText: string) => cleanField(field, rawText)));
+  const getFieldCleaner = memoize((field: TextField) =>
+    memoize(field === 'subject' ? createSubjectCleaner(classes) : (rawText: string) => cleanField(field, rawText)),
+  );
   return (fields, date) => {
     function getText(field: TextField): string {
       const { text, fullText } = getFieldCleaner(field)(fields[field] ?? '');

@@ -10,15 +10,26 @@ import { findExceededLimit, MAX_NAME_LENGTH, SCHEDULE_LIMITS } from '@/domain/ti
 import { nameSchema } from '@/domain/timetable/schemas';
 import { normalizeSubject } from '@/domain/timetable/subjects';
 
-import { type ClassCandidate, createTextCleaner, findTimeProblem, parseColor, splitLongRange } from './class-candidate';
+import {
+  type ClassCandidate,
+  type ClassSeries,
+  createTextCleaner,
+  findTimeProblem,
+  parseColor,
+  splitLongRange,
+} from './class-candidate';
 import { normalizeLine, shortenText } from './import-text';
 import type { AddNotice, ImportNotice, NoticeList, TitleNotice } from './notice-list';
+
+export type SeriesEntry = { session: ClassSession; series: ClassSeries | undefined };
 
 export type ImportedTimetable = {
   draft: TimetableDraft;
   notices: ImportNotice[];
   /** The last date of a file that lists only a few weeks. The draft repeats them after it. */
   repeatsAfterDate?: IsoDate;
+  /** The series of each session of `draft` and `notices`. */
+  seriesEntries?: SeriesEntry[];
 };
 
 export type ImportedTimetableError = { code: 'tooManyClasses' } | { code: 'noClasses'; notices: TitleNotice[] };
@@ -60,13 +71,13 @@ function splitTime(time: SessionTime): SessionTime[] {
 }
 
 /** Returns the distinct valid classes among `candidates`, and stops once there are more than `MAX_SESSION_COUNT`. */
-function createSessions(candidates: readonly ClassCandidate[], addNotice: AddNotice): ClassSession[] {
-  const cleanText = createTextCleaner(addNotice);
+function createSessions(candidates: readonly ClassCandidate[], addNotice: AddNotice): SeriesEntry[] {
+  const cleanText = createTextCleaner(candidates, addNotice);
   const getSubjectColor = createColorPicker();
-  const sessionsByKey = new Map<string, ClassSession>();
+  const sessionsByKey = new Map<string, SeriesEntry>();
   for (const candidate of candidates) {
     if (sessionsByKey.size > MAX_SESSION_COUNT) break;
-    const { recurrence, overrides = [] } = candidate;
+    const { recurrence, overrides = [], series } = candidate;
     const date = recurrence.kind === 'singleDate' ? recurrence.date : undefined;
     const text = cleanText(candidate, date);
     const timeProblem = candidate.time.kind === 'clock' ? findTimeProblem(candidate.time) : null;
@@ -78,7 +89,10 @@ function createSessions(candidates: readonly ClassCandidate[], addNotice: AddNot
     const color = parseColor(candidate.color) ?? getSubjectColor(text.subject);
     for (const time of splitTime(candidate.time)) {
       const draft = { ...text, color, recurrence, time, overrides };
-      sessionsByKey.set(JSON.stringify([draft, candidate.exportedClassId]), { id: createId(), ...draft });
+      sessionsByKey.set(JSON.stringify([draft, candidate.exportedClassId]), {
+        session: { id: createId(), ...draft },
+        series,
+      });
     }
   }
   return [...sessionsByKey.values()];
@@ -87,17 +101,20 @@ function createSessions(candidates: readonly ClassCandidate[], addNotice: AddNot
 /** Returns a draft within the limits and without overlaps, and a notice for everything that it omits or shortens. */
 export function createImportedTimetable(content: FileContent, { addNotice, listNotices }: NoticeList): ImportResult {
   const { title, fileName, defaultName, candidates, ...scheduleFields } = content;
-  const fullSchedule = { ...EMPTY_SCHEDULE, ...scheduleFields, sessions: createSessions(candidates, addNotice) };
+  const entries = createSessions(candidates, addNotice);
+  const fullSchedule = { ...EMPTY_SCHEDULE, ...scheduleFields, sessions: entries.map(({ session }) => session) };
   if (fullSchedule.sessions.length === 0) return { ok: false, error: { code: 'noClasses', notices: listNotices() } };
   if (findExceededLimit(fullSchedule)) return { ok: false, error: { code: 'tooManyClasses' } };
 
   const sessions: ClassSession[] = [];
   const overlapNotices: ImportNotice[] = [];
-  for (const session of fullSchedule.sessions) {
-    if (findOverlap(fullSchedule, session, sessions)) overlapNotices.push({ reason: 'overlap', session });
+  for (const { session, series } of entries) {
+    const isOtherGroup = series?.id !== series?.choiceId;
+    if (isOtherGroup || findOverlap(fullSchedule, session, sessions))
+      overlapNotices.push({ reason: 'overlap', session });
     else sessions.push(session);
   }
   const name = chooseName({ title, fileName, defaultName }, addNotice);
   const draft = { name, schedule: { ...fullSchedule, sessions } };
-  return { ok: true, value: { draft, notices: [...overlapNotices, ...listNotices()] } };
+  return { ok: true, value: { draft, notices: [...overlapNotices, ...listNotices()], seriesEntries: entries } };
 }

@@ -1,8 +1,7 @@
 import { groupByKey } from '@/domain/common/group-by-key';
-import { findOverlap } from '@/domain/schedule/overlap';
 import type { ClassSession, DaysOff, Schedule } from '@/domain/schedule/types';
 
-import type { Candidate } from './draft-review';
+import { areConflicting, type Candidate } from './draft-review';
 import type { ImportNotice, TitleNotice } from './notice-list';
 
 type Reason = ImportNotice['reason'] | 'deselected';
@@ -11,7 +10,7 @@ type Reason = ImportNotice['reason'] | 'deselected';
 type Entry = { reason: Reason } & (
   | { kind: 'title'; notice: TitleNotice }
   | { kind: 'daysOff'; daysOff: DaysOff }
-  | { kind: 'session'; session: ClassSession; conflict: ClassSession | undefined }
+  | { kind: 'session'; session: ClassSession; sessions: ClassSession[]; conflict: ClassSession | undefined }
 );
 
 export type NoticeRow = { key: string } & (Entry | { kind: 'heading'; reason: Reason });
@@ -27,9 +26,19 @@ export function listNoticeRows(
 ): NoticeRow[] {
   const sessionRows = candidates
     .filter(({ isSelected }) => !isSelected)
-    .map(({ session }): NoticeRow => {
-      const conflict = findOverlap(selectedSchedule, session)?.session;
-      return { kind: 'session', key: session.id, reason: conflict ? 'overlap' : 'deselected', session, conflict };
+    .map((candidate): NoticeRow => {
+      const { session, sessions } = candidate;
+      const conflict = candidates.find(
+        (other) => other.isSelected && areConflicting(selectedSchedule, candidate, other),
+      )?.session;
+      return {
+        kind: 'session',
+        key: session.id,
+        reason: conflict ? 'overlap' : 'deselected',
+        session,
+        sessions,
+        conflict,
+      };
     })
     .sort((first, second) => Number(second.reason === 'overlap') - Number(first.reason === 'overlap'));
   const daysOffRows = notices

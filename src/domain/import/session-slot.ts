@@ -4,9 +4,11 @@ import type { Recurrence, Schedule, SessionDraft } from '@/domain/schedule/types
 import { joinText } from '@/domain/text/join-text';
 import type { Localizer } from '@/domain/text/localizer';
 import { describeRotationDay, describeRotationWeek } from '@/domain/text/rotation-text';
-import { convertDateToDay, DAYS_PER_WEEK } from '@/domain/time/date';
+import { convertDateToDay, DAYS_PER_WEEK, type IsoDate } from '@/domain/time/date';
 import { getEnclosingRange } from '@/domain/time/date-ranges';
 import type { TimeRange } from '@/domain/time/minutes';
+
+import { describeNoticeDates } from './notice-text';
 
 /** Returns no range for a class whose periods are not held. */
 export function listUsualRanges(schedule: Schedule, { recurrence, time }: SessionDraft): TimeRange[] {
@@ -70,4 +72,19 @@ export function describeSlot(schedule: Schedule, session: SessionDraft, localize
     location,
   ]);
   return joinText([slot, describeCourseDates(recurrence, localizer)], '\n');
+}
+
+/** Like `describeSlot`. Several one-date `sessions` give their dates, and the time and room that all of them share. */
+export function describeSessions(
+  schedule: Schedule,
+  sessions: readonly SessionDraft[],
+  today: IsoDate,
+  localizer: Localizer,
+): string {
+  if (sessions.length === 1) return describeSlot(schedule, sessions[0]!, localizer);
+  const findSharedText = (texts: string[]): string | undefined => (new Set(texts).size === 1 ? texts[0] : undefined);
+  const times = sessions.flatMap((session) => listUsualRanges(schedule, session)).map(localizer.formatTimeRange);
+  const dates = sessions.flatMap(({ recurrence }) => (recurrence.kind === 'singleDate' ? recurrence.date : []));
+  const slot = joinText([findSharedText(times), findSharedText(sessions.map(({ location }) => location))]);
+  return joinText([slot, describeNoticeDates([...new Set(dates)], today, localizer)], '\n');
 }

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
 import type { Candidate } from '@/domain/import/draft-review';
-import { describeSlot } from '@/domain/import/session-slot';
+import { describeSessions } from '@/domain/import/session-slot';
 import type { ClassSession, Schedule } from '@/domain/schedule/types';
+import { useToday } from '@/store/hooks';
 import { useLocalizer } from '@/ui/use-localizer';
 
 import { CheckboxRow } from './CheckboxRow';
@@ -10,12 +11,13 @@ import { ReviewList } from './ReviewList';
 
 type SharedProps = { schedule: Schedule; onToggle: (session: ClassSession) => void };
 
-function CandidateRow({ schedule, session, isSelected, onToggle }: SharedProps & Candidate): ReactElement {
+function CandidateRow({ schedule, session, sessions, isSelected, onToggle }: SharedProps & Candidate): ReactElement {
   const localizer = useLocalizer();
+  const today = useToday();
   return (
     <CheckboxRow
       title={session.subject}
-      description={describeSlot(schedule, session, localizer)}
+      description={describeSessions(schedule, sessions, today, localizer)}
       color={session.color}
       isChecked={isSelected}
       onPress={() => onToggle(session)}

@@ -54,6 +54,7 @@ function NoticeItem({ row, review }: { row: NoticeRow; review: DraftReview }): R
         <LeftOutClassRow
           schedule={review.selectedDraft.schedule}
           session={row.session}
+          sessions={row.sessions}
           conflict={row.conflict}
           onSelect={review.toggleSession}
         />

@@ -31,9 +31,9 @@ export function ReviewTabs({ imported, review, onChooseEndDate }: ReviewTabsProp
     if (nextTab === 'notices') setHasSeenNotices(true);
   }
 
-  const selectedCount = selectedDraft.schedule.sessions.length;
+  const selectedCount = candidates.filter(({ isSelected }) => isSelected).length;
   const shortenedCount = notices.filter(({ reason }) => reason === 'textShortened').length;
-  const entryCount = draft.schedule.sessions.length + notices.length - shortenedCount;
+  const entryCount = candidates.length + notices.filter(({ reason }) => reason !== 'overlap').length - shortenedCount;
   const leftOutCount = entryCount - selectedCount - acceptedDaysOff.length;
   const noticeLabel =
     leftOutCount === 0 && shortenedCount > 0

@@ -19,9 +19,9 @@ export type DraftReview = {
 };
 
 /** The user's choice of classes, days off and last day for an imported file. */
-export function useDraftReview({ draft, notices }: ImportedTimetable): DraftReview {
+export function useDraftReview({ draft, notices, seriesEntries }: ImportedTimetable): DraftReview {
   const { schedule } = draft;
-  const [initialCandidates] = useState(() => listCandidates(schedule, notices));
+  const [initialCandidates] = useState(() => listCandidates(schedule, notices, seriesEntries));
   const [candidates, setCandidates] = useState(initialCandidates);
   const [acceptedDaysOff, setAcceptedDaysOff] = useState<DaysOff[]>([]);
   const [endDate, setEndDate] = useState(schedule.term.endDate);

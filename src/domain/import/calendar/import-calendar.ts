@@ -5,7 +5,7 @@ import { createNoticeList } from '@/domain/import/notice-list';
 import { scaleProgress, type Steps } from '@/domain/import/steps';
 import { getLocalDate } from '@/domain/time/date';
 
-import { isCalendarComplete, isCalendarText } from './calendar-markers';
+import { hasTooManyEvents, isCalendarComplete, isCalendarText } from './calendar-markers';
 import { expandCalendar } from './expand-calendar';
 import { readCalendar } from './read-calendar';
 import { findZoneDifference, type ZoneDifference } from './zone-difference';
@@ -31,6 +31,7 @@ export function* importCalendar(
 ): Steps<CalendarImportResult> {
   if (!isCalendarText(text)) return { ok: false, error: { code: 'notCalendar' } };
   if (!isCalendarComplete(text)) return { ok: false, error: { code: 'incomplete' } };
+  if (hasTooManyEvents(text)) return { ok: false, error: { code: 'tooManyClasses' } };
   const today = getLocalDate(now);
   const noticeList = createNoticeList();
   const { addNotice, listNotices } = noticeList;

@@ -26,23 +26,17 @@ type RuleParts = { freq?: string; interval?: number; count?: number; until?: str
 
 const FREQUENCIES = ['DAILY', 'WEEKLY', 'MONTHLY', 'YEARLY'] as const;
 
+function listValues<Value>(part: Value | Value[] = []): Value[] {
+  return Array.isArray(part) ? part : [part];
+}
+
 /** Returns null for an empty RRULE, and throws for one that cannot describe a class, such as an hourly one. */
 export function parseRule(value: unknown): RecurrenceRule | null {
   const parts = value as RuleParts;
-  const {
-    freq,
-    byday = [],
-    byhour = [],
-    byminute = [],
-    bymonth = [],
-    bymonthday = [],
-    bysetpos = [],
-    wkst = 2,
-  } = parts;
-  if (freq === undefined) return null;
-  const frequency = FREQUENCIES.find((name) => name === freq);
-  const hours = [byhour].flat();
-  const minutes = [byminute].flat();
+  if (parts.freq === undefined) return null;
+  const frequency = FREQUENCIES.find((name) => name === parts.freq);
+  const hours = listValues(parts.byhour);
+  const minutes = listValues(parts.byminute);
   const until = parts.until === undefined ? null : parseCalendarTime(parts.until, null, Math.floor);
   if (parts.until !== undefined && !until) throw new RangeError(`UNTIL must be a date, received ${parts.until}`);
   if (!frequency || hours.length > 1 || minutes.length > 1 || 'byyearday' in parts || 'byweekno' in parts)
@@ -52,13 +46,14 @@ export function parseRule(value: unknown): RecurrenceRule | null {
     interval: parts.interval ?? 1,
     count: parts.count ?? Infinity,
     until,
-    weekdays: [byday]
-      .flat()
-      .map((code) => ({ weekday: WEEKDAY_CODES.indexOf(code.slice(-2)) + 1, ordinal: Number(code.slice(0, -2)) })),
-    months: [bymonth].flat(),
-    monthDays: [bymonthday].flat(),
-    positions: [bysetpos].flat(),
-    firstWeekday: wkst - 1 || DAYS_PER_WEEK,
+    weekdays: listValues(parts.byday).map((code) => ({
+      weekday: WEEKDAY_CODES.indexOf(code.slice(-2)) + 1,
+      ordinal: Number(code.slice(0, -2)),
+    })),
+    months: listValues(parts.bymonth),
+    monthDays: listValues(parts.bymonthday),
+    positions: listValues(parts.bysetpos),
+    firstWeekday: (parts.wkst ?? 2) - 1 || DAYS_PER_WEEK,
     hour: hours[0] ?? null,
     minute: minutes[0] ?? null,
   };

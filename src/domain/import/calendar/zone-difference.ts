@@ -1,4 +1,4 @@
-import { groupByKey } from '@/domain/common/group-by-key';
+import { findMostFrequent } from '@/domain/common/most-frequent';
 import { DAYS_PER_WEEK } from '@/domain/time/date';
 import { MINUTES_PER_DAY } from '@/domain/time/minutes';
 
@@ -19,12 +19,13 @@ function isUtc(zoneId: string | null): boolean {
 
 /** Returns null unless the zone of most events has another wall-clock time than the device. */
 export function findZoneDifference({ events, defaultZoneId, convertMinute }: Calendar): ZoneDifference | null {
-  const starts = events.slice(0, MAX_EVENT_COUNT).flatMap(({ start }) => (start.isDate ? [] : start));
-  const startsByZone = groupByKey(starts, (start) => (isUtc(start.zoneId) ? defaultZoneId : start.zoneId));
-  const [largestGroup] = [...startsByZone].sort(([, first], [, second]) => second.length - first.length);
-  if (!largestGroup) return null;
-
-  const [zoneId, [{ minute }]] = largestGroup;
+  const starts = events
+    .slice(0, MAX_EVENT_COUNT)
+    .flatMap(({ start }) =>
+      start.isDate ? [] : { ...start, zoneId: isUtc(start.zoneId) ? defaultZoneId : start.zoneId },
+    );
+  if (starts.length === 0) return null;
+  const { zoneId, minute } = findMostFrequent(starts, (start) => start.zoneId);
   if (!zoneId || isUtc(zoneId)) return null;
   const getShift = (zoneMinute: number): number => convertMinute(zoneMinute, zoneId, null) - zoneMinute;
   const shiftMin = getShift(minute) || getShift(minute + HALF_YEAR_MIN);

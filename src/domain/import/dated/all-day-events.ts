@@ -2,7 +2,7 @@ import { normalizeLine, shortenText } from '@/domain/import/import-text';
 import type { AddNotice, ImportNotice } from '@/domain/import/notice-list';
 import { resolveDay } from '@/domain/schedule/resolve-day';
 import type { DaysOff, Schedule } from '@/domain/schedule/types';
-import { addDays, type IsoDate, listDates } from '@/domain/time/date';
+import { addDays, isDateInRanges, type IsoDate, listDates } from '@/domain/time/date';
 import { compareStartDates } from '@/domain/time/date-ranges';
 import { MAX_NAME_LENGTH } from '@/domain/timetable/limits';
 import { optionalNameSchema } from '@/domain/timetable/schemas';
@@ -26,21 +26,18 @@ export function applyAllDayEvents(
 ): AllDayResult {
   const range = { ...days.range, endDate: addDays(days.range.endDate, days.isShort ? REPEATED_DAY_COUNT : 0) };
   const classDates = listDates(range).filter((date) => resolveDay(schedule, date).occurrences.length > 0);
-  const namesByRange = new Map<DaysOff, string>();
+  const daysOff = schedule.daysOff.map((other) => ({ ...other }));
   const offersByKey = new Map<string, ImportNotice>();
   for (const event of [...events].sort(compareStartDates)) {
     const name = optionalNameSchema.parse(shortenText(normalizeLine(event.name), MAX_NAME_LENGTH));
-    const isCovered = (date: IsoDate): boolean => event.startDate <= date && date <= event.endDate;
+    const isCovered = (date: IsoDate): boolean => isDateInRanges(date, [event]);
     if (classDates.some(isCovered)) {
       offersByKey.set(JSON.stringify(event), { reason: 'daysOff', daysOff: { ...event, name } });
       continue;
     }
-    const coveredRanges = schedule.daysOff.filter(
-      (other) => !namesByRange.has(other) && isCovered(other.startDate) && isCovered(other.endDate),
-    );
-    for (const coveredRange of coveredRanges) namesByRange.set(coveredRange, name);
+    const coveredRanges = daysOff.filter((other) => !other.name && listDates(other).every(isCovered));
+    for (const coveredRange of coveredRanges) coveredRange.name = name;
     if (coveredRanges.length === 0) addNotice('allDay', event.name, event.startDate);
   }
-  const daysOff = schedule.daysOff.map((other) => ({ ...other, name: namesByRange.get(other) ?? '' }));
   return { daysOff, offers: [...offersByKey.values()] };
 }

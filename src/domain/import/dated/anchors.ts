@@ -1,80 +1,37 @@
 import { groupByKey } from '@/domain/common/group-by-key';
 import { getRotationIndex } from '@/domain/schedule/rotation';
 import type { Rotation, RotationAnchor } from '@/domain/schedule/types';
-import { countDaysBetween, DAYS_PER_WEEK, getMonday, type IsoDate } from '@/domain/time/date';
+import { addDays, DAYS_PER_WEEK, getMonday, type IsoDate } from '@/domain/time/date';
 
 import type { SchoolDays } from './school-days';
 import { splitRuns } from './split-runs';
 
-/** Dates with the same classes have the same `signature`. A special day, such as one of exams, has no fixed index. */
-export type DaySignature = { date: IsoDate; signature: number; isSpecial: boolean };
+/** Dates with the same classes have the same `signature`. */
+export type DaySignature = { date: IsoDate; signature: string };
 
 /** `index` is the rotation index of `date` if the rotation never restarts. */
 type Day = DaySignature & { index: number };
 
-/** The rotation can restart only between blocks. The block at `seedIndex` shows best which classes each index has. */
-type Blocks = { blocks: Day[][]; seedIndex: number };
-
-type IndexesBySignature = Map<number, number[]>;
-
-function findLongest<Item>(lists: readonly Item[][]): Item[] {
-  return lists.reduce((longest, list) => (list.length > longest.length ? list : longest), []);
-}
-
-/** A rotation by week restarts only after a week without classes. */
-function splitAtBreaks(days: readonly Day[]): Blocks {
+function splitAtEmptyWeeks(days: readonly Day[]): Day[][] {
+  const daysByMonday = groupByKey(days, ({ date }) => getMonday(date));
   const blocks: Day[][] = [];
-  for (const day of days) {
-    const previous = blocks.at(-1)?.at(-1);
-    if (previous && countDaysBetween(getMonday(previous.date), getMonday(day.date)) <= DAYS_PER_WEEK)
-      blocks.at(-1)!.push(day);
-    else blocks.push([day]);
+  for (const [monday, week] of daysByMonday) {
+    if (daysByMonday.has(addDays(monday, -DAYS_PER_WEEK))) blocks.at(-1)!.push(...week);
+    else blocks.push(week);
   }
-  return { blocks, seedIndex: blocks.indexOf(findLongest(blocks)) };
+  return blocks;
 }
 
-/** A rotation by day can restart on any date outside its longest run of days that repeat the previous cycle. */
-function splitIntoDays(days: readonly Day[], length: number): Blocks {
-  const run = findLongest(
-    splitRuns([...days.keys()], (index) => days[index]!.signature === days[index + length]?.signature),
-  );
-  const seedIndex = run[0] ?? 0;
-  const endIndex = seedIndex + run.length + length;
-  const separateDays = (otherDays: Day[]): Day[][] => otherDays.map((day) => [day]);
-  const blocks = [
-    ...separateDays(days.slice(0, seedIndex)),
-    days.slice(seedIndex, endIndex),
-    ...separateDays(days.slice(endIndex)),
-  ];
-  return { blocks, seedIndex };
+/** Returns the longest run of `days` that recur one cycle later, so that it has no restart. */
+function findRepeatingRun(days: readonly Day[], length: number): Day[] {
+  const runs = splitRuns(days, ({ signature }, position) => signature === days[position + length]?.signature);
+  return runs.sort((first, second) => second.length - first.length)[0] ?? [];
 }
 
 /**
- * Returns for each block the number to add to its indexes, so that most of its days get an index at which their signature
- * was first seen. Without such evidence a block keeps the shift of the previous one. Adds new signatures to `knownIndexes`.
+ * Returns an anchor with index 0 for the first of `signatures`, and one wherever more days then get an index at which
+ * their signature was first seen. A rotation by day can restart on any date, and one by week after an empty week.
  */
-function listShifts(blocks: readonly Day[][], length: number, knownIndexes: IndexesBySignature): number[] {
-  const shifts: number[] = [];
-  for (const block of blocks) {
-    const options = Array.from({ length }, (_, offset) => ((shifts.at(-1) ?? 0) + offset) % length);
-    const matchCounts = options.map(
-      (option) =>
-        block.filter(({ signature, index }) => knownIndexes.get(signature)?.includes((index + option) % length)).length,
-    );
-    const shift = options[matchCounts.indexOf(Math.max(...matchCounts))]!;
-    shifts.push(shift);
-    for (const [signature, days] of groupByKey(block, (day) => day.signature)) {
-      if (!knownIndexes.has(signature) && !days[0].isSpecial)
-        knownIndexes.set(
-          signature,
-          days.map(({ index }) => (index + shift) % length),
-        );
-    }
-  }
-  return shifts;
-}
-
-/** Returns an anchor with index 0 for the first of `signatures`, and one wherever the file restarts `rotation`. */
 export function findAnchors(
   { schedule }: SchoolDays,
   rotation: Rotation,
@@ -86,16 +43,27 @@ export function findAnchors(
     const index = getRotationIndex(rotatingSchedule, day.date);
     return index === null ? [] : { ...day, index };
   });
-  const { blocks, seedIndex } = unit === 'week' ? splitAtBreaks(days) : splitIntoDays(days, length);
+  const indexesBySignature = new Map<string, Set<number>>();
 
-  const knownIndexes: IndexesBySignature = new Map();
-  const laterShifts = listShifts(blocks.slice(seedIndex), length, knownIndexes);
-  const earlierShifts = listShifts(blocks.slice(0, seedIndex).reverse(), length, knownIndexes).reverse();
-  const shifts = [...earlierShifts, ...laterShifts];
-  return blocks.flatMap((block, blockIndex) => {
-    if (shifts[blockIndex] === shifts[blockIndex - 1]) return [];
+  function addSignatures(block: readonly Day[], shift: number): void {
+    for (const [signature, group] of groupByKey(block, (day) => day.signature)) {
+      if (!indexesBySignature.has(signature))
+        indexesBySignature.set(signature, new Set(group.map(({ index }) => (index + shift) % length)));
+    }
+  }
+
+  if (unit === 'day') addSignatures(findRepeatingRun(days, length), 0);
+  const anchors: RotationAnchor[] = [];
+  let shift = 0;
+  for (const block of unit === 'week' ? splitAtEmptyWeeks(days) : days.map((day) => [day])) {
+    const countMatches = (option: number): number =>
+      block.filter(({ signature, index }) => indexesBySignature.get(signature)?.has((index + option) % length)).length;
+    const previousShift = shift;
+    for (let option = 0; option < length; option++) if (countMatches(option) > countMatches(shift)) shift = option;
+    addSignatures(block, shift);
     const { date, index } = block[0]!;
-    const offset = shifts[blockIndex]! - shifts[0]! - days[0]!.index;
-    return { date: unit === 'week' ? getMonday(date) : date, index: (index + offset + 2 * length) % length };
-  });
+    if (anchors.length === 0 || shift !== previousShift)
+      anchors.push({ date: unit === 'week' ? getMonday(date) : date, index: (index + shift) % length });
+  }
+  return anchors.map(({ date, index }) => ({ date, index: (index - anchors[0]!.index + length) % length }));
 }

@@ -13,9 +13,6 @@ import type { SchoolDays } from './school-days';
 
 export type BellTimes = { bellSchedules: BellSchedule[]; bellSchedulesByDate: ReadonlyMap<IsoDate, BellSchedule> };
 
-/** Fewer lessons at other times have moved on their own. */
-const MIN_MOVED_LESSON_COUNT = 2;
-
 function listPeriodTimes(day: readonly Lesson[], periodCount: number): PeriodTimes {
   return Array.from({ length: periodCount }, (_, index) => {
     const lesson = day.find(({ time }) => getPeriodIndex(time) === index);
@@ -60,8 +57,8 @@ export function findBellTimes({ lessonsByDate, weekdays }: SchoolDays, usualPeri
       const mergedPeriods = mergePeriods(bellSchedule.periods, periods);
       if (mergedPeriods) return Object.assign(bellSchedule, { periods: mergedPeriods });
     }
-    const isWorthStoring = dateCount * countDifferences(periods, usualPeriods) >= MIN_MOVED_LESSON_COUNT;
-    if (!isWorthStoring || hasOverlap(periods) || bellSchedules.length === SCHEDULE_LIMITS.bellSchedules)
+    const savesOverrides = dateCount * countDifferences(periods, usualPeriods) > 1;
+    if (!savesOverrides || hasOverlap(periods) || bellSchedules.length === SCHEDULE_LIMITS.bellSchedules)
       return undefined;
     bellSchedules.push({ id: `bells-${bellSchedules.length}`, name: '', weekdays: [], periods });
     return bellSchedules.at(-1);
@@ -73,16 +70,14 @@ export function findBellTimes({ lessonsByDate, weekdays }: SchoolDays, usualPeri
     if (bellSchedule) for (const { date } of group) bellSchedulesByDate.set(date, bellSchedule);
   }
 
-  const datesByWeekday = groupByKey([...lessonsByDate.keys()], getWeekday);
-  const getUsualTimes = (dates: IsoDate[]): BellSchedule | undefined =>
-    bellSchedulesByDate.get(findMostFrequent(dates, (date) => bellSchedulesByDate.get(date)));
   for (const namesakes of groupByKey(bellSchedules.slice(1), ({ periods }) => formatSpan(periods)).values()) {
-    for (const [index, bellSchedule] of namesakes.entries()) {
+    for (const [index, bellSchedule] of namesakes.entries())
       bellSchedule.name = formatSpan(bellSchedule.periods) + (index > 0 ? ` (${index + 1})` : '');
-      bellSchedule.weekdays = weekdays.filter(
-        (weekday) => getUsualTimes(datesByWeekday.get(weekday)!) === bellSchedule,
-      );
-    }
+  }
+  for (const weekday of weekdays) {
+    const dates = [...lessonsByDate.keys()].filter((date) => getWeekday(date) === weekday);
+    const bellSchedule = bellSchedulesByDate.get(findMostFrequent(dates, (date) => bellSchedulesByDate.get(date)));
+    if (bellSchedule !== bellSchedules[0]) bellSchedule?.weekdays.push(weekday);
   }
   return { bellSchedules, bellSchedulesByDate };
 }

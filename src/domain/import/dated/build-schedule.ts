@@ -1,3 +1,4 @@
+import { isMajority } from '@/domain/common/most-frequent';
 import type { ClassCandidate } from '@/domain/import/class-candidate';
 import { scaleProgress, type Steps } from '@/domain/import/steps';
 import { matchPeriods } from '@/domain/schedule/session-time';
@@ -5,7 +6,7 @@ import type { PeriodTimes, Schedule } from '@/domain/schedule/types';
 
 import { findBellTimes } from './bell-schedules';
 import { separateCourses } from './clashes';
-import { createCourseSession } from './course-session';
+import { createCourseSession } from './courses';
 import { applyDateChanges } from './date-changes';
 import { listDayOverrides } from './day-overrides';
 import { findPattern } from './pattern';
@@ -15,16 +16,11 @@ import { createSchoolDays, type SchoolDays } from './school-days';
 /** `schedule` has the repeating classes alone. `candidates` has them with their overrides, and the one-date classes. */
 type DatedSchedule = { schedule: Schedule; candidates: ClassCandidate[] };
 
-/** A school has periods when this share of its lessons is at their times. */
-const MIN_PERIOD_LESSON_SHARE = 0.75;
-
 function* buildWithPeriods(clockDays: SchoolDays, periods: PeriodTimes): Steps<DatedSchedule> {
-  const days =
-    periods.length > 0 ? createSchoolDays(yield* assignPeriods(clockDays, periods), clockDays.isShort) : clockDays;
-  yield 0;
-  const bellTimes = findBellTimes(days, periods);
+  const days = createSchoolDays(yield* assignPeriods(clockDays, periods), clockDays.isShort);
   yield 0;
   const pattern = yield* findPattern(days);
+  const bellTimes = findBellTimes(days, periods);
   const emptySchedule = { ...pattern.schedule, bellSchedules: bellTimes.bellSchedules };
 
   const courses = yield* separateCourses(pattern.courses, emptySchedule, days);
@@ -40,14 +36,13 @@ function countEntries({ schedule, candidates }: DatedSchedule): number {
   return candidates.length + overrides.length + schedule.bellSchedules.length + schedule.dayOverrides.length;
 }
 
-/** Returns a schedule that has exactly the lessons of `days`. It has periods if the file keeps to them, or is shorter with them. */
-export function* buildSchedule(days: SchoolDays, statedPeriods: PeriodTimes): Steps<DatedSchedule> {
-  if (statedPeriods.length > 0) return yield* buildWithPeriods(days, statedPeriods);
-  yield 0;
-  const periods = findUsualPeriods(days);
-  const periodLessonCount = days.lessons.filter((lesson) => matchPeriods(lesson, periods).kind === 'periods').length;
-  if (periods.length === 0 || periodLessonCount >= MIN_PERIOD_LESSON_SHARE * days.lessons.length)
-    return yield* buildWithPeriods(days, periods);
+/** Returns a schedule with exactly the lessons of `days`. It has periods if most days keep to them, or if they save entries. */
+export function* buildSchedule(days: SchoolDays, statedPeriods: PeriodTimes | undefined): Steps<DatedSchedule> {
+  const periods = statedPeriods ?? findUsualPeriods(days);
+  const fillsPeriods = isMajority([...days.lessonsByDate.values()], (day) =>
+    day.every((lesson) => matchPeriods(lesson, periods).kind === 'periods'),
+  );
+  if (statedPeriods || fillsPeriods || periods.length === 0) return yield* buildWithPeriods(days, periods);
 
   const withPeriods = yield* scaleProgress(buildWithPeriods(days, periods), 0, 0.5);
   const withoutPeriods = yield* scaleProgress(buildWithPeriods(days, []), 0.5, 1);

@@ -1,5 +1,8 @@
-import { groupByFrequency } from '@/domain/common/most-frequent';
-import type { IsoDate } from '@/domain/time/date';
+import { memoizeByIdentity } from '@/domain/common/memoize';
+import { groupByFrequency, isMajority } from '@/domain/common/most-frequent';
+import type { ClassSession } from '@/domain/schedule/types';
+import { addDays, type DateRange, DAYS_PER_WEEK, getMonday, type IsoDate } from '@/domain/time/date';
+import { clipDateRanges } from '@/domain/time/date-ranges';
 
 import type { Column } from './columns';
 import type { Lesson } from './dated-event';
@@ -9,94 +12,106 @@ import { splitRuns } from './split-runs';
 /** A repeating class. It recurs on `dates`, which are those of `lessons` and the dates of `column` in short gaps. */
 export type Course = { column: Column; usual: Lesson; lessons: Lesson[]; dates: ReadonlySet<IsoDate> };
 
-/** Without a rule, fewer events are more often tests or substitutions than a class. */
-const MIN_LESSON_COUNT = 3;
-/** A class that misses more dates in a row pauses, instead of being cancelled on each. */
-const MAX_CANCELLED_RUN_LENGTH = 2;
-/** A class that misses more than this share of its dates has weeks of its own, and no cancellations. */
-const MAX_CANCELLED_SHARE = 0.25;
-/** A class that misses up to this share of its dates at one end of the term, as in exams, runs for the whole term. */
-const MAX_EDGE_SHARE = 0.07;
-const MIN_USUAL_ROOM_SHARE = 0.35;
-
-export function getVariantKey({ subject, location }: Lesson): string {
-  return `${subject}\n${location}`;
-}
+/** A class and its date range are two entries, so only from this many lessons does it save one. */
+export const MIN_LESSON_COUNT = 3;
+/** A course pauses over a gap of more than one date for this many lessons, or half that at an end of the term. */
+const LESSONS_PER_CANCELLATION = 7;
 
 /**
  * Separates parallel groups, and the lessons after a lasting change of room. `lessons` share a column and a time. Each
- * result starts with its most frequent room.
+ * result starts with its most frequent subject and room.
  */
 export function splitByRoom(lessons: readonly Lesson[]): Lesson[][] {
-  const groups: { usualLessons: Lesson[]; lessonsByDate: Map<IsoDate, Lesson> }[] = [];
-  for (const variant of groupByFrequency(lessons, getVariantKey)) {
+  const groups: Lesson[][][] = [];
+  for (const variant of groupByFrequency(lessons, ({ subject, location }) => `${subject}\n${location}`)) {
+    const dates = new Set(variant.map(({ date }) => date));
+    const isParallel = (other: Lesson[]): boolean => other.some(({ date }) => dates.has(date));
     const isConsecutive = (other: Lesson[]): boolean =>
       variant.length >= MIN_LESSON_COUNT &&
       (variant[0].date > other.at(-1)!.date || other[0]!.date > variant.at(-1)!.date);
-    let group = groups.find(
-      ({ usualLessons, lessonsByDate }) =>
-        !isConsecutive(usualLessons) && !variant.some(({ date }) => lessonsByDate.has(date)),
-    );
-    if (!group) {
-      group = { usualLessons: variant, lessonsByDate: new Map() };
-      groups.push(group);
-    }
-    for (const lesson of variant) group.lessonsByDate.set(lesson.date, lesson);
+    const group = groups.find((variants) => !isConsecutive(variants[0]!) && !variants.some(isParallel));
+    if (group) group.push(variant);
+    else groups.push([variant]);
   }
-  return groups.map(({ lessonsByDate }) => [...lessonsByDate.values()]);
+  return groups.map((variants) => variants.flat());
 }
 
-function isAtEdge(gap: readonly IsoDate[], { dates }: Column): boolean {
-  return gap[0] === dates[0] || gap.at(-1) === dates.at(-1);
-}
+/** Omits the substitutions of a short file. */
+export const mapLessonsByDate = memoizeByIdentity(({ usual, lessons }: Course) => {
+  const ownLessons = lessons.filter(({ subject }) => subject === usual.subject);
+  return new Map(ownLessons.map((lesson) => [lesson.date, lesson]));
+});
 
-/** A class that is in another room nearly every time has no usual room. */
-function findUsualLesson(lessons: readonly Lesson[]): Lesson {
-  const usual = lessons[0]!;
-  const usualCount = lessons.filter(({ location }) => location === usual.location).length;
-  return usualCount >= MIN_USUAL_ROOM_SHARE * lessons.length ? usual : { ...usual, location: '' };
-}
-
-/** Returns null when `lessons` are too few or too scattered to be a repeating class. */
-export function createCourse(lessons: Lesson[], column: Column, { closedDates, isShort }: SchoolDays): Course | null {
-  const course = { column, usual: isShort ? lessons[0]! : findUsualLesson(lessons), lessons };
-  const countOpenDates = (dates: IsoDate[]): number => dates.filter((date) => !closedDates.has(date)).length;
-  if (isShort)
-    return lessons.length > countOpenDates(column.dates) / 2 ? { ...course, dates: new Set(column.dates) } : null;
-
-  const isRecurring = lessons.some((lesson) => lesson.isRecurring);
-  if (!isRecurring && lessons.length < MIN_LESSON_COUNT) return null;
-
-  const lessonDates = new Set(lessons.map(({ date }) => date));
-  const innerGaps = splitRuns(column.dates, (date) => !lessonDates.has(date)).filter((gap) => !isAtEdge(gap, column));
-  const shortGaps = innerGaps.filter((gap) => countOpenDates(gap) <= MAX_CANCELLED_RUN_LENGTH);
-  const runCount = innerGaps.filter(({ length }) => length > MAX_CANCELLED_RUN_LENGTH).length + 1;
-  if (!isRecurring && lessons.length < MIN_LESSON_COUNT * runCount) return null;
-
-  const isRarelyCancelled = countOpenDates(shortGaps.flat()) <= MAX_CANCELLED_SHARE * lessons.length;
-  const coveredGaps = shortGaps.filter((gap) => isRarelyCancelled || countOpenDates(gap) === 0);
-  return { ...course, dates: new Set([...lessonDates, ...coveredGaps.flat()]) };
-}
-
-/** Adds the few dates that `course` misses at the start or end of the term, so that it stays on the wallpaper. */
-export function extendToTerm(course: Course): Course {
-  const { column, dates, lessons } = course;
-  const edgeGaps = splitRuns(column.dates, (date) => !dates.has(date)).filter(
-    (gap) => isAtEdge(gap, column) && gap.length <= MAX_EDGE_SHARE * lessons.length,
-  );
-  return edgeGaps.length > 0 ? { ...course, dates: new Set([...dates, ...edgeGaps.flat()]) } : course;
-}
-
-/** Returns the runs of consecutive dates of its column on which `course` recurs. */
-export function listCourseRuns({ column, dates }: Course): IsoDate[][] {
+function listRuns({ column, dates }: Course): IsoDate[][] {
   return splitRuns(column.dates, (date) => dates.has(date));
 }
 
-/** Counts the cancellations, changes of room and pauses of `course`. A substitution is a cancellation and a class. */
-export function countCourseExceptions(course: Course, { closedDates }: SchoolDays): number {
-  const openDateCount = [...course.dates].filter((date) => !closedDates.has(date)).length;
-  const usualKey = getVariantKey(course.usual);
-  const usualCount = course.lessons.filter((lesson) => getVariantKey(lesson) === usualKey).length;
-  const substitutionCount = course.lessons.filter(({ subject }) => subject !== course.usual.subject).length;
-  return openDateCount - usualCount + substitutionCount + listCourseRuns(course).length - 1;
+/** Counts the cancellations and date ranges of `course`. */
+function countDateExceptions(course: Course, { closedDates }: SchoolDays): number {
+  const { column, dates, lessons } = course;
+  const cancelledCount = [...dates].filter((date) => !closedDates.has(date)).length - lessons.length;
+  return cancelledCount + (dates.size < column.dates.length ? listRuns(course).length : 0);
+}
+
+/** Another room is one exception, and another subject is two: a cancellation and a one-date class. */
+export function countExceptions(course: Course, days: SchoolDays): number {
+  const { usual, lessons } = course;
+  const ownLessons = lessons.filter(({ subject }) => subject === usual.subject);
+  const movedCount = ownLessons.filter(({ location }) => location !== usual.location).length;
+  return countDateExceptions(course, days) + movedCount + 2 * (lessons.length - ownLessons.length);
+}
+
+/** Returns null when `lessons` have no rule, and are never consecutive or need no more entries as one-date classes. */
+export function createCourse(lessons: Lesson[], column: Column, days: SchoolDays): Course | null {
+  const lessonDates = new Set(lessons.map(({ date }) => date));
+  const hasLesson = (date: IsoDate): boolean => lessonDates.has(date);
+  const isOpen = (date: IsoDate): boolean => !days.closedDates.has(date);
+  const maxGapLength = lessons.length / LESSONS_PER_CANCELLATION;
+  const isShortGap = (gap: IsoDate[]): boolean =>
+    gap[0] === column.dates[0] || gap.at(-1) === column.dates.at(-1)
+      ? gap.length <= maxGapLength / 2
+      : gap.filter(isOpen).length <= maxGapLength;
+  const gaps = splitRuns(column.dates, (date) => !hasLesson(date));
+  const dates = new Set(days.isShort ? column.dates : [...lessonDates, ...gaps.filter(isShortGap).flat()]);
+  const course = { column, usual: lessons[0]!, lessons, dates };
+
+  if (days.isShort) return isMajority(column.dates.filter(isOpen), hasLesson) ? course : null;
+  if (lessons.some(({ isRecurring }) => isRecurring)) return course;
+  const isRegular =
+    lessons.length >= MIN_LESSON_COUNT && splitRuns(column.dates, hasLesson).some(({ length }) => length > 1);
+  return isRegular && 1 + countDateExceptions(course, days) < lessons.length ? course : null;
+}
+
+/** Also removes each run of dates that is left without a lesson. */
+export function removeDates(course: Course, isRemoved: (date: IsoDate) => boolean): Course {
+  const lessons = course.lessons.filter(({ date }) => !isRemoved(date));
+  const runs = splitRuns(course.column.dates, (date) => course.dates.has(date) && !isRemoved(date));
+  const dates = runs.filter((run) => lessons.some(({ date }) => run.includes(date))).flat();
+  return { ...course, lessons, dates: new Set(dates) };
+}
+
+/** A class on a weekday runs for whole weeks, which is how the editor shows its dates. */
+function listDateRanges(course: Course, { range, isShort, schedule }: SchoolDays): DateRange[] | null {
+  const { column, lessons, dates } = course;
+  const endsWithTerm = isShort || schedule.term.endDate !== null || lessons.some(({ isOpenEnded }) => isOpenEnded);
+  if (endsWithTerm && dates.size === column.dates.length) return null;
+  const ranges = listRuns(course).map((run) =>
+    column.recurrence.kind === 'weekday'
+      ? { startDate: getMonday(run[0]!), endDate: addDays(getMonday(run.at(-1)!), DAYS_PER_WEEK - 1) }
+      : { startDate: run[0]!, endDate: run.at(-1)! },
+  );
+  return clipDateRanges(ranges, range);
+}
+
+/** `course` has a lesson. */
+export function createCourseSession(course: Course, id: string, days: SchoolDays): ClassSession {
+  const { usual, lessons, column } = course;
+  const { subject, teacher, color, time } = usual;
+  // A class that is never in the same room twice has no usual room.
+  const roomCount = new Set(lessons.map((lesson) => lesson.location)).size;
+  const location = roomCount >= MIN_LESSON_COUNT && roomCount === lessons.length && !days.isShort ? '' : usual.location;
+  const noteGroup = groupByFrequency(lessons, (lesson) => lesson.note)[0]!;
+  const note = noteGroup.length > lessons.length / 2 ? noteGroup[0].note : '';
+  const recurrence = { ...column.recurrence, dateRanges: listDateRanges(course, days) };
+  return { id, subject, location, teacher, color, note, recurrence, time, overrides: [] };
 }

@@ -1,5 +1,5 @@
 import { addToGroup, groupByKey } from '@/domain/common/group-by-key';
-import type { ClassCandidate } from '@/domain/import/class-candidate';
+import type { ClassCandidate, ClassSeries } from '@/domain/import/class-candidate';
 import type { Steps } from '@/domain/import/steps';
 import { resolveDay } from '@/domain/schedule/resolve-day';
 import { matchPeriods } from '@/domain/schedule/session-time';
@@ -8,65 +8,38 @@ import { joinText } from '@/domain/text/join-text';
 import { listDates } from '@/domain/time/date';
 import { hasEffect } from '@/domain/timetable/occurrence-edits';
 
-import { findUsualNote } from './course-session';
-import type { Course } from './courses';
-import { getClassKey, getRangeKey, type Lesson } from './dated-event';
+import { type Course, mapLessonsByDate } from './courses';
+import { getRangeKey, type Lesson } from './dated-event';
 import type { SchoolDays } from './school-days';
 
 const OVERRIDDEN_FIELDS = ['location', 'teacher', 'color'] as const;
 
-/** Gives each of `courses` its own lesson among `lessons`, or else a remaining one of its subject. */
-function pairLessons(
-  courses: readonly Course[],
-  lessons: readonly Lesson[],
-  owners: ReadonlyMap<Lesson, Course>,
-): Map<Course, Lesson> {
-  const lessonsByCourse = new Map<Course, Lesson>();
-  const getKey = ({ subject, exportedClassId }: Lesson): string => `${exportedClassId} ${subject}`;
-  const unpairedLessons: Map<string, Lesson[]> = groupByKey(lessons, getKey);
-  const criteria: ((course: Course, lesson: Lesson) => boolean)[] = [
-    (course, lesson) => owners.get(lesson) === course,
-    (course, lesson) => getClassKey(course.usual) === getClassKey(lesson),
-    () => true,
-  ];
-  for (const isMatch of criteria) {
-    for (const course of courses.filter((other) => !lessonsByCourse.has(other))) {
-      const subjectLessons = unpairedLessons.get(getKey(course.usual)) ?? [];
-      const index = subjectLessons.findIndex((lesson) => isMatch(course, lesson));
-      if (index >= 0) lessonsByCourse.set(course, subjectLessons.splice(index, 1)[0]!);
-    }
-  }
-  return lessonsByCourse;
+/** Two classes of a Weekglass export can share a subject, and an override cannot replace the note of one. */
+function isSameClass(usual: Lesson, lesson: Lesson): boolean {
+  return usual.subject === lesson.subject && (!lesson.exportedClassId || usual.note === lesson.note);
 }
 
-/** Returns the text that the description of `lesson` adds to the usual one. */
-function findAddedNote(course: Course, { note }: Lesson): string {
-  const usualNote = findUsualNote(course);
-  return usualNote !== null && note.includes(usualNote) ? note.replace(usualNote, '').trim() : '';
-}
-
-/** Returns the override that turns the `occurrences` of `course` on one date into `lesson`. */
-function createOverride(
-  course: Course,
-  occurrences: readonly Occurrence[],
-  lesson: Lesson,
-  periods: PeriodTimes,
-): OccurrenceOverride {
+/** Returns the override that turns the `occurrences` of one session on one date into `lesson`. */
+function createOverride(occurrences: readonly Occurrence[], lesson: Lesson, periods: PeriodTimes): OccurrenceOverride {
+  const usual = occurrences[0]!;
   const override: OccurrenceOverride = { date: lesson.date, isCancelled: false, isTest: lesson.isTest ?? false };
-  for (const field of OVERRIDDEN_FIELDS) if (lesson[field] !== course.usual[field]) override[field] = lesson[field];
+  for (const field of OVERRIDDEN_FIELDS) if (lesson[field] !== usual[field]) override[field] = lesson[field];
   if (occurrences.map(getRangeKey).join() !== getRangeKey(lesson)) override.time = matchPeriods(lesson, periods);
-  const note = lesson.dateNote || findAddedNote(course, lesson);
+  // A description that changes with every lesson says nothing, whereas an addition to the usual one does.
+  const addedNote = usual.note && lesson.note.includes(usual.note) ? lesson.note.replace(usual.note, '').trim() : '';
+  const note = lesson.dateNote || addedNote;
   return note ? { ...override, note } : override;
 }
 
+/** A course that is only partly beside a parallel group belongs to no group, so that its other dates stay. */
+function findSeries({ usual, lessons }: Course): ClassSeries | undefined {
+  return lessons.every(({ series }) => series === usual.series) ? usual.series : undefined;
+}
+
 function createOneDateClass(lesson: Lesson, periods: PeriodTimes): ClassCandidate {
-  const { date, subject, location, teacher, color, isTest, exportedClassId } = lesson;
+  const { date, isTest } = lesson;
   return {
-    subject,
-    location,
-    teacher,
-    color,
-    exportedClassId,
+    ...lesson,
     note: joinText([lesson.note, lesson.dateNote], '\n'),
     recurrence: { kind: 'singleDate', date },
     time: matchPeriods(lesson, periods),
@@ -83,33 +56,30 @@ export function* applyDateChanges(
   coursesById: ReadonlyMap<string, Course>,
   { range, lessonsByDate }: SchoolDays,
 ): Steps<ClassCandidate[]> {
-  const owners = new Map<Lesson, Course>();
-  for (const course of coursesById.values()) for (const lesson of course.lessons) owners.set(lesson, course);
+  const getCourse = (id: string): Course => coursesById.get(id)!;
   const overridesById = new Map<string, [OccurrenceOverride, ...OccurrenceOverride[]]>();
   const oneDateClasses: ClassCandidate[] = [];
-
   for (const date of listDates(range)) {
     const { occurrences, periods } = resolveDay(schedule, date);
     const occurrencesById = groupByKey(occurrences, ({ sessionId }) => sessionId);
-    const lessons = lessonsByDate.get(date) ?? [];
-    const lessonsByCourse = pairLessons(
-      [...occurrencesById.keys()].map((id) => coursesById.get(id)!),
-      lessons,
-      owners,
-    );
+    const findOwnLesson = (id: string): Lesson | undefined => mapLessonsByDate(getCourse(id)).get(date);
+    const ownLessons = new Set([...occurrencesById.keys()].map(findOwnLesson));
+    const otherLessons = new Set(lessonsByDate.get(date)?.filter((lesson) => !ownLessons.has(lesson)));
     for (const [id, sessionOccurrences] of occurrencesById) {
-      const course = coursesById.get(id)!;
-      const lesson = lessonsByCourse.get(course);
+      const lesson = findOwnLesson(id) ?? [...otherLessons].find((other) => isSameClass(getCourse(id).usual, other));
       const override = lesson
-        ? createOverride(course, sessionOccurrences, lesson, periods)
+        ? createOverride(sessionOccurrences, lesson, periods)
         : { date, isCancelled: true, isTest: false };
       if (hasEffect(override)) addToGroup(overridesById, id, override);
+      if (lesson) otherLessons.delete(lesson);
     }
-    const pairedLessons = new Set(lessonsByCourse.values());
-    for (const lesson of lessons)
-      if (!pairedLessons.has(lesson)) oneDateClasses.push(createOneDateClass(lesson, periods));
+    for (const lesson of otherLessons) oneDateClasses.push(createOneDateClass(lesson, periods));
     yield 1;
   }
-  const sessions = schedule.sessions.map((session) => ({ ...session, overrides: overridesById.get(session.id) }));
+  const sessions = schedule.sessions.map((session) => ({
+    ...session,
+    series: findSeries(getCourse(session.id)),
+    overrides: overridesById.get(session.id),
+  }));
   return [...sessions, ...oneDateClasses];
 }

@@ -1,3 +1,4 @@
+import type { ClassSeries } from '@/domain/import/class-candidate';
 import type { ClassDetails, SessionTime } from '@/domain/schedule/types';
 import type { IsoDate } from '@/domain/time/date';
 import type { TimeRange } from '@/domain/time/minutes';
@@ -21,7 +22,7 @@ export type DatedEvent = TimeRange &
   };
 
 /** An event whose text and length are valid for a class. `time` is its clock time, or the periods that it fills. */
-export type Lesson = DatedEvent & Omit<ClassDetails, 'color'> & { time: SessionTime };
+export type Lesson = DatedEvent & ClassDetails & { time: SessionTime; series?: ClassSeries };
 
 export function getRangeKey({ startMin, durationMin }: TimeRange): string {
   return `${startMin}+${durationMin}`;
@@ -33,8 +34,4 @@ export function getTimeKey(time: SessionTime): string {
 
 export function getClassKey({ subject, time }: Pick<Lesson, 'subject' | 'time'>): string {
   return `${getTimeKey(time)} ${subject}`;
-}
-
-export function hasWeekLetter({ weekIndex }: DatedEvent): boolean {
-  return weekIndex !== undefined;
 }

@@ -34,12 +34,12 @@ function findSourceDate(
     return allKeyCount - lessonKeys.size + (allKeyCount - new Set(usualKeys).size);
   }
 
-  const ownCount = countDifferences(date);
-  // One class on another day has moved on its own.
-  if (lessonKeys.size < 2 || ownCount < lessonKeys.size / 2 + 1) return null;
+  // Following a day is one exception itself. It has to halve them, or else a single class has moved on its own.
+  const maxCount = Math.min(countDifferences(date), lessonKeys.size) / 2 - 1;
+  if (maxCount < 0) return null;
   const counts = SOURCE_OFFSETS.map((offset) => countDifferences(addDays(date, offset)));
   const minCount = Math.min(...counts);
-  return minCount < lessonKeys.size / 4 ? addDays(date, SOURCE_OFFSETS[counts.indexOf(minCount)]!) : null;
+  return minCount <= maxCount ? addDays(date, SOURCE_OFFSETS[counts.indexOf(minCount)]!) : null;
 }
 
 /** Returns the dates that have other bell times than their weekday, or the classes of another day. */

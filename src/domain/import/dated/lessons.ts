@@ -31,7 +31,8 @@ function splitEvent(event: DatedEvent): LessonTime[] {
 
 /** Returns the distinct classes among `events` in time order, and adds a notice for each event that is not a class. */
 export function* listLessons(events: readonly DatedEvent[], addNotice: AddNotice): Steps<Lesson[]> {
-  const cleanText = createTextCleaner(addNotice);
+  const titledEvents = yield* extractSubjects(events);
+  const cleanText = createTextCleaner(titledEvents, addNotice);
   const isBreak = memoize(isBreakTitle);
 
   function findOmissionReason({ subject, durationMin, exportedClassId }: DatedEvent): NoticeReason | null {
@@ -40,7 +41,7 @@ export function* listLessons(events: readonly DatedEvent[], addNotice: AddNotice
   }
 
   const lessonsByKey = new Map<string, Lesson>();
-  for (const [index, event] of (yield* extractSubjects(events)).entries()) {
+  for (const [index, event] of titledEvents.entries()) {
     yield index / events.length;
     const reason = findOmissionReason(event);
     if (reason) {
@@ -53,7 +54,7 @@ export function* listLessons(events: readonly DatedEvent[], addNotice: AddNotice
       const { date, startMin, durationMin } = part;
       const key = [date, startMin, durationMin, text.subject, text.location, event.exportedClassId].join('\n');
       if (!lessonsByKey.has(key))
-        lessonsByKey.set(key, { ...event, ...text, color: parseColor(event.color), dateNote, ...part });
+        lessonsByKey.set(key, { ...event, ...text, color: parseColor(event.color) ?? '', dateNote, ...part });
     }
   }
   return [...lessonsByKey.values()].sort(

@@ -1,30 +1,25 @@
 import { groupByKey } from '@/domain/common/group-by-key';
-import { groupByFrequency } from '@/domain/common/most-frequent';
+import { groupByFrequency, isMajority } from '@/domain/common/most-frequent';
 import type { Steps } from '@/domain/import/steps';
 import { matchPeriods } from '@/domain/schedule/session-time';
 import type { PeriodTimes, SessionTime } from '@/domain/schedule/types';
+import { getWeekday } from '@/domain/time/date';
 import { areRangesOverlapping, compareStarts, type TimeRange } from '@/domain/time/minutes';
 import { MAX_PERIOD_COUNT } from '@/domain/timetable/limits';
 
 import { getRangeKey, getTimeKey, type Lesson } from './dated-event';
 import { FULL_DAY_LESSON_COUNT, type SchoolDays } from './school-days';
 
-/** Bell times that occur at least this often, relative to the most frequent ones, are ordinary. */
-const MIN_ORDINARY_SHARE = 0.25;
-/** A period is held on at least this share of the school days. */
-const MIN_PERIOD_SHARE = 0.05;
-
-/** Returns the times of the longest ordinary day and the frequent times between them, or none for sparse days. */
+/** Returns the times of the longest usual day and the frequent times between them, or none for sparse days. */
 export function findUsualPeriods({ lessons, lessonsByDate }: SchoolDays): TimeRange[] {
   if (lessons.length < FULL_DAY_LESSON_COUNT * lessonsByDate.size) return [];
-  const dayGroups = groupByFrequency([...lessonsByDate.values()], (day) => day.map(getRangeKey).join());
-  const [longestDay = []] = dayGroups
-    .filter(({ length }) => length > 1 && length >= MIN_ORDINARY_SHARE * dayGroups[0]!.length)
-    .map(([day]) => day)
+  const daysByWeekday = groupByKey([...lessonsByDate.values()], ([lesson]) => getWeekday(lesson!.date));
+  const [longestDay = []] = [...daysByWeekday.values()]
+    .map((days) => groupByFrequency(days, (day) => day.map(getRangeKey).join())[0]![1] ?? [])
     .sort((first, second) => second.length - first.length);
-  const minCount = MIN_PERIOD_SHARE * lessonsByDate.size;
+  const weekCount = lessonsByDate.size / daysByWeekday.size;
   const frequentLessons = groupByFrequency(lessons, getRangeKey).flatMap((group) =>
-    group.length >= minCount ? group[0] : [],
+    group.length >= weekCount / 2 ? group[0] : [],
   );
 
   const periods: TimeRange[] = [];
@@ -46,24 +41,18 @@ export function getPeriodIndex(time: SessionTime): number | undefined {
   return time.kind === 'periods' && time.firstIndex === time.lastIndex ? time.firstIndex : undefined;
 }
 
-function getSubjectsKey(day: readonly Lesson[]): string {
-  return day.map(({ subject }) => subject).join('\n');
-}
-
 /** A lesson without an index, or with one that an earlier lesson has, keeps its clock time. */
 function applyPeriodIndexes(day: readonly Lesson[], indexes: readonly (number | undefined)[]): Lesson[] {
   return day.map((lesson, position) => {
     const index = indexes[position];
-    const { startMin, durationMin } = lesson;
-    if (index === undefined || indexes.indexOf(index) < position)
-      return { ...lesson, time: { kind: 'clock', startMin, durationMin } };
+    if (index === undefined || indexes.indexOf(index) < position) return lesson;
     return { ...lesson, time: { kind: 'periods', firstIndex: index, lastIndex: index } };
   });
 }
 
 /**
- * Returns the lessons in `periods`. On a day with other bell times, a lesson gets its period from a usual day with the
- * same subjects, or else from its subject, or else from its position in the day.
+ * Returns the lessons in `periods`. On a day with other bell times, a lesson gets its period from its subject,
+ * or else from its position in the day.
  */
 export function* assignPeriods({ lessonsByDate }: SchoolDays, periods: PeriodTimes): Steps<Lesson[]> {
   const days: Lesson[][] = [];
@@ -72,7 +61,6 @@ export function* assignPeriods({ lessonsByDate }: SchoolDays, periods: PeriodTim
     yield 0;
   }
   const usualDays = days.filter((day) => day.every(isInPeriods));
-  const usualDaysBySubjects = groupByKey(usualDays, getSubjectsKey);
   const indexesBySubject = new Map(
     [...groupByKey(usualDays.flat(), ({ subject }) => subject)]
       .filter(([, lessons]) => new Set(lessons.map(({ time }) => getTimeKey(time))).size === 1)
@@ -80,10 +68,7 @@ export function* assignPeriods({ lessonsByDate }: SchoolDays, periods: PeriodTim
   );
 
   function findIndexes(day: Lesson[]): (number | undefined)[] | null {
-    if (day.length === 1 || day.every(isInPeriods)) return null;
-    const usualDay = usualDaysBySubjects.get(getSubjectsKey(day))?.[0];
-    if (usualDay) return usualDay.map(({ time }) => getPeriodIndex(time));
-    if (day.filter(isInPeriods).length >= day.length / 2) return null;
+    if (day.length === 1 || !isMajority(day, (lesson) => !isInPeriods(lesson))) return null;
     const subjectIndexes = day.map(({ subject }) => indexesBySubject.get(subject));
     if (subjectIndexes.filter((index) => index !== undefined).length > day.length / 2) return subjectIndexes;
     return day.length >= FULL_DAY_LESSON_COUNT && day.length <= periods.length ? [...day.keys()] : null;
@@ -91,6 +76,6 @@ export function* assignPeriods({ lessonsByDate }: SchoolDays, periods: PeriodTim
 
   return days.flatMap((day) => {
     const indexes = findIndexes(day);
-    return indexes ? applyPeriodIndexes(day, indexes) : day;
+    return indexes ? applyPeriodIndexes(lessonsByDate.get(day[0]!.date)!, indexes) : day;
   });
 }

@@ -1,8 +1,9 @@
+import { groupByKey } from '@/domain/common/group-by-key';
 import { groupByFrequency } from '@/domain/common/most-frequent';
 import type { Steps } from '@/domain/import/steps';
 import { getRotationIndex } from '@/domain/schedule/rotation';
 import type { Rotation } from '@/domain/schedule/types';
-import { compareDates, getMonday, getWeekday, type Weekday } from '@/domain/time/date';
+import { getMonday, getWeekday, type Weekday } from '@/domain/time/date';
 import { ROTATION_LENGTH_RANGES } from '@/domain/timetable/limits';
 
 import { type DaySignature, findAnchors } from './anchors';
@@ -15,8 +16,6 @@ type RotationShape = Omit<Rotation, 'anchors'>;
 const MIN_ROTATING_WEEKDAY_COUNT = 3;
 /** A weekday on which this share of the dates has the same classes may be outside a rotation by day. */
 const FIXED_WEEKDAY_SHARE = 0.75;
-/** A kind of day that is rarer than this, relative to the most frequent one, is a special day. */
-const MIN_ORDINARY_DAY_SHARE = 0.15;
 
 function listShapes(unit: Rotation['unit'], schoolWeekdays: Weekday[]): RotationShape[] {
   const { min, max } = ROTATION_LENGTH_RANGES[unit];
@@ -27,17 +26,16 @@ function listShapes(unit: Rotation['unit'], schoolWeekdays: Weekday[]): Rotation
 }
 
 function listSignatures({ lessonsByDate }: SchoolDays, unit: Rotation['unit']): DaySignature[] {
-  const days = [...lessonsByDate].map(([date, lessons]) => ({
+  return [...lessonsByDate].map(([date, lessons]) => ({
     date,
     signature: [unit === 'week' ? getWeekday(date) : '', ...lessons.map(getClassKey)].join(),
   }));
-  const groups = groupByFrequency(days, ({ signature }) => signature);
-  return groups
-    .flatMap((group, signature) => {
-      const isSpecial = unit === 'day' && group.length < MIN_ORDINARY_DAY_SHARE * groups[0]!.length;
-      return group.map(({ date }) => ({ date, signature, isSpecial }));
-    })
-    .sort(compareDates);
+}
+
+/** A day that is not half as frequent as the average, such as one of exams, has no fixed index. */
+function removeRareDays(days: readonly DaySignature[]): DaySignature[] {
+  const groups = groupByKey(days, ({ signature }) => signature);
+  return days.filter(({ signature }) => groups.get(signature)!.length >= days.length / groups.size / 2);
 }
 
 function listDayShapes(weekdays: Weekday[], signatures: readonly DaySignature[]): RotationShape[] {
@@ -51,37 +49,38 @@ function listDayShapes(weekdays: Weekday[], signatures: readonly DaySignature[])
   return weekdaySets.flatMap((set) => listShapes('day', set)).filter(({ length }) => length + 2 <= signatures.length);
 }
 
-/** Returns the rotations that the file may have, with their anchors. Those with the fewest anchors come first. */
+/** Returns the rotations that the file may have, each with and without its restarts. */
 export function* listRotations(days: SchoolDays): Steps<Rotation[]> {
-  const daySignatures = listSignatures(days, 'day');
-  const weekSignatures = listSignatures(days, 'week');
   const weekShapes = listShapes('week', getSchoolWeek(days.weekdays));
   const twoWeekShapes = weekShapes.filter(({ length }) => length === 2);
-  const shapes = days.hasWeekLetters
-    ? twoWeekShapes
-    : [...(days.isShort ? twoWeekShapes : weekShapes), ...listDayShapes(days.weekdays, daySignatures)];
+  if (days.hasWeekLetters) return twoWeekShapes.map((shape) => applyWeekLetters(days, shape));
 
+  const daySignatures = listSignatures(days, 'day');
+  const dayShapes = listDayShapes(days.weekdays, daySignatures);
+  const signatures = { week: listSignatures(days, 'week'), day: removeRareDays(daySignatures) };
   const rotations: Rotation[] = [];
-  for (const shape of shapes) {
-    const rotation = { ...shape, anchors: [{ date: days.range.startDate, index: 0 }] };
-    const anchors = findAnchors(days, rotation, shape.unit === 'week' ? weekSignatures : daySignatures);
-    rotations.push(applyWeekLetters(days, { ...shape, anchors }));
-    yield rotations.length / shapes.length;
+  for (const shape of [...(days.isShort ? twoWeekShapes : weekShapes), ...dayShapes]) {
+    const { startDate } = days.range;
+    const rotation = {
+      ...shape,
+      anchors: [{ date: shape.unit === 'week' ? getMonday(startDate) : startDate, index: 0 }],
+    };
+    const anchors = findAnchors(days, rotation, signatures[shape.unit]);
+    rotations.push(rotation);
+    if (anchors.length > 1) rotations.push({ ...shape, anchors });
+    yield 0;
   }
-  return rotations.sort((first, second) => first.anchors.length - second.anchors.length);
+  return rotations;
 }
 
-/** Replaces the anchors of `rotation` with those that give each week the letter that the file states, if it does. */
-function applyWeekLetters({ schedule, lessons }: SchoolDays, rotation: Rotation): Rotation {
+/** Adds the anchors that give each week the letter that the file states. */
+function applyWeekLetters({ schedule, lessons }: SchoolDays, shape: RotationShape): Rotation {
   let statedSchedule = schedule;
-  for (const { date, weekIndex } of lessons) {
-    if (weekIndex === undefined || weekIndex === getRotationIndex(statedSchedule, date)) continue;
-    const monday = getMonday(date);
-    const earlierAnchors = statedSchedule.rotation?.anchors.filter((anchor) => anchor.date < monday) ?? [];
-    statedSchedule = {
-      ...schedule,
-      rotation: { ...rotation, anchors: [...earlierAnchors, { date: monday, index: weekIndex }] },
-    };
+  const letteredLessons = lessons.filter(({ weekIndex }) => weekIndex !== undefined);
+  for (const [monday, [{ weekIndex }]] of groupByKey(letteredLessons, ({ date }) => getMonday(date))) {
+    if (weekIndex === getRotationIndex(statedSchedule, monday)) continue;
+    const anchors = [...(statedSchedule.rotation?.anchors ?? []), { date: monday, index: weekIndex! }];
+    statedSchedule = { ...schedule, rotation: { ...shape, anchors } };
   }
-  return statedSchedule.rotation ?? rotation;
+  return statedSchedule.rotation!;
 }

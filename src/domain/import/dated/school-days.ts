@@ -13,7 +13,7 @@ import {
   WEEKDAYS,
 } from '@/domain/time/date';
 
-import { hasWeekLetter, type Lesson } from './dated-event';
+import type { Lesson } from './dated-event';
 import { splitRuns } from './split-runs';
 
 /** What a file says about its dates, whatever the pattern of its classes. */
@@ -35,8 +35,6 @@ export type SchoolDays = {
 };
 
 const MAX_SHORT_DAY_COUNT = 21;
-/** Above a half, so that the free weeks of a fortnightly class are not days off. */
-const MIN_WEEKDAY_SHARE = 0.6;
 /** With fewer lessons, a date has appointments or lectures and is not a whole school day. */
 export const FULL_DAY_LESSON_COUNT = 3;
 
@@ -47,12 +45,12 @@ export function getSchoolWeek(weekdays: readonly Weekday[]): Weekday[] {
 
 function listUsualWeekdays(lessonsByDate: SchoolDays['lessonsByDate'], isShort: boolean): Weekday[] {
   const datesByWeekday = groupByKey([...lessonsByDate.keys()], getWeekday);
-  const minCount = MIN_WEEKDAY_SHARE * Math.max(...[...datesByWeekday.values()].map(({ length }) => length));
+  const weekCount = Math.max(...[...datesByWeekday.values()].map(({ length }) => length));
   const isFullDay = (date: IsoDate): boolean => lessonsByDate.get(date)!.length >= FULL_DAY_LESSON_COUNT;
   return WEEKDAYS.filter((weekday) => {
     const dates = datesByWeekday.get(weekday) ?? [];
     // In two weeks, one holiday removes half of a weekday's dates.
-    return dates.length >= minCount || (isShort && dates.some(isFullDay));
+    return dates.length > weekCount / 2 || (isShort && dates.some(isFullDay));
   });
 }
 
@@ -90,7 +88,7 @@ export function createSchoolDays(lessons: readonly Lesson[], isShort: boolean): 
     weekdays,
     closedDates,
     isShort,
-    hasWeekLetters: lessons.some(hasWeekLetter),
+    hasWeekLetters: lessons.some(({ weekIndex }) => weekIndex !== undefined),
     schedule: { ...EMPTY_SCHEDULE, term, daysOff },
   };
 }

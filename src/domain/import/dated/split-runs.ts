@@ -1,8 +1,8 @@
 /** Returns each longest run of consecutive `items` that satisfy `isIncluded`. */
-export function splitRuns<Item>(items: readonly Item[], isIncluded: (item: Item) => boolean): Item[][] {
+export function splitRuns<Item>(items: readonly Item[], isIncluded: (item: Item, index: number) => boolean): Item[][] {
   const runs: Item[][] = [[]];
-  for (const item of items) {
-    if (isIncluded(item)) runs.at(-1)!.push(item);
+  for (const [index, item] of items.entries()) {
+    if (isIncluded(item, index)) runs.at(-1)!.push(item);
     else if (runs.at(-1)!.length > 0) runs.push([]);
   }
   return runs.filter(({ length }) => length > 0);

@@ -51,6 +51,10 @@ function buildDistinctEvents(eventCount, RRULE) {
   return Array.from({ length: eventCount }, (_, index) => buildEvent({ SUMMARY: `Course ${index}`, RRULE }));
 }
 
+test('refuses over 20,000 events before it parses one', () => {
+  expect(importText(buildCalendar(Array(20_001).fill('BEGIN:VEVENT'))).error).toEqual({ code: 'tooManyClasses' });
+});
+
 test.each([
   ['notCalendar', '<html>Sign in</html>'],
   ['incomplete', CALENDAR.slice(0, CALENDAR.indexOf('END:VEVENT'))],

@@ -35,3 +35,21 @@ test('keeps an exam beside the class that it overlaps', () => {
   const { schedule } = importEvents([buildWeeklyEvent(), buildEvent({ SUMMARY: 'Exam' })]);
   expect(resolveDay(schedule, '2027-03-01').occurrences).toMatchObject([{ subject: 'Exam' }, { subject: 'Math' }]);
 });
+
+test('shows a clashing class on the dates on which it does not clash', () => {
+  const workshop = buildSingleEvents([6, 7, 8, 9, 10, 11], { SUMMARY: 'Workshop', time: '083000' });
+  expect(listSubjectWeeks(importEvents([workshop, buildWeeklyEvent()]).draft, 'Workshop', 12)).toEqual([10, 11]);
+});
+
+test('leaves out a parallel group on a date on which the selected group is cancelled', () => {
+  const { draft } = importEvents([
+    buildSingleEvents([0, 1, 3, 4, 5, 6, 7, 8], { SUMMARY: 'Lab A' }),
+    buildSingleEvents([0, 1, 2, 3, 4, 5, 6], { SUMMARY: 'Lab B' }),
+  ]);
+  expect(listSubjectWeeks(draft, 'Lab B', 9)).toEqual([]);
+});
+
+test('keeps a class that has a second room in its first weeks', () => {
+  const { draft } = importEvents([buildSingleEvents([0, 1, 2], { LOCATION: 'Lab' }), buildWeeklyEvent()]);
+  expect(listSubjectWeeks(draft, 'Math', 9)).toHaveLength(10);
+});

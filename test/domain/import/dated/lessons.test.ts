@@ -59,3 +59,14 @@ test('splits a class at midnight', () => {
   const { draft } = importEvents([buildWeeklyEvent({ DTSTART: '20270301T233000' })]);
   expect(listClasses(draft)).toEqual(['Mon 23:30 Math', 'Tue 00:00 Math']);
 });
+
+test('keeps the endings of long titles that differ only there', () => {
+  const events = ['Lecture 1', 'Tutorial'].map((kind, index) =>
+    buildSingleEvents([0], { SUMMARY: `Foundations of International Commercial Law ${kind}`, weekday: index + 1 }),
+  );
+  expect(
+    importEvents(events)
+      .schedule.sessions.map(({ subject }) => subject)
+      .sort(),
+  ).toEqual(['Foundations of International… Lecture 1', 'Foundations of Internation… Law Tutorial']);
+});

@@ -120,3 +120,7 @@ describe('a file of up to three weeks', () => {
     expect(listClasses(draft)).toContain('Mon 09:00 Math');
   });
 });
+
+test('keeps a weekly class although most of its weeks are days off', () => {
+  expect(listClasses(importEvents([buildSingleEvents([0, 1, 5, 6, 10, 11, 15])]).draft)).toEqual(['Mon 09:00 Math']);
+});
