@@ -10,7 +10,7 @@ import { addDays, DAYS_PER_WEEK, getMonday, type IsoDate } from '@/domain/time/d
 import type { TimetableDraft } from '@/domain/timetable/app-data';
 
 import { completeScheduleV1, listSchoolWeekdaysV1, mapCalendarV1, mapClassV1, ROTATION_WEEKS_V1 } from './mappers';
-import { calendarSchemaV1, classSchemaV1, hasOverlapV1 } from './records';
+import { calendarSchemaV1, classSchemaV1, type ClassV1, hasOverlapV1 } from './records';
 
 const rowSchema = z.custom<unknown[]>(Array.isArray);
 
@@ -26,6 +26,20 @@ const payloadSchema = z.object({
 
 type Payload = z.infer<typeof payloadSchema>;
 
+function parseRow([weekday, startMin, durationMin, subject, location, color, rotationWeek = null]: unknown[]): ClassV1 {
+  const privateFields = { teacher: '', note: '', excludedDates: [] };
+  return classSchemaV1.parse({
+    weekday,
+    startMin,
+    durationMin,
+    subject,
+    location,
+    color,
+    rotationWeek,
+    ...privateFields,
+  });
+}
+
 /** Throws when `json` is not the payload of a valid timetable. */
 export function parsePayloadV1(json: unknown): TimetableDraft {
   const { n: name, s: rows, p: periods = [], r: rotation, x: dateRanges = [] } = payloadSchema.parse(json);
@@ -35,10 +49,7 @@ export function parsePayloadV1(json: unknown): TimetableDraft {
     weekRotation: rotation ? { anchorDate: rotation[0], pausesOverBreaks: rotation[1] } : null,
     excludedDateRanges: dateRanges.map(([startDate, endDate]) => ({ startDate, endDate })),
   });
-  const privateFields = { teacher: '', note: '', excludedDates: [] };
-  const classes = rows.map(([weekday, startMin, durationMin, subject, location, color, rotationWeek = null]) =>
-    classSchemaV1.parse({ weekday, startMin, durationMin, subject, location, color, rotationWeek, ...privateFields }),
-  );
+  const classes = rows.map(parseRow);
   if (hasOverlapV1(classes)) throw new RangeError('the classes in s must not overlap');
   if (!rotation && classes.some(({ rotationWeek }) => rotationWeek !== null))
     throw new RangeError('rotationWeek must be null when r is absent');
@@ -96,7 +107,7 @@ export function buildPayloadV1({ name, schedule }: TimetableDraft): Payload | nu
     excludedDateRanges: daysOff,
   }).data;
   const rows = sessions.map((session) => buildRow(session, getUsualPeriods(schedule)));
-  if (!calendar || !rows.every((row) => row !== null)) return null;
+  if (!calendar || !rows.every((row) => row !== null) || hasOverlapV1(rows.map(parseRow))) return null;
 
   const { periods, weekRotation } = calendar;
   const payload: Payload = { v: 1, n: name, s: rows };

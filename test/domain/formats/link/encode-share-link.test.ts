@@ -53,6 +53,7 @@ test.each([
 
 test.each([
   ['a cancelled date', { sessions: [buildSession({ cancelledDates: ['2027-03-15'] })] }],
+  ['two classes that collide', { sessions: [buildSession(), buildSession({ subject: 'Piano' })] }],
   ['a last day', { term: { startDate: null, endDate: '2027-07-16' } }],
   ['named days off', { daysOff: [buildDaysOff('2027-03-19', '2027-03-19', 'Staff day')] }],
   [
