@@ -100,3 +100,19 @@ describe('deletion', () => {
     expect(purgeSession(DATA, TIMETABLE_ID, MATH.id)).toBe(DATA);
   });
 });
+
+describe('deleting a class that has a moved occurrence', () => {
+  const movedFrom = { sessionId: MATH.id, date: '2027-03-15' };
+  const data = buildData({
+    sessions: [MATH, buildSession({ recurrence: { kind: 'singleDate', date: '2027-03-16', movedFrom } })],
+  });
+  const deletedData = deleteSession(data, TIMETABLE_ID, MATH.id, NOW);
+
+  test('deletes that occurrence', () => {
+    expect(purgeSession(deletedData, TIMETABLE_ID, MATH.id)).toEqual(buildData());
+  });
+
+  test('is undone for both', () => {
+    expect(restoreSession(deletedData, TIMETABLE_ID, MATH.id).value).toEqual(data);
+  });
+});
