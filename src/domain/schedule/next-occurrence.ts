@@ -3,7 +3,7 @@ import { addDays, type IsoDate } from '@/domain/time/date';
 
 import { isRepeating } from './recurrence';
 import { resolveDay } from './resolve-day';
-import type { ClassSession, Occurrence, ResolvedDay, Schedule } from './types';
+import type { Occurrence, ResolvedDay, Schedule } from './types';
 
 export type DatedOccurrence = { date: IsoDate; occurrence: Occurrence };
 
@@ -52,9 +52,4 @@ export function findNextOccurrence(schedule: Schedule, fromDate: IsoDate, afterM
     date = findCandidateDate(schedule, day);
   }
   return null;
-}
-
-/** Returns the first date from `fromDate` on which `session` recurs, whether or not it is cancelled there. */
-export function findNextSessionDate(schedule: Schedule, session: ClassSession, fromDate: IsoDate): IsoDate | null {
-  return findNextOccurrence({ ...schedule, sessions: [{ ...session, overrides: [] }] }, fromDate)?.date ?? null;
 }

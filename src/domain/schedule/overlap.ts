@@ -1,8 +1,9 @@
-import { addDays, getWeekday, type IsoDate, listDates, type Weekday } from '@/domain/time/date';
+import { addDays, type DateRange, getLatestDate, getWeekday, type IsoDate, type Weekday } from '@/domain/time/date';
+import { intersectDateRanges, mergeDateRanges } from '@/domain/time/date-ranges';
 import { areRangesOverlapping, type TimeRange } from '@/domain/time/minutes';
 
 import { findClosure } from './closures';
-import { type DayType, isOnDayType, isRepeating, isWithinCourse } from './recurrence';
+import { type DayType, isOnDayType, isRepeating } from './recurrence';
 import { resolveDay } from './resolve-day';
 import { getRotationIndex } from './rotation';
 import { findBellSchedule, resolveTime } from './session-time';
@@ -18,12 +19,25 @@ function findWeekday(recurrences: RepeatingRecurrence[]): Weekday | null {
   return recurrences.find((recurrence) => recurrence.kind === 'weekday')?.weekday ?? null;
 }
 
-/** Returns the dates that can decide whether `recurrences` share one. */
-function listComparedDates({ term, rotation }: Schedule, recurrences: RepeatingRecurrence[]): IsoDate[] {
-  const dateRanges = recurrences.find((recurrence) => recurrence.dateRanges !== null)?.dateRanges;
-  if (dateRanges) return dateRanges.flatMap(listDates);
+/** Returns the dates from the term's first day that are within every course of `recurrences`. */
+function listSharedRanges({ term, rotation }: Schedule, recurrences: RepeatingRecurrence[]): DateRange[] {
+  const courses = recurrences.flatMap(({ dateRanges }) => (dateRanges ? [mergeDateRanges(dateRanges)] : []));
+  if (courses.length > 0)
+    return courses
+      .reduce(intersectDateRanges)
+      .map(({ startDate, endDate }) => ({ startDate: getLatestDate(startDate, term.startDate), endDate }));
   const startDate = term.startDate ?? rotation?.anchors.at(-1)?.date;
-  return startDate ? listDates({ startDate, endDate: addDays(startDate, COMPARED_DAY_COUNT) }) : [];
+  return startDate ? [{ startDate, endDate: addDays(startDate, COMPARED_DAY_COUNT) }] : [];
+}
+
+/** Returns the dates that can decide whether `recurrences` share one. A course from a link can span a century. */
+function listComparedDates(schedule: Schedule, recurrences: RepeatingRecurrence[]): IsoDate[] {
+  const dates: IsoDate[] = [];
+  for (const { startDate, endDate } of listSharedRanges(schedule, recurrences)) {
+    for (let date = startDate; date <= endDate && dates.length <= COMPARED_DAY_COUNT; date = addDays(date, 1))
+      dates.push(date);
+  }
+  return dates;
 }
 
 /** Returns a day type on which all `recurrences` happen. Its `rotationIndex` is null when every week qualifies. */
@@ -37,10 +51,7 @@ function findSharedDayType(schedule: Schedule, recurrences: RepeatingRecurrence[
   if (dayTypes.length === 0 || !dependsOnDates) return dayTypes[0];
 
   const dates = listComparedDates(schedule, recurrences).filter(
-    (date) =>
-      (weekday === null || getWeekday(date) === weekday) &&
-      recurrences.every((recurrence) => isWithinCourse(recurrence, date)) &&
-      findClosure(schedule, date) === null,
+    (date) => (weekday === null || getWeekday(date) === weekday) && findClosure(schedule, date) === null,
   );
   return dayTypes.find(({ rotationIndex }) =>
     dates.some((date) => rotationIndex === null || rotationIndex === getRotationIndex(schedule, date)),

@@ -1,4 +1,4 @@
-import { isDateInRanges, type IsoDate, type Weekday } from '@/domain/time/date';
+import { type DateRange, isDateInRanges, type IsoDate, type Weekday } from '@/domain/time/date';
 
 import type { Recurrence, RepeatingRecurrence, SessionDraft } from './types';
 
@@ -23,6 +23,11 @@ export function isOnDayType(recurrence: Recurrence, { weekday, rotationIndex }: 
     case 'singleDate':
       return false;
   }
+}
+
+/** Returns null for a class of the whole term, and for a one-date class. */
+export function getCourseDates(recurrence: Recurrence): DateRange[] | null {
+  return recurrence.kind === 'singleDate' ? null : recurrence.dateRanges;
 }
 
 export function isWithinCourse({ dateRanges }: RepeatingRecurrence, date: IsoDate): boolean {

@@ -3,6 +3,8 @@ import {
   addDays,
   type DateRange,
   DAYS_PER_WEEK,
+  getEarliestDate,
+  getLatestDate,
   getMonday,
   type IsoDate,
   MONDAY_TO_FRIDAY,
@@ -11,8 +13,9 @@ import {
 } from '@/domain/time/date';
 import { areRangesOverlapping } from '@/domain/time/minutes';
 
-import { findNextOccurrence, findNextSessionDate } from './next-occurrence';
+import { findNextOccurrence } from './next-occurrence';
 import { type DayType, isOnDayType, isRepeating } from './recurrence';
+import { resolveDay } from './resolve-day';
 import { compareOccurrences, listUsualOccurrences } from './session-occurrences';
 import { findBellSchedule } from './session-time';
 import type { ClassSession, PatternColumn, PatternPage, RepeatingRecurrence, Schedule } from './types';
@@ -21,6 +24,7 @@ type Course = ClassSession & { recurrence: RepeatingRecurrence };
 
 /** Sorts after every date. */
 const NEVER = '9999';
+const SEARCHED_DAY_COUNT = 366;
 
 const removeOneDateChanges = memoizeByIdentity((schedule: Schedule): Schedule & { sessions: Course[] } => ({
   ...schedule,
@@ -35,7 +39,7 @@ function findReferenceDate(schedule: Schedule, date: IsoDate): IsoDate {
   const courseEndDates = schedule.sessions
     .filter(isRepeating)
     .flatMap(({ recurrence }) => recurrence.dateRanges?.map(({ endDate }) => endDate) ?? date);
-  return [date, schedule.term.endDate ?? date, courseEndDates.sort().at(-1) ?? date].sort()[0]!;
+  return getEarliestDate(date, schedule.term.endDate, courseEndDates.sort().at(-1));
 }
 
 function countCycleWeeks({ rotation }: Schedule): number {
@@ -45,7 +49,7 @@ function countCycleWeeks({ rotation }: Schedule): number {
 
 /** Returns one cycle of the rotation from the week of `date`, so that the result changes at most once a week. */
 function getCycleRange(schedule: Schedule, date: IsoDate): DateRange {
-  const startDate = [getMonday(date), schedule.term.startDate ?? ''].sort()[1]!;
+  const startDate = getLatestDate(getMonday(date), schedule.term.startDate);
   return { startDate, endDate: addDays(startDate, countCycleWeeks(schedule) * DAYS_PER_WEEK - 1) };
 }
 
@@ -57,6 +61,15 @@ function isRunning({ recurrence: { dateRanges } }: Course, cycle: DateRange): bo
 
 function isOnRotationDay({ recurrence }: ClassSession): boolean {
   return recurrence.kind === 'rotationDay';
+}
+
+/** All courses search the same resolved days. Returns `NEVER` for one that does not meet within a year. */
+function findNextCourseDate(schedule: Schedule, { id }: Course, fromDate: IsoDate): IsoDate {
+  for (let dayIndex = 0; dayIndex < SEARCHED_DAY_COUNT; dayIndex++) {
+    const { date, occurrences } = resolveDay(schedule, addDays(fromDate, dayIndex));
+    if (occurrences.some(({ sessionId }) => sessionId === id)) return date;
+  }
+  return NEVER;
 }
 
 function resolveColumn(
@@ -93,7 +106,7 @@ export function resolvePattern(fullSchedule: Schedule, date: IsoDate): PatternPa
   const referenceDate = findReferenceDate(schedule, date);
   const cycle = getCycleRange(schedule, referenceDate);
   const courses = schedule.sessions.filter(isRepeating).filter((course) => isRunning(course, cycle));
-  const getNextDate = memoize((course: Course) => findNextSessionDate(schedule, course, referenceDate) ?? NEVER);
+  const getNextDate = memoize((course: Course) => findNextCourseDate(schedule, course, referenceDate));
 
   function listWeekdayColumns(rotationIndex: number | null, baseWeekdays: readonly Weekday[]): PatternColumn[] {
     return WEEKDAYS.map((weekday) => ({

@@ -15,15 +15,27 @@ export function mergeDateRanges(ranges: readonly DateRange[]): DateRange[] {
   return mergedRanges;
 }
 
-/** Removes the dates of `removedRange`. A range that it does not overlap keeps its identity. */
-export function subtractDateRange<Range extends DateRange>(ranges: readonly Range[], removedRange: DateRange): Range[] {
+/** Removes the dates of `removedRanges`. A range that none of them overlaps keeps its identity. */
+export function subtractDateRanges<Range extends DateRange>(
+  ranges: readonly Range[],
+  removedRanges: readonly DateRange[],
+): Range[] {
+  const mergedRanges = mergeDateRanges(removedRanges);
   return ranges.flatMap((range) => {
-    if (!areDateRangesOverlapping(range, removedRange)) return [range];
-    return [
-      { ...range, endDate: addDays(removedRange.startDate, -1) },
-      { ...range, startDate: addDays(removedRange.endDate, 1) },
-    ].filter(({ startDate, endDate }) => startDate <= endDate);
+    const gaps = mergedRanges.filter((other) => areDateRangesOverlapping(range, other));
+    if (gaps.length === 0) return [range];
+    const startDates = [range.startDate, ...gaps.map(({ endDate }) => addDays(endDate, 1))];
+    const endDates = [...gaps.map(({ startDate }) => addDays(startDate, -1)), range.endDate];
+    return startDates
+      .map((startDate, index) => ({ ...range, startDate, endDate: endDates[index]! }))
+      .filter(({ startDate, endDate }) => startDate <= endDate);
   });
+}
+
+/** Returns the dates that are in both lists, as ascending ranges. */
+export function intersectDateRanges(ranges: readonly DateRange[], otherRanges: readonly DateRange[]): DateRange[] {
+  const mergedRanges = mergeDateRanges(ranges);
+  return mergeDateRanges(otherRanges).flatMap((bounds) => clipDateRanges(mergedRanges, bounds));
 }
 
 /** Returns the parts of `ranges` that are within `bounds`. */

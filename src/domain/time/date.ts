@@ -63,6 +63,16 @@ export function getMonday(date: IsoDate): IsoDate {
   return addDays(date, 1 - getWeekday(date));
 }
 
+/** Ignores each of `otherDates` that is null or undefined. */
+export function getEarliestDate(date: IsoDate, ...otherDates: (IsoDate | null | undefined)[]): IsoDate {
+  return otherDates.reduce<IsoDate>((earliest, other) => (other && other < earliest ? other : earliest), date);
+}
+
+/** Ignores each of `otherDates` that is null or undefined. */
+export function getLatestDate(date: IsoDate, ...otherDates: (IsoDate | null | undefined)[]): IsoDate {
+  return otherDates.reduce<IsoDate>((latest, other) => (other && other > latest ? other : latest), date);
+}
+
 export function clampDate(date: IsoDate, minDate: IsoDate, maxDate: IsoDate): IsoDate {
   if (date < minDate) return minDate;
   return date > maxDate ? maxDate : date;

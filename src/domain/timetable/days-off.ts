@@ -1,12 +1,12 @@
 import type { DaysOff, Schedule } from '@/domain/schedule/types';
 import type { DateRange } from '@/domain/time/date';
-import { compareStartDates, subtractDateRange } from '@/domain/time/date-ranges';
+import { compareStartDates, subtractDateRanges } from '@/domain/time/date-ranges';
 
 import { optionalNameSchema } from './schemas';
 
 /** Opens the dates of `range`. Days off that extend past it keep their other dates. */
 export function removeDaysOff(schedule: Schedule, range: DateRange): Schedule {
-  return { ...schedule, daysOff: subtractDateRange(schedule.daysOff, range) };
+  return { ...schedule, daysOff: subtractDateRanges(schedule.daysOff, [range]) };
 }
 
 /** Removes one element of `daysOff`. Its dates stay closed where another one, such as a past vacation, covers them. */

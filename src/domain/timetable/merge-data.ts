@@ -2,6 +2,7 @@ import { EMPTY_SCHEDULE } from '@/domain/schedule/empty-schedule';
 
 import { type AppData, findTimetable, getActiveTimetable, type Timetable } from './app-data';
 import { addDaysOff } from './days-off';
+import { mergeTerm } from './merge/merge-schedules';
 import { isSameContent } from './same-content';
 import { updateTimetable } from './timetable-edits';
 import { setVacation } from './vacation';
@@ -29,7 +30,7 @@ function moveBreaksToStored({ base, edited, stored }: MergeInput): MergeInput {
   const target = getActiveTimetable(stored);
   const schedule = {
     ...daysOff.reduce(addDaysOff, target.schedule),
-    term: term.startDate || term.endDate ? term : target.schedule.term,
+    term: mergeTerm({ baseline: EMPTY_SCHEDULE.term, current: target.schedule.term, incoming: term }),
   };
   const storedWithDaysOff = updateTimetable(stored, target.id, { schedule });
   const remainder = { ...placeholder.schedule, term: EMPTY_SCHEDULE.term, daysOff: [], vacation: null };

@@ -3,13 +3,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { mergeSchedules } from '@/domain/import/update/merge-schedules';
 import { keepRemovals, planUpdate, type Removal, type UpdatePlan } from '@/domain/import/update/update-plan';
 import { summarizeUpdate } from '@/domain/import/update/update-summary';
 import { listUpdateTargets, type UpdateTarget } from '@/domain/import/update/update-targets';
 import { joinText } from '@/domain/text/join-text';
 import { getFullTitle, getTimetableTitle } from '@/domain/text/timetable-text';
 import type { AppData, Timetable, TimetableDraft } from '@/domain/timetable/app-data';
+import { mergeSchedules } from '@/domain/timetable/merge/merge-schedules';
 import { useToday } from '@/store/hooks';
 import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';

@@ -62,3 +62,9 @@ test.each([
 test('names the weekday and week of the overlap', () => {
   expect(findPairOverlap({ rotationIndexes: [1] }, {}, BY_WEEK)).toMatchObject({ weekday: 1, rotationIndex: 1 });
 });
+
+test('compares a course whose ranges repeat a whole century, as a link can', () => {
+  const session = buildSession({ dateRanges: Array(9000).fill({ startDate: '2000-01-01', endDate: '2099-12-31' }) });
+
+  expect(findOverlap(buildSchedule({ sessions: [session] }), buildSession()).session).toBe(session);
+});

@@ -1,4 +1,4 @@
-import { buildDaysOff, buildSchedule, buildSession } from '@test/support/builders';
+import { buildBellSchedule, buildDaysOff, buildSchedule, buildSession } from '@test/support/builders';
 
 import { addDaysOff } from '@/domain/timetable/days-off';
 import { revertEdit } from '@/domain/timetable/revert-edit';
@@ -25,4 +25,37 @@ test('refuses to restore a class whose slot has been filled', () => {
   const current = { ...after, sessions: [buildSession({ subject: 'Art' })] };
 
   expect(revertEdit({ before: BEFORE, after, current }).error.code).toBe('overlap');
+});
+
+test('names the class that has filled the slot', () => {
+  const after = removeSession(BEFORE, MATH.id);
+  const current = { ...after, sessions: [buildSession({ subject: 'Art' })] };
+
+  expect(revertEdit({ before: BEFORE, after, current }).error.session.subject).toBe('Art');
+});
+
+test('keeps a later cancellation of the same class', () => {
+  const cancelDates = (...cancelledDates) => ({ ...BEFORE, sessions: [buildSession({ id: MATH.id, cancelledDates })] });
+  const versions = {
+    before: BEFORE,
+    after: cancelDates('2027-03-15'),
+    current: cancelDates('2027-03-15', '2027-03-22'),
+  };
+
+  expect(revertEdit(versions).value).toEqual(cancelDates('2027-03-22'));
+});
+
+test('keeps a last day that was set after the first day', () => {
+  const after = { ...BEFORE, term: { startDate: '2027-03-02', endDate: null } };
+  const current = { ...BEFORE, term: { startDate: '2027-03-02', endDate: '2027-07-16' } };
+
+  expect(revertEdit({ before: BEFORE, after, current }).value.term).toEqual({ startDate: null, endDate: '2027-07-16' });
+});
+
+test('a later class keeps its time when the insertion of a period is reverted', () => {
+  const before = buildSchedule({ bellSchedules: [buildBellSchedule(['10:00-10:50', '11:00-11:50'])] });
+  const after = buildSchedule({ bellSchedules: [buildBellSchedule(['09:00-09:50', '10:00-10:50', '11:00-11:50'])] });
+  const current = { ...after, sessions: [buildSession({ periods: [1] })] };
+
+  expect(revertEdit({ before, after, current }).value.sessions[0].time.firstIndex).toBe(0);
 });

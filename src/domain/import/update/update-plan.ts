@@ -3,11 +3,14 @@ import isEqual from 'fast-deep-equal';
 import { removePrivateText } from '@/domain/formats/link/shared-schedule';
 import { EMPTY_SCHEDULE } from '@/domain/schedule/empty-schedule';
 import { findOverlap } from '@/domain/schedule/overlap';
+import { isRepeating } from '@/domain/schedule/recurrence';
 import { getUsualRange } from '@/domain/schedule/session-time';
 import type { ClassSession, DaysOff, Schedule } from '@/domain/schedule/types';
 import type { AppData, Timetable, TimetableDraft } from '@/domain/timetable/app-data';
 import { removeDaysOff } from '@/domain/timetable/days-off';
 import type { EditResult } from '@/domain/timetable/edit-error';
+import { listAddedDaysOff, mergeSchedules } from '@/domain/timetable/merge/merge-schedules';
+import type { MergeVersions } from '@/domain/timetable/merge/three-way-merge';
 import { revertEdit } from '@/domain/timetable/revert-edit';
 import { updateSchedule } from '@/domain/timetable/schedule-edits';
 import { findSession, removeSession } from '@/domain/timetable/session-edits';
@@ -16,22 +19,26 @@ import { isSameSubject } from '@/domain/timetable/subjects';
 import { updateTimetable } from '@/domain/timetable/timetable-edits';
 
 import { adoptIdentifiers } from './match-sessions';
-import { listAddedDaysOff, mergeSchedules } from './merge-schedules';
-import type { MergeVersions } from './three-way-merge';
 
 /** Something that the update would remove, and that the receiver may have added or has annotated. */
 export type Removal = { key: string; isKeptByDefault: boolean } & ({ session: ClassSession } | { daysOff: DaysOff });
 
 export type UpdatePlan = MergeVersions<Schedule> & { timetable: Timetable; name: string; removals: Removal[] };
 
-/** Version 1 stored no baseline. Its links had no teacher, note, dated change, term or second bell schedule. */
-function assumeBaseline(schedule: Schedule): Schedule {
+/** Version 1 stored no baseline. Whatever its links could not express was added by the receiver. */
+function assumeBaseline({ rotation, bellSchedules, daysOff, sessions }: Schedule): Schedule {
   return {
-    ...schedule,
-    term: EMPTY_SCHEDULE.term,
-    bellSchedules: schedule.bellSchedules.slice(0, 1),
-    dayOverrides: [],
-    sessions: schedule.sessions.map((session) => ({ ...session, teacher: '', note: '', overrides: [] })),
+    ...EMPTY_SCHEDULE,
+    rotation,
+    bellSchedules: bellSchedules.slice(0, 1),
+    daysOff,
+    sessions: sessions.filter(isRepeating).map((session) => ({
+      ...session,
+      teacher: '',
+      note: '',
+      recurrence: { ...session.recurrence, dateRanges: null },
+      overrides: [],
+    })),
   };
 }
 

@@ -4,12 +4,12 @@ import type { ClassSession, DayOverride, DaysOff, Schedule } from '@/domain/sche
 import { joinText } from '@/domain/text/join-text';
 import type { Localizer } from '@/domain/text/localizer';
 import type { IsoDate } from '@/domain/time/date';
+import { listAddedDaysOff, mergeSchedules } from '@/domain/timetable/merge/merge-schedules';
+import type { MergeVersions } from '@/domain/timetable/merge/three-way-merge';
 import { findOverride } from '@/domain/timetable/occurrence-edits';
 import { findSession } from '@/domain/timetable/session-edits';
 
-import { listAddedDaysOff, mergeSchedules } from './merge-schedules';
 import { type ChangeRow, describePlacement, listSessionChanges } from './session-changes';
-import type { MergeVersions } from './three-way-merge';
 import { keepRemovals, type UpdatePlan } from './update-plan';
 
 export type AdditionRow = { kind: 'session' | 'text' | 'daysOff' | 'dates'; title: string; description?: string };

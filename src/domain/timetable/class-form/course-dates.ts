@@ -1,7 +1,7 @@
 import { listTermWeeks, type TermWeek } from '@/domain/schedule/term-weeks';
 import type { Term } from '@/domain/schedule/types';
 import { addDays, areDateRangesOverlapping, type DateRange, getMonday, type IsoDate } from '@/domain/time/date';
-import { clipDateRanges, getEnclosingRange, mergeDateRanges, subtractDateRange } from '@/domain/time/date-ranges';
+import { clipDateRanges, getEnclosingRange, mergeDateRanges, subtractDateRanges } from '@/domain/time/date-ranges';
 
 /** The dates within which a class repeats. Null is the whole term. */
 export type CourseDates = DateRange[] | null;
@@ -34,7 +34,7 @@ export function isWeekSelected(dateRanges: CourseDates, week: TermWeek): boolean
 
 export function toggleWeek(dateRanges: CourseDates, week: TermWeek): CourseDates {
   if (!dateRanges || !isWeekSelected(dateRanges, week)) return mergeDateRanges([...(dateRanges ?? []), week]);
-  const remainingRanges = subtractDateRange(dateRanges, week);
+  const remainingRanges = subtractDateRanges(dateRanges, [week]);
   return remainingRanges.length > 0 ? remainingRanges : null;
 }
 
@@ -52,7 +52,7 @@ function resizeCourse(dateRanges: CourseDates, bounds: DateRange): DateRange[] {
   if (!previousBounds) return [bounds];
   const ranges = mergeDateRanges([
     ...clipDateRanges(dateRanges, bounds),
-    ...subtractDateRange([bounds], previousBounds),
+    ...subtractDateRanges([bounds], [previousBounds]),
   ]);
   return ranges.length > 0 ? ranges : [bounds];
 }

@@ -73,7 +73,7 @@ export function savePeriods(schedule: Schedule, edit: PeriodsEdit): Schedule {
     if (!time) return [];
     const overrides = reindexOverrides(schedule, session, periodIds);
     const editedSession = attachToPeriods({ ...session, time, overrides }, edited, schedule);
-    // Undo finds the sessions that an edit changed by their identity.
+    // Storage validates and serialises only the sessions whose identity has changed.
     return isEqual(editedSession, session) ? session : editedSession;
   });
   return { ...edited, sessions };

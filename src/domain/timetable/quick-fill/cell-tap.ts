@@ -3,7 +3,7 @@ import isEqual from 'fast-deep-equal';
 import { createId } from '@/domain/common/id';
 import type { Schedule } from '@/domain/schedule/types';
 import { addDays, compareDates, type DateRange, type IsoDate } from '@/domain/time/date';
-import { subtractDateRange } from '@/domain/time/date-ranges';
+import { subtractDateRanges } from '@/domain/time/date-ranges';
 import { isSameSubject } from '@/domain/timetable/subjects';
 
 import { listPeriodCells } from './period-cells';
@@ -31,7 +31,7 @@ function listFreeDateRanges({ term }: Schedule, courses: RepeatingSession[], tod
   if (takenRanges.length === 0) return null;
   const startDate = term.startDate ?? addDays(today, -UNBOUNDED_TERM_DAY_COUNT);
   const endDate = term.endDate ?? addDays(today, UNBOUNDED_TERM_DAY_COUNT);
-  const freeRanges = startDate <= endDate ? takenRanges.reduce(subtractDateRange, [{ startDate, endDate }]) : [];
+  const freeRanges = startDate <= endDate ? subtractDateRanges([{ startDate, endDate }], takenRanges) : [];
   return freeRanges.length > 0 ? freeRanges : null;
 }
 

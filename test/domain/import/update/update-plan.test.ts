@@ -12,10 +12,10 @@ import { listAllOccurrences, scheduleArbitrary } from '@test/support/schedule-ar
 import fc from 'fast-check';
 
 import { decodeShareLink } from '@/domain/formats/link/decode-share-link';
-import { mergeSchedules } from '@/domain/import/update/merge-schedules';
 import { applyUpdate, keepRemovals, planUpdate, undoUpdate } from '@/domain/import/update/update-plan';
 import { summarizeUpdate } from '@/domain/import/update/update-summary';
 import { isScheduleConsistent } from '@/domain/schedule/consistency';
+import { mergeSchedules } from '@/domain/timetable/merge/merge-schedules';
 
 const MONDAY = '2027-03-15';
 const MATH = buildSession();
@@ -72,6 +72,17 @@ test('with version 1 data, the user decides on what the link lacks', () => {
     daysOff: [],
     sessions: [{ subject: 'Math' }, { subject: 'Music' }],
   });
+});
+
+test.each([
+  ['a one-date class of a known subject', { sessions: [MATH, MUSIC, buildSession({ date: '2027-03-16' })] }],
+  [
+    'course dates',
+    { sessions: [buildSession({ id: MATH.id, dateRanges: [{ startDate: MONDAY, endDate: '2027-04-30' }] }), MUSIC] },
+  ],
+  ['a choice of rows and period numbers', { prefersHourRows: true, firstPeriodNumber: 0 }],
+])('with version 1 data, keeps %s, which no link of that version had', (_, fields) => {
+  expect(applyPlan(planLinkUpdate(fields, {}, null)).schedule).toMatchObject(fields);
 });
 
 test('offers to keep a removed class that the receiver has annotated', () => {

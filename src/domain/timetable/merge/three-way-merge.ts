@@ -1,6 +1,6 @@
 import isEqual from 'fast-deep-equal';
 
-/** A value as it was last received, as the receiver has it now, and as it is received again. */
+/** `current` and `incoming` are two edited versions of `baseline`. */
 export type MergeVersions<Value> = { baseline: Value; current: Value; incoming: Value };
 
 export function selectVersions<Value, Field extends keyof Value>(
@@ -10,12 +10,12 @@ export function selectVersions<Value, Field extends keyof Value>(
   return { baseline: baseline[field], current: current[field], incoming: incoming[field] };
 }
 
-/** The receiver's value stays unless the sender has changed theirs. */
+/** `incoming` wins when both versions have changed. */
 export function mergeValue<Value>({ baseline, current, incoming }: MergeVersions<Value>): Value {
   return isEqual(baseline, incoming) ? current : incoming;
 }
 
-/** The receiver's value stays whenever the receiver has changed it. */
+/** `current` wins when both versions have changed. */
 export function mergePrivateValue<Value>({ baseline, current, incoming }: MergeVersions<Value>): Value {
   return isEqual(baseline, current) ? incoming : current;
 }

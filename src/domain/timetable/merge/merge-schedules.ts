@@ -1,6 +1,6 @@
 import type { BellSchedule, ClassSession, DaysOff, OccurrenceOverride, Schedule, Term } from '@/domain/schedule/types';
 import { areDateRangesOverlapping, compareDates } from '@/domain/time/date';
-import { compareStartDates, subtractDateRange } from '@/domain/time/date-ranges';
+import { compareStartDates, subtractDateRanges } from '@/domain/time/date-ranges';
 import { hasEffect } from '@/domain/timetable/occurrence-edits';
 
 import { repairReferences } from './repair-references';
@@ -49,30 +49,27 @@ function mergeSession({
 }
 
 /** Each bound is merged alone, unless the term would then end before it starts. */
-function mergeTerm(versions: MergeVersions<Term>): Term {
+export function mergeTerm(versions: MergeVersions<Term>): Term {
   const startDate = mergeValue(selectVersions(versions, 'startDate'));
   const endDate = mergeValue(selectVersions(versions, 'endDate'));
   return startDate !== null && endDate !== null && endDate < startDate ? versions.incoming : { startDate, endDate };
 }
 
-function subtractRanges(daysOff: DaysOff[], ranges: DaysOff[]): DaysOff[] {
-  return ranges.reduce<DaysOff[]>(subtractDateRange, daysOff);
-}
-
-/** Returns the dates that are off in `daysOff`, and are not off under the same name in `otherDaysOff`. */
+/** Returns, once each, the dates that are off in `daysOff` and are not off under the same name in `otherDaysOff`. */
 export function listAddedDaysOff(daysOff: DaysOff[], otherDaysOff: DaysOff[]): DaysOff[] {
-  return daysOff.flatMap((range) =>
-    subtractRanges(
+  return daysOff.flatMap((range, index) => {
+    const knownRanges = [...daysOff.slice(0, index), ...otherDaysOff.filter(({ name }) => name === range.name)];
+    return subtractDateRanges(
       [range],
-      otherDaysOff.filter((other) => other.name === range.name && areDateRangesOverlapping(other, range)),
-    ),
-  );
+      knownRanges.filter((other) => areDateRangesOverlapping(other, range)),
+    );
+  });
 }
 
 function mergeDaysOff({ baseline, current, incoming }: MergeVersions<DaysOff[]>): DaysOff[] {
   const addedDaysOff = listAddedDaysOff(current, baseline);
-  const openedDays = subtractRanges(baseline, current);
-  return [...subtractRanges(incoming, [...openedDays, ...addedDaysOff]), ...addedDaysOff].sort(compareStartDates);
+  const openedDays = subtractDateRanges(baseline, current);
+  return [...subtractDateRanges(incoming, [...openedDays, ...addedDaysOff]), ...addedDaysOff].sort(compareStartDates);
 }
 
 /** The usual bell schedules correspond by position, and the merged one decides the number of periods. */
@@ -89,7 +86,7 @@ function mergeBellSchedules({ baseline, current, incoming }: MergeVersions<BellS
   }));
 }
 
-/** Applies the sender's changes since `baseline` to `current`. All three share the identifiers of what they share. */
+/** Applies the changes from `baseline` to `incoming` to `current`. Sessions and bell schedules match by identifier. */
 export function mergeSchedules(versions: MergeVersions<Schedule>): Schedule {
   const schedule = {
     term: mergeTerm(selectVersions(versions, 'term')),
