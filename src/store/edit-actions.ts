@@ -1,8 +1,11 @@
+import { isReadableAfterEdit } from '@/domain/formats/storage/readability';
 import { isGrowingPastLimit } from '@/domain/formats/storage/section-text';
+import { getLocalDate } from '@/domain/time/date';
 import { type AppData, getTimetable } from '@/domain/timetable/app-data';
 import type { EditError, EditOutcome, EditResult } from '@/domain/timetable/edit-error';
 import { revertEdit } from '@/domain/timetable/revert-edit';
 import { type ScheduleEdit, updateSchedule } from '@/domain/timetable/schedule-edits';
+import { updateHandovers } from '@/domain/timetable/timetable-edits';
 
 import type { StateStore } from './app-state';
 
@@ -19,10 +22,12 @@ export function createEditActions(state: StateStore): EditActions {
   const getData = (): AppData => state.getState().data;
 
   function tryEdit(edit: (data: AppData) => EditResult<AppData>): EditError | null {
-    const result = edit(getData());
+    const { data, now } = state.getState();
+    const result = edit(data);
     if (!result.ok) return result.error;
-    if (isGrowingPastLimit(result.value, getData())) return { code: 'storageFull' };
-    state.setState({ data: result.value });
+    if (!isReadableAfterEdit(result.value, data)) return { code: 'outOfRange' };
+    if (isGrowingPastLimit(result.value, data)) return { code: 'storageFull' };
+    state.setState({ data: updateHandovers(result.value, data, getLocalDate(now)) });
     return null;
   }
 

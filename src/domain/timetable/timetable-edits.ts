@@ -1,5 +1,5 @@
 import { isScheduleConsistent } from '@/domain/schedule/consistency';
-import { addDays, type IsoDate } from '@/domain/time/date';
+import { addDays, getEarliestDate, getLatestDate, type IsoDate } from '@/domain/time/date';
 
 import {
   type AppData,
@@ -48,6 +48,25 @@ export function applyHandover(data: AppData, { timetableId, originalEndDate, end
 /** Returns the handover up to the first day of `timetable`. Taking it back later would restart an old term's reminders. */
 function findOpenHandover({ handover }: Timetable, today: IsoDate): Handover | null {
   return handover && today <= addDays(handover.endDate, 1) ? handover : null;
+}
+
+function moveHandover(data: AppData, timetable: Timetable, today: IsoDate): AppData {
+  const handover = findOpenHandover(timetable, today);
+  if (!handover) return data;
+  const firstDate = getLatestDate(today, timetable.schedule.term.startDate);
+  const endDate = getEarliestDate(addDays(firstDate, -1), handover.originalEndDate);
+  const movedData = moveTermEnd(data, handover.timetableId, handover.endDate, endDate);
+  return movedData === data ? data : updateTimetable(movedData, timetable.id, { handover: { ...handover, endDate } });
+}
+
+/** Moves the open handover of each term whose first day has changed, so that no date has both terms or neither. */
+export function updateHandovers(data: AppData, previousData: AppData, today: IsoDate): AppData {
+  return data.timetables
+    .filter(({ id, schedule }) => {
+      const previous = findTimetable(previousData, id);
+      return previous !== undefined && previous.schedule.term.startDate !== schedule.term.startDate;
+    })
+    .reduce((editedData, timetable) => moveHandover(editedData, timetable, today), data);
 }
 
 /** Removes the timetable and takes back its open handover. If it was active, the one used before it becomes active. */

@@ -17,6 +17,7 @@ export const errors = {
     rotationAnchors: 'A timetable holds up to {{max}} corrections of the week or day.',
   },
   conflict: 'The periods or the rotation have changed since then.',
+  outOfRange: 'A date or time is outside what Weekglass can save. Nothing was changed.',
   storageFull: 'Weekglass has no room for more. Delete an old timetable first.',
   timetableNotFound: 'This timetable no longer exists.',
   alreadyPresent: 'You already have every timetable in this copy.',

@@ -17,6 +17,7 @@ export const errors = {
     rotationAnchors: '주나 일차는 시간표 하나에서 {{max}}번까지 고칠 수 있어요.',
   },
   conflict: '그사이 교시나 반복 방식이 바뀌었어요.',
+  outOfRange: '저장할 수 없는 날짜나 시간이 있어서 아무것도 바꾸지 않았어요.',
   storageFull: '더 저장할 공간이 없어요. 지난 시간표를 먼저 삭제해 주세요.',
   timetableNotFound: '이미 삭제된 시간표예요.',
   alreadyPresent: '이 사본의 시간표는 이미 모두 가지고 있어요.',
