@@ -65,6 +65,12 @@ describe('storage version 1', () => {
     expect(listOccurrenceTexts((await launchStore({ adapters })).getData())).toEqual(occurrencesV1.storage);
   });
 
+  test('opens whole when a class has a week but its timetable has no rotation', () => {
+    const timetables = storageV1.timetables.map((timetable) => ({ ...timetable, weekRotation: null }));
+
+    expectWholeData(decodeStorage({ ...ENTRIES_V1, timetables: JSON.stringify(timetables) }).data, storageV1);
+  });
+
   test('stores the vacation once', () => {
     expect(decodeStorage(ENTRIES_V1).data.timetables[1].schedule).toMatchObject({
       daysOff: [],

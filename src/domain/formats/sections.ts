@@ -4,10 +4,11 @@ import type { AppData } from '@/domain/timetable/app-data';
 
 import type { DataFormat, SectionName, TimetableEntries } from './data-format';
 import { createListSchema } from './list-schema';
-import { DATA_FORMAT_V1 } from './v1/data-format';
+import { DATA_FORMAT_V1, STORAGE_FORMAT_V1 } from './v1/data-format';
 import { DATA_FORMAT_V2 } from './v2/data-format';
 
-export const DATA_FORMATS = [DATA_FORMAT_V1, DATA_FORMAT_V2];
+export const STORAGE_FORMATS = [STORAGE_FORMAT_V1, DATA_FORMAT_V2];
+export const BACKUP_FORMATS = [DATA_FORMAT_V1, DATA_FORMAT_V2];
 
 /** The version of storage and backups that the app writes. */
 export const DATA_VERSION = DATA_FORMAT_V2.version;

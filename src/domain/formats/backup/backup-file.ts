@@ -3,7 +3,7 @@ import * as z from 'zod';
 import type { Result } from '@/domain/common/result';
 import { assembleTimetables, type DataFormat, SECTION_NAMES, type SectionName } from '@/domain/formats/data-format';
 import { parseJson } from '@/domain/formats/parse-json';
-import { DATA_FORMATS, DATA_VERSION, parseSections, type Sections } from '@/domain/formats/sections';
+import { BACKUP_FORMATS, DATA_VERSION, parseSections, type Sections } from '@/domain/formats/sections';
 import { buildSections } from '@/domain/formats/v2/build-sections';
 import type { AppData } from '@/domain/timetable/app-data';
 import { MAX_TIMETABLE_COUNT, SCHEDULE_LIMITS } from '@/domain/timetable/limits';
@@ -74,7 +74,7 @@ export function decodeBackup(text: string): Result<Backup, BackupError> {
     const isTruncatedBackup = json.startsWith('{') && json.includes(`"${FORMAT_NAME}"`);
     return { ok: false, error: { code: isTruncatedBackup ? 'incomplete' : 'notBackup' } };
   }
-  const format = DATA_FORMATS.find(({ version }) => version === file.version);
+  const format = BACKUP_FORMATS.find(({ version }) => version === file.version);
   if (!format) return { ok: false, error: { code: 'newerVersion' } };
   const body = bodySchema.safeParse(file).data;
   if (!body) return { ok: false, error: { code: 'incomplete' } };

@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { assembleTimetables, SECTION_NAMES, type SectionName } from '@/domain/formats/data-format';
 import { parseJson } from '@/domain/formats/parse-json';
-import { DATA_FORMATS, parseSections } from '@/domain/formats/sections';
+import { parseSections, STORAGE_FORMATS } from '@/domain/formats/sections';
 import type { AppData } from '@/domain/timetable/app-data';
 import { createDefaultSettings } from '@/domain/timetable/settings';
 import { removeDanglingIds } from '@/domain/timetable/settings-edits';
@@ -39,7 +39,7 @@ export function salvageStorage(entries: StorageEntries, fallbackName: string, no
     now,
   };
   // The version number may be the damaged value, so the version is the one that accepts the most records.
-  const { format, records } = DATA_FORMATS.map((candidate) => ({
+  const { format, records } = STORAGE_FORMATS.map((candidate) => ({
     format: candidate,
     records: salvageRecords(candidate, input),
   })).reduce((best, attempt) =>

@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { assembleTimetables, SECTION_NAMES } from '@/domain/formats/data-format';
 import { parseJson } from '@/domain/formats/parse-json';
-import { DATA_FORMATS, DATA_VERSION, parseSections } from '@/domain/formats/sections';
+import { DATA_VERSION, parseSections, STORAGE_FORMATS } from '@/domain/formats/sections';
 import { isScheduleConsistent } from '@/domain/schedule/consistency';
 import type { AppData } from '@/domain/timetable/app-data';
 import { createDefaultSettings } from '@/domain/timetable/settings';
@@ -30,7 +30,7 @@ const UNREADABLE: DecodedStorage = { data: null, isDamaged: true };
 /** Reads any released version. An invalid section other than timetables and sessions never discards classes. */
 export function decodeStorage(entries: StorageEntries): DecodedStorage {
   if (STORAGE_KEYS.every((key) => typeof entries[key] !== 'string')) return { data: null, isDamaged: false };
-  const format = DATA_FORMATS.find(({ version }) => String(version) === entries.schemaVersion);
+  const format = STORAGE_FORMATS.find(({ version }) => String(version) === entries.schemaVersion);
   if (!format) return UNREADABLE;
   const sections = parseSections(format, (name) => parseJson(entries[name], z.unknown()));
   const { sessions, vacations = [], baselines = [], wallpaper = DEFAULT_WALLPAPER_CONFIG } = sections;

@@ -1,6 +1,6 @@
 import type { DataFormat } from '@/domain/formats/data-format';
 
-import { completeScheduleV1, mapCalendarV1, mapClassV1 } from './mappers';
+import { completeScheduleV1, mapCalendarV1, mapClassV1, removeUnusedWeeksV1 } from './mappers';
 import { sessionSchemaV1, settingsSchemaV1, timetableSchemaV1, vacationSchemaV1, wallpaperSchemaV1 } from './records';
 import { mapWallpaperV1 } from './wallpaper-mapper';
 
@@ -31,4 +31,10 @@ export const DATA_FORMAT_V1: DataFormat = {
   })),
   wallpaperSchema: wallpaperSchemaV1.transform(mapWallpaperV1),
   completeSchedule: completeScheduleV1,
+};
+
+/** Storage 1 checked fewer rules than backup 1. */
+export const STORAGE_FORMAT_V1: DataFormat = {
+  ...DATA_FORMAT_V1,
+  completeSchedule: (schedule) => removeUnusedWeeksV1(completeScheduleV1(schedule)),
 };

@@ -5,6 +5,7 @@ import { EMPTY_SCHEDULE } from '@/domain/schedule/empty-schedule';
 import { createUsualBellSchedules, getUsualPeriods, matchPeriods } from '@/domain/schedule/session-time';
 import type { ClassSession, DaysOff, Schedule } from '@/domain/schedule/types';
 import { getWeekday, MONDAY_TO_FRIDAY, type Weekday, WEEKDAYS } from '@/domain/time/date';
+import { repairReferences } from '@/domain/timetable/merge/repair-references';
 
 import type { CalendarV1, ClassV1 } from './records';
 
@@ -70,4 +71,9 @@ export function completeScheduleV1(schedule: Schedule): Schedule {
       session.time.kind === 'clock' ? { ...session, time: matchPeriods(session.time, periods) } : session,
     ),
   };
+}
+
+/** Storage 1 could hold a class of week A or B without a rotation. It becomes a class of every week. */
+export function removeUnusedWeeksV1(schedule: Schedule): Schedule {
+  return schedule.rotation ? schedule : repairReferences(schedule, [schedule]);
 }
