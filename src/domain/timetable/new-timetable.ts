@@ -1,11 +1,10 @@
-import { EMPTY_SCHEDULE, isScheduleEmpty } from '@/domain/schedule/empty-schedule';
+import { isScheduleEmpty } from '@/domain/schedule/empty-schedule';
 import { isTermOver } from '@/domain/schedule/term-status';
 import type { Schedule, Term } from '@/domain/schedule/types';
-import { addDays, DAYS_PER_WEEK, getLocalDate, getMonday, type IsoDate } from '@/domain/time/date';
+import { addDays, DAYS_PER_WEEK, getLatestDate, getLocalDate, getMonday, type IsoDate } from '@/domain/time/date';
 
 import { type AppData, getActiveTimetable, type Timetable, type TimetableDraft } from './app-data';
 import type { EditResult } from './edit-error';
-import { renewSessionIds } from './session-edits';
 import { removeDanglingIds, setTimetableReminded } from './settings-edits';
 import { addTimetable, applyHandover, updateTimetable } from './timetable-edits';
 
@@ -52,7 +51,7 @@ export function findUnfilledTimetable(data: AppData): Timetable | undefined {
 
 /** Returns the first day of the term after `schedule`: the end of its vacation, or the Monday after its last day. */
 export function suggestNextTermStart({ vacation, term }: Schedule, today: IsoDate): IsoDate {
-  const lastDate = term.endDate !== null && term.endDate > today ? term.endDate : today;
+  const lastDate = getLatestDate(today, term.endDate);
   return vacation?.resumeDate ?? addDays(getMonday(lastDate), DAYS_PER_WEEK);
 }
 
@@ -61,19 +60,6 @@ export function canHandOver(term: Term, startDate: IsoDate): boolean {
   return (
     (term.startDate === null || term.startDate < startDate) && (term.endDate === null || term.endDate >= startDate)
   );
-}
-
-/** Returns a schedule with the periods of `source` and nothing else. */
-export function copyPeriods({ bellSchedules, firstPeriodNumber, prefersHourRows }: Schedule): Schedule {
-  return { ...EMPTY_SCHEDULE, bellSchedules, firstPeriodNumber, prefersHourRows };
-}
-
-/** Returns a copy of `source` for a term from `startDate`. Its earlier one-date classes would remind a second time. */
-export function copySchedule(source: Schedule, startDate: IsoDate | null): Schedule {
-  const sessions = source.sessions.filter(
-    ({ recurrence }) => startDate === null || recurrence.kind !== 'singleDate' || recurrence.date >= startDate,
-  );
-  return renewSessionIds({ ...source, sessions });
 }
 
 function startTerm(schedule: Schedule, startDate: IsoDate): Schedule {

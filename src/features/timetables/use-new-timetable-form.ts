@@ -5,14 +5,9 @@ import { EMPTY_SCHEDULE } from '@/domain/schedule/empty-schedule';
 import { isTermOver } from '@/domain/schedule/term-status';
 import type { Schedule } from '@/domain/schedule/types';
 import { type AppData, getActiveTimetable, type Timetable } from '@/domain/timetable/app-data';
+import { copyPeriods, copySchedule } from '@/domain/timetable/copy-schedule';
 import type { EditError } from '@/domain/timetable/edit-error';
-import {
-  copyPeriods,
-  copySchedule,
-  findPreviousTerm,
-  startTimetable,
-  suggestNextTermStart,
-} from '@/domain/timetable/new-timetable';
+import { findPreviousTerm, startTimetable, suggestNextTermStart } from '@/domain/timetable/new-timetable';
 import { useAdapters } from '@/platform/adapters-context';
 import { useAppStore, useToday } from '@/store/hooks';
 import type { TermStart } from '@/ui/TermStartFields';

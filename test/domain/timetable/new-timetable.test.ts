@@ -1,7 +1,8 @@
 import { buildData, buildDaysOff, buildSchedule, buildSession, NOW, TIMETABLE_ID } from '@test/support/builders';
 
 import { createEmptyDraft } from '@/domain/timetable/app-data';
-import { copySchedule, findNextTerm, removeUntouchedTimetable, startTimetable } from '@/domain/timetable/new-timetable';
+import { copySchedule } from '@/domain/timetable/copy-schedule';
+import { findNextTerm, removeUntouchedTimetable, startTimetable } from '@/domain/timetable/new-timetable';
 import { deleteTimetable, restoreTimetable } from '@/domain/timetable/timetable-edits';
 
 const TODAY = '2027-03-10';
@@ -64,6 +65,18 @@ test('a copy for a later term leaves out the one-date classes before it', () => 
   const sessions = [buildSession(), buildSession({ subject: 'Exam', date: '2027-03-18' })];
 
   expect(copySchedule(buildSchedule({ sessions }), '2027-03-22').sessions).toMatchObject([{ subject: 'Math' }]);
+});
+
+test.each([
+  ['after the term repeats the weeks of each course', '2027-09-06', { startDate: '2027-09-13', endDate: '2027-10-31' }],
+  ['within the term keeps the dates of each course', '2027-03-22', { startDate: '2027-03-08', endDate: '2027-04-25' }],
+])('a copy that starts %s', (_, startDate, expectedRange) => {
+  const source = buildSchedule({
+    term: { startDate: '2027-03-02', endDate: '2027-06-18' },
+    sessions: [buildSession({ dateRanges: [{ startDate: '2027-03-08', endDate: '2027-04-25' }] })],
+  });
+
+  expect(copySchedule(source, startDate).sessions[0].recurrence.dateRanges).toEqual([expectedRange]);
 });
 
 test("another person's later timetable is not the next term", () => {
