@@ -27,7 +27,6 @@ export function LicenseSheet({ notice, onClose }: { notice: LicenseNotice; onClo
         {t('settings.privacy.source', { address: notice.source })}
       </Text>
       {notice.licenseIds.map((licenseId) => (
-        // Without focusable content, a keyboard could not scroll the sheet.
         <View key={licenseId}>
           <Text variant="caption" color="textSecondary">
             {termsByLicenseId[licenseId]}
