@@ -24,4 +24,6 @@ module.exports = {
   transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`],
   // The first render in a file also transforms React Native, which takes seconds on an empty cache.
   testTimeout: 120_000,
+  // A worker's heap grows with each file, and one of over a gigabyte can miss the 500 ms that Jest allows for its exit.
+  workerIdleMemoryLimit: '500MB',
 };
