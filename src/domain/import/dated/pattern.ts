@@ -5,7 +5,7 @@ import { MAX_SESSION_COUNT } from '@/domain/import/imported-timetable';
 import type { Steps } from '@/domain/import/steps';
 import { listPausedRanges } from '@/domain/schedule/rotation';
 import type { DaysOff, Rotation, Schedule } from '@/domain/schedule/types';
-import { getWeekday, type IsoDate, listDates } from '@/domain/time/date';
+import { countRangeDays, DAYS_PER_WEEK, getWeekday, type IsoDate, listDates } from '@/domain/time/date';
 
 import { type Column, mapDatesToColumns } from './columns';
 import { countExceptions, type Course, createCourse, splitByRoom } from './courses';
@@ -23,7 +23,7 @@ type Fit = { courses: Course[]; cost: number; oneDateCount: number; suspendedCou
 type Pattern = { schedule: Schedule; courses: Course[]; cost: number };
 
 /** More columns absorb irregular dates by chance, so each step of a rotation adds this share to its cost. */
-const COST_SHARE_PER_STEP = 0.1;
+const COST_SHARE_PER_STEP = 0.04;
 
 /** Groups the lessons of one subject at one time. */
 function listClassGroups({ lessons, isShort }: SchoolDays): Lesson[][] {
@@ -65,12 +65,13 @@ function listNeededDaysOff(schedule: Schedule, courses: readonly Course[]): Days
 
 /**
  * A restart costs the lessons of a day, and a week of the cycle one exception. Any short file fits a rotation, so there a
- * week costs half of its lessons.
+ * week costs a third of its lessons.
  */
 function getRotationCost({ unit, length, schoolWeekdays, anchors }: Rotation, days: SchoolDays): number {
   const weekCount = unit === 'week' ? length : length / schoolWeekdays.length;
   const lessonsPerDay = days.lessons.length / days.lessonsByDate.size;
-  const weekCost = days.isShort ? (lessonsPerDay * days.weekdays.length) / 2 : 1;
+  const lessonsPerWeek = days.lessons.length / Math.ceil(countRangeDays(days.range) / DAYS_PER_WEEK);
+  const weekCost = days.isShort ? lessonsPerWeek / 3 : 1;
   return (anchors.length - 1) * lessonsPerDay + weekCount * weekCost;
 }
 

@@ -74,3 +74,11 @@ test.each([1, 2, 12])('reads %i weeks with equal Mondays, Wednesdays and Fridays
   const { schedule } = importDays(buildCycle(listSchoolDates(weekCount), ['ABC', 'DEF', 'ABC', 'DEF', 'ABC']));
   expect(schedule.rotation).toBeNull();
 });
+
+test('reads three weeks in which half of the lessons alternate as A/B weeks', () => {
+  const cycle = ['ABCD', 'BCDE', 'CDEA', 'DEAB', 'EABC', 'ABXY', 'BCYZ', 'CDZX', 'DEXZ', 'EAYX'];
+  expect(importDays(buildCycle(listSchoolDates(3), cycle)).schedule.rotation).toMatchObject({
+    unit: 'week',
+    length: 2,
+  });
+});
