@@ -39,7 +39,7 @@ function createSubjectItem(subject: string, entries: Entry[]): HTMLElement {
   return createElement('li', { class: 'class-details' }, createColorBar(entries[0]!.color), text);
 }
 
-/** Lists each subject of the week of `monday` in full, with its exact times and rooms. */
+/** Lists each subject of the week of `monday` in full, with its exact times and locations. */
 export function createSubjectList(schedule: Schedule, monday: IsoDate, localizer: Localizer): HTMLElement | null {
   const entries = listDatedColumns(schedule, monday).flatMap(({ day }) =>
     day.occurrences.map((occurrence) => createEntry(schedule, day, occurrence, localizer)),

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
+import { listRotationIndexes } from '@/domain/schedule/rotation';
 import type { Schedule } from '@/domain/schedule/types';
 import { describeRotationIndex, getRotationSymbol } from '@/domain/text/rotation-text';
 
@@ -29,18 +30,18 @@ export function RotationChips({
   children,
 }: RotationChipsProps): ReactElement {
   const localizer = useLocalizer();
-  const length = schedule.rotation?.length ?? 0;
-  const isNamed = length <= MAX_NAMED_CHIP_COUNT;
-  const lineCount = Math.ceil(length / MAX_COLUMN_COUNT);
+  const indexes = listRotationIndexes(schedule);
+  const isNamed = indexes.length <= MAX_NAMED_CHIP_COUNT;
+  const lineCount = Math.ceil(indexes.length / MAX_COLUMN_COUNT);
   return (
     <ChipGroup label={label}>
-      {Array.from({ length }, (_, index) => {
+      {indexes.map((index) => {
         const name = describeRotationIndex(schedule, index, localizer) ?? '';
         return (
           <Chip
             key={index}
             role={role}
-            columnCount={isNamed ? undefined : Math.ceil(length / lineCount)}
+            columnCount={isNamed ? undefined : Math.ceil(indexes.length / lineCount)}
             label={isNamed ? name : getRotationSymbol(schedule, index)}
             accessibleName={name}
             isSelected={selectedIndexes.includes(index)}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { listRotationIndexes } from '@/domain/schedule/rotation';
 import type { Schedule } from '@/domain/schedule/types';
 import { getRotationSymbol } from '@/domain/text/rotation-text';
 
@@ -30,10 +31,10 @@ export function WeekSelector({
   ...controlProps
 }: WeekSelectorProps): ReactElement {
   const { translate } = useLocalizer();
-  const weekCount = schedule.rotation?.length ?? 0;
+  const weekIndexes = listRotationIndexes(schedule);
   const everyWeekOptions = onSelectEveryWeek ? [{ value: null, label: translate('common.everyWeek') }] : [];
-  const showsLetters = isCompact || weekCount + everyWeekOptions.length > MAX_FULL_LABEL_COUNT;
-  const weekOptions = Array.from({ length: weekCount }, (_, index) => {
+  const showsLetters = isCompact || weekIndexes.length + everyWeekOptions.length > MAX_FULL_LABEL_COUNT;
+  const weekOptions = weekIndexes.map((index) => {
     const letter = getRotationSymbol(schedule, index);
     const accessibleName = translate('common.rotationWeek', { letter });
     return { value: index, label: showsLetters ? letter : accessibleName, accessibleName };

@@ -13,7 +13,7 @@ const dateRange = fc.tuple(date, fc.nat(20)).map(([startDate, dayCount]) => ({
   endDate: [addDays(startDate, dayCount), SCHEDULE_RANGE.endDate].sort()[0],
 }));
 const weekday = fc.integer({ min: 1, max: 7 });
-const optional = (arbitrary) => fc.option(arbitrary, { freq: 2 });
+const createNullableArbitrary = (arbitrary) => fc.option(arbitrary, { freq: 2 });
 const uniqueByDate = (arbitrary, constraints) =>
   fc.uniqueArray(arbitrary, { selector: (entry) => entry.date, ...constraints }).map((list) => list.sort(compareDates));
 
@@ -52,24 +52,22 @@ function createBellSchedulesArbitrary(periodCount) {
     minLength: periodCount,
     maxLength: periodCount,
   });
-  return fc
-    .array(otherPeriods, { maxLength: 2 })
-    .map((sets) => [
-      { id: 'usual', name: '', weekdays: [], periods: createPeriods(540, 50) },
-      ...sets.map((periods, index) => ({
-        id: `bells-${index}`,
-        name: `Times ${index}`,
-        weekdays: index ? [] : [3],
-        periods,
-      })),
-    ]);
+  return fc.array(otherPeriods, { maxLength: 2 }).map((sets) => [
+    { id: 'usual', name: '', weekdays: [], periods: createPeriods(540, 50) },
+    ...sets.map((periods, index) => ({
+      id: `bells-${index}`,
+      name: `Times ${index}`,
+      weekdays: index ? [] : [3],
+      periods,
+    })),
+  ]);
 }
 
 function createRecurrenceArbitrary(rotation) {
-  const dateRanges = optional(fc.array(dateRange, { minLength: 1, maxLength: 3 }));
+  const dateRanges = createNullableArbitrary(fc.array(dateRange, { minLength: 1, maxLength: 3 }));
   const indexes = Array.from({ length: rotation?.length ?? 0 }, (_, index) => index);
   const rotationIndexes =
-    rotation?.unit === 'week' ? optional(fc.subarray(indexes, { minLength: 1 })) : fc.constant(null);
+    rotation?.unit === 'week' ? createNullableArbitrary(fc.subarray(indexes, { minLength: 1 })) : fc.constant(null);
   const byWeekday = fc.record({ kind: fc.constant('weekday'), weekday, rotationIndexes, dateRanges });
   const byDay =
     rotation?.unit === 'day'
@@ -100,10 +98,13 @@ function createSessionArbitrary(rotation, periodCount) {
 
 /** Any consistent schedule. Its classes may collide, and its overrides may be on dates on which their class is not held. */
 export const scheduleArbitrary = fc
-  .tuple(optional(rotationArbitrary), fc.nat(6).chain(createBellSchedulesArbitrary))
+  .tuple(createNullableArbitrary(rotationArbitrary), fc.nat(6).chain(createBellSchedulesArbitrary))
   .chain(([rotation, bellSchedules]) =>
     fc.record({
-      term: fc.record({ startDate: optional(fc.constant('2027-03-10')), endDate: optional(fc.constant('2027-05-20')) }),
+      term: fc.record({
+        startDate: createNullableArbitrary(fc.constant('2027-03-10')),
+        endDate: createNullableArbitrary(fc.constant('2027-05-20')),
+      }),
       rotation: fc.constant(rotation),
       bellSchedules: fc.constant(bellSchedules),
       firstPeriodNumber: fc.constantFrom(1, 0),
@@ -112,12 +113,14 @@ export const scheduleArbitrary = fc
         fc.tuple(dateRange, fc.constantFrom('', 'Spring break')).map(([range, name]) => ({ ...range, name })),
         { maxLength: 3 },
       ),
-      vacation: optional(dateRange.map(({ startDate, endDate }) => ({ startDate, resumeDate: addDays(endDate, 1) }))),
+      vacation: createNullableArbitrary(
+        dateRange.map(({ startDate, endDate }) => ({ startDate, resumeDate: addDays(endDate, 1) })),
+      ),
       dayOverrides: uniqueByDate(
         fc
           .record({
             date,
-            sourceDate: optional(date),
+            sourceDate: createNullableArbitrary(date),
             bellScheduleId: fc.constantFrom(null, ...bellSchedules.map(({ id }) => id)),
           })
           .filter(({ sourceDate, bellScheduleId }) => sourceDate !== null || bellScheduleId !== null),

@@ -23,9 +23,9 @@ export type SessionEntry = {
   session: ClassSession;
 };
 
-export type VacationEntry = Vacation & { timetableId: string; enabled: boolean };
+type VacationEntry = Vacation & { timetableId: string; enabled: boolean };
 
-export type BaselineEntry = { timetableId: string; schedule: Schedule };
+type BaselineEntry = { timetableId: string; schedule: Schedule };
 
 export type TimetableEntries = {
   timetables: TimetableEntry[];

@@ -1,14 +1,13 @@
+import { listSessionWeekdays } from '@/domain/schedule/recurrence';
 import type { SessionDraft } from '@/domain/schedule/types';
 import { joinText } from '@/domain/text/join-text';
 import type { Localizer } from '@/domain/text/localizer';
-import { type Weekday, WEEKDAYS } from '@/domain/time/date';
+import type { Weekday } from '@/domain/time/date';
 
 /** Returns none when a class follows a rotation by day, and so has no fixed weekday. */
 function listUsualWeekdays(sessions: readonly SessionDraft[]): Weekday[] {
   if (sessions.some(({ recurrence }) => recurrence.kind === 'rotationDay')) return [];
-  return WEEKDAYS.filter((weekday) =>
-    sessions.some(({ recurrence }) => recurrence.kind === 'weekday' && recurrence.weekday === weekday),
-  );
+  return listSessionWeekdays(sessions);
 }
 
 /** Returns `13 classes · Mon–Fri`. Weekdays form a range only when three or more are consecutive. */

@@ -23,8 +23,8 @@ export const CLASS_PALETTE = {
 
 export const CLASS_COLORS: readonly string[] = Object.values(CLASS_PALETTE);
 
-const BLACK = '#000000';
-const WHITE = '#FFFFFF';
+export const BLACK = '#000000';
+export const WHITE = '#FFFFFF';
 export const MIN_TEXT_CONTRAST = 4.5;
 
 /** Returns `overlay` composited over `base` in sRGB, where `opacity` is between 0 and 1. */

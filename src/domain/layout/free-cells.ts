@@ -4,7 +4,7 @@ import { createTimeRange, getEndMin, MINUTES_PER_DAY, MINUTES_PER_HOUR, type Tim
 import type { GridRect, GridRow, WeekLayout } from './week-layout';
 
 /** `time` is the initial time of a class added there, and `startMin` its start on that day. */
-export type FreeCell = GridRect & { columnIndex: number; startMin: number; time: SessionTime };
+type FreeCell = GridRect & { columnIndex: number; startMin: number; time: SessionTime };
 
 /** The remainder of a row that is shorter than this is too small to tap. */
 const MIN_FREE_DURATION_MIN = 20;

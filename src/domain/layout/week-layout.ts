@@ -15,7 +15,7 @@ export type ColumnContent = { periods: PeriodTimes; occurrences: readonly Occurr
 
 /** A rectangle in fractions, from 0 to 1, of the grid's body. */
 export type GridRect = { left: number; top: number; width: number; height: number };
-export type GridColumn<Column = ColumnContent> = Column & { left: number; width: number };
+type GridColumn<Column = ColumnContent> = Column & { left: number; width: number };
 export type GridRow = RowSpec & { top: number; height: number };
 
 export type GridBlock = GridRect & {

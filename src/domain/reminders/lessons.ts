@@ -27,7 +27,7 @@ function extendLesson(lesson: Occurrence, continuation: Occurrence): Occurrence 
   };
 }
 
-/** Returns the classes of `date` in time order, with back-to-back classes of one subject and room as one. */
+/** Returns the classes of `date` in time order, with back-to-back classes of one subject and location as one. */
 export function listLessons(schedule: Schedule, date: IsoDate): Occurrence[] {
   const lessons: Occurrence[] = [];
   for (const occurrence of resolveDay(schedule, date).occurrences) {

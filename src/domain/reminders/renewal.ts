@@ -7,7 +7,7 @@ import { compareSlots } from './slot';
 /** With one renewal a day, at any hour, one comes before the pending plan is wrong. */
 const RENEWAL_LEAD_MIN = 2 * MINUTES_PER_DAY;
 
-export type ComingReminder = Omit<Reminder, 'repeatsWeekly' | 'lifetimeMin'> & { id: string };
+type ComingReminder = Omit<Reminder, 'repeatsWeekly' | 'lifetimeMin'> & { id: string };
 
 /** What ios/Shared/Reminders/ReminderRenewal.swift needs to replace the pending reminders without the app. */
 export type ReminderRenewal = {

@@ -16,7 +16,7 @@ import type { ReminderSlot } from './slot';
 type SchoolStart = { timetable: RemindedTimetable; date: IsoDate; firstClassDate: IsoDate | null };
 
 /** Returns, ascending, the dates on which a countdown ends: that of the vacation, and that of the wait for the term. */
-export function listSchoolStartDates(schedule: Schedule): IsoDate[] {
+function listSchoolStartDates(schedule: Schedule): IsoDate[] {
   return [...new Set([schedule.vacation?.resumeDate ?? null, schedule.term.startDate])]
     .filter((date) => date !== null)
     .filter((date) => findCountdownDate(schedule, date) === null)

@@ -12,7 +12,7 @@ export const MINUTES_PER_WEEK = DAYS_PER_WEEK * MINUTES_PER_DAY;
 const MIN_WEEK_COUNT = 2;
 
 /** `firstWrongMinute` is the first repeat of the trigger that is not among the listed slots. */
-export type WeeklySlot = ReminderSlot & { firstWrongMinute: number };
+type WeeklySlot = ReminderSlot & { firstWrongMinute: number };
 
 type SlotSplit = { weeklySlots: WeeklySlot[]; oneShotSlots: ReminderSlot[] };
 

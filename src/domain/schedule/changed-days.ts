@@ -12,7 +12,7 @@ export type ChangedDay = {
 };
 
 /** `startMin` is null when a day off or a shift of the rotation has taken the class off `date`. */
-export type DatedTest = { date: IsoDate; subject: string; note: string; startMin: number | null };
+type DatedTest = { date: IsoDate; subject: string; note: string; startMin: number | null };
 
 /** Returns, ascending, each date that has an override or a one-date class. */
 function listExceptionalDays(schedule: Schedule): ResolvedDay[] {

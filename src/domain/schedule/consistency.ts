@@ -1,10 +1,14 @@
 import { isEndingByMidnight } from '@/domain/time/minutes';
 
 import { getUsualPeriods } from './session-time';
-import type { ClassSession, Recurrence, Rotation, Schedule } from './types';
+import type { ClassSession, Recurrence, Rotation, Schedule, Term } from './types';
 
 export function areUnique(values: readonly unknown[]): boolean {
   return new Set(values).size === values.length;
+}
+
+export function isTermReversed({ startDate, endDate }: Term): boolean {
+  return startDate !== null && endDate !== null && startDate > endDate;
 }
 
 function isRotationConsistent({ anchors, length, schoolWeekdays }: Rotation): boolean {
@@ -40,7 +44,7 @@ export function isScheduleConsistent(schedule: Schedule): boolean {
   const periodCount = getUsualPeriods(schedule).length;
   const bellScheduleIds = bellSchedules.map(({ id }) => id);
   return (
-    (term.startDate === null || term.endDate === null || term.startDate <= term.endDate) &&
+    !isTermReversed(term) &&
     (rotation === null || isRotationConsistent(rotation)) &&
     areUnique(bellScheduleIds) &&
     areUnique(bellSchedules.flatMap(({ weekdays }) => weekdays)) &&

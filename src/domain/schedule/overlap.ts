@@ -5,8 +5,8 @@ import { areRangesOverlapping, type TimeRange } from '@/domain/time/minutes';
 import { findClosure } from './closures';
 import { type DayType, isOnDayType, isRepeating } from './recurrence';
 import { resolveDay } from './resolve-day';
-import { getRotationIndex } from './rotation';
-import { findBellSchedule, resolveTime } from './session-time';
+import { getRotationIndex, listRotationIndexes } from './rotation';
+import { getWeekdayPeriods, resolveTime } from './session-time';
 import type { ClassSession, Occurrence, RepeatingRecurrence, Schedule, SessionDraft, SessionTime } from './types';
 
 /** `session` is in the way at `range`. `weekday` and `rotationIndex` are null when they do not narrow the dates. */
@@ -43,8 +43,7 @@ function listComparedDates(schedule: Schedule, recurrences: RepeatingRecurrence[
 /** Returns a day type on which all `recurrences` happen. Its `rotationIndex` is null when every week qualifies. */
 function findSharedDayType(schedule: Schedule, recurrences: RepeatingRecurrence[]): DayType | undefined {
   const weekday = findWeekday(recurrences);
-  const indexes = Array.from({ length: schedule.rotation?.length ?? 0 }, (_, index) => index);
-  const dayTypes = [null, ...indexes]
+  const dayTypes = [null, ...listRotationIndexes(schedule)]
     .map((rotationIndex) => ({ weekday, rotationIndex }))
     .filter((dayType) => recurrences.every((recurrence) => isOnDayType(recurrence, dayType)));
   const dependsOnDates = recurrences.some(({ kind, dateRanges }) => dateRanges || kind !== recurrences[0]?.kind);
@@ -73,7 +72,7 @@ export function findOverlap(
     const recurrences = [recurrence, session.recurrence];
     const weekday = findWeekday(recurrences);
     if (session.recurrence.kind === 'weekday' && session.recurrence.weekday !== weekday) continue;
-    const periods = findBellSchedule(schedule, weekday)?.periods ?? [];
+    const periods = getWeekdayPeriods(schedule, weekday);
     const range = resolveTime(session.time, periods).find((other) => isIntersecting(other, resolveTime(time, periods)));
     const dayType = range && findSharedDayType(schedule, recurrences);
     if (dayType) return { ...dayType, session, range };

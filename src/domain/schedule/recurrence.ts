@@ -1,4 +1,4 @@
-import { type DateRange, isDateInRanges, type IsoDate, type Weekday } from '@/domain/time/date';
+import { type DateRange, isDateInRanges, type IsoDate, type Weekday, WEEKDAYS } from '@/domain/time/date';
 
 import type { Recurrence, RepeatingRecurrence, SessionDraft } from './types';
 
@@ -28,6 +28,18 @@ export function isOnDayType(recurrence: Recurrence, { weekday, rotationIndex }: 
 /** Returns null for a class of the whole term, and for a one-date class. */
 export function getCourseDates(recurrence: Recurrence): DateRange[] | null {
   return recurrence.kind === 'singleDate' ? null : recurrence.dateRanges;
+}
+
+/** Returns null unless the class meets in only some weeks of a rotation by week. */
+export function getRotationWeeks(recurrence: Recurrence): number[] | null {
+  return recurrence.kind === 'weekday' ? recurrence.rotationIndexes : null;
+}
+
+/** Returns, ascending, the weekdays on which one of `sessions` repeats. */
+export function listSessionWeekdays(sessions: readonly SessionDraft[]): Weekday[] {
+  return WEEKDAYS.filter((weekday) =>
+    sessions.some(({ recurrence }) => recurrence.kind === 'weekday' && recurrence.weekday === weekday),
+  );
 }
 
 export function isWithinCourse({ dateRanges }: RepeatingRecurrence, date: IsoDate): boolean {

@@ -16,17 +16,16 @@ import { areRangesOverlapping } from '@/domain/time/minutes';
 import { findNextOccurrence } from './next-occurrence';
 import { type DayType, isOnDayType, isRepeating } from './recurrence';
 import { resolveDay } from './resolve-day';
+import { listRotationIndexes } from './rotation';
 import { compareOccurrences, listUsualOccurrences } from './session-occurrences';
-import { findBellSchedule } from './session-time';
-import type { ClassSession, PatternColumn, PatternPage, RepeatingRecurrence, Schedule } from './types';
-
-type Course = ClassSession & { recurrence: RepeatingRecurrence };
+import { getWeekdayPeriods } from './session-time';
+import type { ClassSession, PatternColumn, PatternPage, RepeatingSession, Schedule } from './types';
 
 /** Sorts after every date. */
 const NEVER = '9999';
 const SEARCHED_DAY_COUNT = 366;
 
-const removeOneDateChanges = memoizeByIdentity((schedule: Schedule): Schedule & { sessions: Course[] } => ({
+const removeOneDateChanges = memoizeByIdentity((schedule: Schedule): Schedule & { sessions: RepeatingSession[] } => ({
   ...schedule,
   dayOverrides: [],
   sessions: schedule.sessions.filter(isRepeating).map((session) => ({ ...session, overrides: [] })),
@@ -53,7 +52,7 @@ function getCycleRange(schedule: Schedule, date: IsoDate): DateRange {
   return { startDate, endDate: addDays(startDate, countCycleWeeks(schedule) * DAYS_PER_WEEK - 1) };
 }
 
-function isRunning({ recurrence: { dateRanges } }: Course, cycle: DateRange): boolean {
+function isRunning({ recurrence: { dateRanges } }: RepeatingSession, cycle: DateRange): boolean {
   if (dateRanges === null) return true;
   const hasStarted = dateRanges.some(({ startDate }) => startDate <= cycle.endDate);
   return hasStarted && dateRanges.some(({ endDate }) => endDate >= cycle.startDate);
@@ -64,7 +63,7 @@ function isOnRotationDay({ recurrence }: ClassSession): boolean {
 }
 
 /** All courses search the same resolved days. Returns `NEVER` for one that does not meet within a year. */
-function findNextCourseDate(schedule: Schedule, { id }: Course, fromDate: IsoDate): IsoDate {
+function findNextCourseDate(schedule: Schedule, { id }: RepeatingSession, fromDate: IsoDate): IsoDate {
   for (let dayIndex = 0; dayIndex < SEARCHED_DAY_COUNT; dayIndex++) {
     const { date, occurrences } = resolveDay(schedule, addDays(fromDate, dayIndex));
     if (occurrences.some(({ sessionId }) => sessionId === id)) return date;
@@ -74,11 +73,11 @@ function findNextCourseDate(schedule: Schedule, { id }: Course, fromDate: IsoDat
 
 function resolveColumn(
   schedule: Schedule,
-  courses: Course[],
+  courses: RepeatingSession[],
   dayType: DayType,
-  getNextDate: (course: Course) => IsoDate,
+  getNextDate: (course: RepeatingSession) => IsoDate,
 ): Pick<PatternColumn, 'periods' | 'occurrences'> {
-  const periods = findBellSchedule(schedule, dayType.weekday)?.periods ?? [];
+  const periods = getWeekdayPeriods(schedule, dayType.weekday);
   const entries = courses
     .filter(({ recurrence }) => isOnDayType(recurrence, dayType))
     .flatMap((course) => listUsualOccurrences(course, periods).map((occurrence) => ({ course, occurrence })));
@@ -106,7 +105,7 @@ export function resolvePattern(fullSchedule: Schedule, date: IsoDate): PatternPa
   const referenceDate = findReferenceDate(schedule, date);
   const cycle = getCycleRange(schedule, referenceDate);
   const courses = schedule.sessions.filter(isRepeating).filter((course) => isRunning(course, cycle));
-  const getNextDate = memoize((course: Course) => findNextCourseDate(schedule, course, referenceDate));
+  const getNextDate = memoize((course: RepeatingSession) => findNextCourseDate(schedule, course, referenceDate));
 
   function listWeekdayColumns(rotationIndex: number | null, baseWeekdays: readonly Weekday[]): PatternColumn[] {
     return WEEKDAYS.map((weekday) => ({
@@ -119,7 +118,7 @@ export function resolvePattern(fullSchedule: Schedule, date: IsoDate): PatternPa
   // A school can change between rotation days and a plain week during the year.
   const isPlainWeek = courses.length > 0 && !courses.some(isOnRotationDay) && schedule.sessions.some(isOnRotationDay);
   if (!rotation || isPlainWeek) return [{ rotationIndex: null, columns: listWeekdayColumns(null, MONDAY_TO_FRIDAY) }];
-  const indexes = Array.from({ length: rotation.length }, (_, index) => index);
+  const indexes = listRotationIndexes(schedule);
   if (rotation.unit === 'week')
     return indexes.map((rotationIndex) => ({
       rotationIndex,

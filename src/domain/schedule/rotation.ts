@@ -1,4 +1,5 @@
 import { memoizeByIdentity } from '@/domain/common/memoize';
+import { listIndexes } from '@/domain/common/number-lists';
 import { addDays, convertDateToDay, DAYS_PER_WEEK, getMonday, getWeekday, type IsoDate } from '@/domain/time/date';
 
 import { listBreaks } from './closures';
@@ -6,6 +7,11 @@ import type { Rotation, Schedule } from './types';
 
 /** A half-open interval of ordinals. An ordinal counts a rotation's units, which are weeks or school days, from 1970. */
 type OrdinalRange = { start: number; end: number };
+
+/** Returns none without a rotation. */
+export function listRotationIndexes({ rotation }: Schedule): number[] {
+  return listIndexes(rotation?.length ?? 0);
+}
 
 function getWeekOrdinal(date: IsoDate): number {
   return Math.floor(convertDateToDay(getMonday(date)) / DAYS_PER_WEEK);

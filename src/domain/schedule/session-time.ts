@@ -1,5 +1,5 @@
 import type { Weekday } from '@/domain/time/date';
-import { compareStarts, createTimeRange, getEndMin, type TimeRange } from '@/domain/time/minutes';
+import { compareStarts, getEnclosingTimeRange, getEndMin, type TimeRange } from '@/domain/time/minutes';
 import { MAX_DURATION_MIN, MIN_DURATION_MIN } from '@/domain/timetable/limits';
 
 import type { BellSchedule, PeriodSpan, PeriodTimes, Schedule, SessionTime } from './types';
@@ -13,6 +13,10 @@ export function getUsualPeriods({ bellSchedules }: Schedule): PeriodTimes {
 /** Returns the bell schedule of `weekday`, or else the usual one. */
 export function findBellSchedule({ bellSchedules }: Schedule, weekday: Weekday | null): BellSchedule | null {
   return bellSchedules.find(({ weekdays }) => weekday && weekdays.includes(weekday)) ?? bellSchedules[0] ?? null;
+}
+
+export function getWeekdayPeriods(schedule: Schedule, weekday: Weekday | null): PeriodTimes {
+  return findBellSchedule(schedule, weekday)?.periods ?? [];
 }
 
 /** Returns `bellSchedules` for a timetable that has only the usual `periods`. */
@@ -36,7 +40,7 @@ function resolveSpan({ firstIndex, lastIndex }: PeriodSpan, periods: PeriodTimes
     .map((run) => {
       const indexes = run.map(({ index }) => index);
       return {
-        ...createTimeRange(run[0]!.startMin, Math.max(...run.map(getEndMin))),
+        ...getEnclosingTimeRange(run)!,
         periodSpan: { firstIndex: Math.min(...indexes), lastIndex: Math.max(...indexes) },
       };
     });

@@ -90,6 +90,8 @@ export type SessionDraft = ClassDetails & {
 /** `id` is unique within its schedule. */
 export type ClassSession = SessionDraft & { id: string };
 
+export type RepeatingSession = ClassSession & { recurrence: RepeatingRecurrence };
+
 /** One date of a session, with its final time and details. It is a value: compare its fields, never its identity. */
 export type Occurrence = ClassDetails &
   TimeRange & {

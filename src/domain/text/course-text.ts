@@ -1,9 +1,9 @@
 import type { Overlap } from '@/domain/schedule/overlap';
-import { isRepeating } from '@/domain/schedule/recurrence';
+import { getCourseDates } from '@/domain/schedule/recurrence';
 import { getWeekNumber } from '@/domain/schedule/term-weeks';
 import type { Schedule, Term } from '@/domain/schedule/types';
 import type { DateRange, IsoDate } from '@/domain/time/date';
-import { clipDateRanges, getEnclosingRange, mergeDateRanges } from '@/domain/time/date-ranges';
+import { getEnclosingRange, intersectDateRanges, mergeDateRanges } from '@/domain/time/date-ranges';
 import type { FormValues } from '@/domain/timetable/class-form/form-values';
 
 import { joinText } from './join-text';
@@ -61,10 +61,10 @@ export function describeOverlapDays(
   localizer: Localizer,
 ): string | null {
   const { session, weekday, rotationIndex } = overlap;
-  const otherRanges = isRepeating(session) ? session.recurrence.dateRanges : null;
+  const otherRanges = getCourseDates(session.recurrence);
   const hasSeveralDays = values.weekdays.length + values.rotationDays.length > 1;
   if (!hasSeveralDays && rotationIndex === null && otherRanges === null) return null;
-  const sharedRanges = otherRanges?.flatMap((range) => clipDateRanges(values.dateRanges ?? [range], range));
+  const sharedRanges = otherRanges && intersectDateRanges(otherRanges, values.dateRanges ?? otherRanges);
   const parts = [
     weekday && localizer.formatWeekday(weekday, 'long'),
     describeRotationIndex(schedule, rotationIndex, localizer),

@@ -1,6 +1,6 @@
 import type { Occurrence } from '@/domain/schedule/types';
 
-import { joinText } from './join-text';
+import { joinDifferingParts, joinText } from './join-text';
 import type { Localizer } from './localizer';
 
 /** Returns the words for what sets this date of a class apart, such as `Test` and `Changed`. */
@@ -29,6 +29,5 @@ export function describeReplacedDetails(occurrence: Occurrence, { formatTimeRang
     details.teacher,
     details.location,
   ];
-  const currentDetails = listDetails(occurrence);
-  return joinText(listDetails(usual).filter((detail, index) => detail !== currentDetails[index]));
+  return joinDifferingParts(listDetails(usual), listDetails(occurrence));
 }

@@ -29,3 +29,9 @@ export function createTimeRange(startMin: number, endMin: number): TimeRange {
 export function compareStarts(first: TimeRange, second: TimeRange): number {
   return first.startMin - second.startMin;
 }
+
+/** Returns the range from the first start to the last end of `ranges`, or null when there is none. */
+export function getEnclosingTimeRange(ranges: readonly TimeRange[]): TimeRange | null {
+  if (ranges.length === 0) return null;
+  return createTimeRange(Math.min(...ranges.map(({ startMin }) => startMin)), Math.max(...ranges.map(getEndMin)));
+}

@@ -9,7 +9,7 @@ import { createDefaultSettings, type Settings } from './settings';
 /** A timetable before it is stored: the result of a link, a file or a duplicate. */
 export type TimetableDraft = { name: string; schedule: Schedule };
 
-export type DeletedSession = { session: ClassSession; deletedAt: string };
+type DeletedSession = { session: ClassSession; deletedAt: string };
 
 /** Records that starting a term moved the last day of `timetableId` from `originalEndDate` to `endDate`. */
 export type Handover = { timetableId: string; originalEndDate: IsoDate | null; endDate: IsoDate };

@@ -6,6 +6,7 @@ import { addDays, DAYS_PER_WEEK, getLatestDate, getLocalDate, getMonday, type Is
 import { type AppData, getActiveTimetable, type Timetable, type TimetableDraft } from './app-data';
 import type { EditResult } from './edit-error';
 import { removeDanglingIds, setTimetableReminded } from './settings-edits';
+import { setTermBound } from './term-edits';
 import { addTimetable, applyHandover, updateTimetable } from './timetable-edits';
 
 // The rule for reminders: adding, updating or deleting a timetable changes no other timetable's. The one exception is a
@@ -62,11 +63,6 @@ export function canHandOver(term: Term, startDate: IsoDate): boolean {
   );
 }
 
-function startTerm(schedule: Schedule, startDate: IsoDate): Schedule {
-  const { endDate } = schedule.term;
-  return { ...schedule, term: { startDate, endDate: endDate !== null && endDate >= startDate ? endDate : null } };
-}
-
 /** Adds `draft` as the active timetable, and applies `options`. */
 export function startTimetable(
   data: AppData,
@@ -74,7 +70,7 @@ export function startTimetable(
   { startDate, previousTimetableId, isReminded, ...fields }: StartOptions & NewTimetableFields,
   now: Date,
 ): EditResult<AppData> {
-  const schedule = startDate === null ? draft.schedule : startTerm(draft.schedule, startDate);
+  const schedule = startDate === null ? draft.schedule : setTermBound(draft.schedule, 'startDate', startDate);
   const result = addTimetable(data, { ...draft, schedule }, fields, now);
   if (!result.ok) return result;
 

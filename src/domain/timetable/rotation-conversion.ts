@@ -1,5 +1,6 @@
 import isEqual from 'fast-deep-equal';
 
+import { getRotationWeeks } from '@/domain/schedule/recurrence';
 import type { ClassSession, Recurrence, Rotation, Schedule } from '@/domain/schedule/types';
 
 export type ConversionOptions = {
@@ -16,7 +17,7 @@ export const DEFAULT_CONVERSION_OPTIONS: ConversionOptions = { keptWeekIndex: 0,
 
 /** Returns true when some class meets in only some weeks of the rotation. */
 export function hasDifferentWeeks({ sessions }: Schedule): boolean {
-  return sessions.some(({ recurrence }) => recurrence.kind === 'weekday' && recurrence.rotationIndexes !== null);
+  return sessions.some(({ recurrence }) => getRotationWeeks(recurrence) !== null);
 }
 
 /** Returns null when none of the weeks of `recurrence` remains. */

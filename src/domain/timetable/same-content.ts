@@ -11,7 +11,7 @@ function removeIdentifiers(session: ClassSession): ClassSession {
 }
 
 /** Compares everything but the identifiers of the sessions. */
-export function isSameSchedule(first: Schedule, second: Schedule): boolean {
+function isSameSchedule(first: Schedule, second: Schedule): boolean {
   const getContent = (schedule: Schedule): Schedule => ({
     ...schedule,
     sessions: schedule.sessions.map(removeIdentifiers),

@@ -1,5 +1,5 @@
 import { getVacationRange } from '@/domain/schedule/closures';
-import { addDays, getMonday, type IsoDate } from '@/domain/time/date';
+import { addDays, getEarliestDate, getMonday, type IsoDate } from '@/domain/time/date';
 
 import { type AppData, getTimetable, type Timetable } from './app-data';
 import { updateTimetable } from './timetable-edits';
@@ -14,7 +14,7 @@ export function setVacation(data: AppData, timetableId: string, today: IsoDate, 
   if (resumeDate <= today) return data;
   const { schedule } = getTimetable(data, timetableId);
   // After a flight westwards, the stored `startDate` can be later than `today`.
-  const startDate = schedule.vacation && schedule.vacation.startDate < today ? schedule.vacation.startDate : today;
+  const startDate = getEarliestDate(today, schedule.vacation?.startDate);
   return updateTimetable(data, timetableId, {
     schedule: { ...schedule, vacation: { startDate, resumeDate } },
     lastResumeDate: null,
@@ -26,7 +26,7 @@ export function endVacation(data: AppData, timetableId: string, today: IsoDate):
   const { schedule } = getTimetable(data, timetableId);
   if (!schedule.vacation) return data;
   const { startDate, resumeDate } = schedule.vacation;
-  const elapsedRange = getVacationRange({ startDate, resumeDate: today < resumeDate ? today : resumeDate });
+  const elapsedRange = getVacationRange({ startDate, resumeDate: getEarliestDate(today, resumeDate) });
   // It is appended, so that named days off within the vacation keep their names.
   const daysOff = startDate < today ? [...schedule.daysOff, { ...elapsedRange, name: '' }] : schedule.daysOff;
   return updateTimetable(data, timetableId, {

@@ -1,5 +1,5 @@
 import { memoizeByIdentity } from '@/domain/common/memoize';
-import { CLASS_COLORS, getContrastRatio, mixColors } from '@/domain/layout/color';
+import { BLACK, CLASS_COLORS, getContrastRatio, mixColors, WHITE } from '@/domain/layout/color';
 
 import { DEFAULT_STRENGTH, type ThemeName, type ThemeSettings } from './config';
 import { getGrainOpacity } from './grain';
@@ -18,8 +18,6 @@ export type Glass = {
   reflectionOpacity: number;
 };
 
-const WHITE = '#FFFFFF';
-const BLACK = '#000000';
 const BLUR_RADIUS_RANGE = { min: 2, max: 26 };
 /** The tint's opacity at strength 0, as a fraction of its opacity at strength 100. */
 const MIN_TINT_FRACTION = { frosted: 0.3, clear: 0.15 };
@@ -31,7 +29,7 @@ const OPACITY_PRECISION = 0.01;
 /** The opacity of the lines of big text that are behind glass or on a flat card. */
 export const COVERED_TEXT_OPACITY = { glass: 0.6, glassOverPhoto: 0.85, flat: 0.14 };
 
-function interpolate({ min, max }: { min: number; max: number }, percent: number): number {
+function interpolateRange({ min, max }: { min: number; max: number }, percent: number): number {
   return min + ((max - min) * percent) / 100;
 }
 
@@ -61,7 +59,11 @@ const getWorstColors = memoizeByIdentity((palette: Palette) => {
   const shapeColors = [...glows, ...discs, ...(pattern ? [pattern] : [])].map(({ color }) => color);
   const blockColors = CLASS_COLORS.map((color) => getBlockColors(palette, color).fill);
   const photo = findNearestInLuminance([WHITE, BLACK], textColor);
-  return { photo, background: findNearestInLuminance([backgroundColor, ...shapeColors], photo), block: findNearestInLuminance(blockColors, photo) };
+  return {
+    photo,
+    background: findNearestInLuminance([backgroundColor, ...shapeColors], photo),
+    block: findNearestInLuminance(blockColors, photo),
+  };
 });
 
 function getTintColor({ tintColor, photoTintColor, cardColor }: Palette, hasPhoto: boolean): string {
@@ -82,10 +84,10 @@ export function getHeadlineTint(palette: Palette): { color: string; opacity: num
 /** From the default strength on, the tint alone reaches `legibleOpacity`. Weaker glass gets scrims behind its text. */
 function getTintOpacity({ glassType, strength }: ThemeSettings, max: number, legibleOpacity: number): number {
   const min = max * MIN_TINT_FRACTION[glassType];
-  const usual = Math.max(legibleOpacity, interpolate({ min, max }, DEFAULT_STRENGTH));
-  if (strength <= DEFAULT_STRENGTH) return interpolate({ min, max: usual }, (100 * strength) / DEFAULT_STRENGTH);
+  const usual = Math.max(legibleOpacity, interpolateRange({ min, max }, DEFAULT_STRENGTH));
+  if (strength <= DEFAULT_STRENGTH) return interpolateRange({ min, max: usual }, (100 * strength) / DEFAULT_STRENGTH);
   const upperRange = { min: usual, max: Math.max(max, (usual + 1) / 2) };
-  return interpolate(upperRange, (100 * (strength - DEFAULT_STRENGTH)) / (100 - DEFAULT_STRENGTH));
+  return interpolateRange(upperRange, (100 * (strength - DEFAULT_STRENGTH)) / (100 - DEFAULT_STRENGTH));
 }
 
 export function getGlass(theme: ThemeName, settings: ThemeSettings, hasPhoto: boolean): Glass {
@@ -94,7 +96,7 @@ export function getGlass(theme: ThemeName, settings: ThemeSettings, hasPhoto: bo
   const { textColor, blocks } = palette;
   const worstColors = getWorstColors(palette);
   const tintColor = getTintColor(palette, hasPhoto);
-  const reflectionOpacity = glassType === 'clear' ? interpolate(REFLECTION_OPACITY_RANGE, detail) : 0;
+  const reflectionOpacity = glassType === 'clear' ? interpolateRange(REFLECTION_OPACITY_RANGE, detail) : 0;
 
   const plainColor = hasPhoto ? worstColors.photo : worstColors.background;
   const coveredTextOpacity = COVERED_TEXT_OPACITY[hasPhoto ? 'glassOverPhoto' : 'glass'];
@@ -116,7 +118,7 @@ export function getGlass(theme: ThemeName, settings: ThemeSettings, hasPhoto: bo
   const getBlockColor = (opacity: number): string =>
     mixColors(getScrimColor(opacity), worstColors.block, blocks.fillOpacity);
   return {
-    blurRadius: glassType === 'frosted' ? interpolate(BLUR_RADIUS_RANGE, strength) : 0,
+    blurRadius: glassType === 'frosted' ? interpolateRange(BLUR_RADIUS_RANGE, strength) : 0,
     tintColor,
     tintOpacity,
     panelScrimOpacity: findMinOpacity(getScrimColor, textColor),

@@ -1,7 +1,14 @@
 import { getBlockTextColor } from '@/domain/layout/color';
 import { assignLanes, type Lane } from '@/domain/layout/lanes';
 import type { Localizer } from '@/domain/text/localizer';
-import { compareStarts, createTimeRange, getEndMin, MINUTES_PER_HOUR, type TimeRange } from '@/domain/time/minutes';
+import {
+  compareStarts,
+  createTimeRange,
+  getEnclosingTimeRange,
+  getEndMin,
+  MINUTES_PER_HOUR,
+  type TimeRange,
+} from '@/domain/time/minutes';
 
 import { roundFraction, roundRect } from './fraction';
 import type { ShownClass } from './shown-class';
@@ -48,12 +55,6 @@ export function buildRow({ shownClass, lane, axis }: RowSource, localizer: Local
   };
 }
 
-/** Returns the range from the first start to the last end of `ranges`, or null when there are none. */
-export function getEnclosingRange(ranges: readonly TimeRange[]): TimeRange | null {
-  if (ranges.length === 0) return null;
-  return createTimeRange(Math.min(...ranges.map(({ startMin }) => startMin)), Math.max(...ranges.map(getEndMin)));
-}
-
 /**
  * The timeline runs from the full hour before the first class to the end of the last one, with colliding classes in
  * separate lanes. A cancelled class keeps its time free, so that the other rows equal those of a usual date.
@@ -63,7 +64,7 @@ export function layOutDay(
   cancelledClasses: ShownClass[],
   localizer: Localizer,
 ): { rows: RowSource[]; ticks: WidgetTick[] } {
-  const range = getEnclosingRange([...classes, ...cancelledClasses]);
+  const range = getEnclosingTimeRange([...classes, ...cancelledClasses]);
   if (!range) return { rows: [], ticks: [] };
   const axis = createTimeRange(range.startMin - (range.startMin % MINUTES_PER_HOUR), getEndMin(range));
   const lanes = assignLanes(classes);

@@ -3,16 +3,16 @@ import { joinText } from '@/domain/text/join-text';
 import type { Localizer } from '@/domain/text/localizer';
 import { describeRotationIndex } from '@/domain/text/rotation-text';
 import { getWeekday, type Weekday } from '@/domain/time/date';
-import { getEndMin } from '@/domain/time/minutes';
+import { getEnclosingTimeRange, getEndMin } from '@/domain/time/minutes';
 
 import { listEntrySources } from './class-entries';
 import type { ClassInterners } from './class-interners';
-import { getEnclosingRange, layOutDay } from './day-rows';
+import { layOutDay } from './day-rows';
 import { getShownClass, type ShownClass } from './shown-class';
 import type { WidgetDayTemplate } from './snapshot-format';
 
 /** Everything that a template is built from. */
-export type ShownDay = {
+type ShownDay = {
   weekday: Weekday;
   rotationText: string;
   classes: ShownClass[];
@@ -36,7 +36,7 @@ export function buildDayTemplate(
   const { translate, formatWeekday, formatTime, formatTimeRange } = localizer;
   const count = classes.length;
   const weekdayText = formatWeekday(weekday, 'long');
-  const range = getEnclosingRange(classes);
+  const range = getEnclosingTimeRange(classes);
   const rangeText = range ? formatTimeRange(range) : '';
   const { rows, ticks } = layOutDay(classes, cancelledClasses, localizer);
   return {

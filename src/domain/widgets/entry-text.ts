@@ -3,7 +3,7 @@ import type { Localizer } from '@/domain/text/localizer';
 import type { ShownClass } from './shown-class';
 import type { WidgetEntry } from './snapshot-format';
 
-/** Returns `text` or `text (Test)`. The tag is last, so that a line that is too long loses it before the room. */
+/** Returns `text` or `text (Test)`. The tag is last, so that a line that is too long loses it before the location. */
 export function appendTag(text: string, { tagText }: ShownClass): string {
   return tagText ? `${text} (${tagText})` : text;
 }

@@ -21,7 +21,7 @@ type TimedState = WidgetState & {
 };
 
 /** Returns the indexes in `entries` of the day at `dayIndex`, in time order. There are none for a day not covered. */
-export function listEntryIndexes({ days, templates }: WidgetTimetable, dayIndex: number): number[] {
+function listEntryIndexes({ days, templates }: WidgetTimetable, dayIndex: number): number[] {
   const day = days[dayIndex];
   return day ? [...templates[day.templateIndex]!.entryIndexes, day.closingIndex] : [];
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { toggleNumber } from '@/domain/common/toggle-number';
+import { toggleNumber } from '@/domain/common/number-lists';
 import { toggleRotationWeek } from '@/domain/timetable/class-form/form-values';
 import { Chip } from '@/ui/Chip';
 import { RotationChips } from '@/ui/RotationChips';

@@ -12,6 +12,7 @@ import {
   setCourseEnd,
   setCourseStart,
 } from '@/domain/timetable/class-form/course-dates';
+import { TERM_BOUNDS } from '@/domain/timetable/term-edits';
 import { useToday } from '@/store/hooks';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
@@ -24,8 +25,6 @@ import { useLocalizer } from '@/ui/use-localizer';
 
 import { type PickerProps, useFormField, useFormState } from './form-store';
 import { WeekTile } from './WeekTile';
-
-const BOUNDS = ['startDate', 'endDate'] as const;
 
 export function WeeksSheet({ onClose }: PickerProps): ReactElement {
   const { t } = useTranslation();
@@ -68,7 +67,7 @@ export function WeeksSheet({ onClose }: PickerProps): ReactElement {
           ))}
         </ChipGroup>
         <View>
-          {BOUNDS.map((bound) => (
+          {TERM_BOUNDS.map((bound) => (
             <ListRow
               key={bound}
               title={t(`classEditor.weeks.${bound}`)}

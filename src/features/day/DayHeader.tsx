@@ -7,7 +7,7 @@ import { joinText } from '@/domain/text/join-text';
 import type { Localizer } from '@/domain/text/localizer';
 import { describeRotationDay } from '@/domain/text/rotation-text';
 import { addDays, type IsoDate } from '@/domain/time/date';
-import { createTimeRange, getEndMin } from '@/domain/time/minutes';
+import { getEnclosingTimeRange } from '@/domain/time/minutes';
 import { hasOwnBellSchedule } from '@/domain/timetable/school-day-edits';
 import { useAppNavigation } from '@/navigation/routes';
 import { useToday } from '@/store/hooks';
@@ -23,8 +23,8 @@ function describeDate(date: IsoDate, today: IsoDate, { translate, formatDate }: 
 
 /** Returns `6 classes · 09:00–15:30`. */
 function describeClasses({ occurrences }: ResolvedDay, { translate, formatTimeRange }: Localizer): string {
-  if (!occurrences[0]) return translate('day.noClasses');
-  const range = createTimeRange(occurrences[0].startMin, Math.max(...occurrences.map(getEndMin)));
+  const range = getEnclosingTimeRange(occurrences);
+  if (!range) return translate('day.noClasses');
   return joinText([translate('common.classCount', { count: occurrences.length }), formatTimeRange(range)]);
 }
 

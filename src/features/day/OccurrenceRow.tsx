@@ -5,10 +5,10 @@ import type { Occurrence } from '@/domain/schedule/types';
 import { joinText } from '@/domain/text/join-text';
 import { describeOccurrence, describeReplacedDetails, listOccurrenceTags } from '@/domain/text/occurrence-text';
 import { getEndMin } from '@/domain/time/minutes';
+import { ClassSummary, ReplacedText } from '@/ui/ClassSummary';
 import { Tag } from '@/ui/Tag';
 import { CompactText, Text } from '@/ui/Text';
-import { PAGE_MARGIN, RADII } from '@/ui/theme/tokens';
-import { useColors } from '@/ui/theme/use-colors';
+import { PAGE_MARGIN } from '@/ui/theme/tokens';
 import { Touchable } from '@/ui/Touchable';
 import { useCompactFontScale, useIsLargeText } from '@/ui/use-font-scale';
 import { useLocalizer } from '@/ui/use-localizer';
@@ -28,7 +28,7 @@ function TimeColumn({ occurrence }: { occurrence: Occurrence }): ReactElement {
   );
 }
 
-/** What the date replaces is struck through, before the room, teacher and notes. */
+/** What the date replaces is struck through, before the location, teacher and notes. */
 function DetailText({ occurrence }: { occurrence: Occurrence }): ReactElement | null {
   const localizer = useLocalizer();
   const { status, location, teacher, dateNote, note } = occurrence;
@@ -43,9 +43,7 @@ function DetailText({ occurrence }: { occurrence: Occurrence }): ReactElement | 
     <Text variant="caption" color="textSecondary">
       {replacedText !== '' && (
         <>
-          <Text variant="caption" color="textSecondary" style={styles.struck}>
-            {replacedText}
-          </Text>{' '}
+          <ReplacedText text={replacedText} />{' '}
         </>
       )}
       {details}
@@ -54,7 +52,6 @@ function DetailText({ occurrence }: { occurrence: Occurrence }): ReactElement | 
 }
 
 export function OccurrenceRow({ occurrence, onPress }: { occurrence: Occurrence; onPress: () => void }): ReactElement {
-  const colors = useColors();
   const localizer = useLocalizer();
   const isStacked = useIsLargeText();
   const { subject, teacher, note, color } = occurrence;
@@ -74,15 +71,11 @@ export function OccurrenceRow({ occurrence, onPress }: { occurrence: Occurrence;
       style={styles.row}
     >
       {!isStacked && <TimeColumn occurrence={occurrence} />}
-      <View style={[styles.colorBar, { backgroundColor: isCancelled ? colors.line : color }]} />
-      <View style={styles.text}>
-        <Text variant="bodyBold" color={isCancelled ? 'textSecondary' : 'text'} style={isCancelled && styles.struck}>
-          {subject}
-        </Text>
+      <ClassSummary title={subject} color={color} isStruckThrough={isCancelled}>
         {isStacked && <Text variant="caption">{localizer.formatTimeRange(occurrence)}</Text>}
         <DetailText occurrence={occurrence} />
         {isStacked && tags}
-      </View>
+      </ClassSummary>
       {!isStacked && tags}
     </Touchable>
   );
@@ -97,8 +90,5 @@ const styles = StyleSheet.create({
     marginHorizontal: -PAGE_MARGIN,
   },
   times: { gap: 1, paddingTop: 1 },
-  colorBar: { width: 4, marginVertical: 3, borderRadius: RADII.pill },
-  text: { flex: 1, justifyContent: 'center' },
   tags: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  struck: { textDecorationLine: 'line-through' },
 });

@@ -34,7 +34,7 @@ export function LeftOutClassRow({
   const isLargeText = useIsLargeText();
   const slot = describeSessions(schedule, sessions, today, localizer);
   const label = translate(conflict ? 'importReview.useInstead' : 'importReview.include');
-  // Parallel groups differ only in their room.
+  // Parallel groups differ only in their location.
   const conflictText =
     conflict && translate('importReview.conflict', { name: joinText([conflict.subject, conflict.location]) });
   const action = (

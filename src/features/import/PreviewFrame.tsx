@@ -2,12 +2,12 @@ import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { nameSchema } from '@/domain/formats/v2/values';
 import { findLabeledTerm } from '@/domain/import/save-draft';
 import { canUpdate, hasLikelyTarget } from '@/domain/import/update/update-targets';
 import { getTimetableTitle } from '@/domain/text/timetable-text';
 import type { Timetable, TimetableDraft } from '@/domain/timetable/app-data';
 import { findPreviousTerm, findUnfilledTimetable } from '@/domain/timetable/new-timetable';
+import { nameSchema } from '@/domain/timetable/schemas';
 import { useAppStore } from '@/store/hooks';
 import { Button } from '@/ui/Button';
 import { DiscardGuard } from '@/ui/DiscardGuard';

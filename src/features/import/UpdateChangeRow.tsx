@@ -5,11 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ChangeRow } from '@/domain/import/update/session-changes';
 import { joinText } from '@/domain/text/join-text';
+import { ClassSummary, ReplacedText } from '@/ui/ClassSummary';
 import { Icon } from '@/ui/Icon';
 import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
-import { RADII } from '@/ui/theme/tokens';
-import { useColors } from '@/ui/theme/use-colors';
 import { useCompactFontScale, useIsLargeText } from '@/ui/use-font-scale';
 
 /** Fits `오전 10:00` at the default text size. */
@@ -18,7 +17,6 @@ const PLACEMENT_WIDTH = 62;
 export function UpdateChangeRow({ change }: { change: ChangeRow }): ReactElement {
   const { status, dayText, timeText, title, previousText, text, color } = change;
   const { t } = useTranslation();
-  const colors = useColors();
   const isLargeText = useIsLargeText();
   const placementWidth = PLACEMENT_WIDTH * useCompactFontScale();
   const isRemoved = status === 'removed';
@@ -46,25 +44,21 @@ export function UpdateChangeRow({ change }: { change: ChangeRow }): ReactElement
           )}
         </View>
       )}
-      <View style={[styles.colorBar, { backgroundColor: color && !isRemoved ? color : colors.line }]} />
-      <View style={styles.text}>
-        {isLargeText && <Text variant="caption">{joinText([statusText, joinText([dayText, timeText], ' ')])}</Text>}
-        <Text variant="bodyBold" color={isRemoved ? 'textSecondary' : 'text'} style={isRemoved && styles.struckThrough}>
-          {title}
-        </Text>
+      <ClassSummary
+        overline={isLargeText ? joinText([statusText, joinText([dayText, timeText], ' ')]) : undefined}
+        title={title}
+        color={color}
+        isStruckThrough={isRemoved}
+      >
         <View style={styles.details}>
-          {previousText !== '' && (
-            <Text variant="caption" color="textSecondary" style={[styles.detail, styles.struckThrough]}>
-              {previousText}
-            </Text>
-          )}
+          {previousText !== '' && <ReplacedText text={previousText} />}
           {text !== '' && (
             <Text variant="caption" color="textSecondary" style={styles.detail}>
               {text}
             </Text>
           )}
         </View>
-      </View>
+      </ClassSummary>
       {!isLargeText && <Tag label={statusText} />}
     </View>
   );
@@ -72,9 +66,6 @@ export function UpdateChangeRow({ change }: { change: ChangeRow }): ReactElement
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 7 },
-  colorBar: { width: 4, alignSelf: 'stretch', marginVertical: 3, borderRadius: RADII.pill },
-  text: { flex: 1 },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 5 },
   detail: { flexShrink: 1 },
-  struckThrough: { textDecorationLine: 'line-through' },
 });

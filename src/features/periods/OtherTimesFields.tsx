@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
-import { toggleNumber } from '@/domain/common/toggle-number';
+import { toggleNumber } from '@/domain/common/number-lists';
 import type { BellDraft } from '@/domain/timetable/periods/periods-draft';
 import { ListRow } from '@/ui/ListRow';
 import { PeriodList } from '@/ui/periods/PeriodList';

@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native';
 
 import type { DaysOff } from '@/domain/schedule/types';
 import { describeEditError } from '@/domain/text/edit-error-text';
-import { countRangeDays, type DateRange, type IsoDate } from '@/domain/time/date';
+import { countRangeDays, type DateRange, getLatestDate, type IsoDate } from '@/domain/time/date';
 import { extendSelection } from '@/domain/time/month-calendar';
 import { addDaysOff, deleteDaysOffEntry } from '@/domain/timetable/days-off';
 import type { EditError } from '@/domain/timetable/edit-error';
@@ -116,7 +116,7 @@ export function DaysOffSheet({ entry, lastDate, onSave, onClose }: DaysOffSheetP
       <MonthCalendar
         today={today}
         selection={range}
-        initialDate={entry?.startDate ?? lastDate ?? (termStartDate > today ? termStartDate : today)}
+        initialDate={entry?.startDate ?? lastDate ?? getLatestDate(today, termStartDate)}
         onSelectDate={selectDate}
       />
     </Sheet>

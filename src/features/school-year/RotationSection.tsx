@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { toggleNumber } from '@/domain/common/toggle-number';
+import { toggleNumber } from '@/domain/common/number-lists';
 import { getUpcomingRotationIndex } from '@/domain/schedule/rotation';
 import type { Rotation } from '@/domain/schedule/types';
 import { describeRotationIndex } from '@/domain/text/rotation-text';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Term } from '@/domain/schedule/types';
 import type { IsoDate } from '@/domain/time/date';
-import { setTermBound } from '@/domain/timetable/term-edits';
+import { setTermBound, TERM_BOUNDS } from '@/domain/timetable/term-edits';
 import { useActiveSchedule, useToday } from '@/store/hooks';
 import { ListRow } from '@/ui/ListRow';
 import { DateSheet } from '@/ui/pickers/DateSheet';
@@ -12,8 +12,6 @@ import { useLocalizer } from '@/ui/use-localizer';
 import { Section } from './Section';
 import { useScheduleEdit } from './use-schedule-edit';
 
-const BOUNDS = ['startDate', 'endDate'] as const;
-
 export function TermSection({ onEditBound }: { onEditBound: (bound: keyof Term) => void }): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useLocalizer();
@@ -21,7 +19,7 @@ export function TermSection({ onEditBound }: { onEditBound: (bound: keyof Term) 
   const { term } = useActiveSchedule();
   return (
     <Section title={t('schoolYear.term.title')}>
-      {BOUNDS.map((bound) => (
+      {TERM_BOUNDS.map((bound) => (
         <ListRow
           key={bound}
           title={t(`schoolYear.term.${bound}`)}

@@ -4,11 +4,11 @@ import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
-import { nameSchema } from '@/domain/formats/v2/values';
 import { describeEditError } from '@/domain/text/edit-error-text';
 import { getTimetableTitle } from '@/domain/text/timetable-text';
 import type { IsoDate } from '@/domain/time/date';
 import type { EditError } from '@/domain/timetable/edit-error';
+import { nameSchema } from '@/domain/timetable/schemas';
 import type { ScreenProps } from '@/navigation/routes';
 import { useToday } from '@/store/hooks';
 import { Banner } from '@/ui/Banner';

@@ -1,8 +1,8 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { nameSchema } from '@/domain/formats/v2/values';
 import type { Timetable } from '@/domain/timetable/app-data';
+import { nameSchema } from '@/domain/timetable/schemas';
 import { updateTimetable } from '@/domain/timetable/timetable-edits';
 import { useAppStore } from '@/store/hooks';
 import { Button } from '@/ui/Button';

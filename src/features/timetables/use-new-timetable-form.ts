@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { nameSchema } from '@/domain/formats/v2/values';
 import { EMPTY_SCHEDULE } from '@/domain/schedule/empty-schedule';
 import { isTermOver } from '@/domain/schedule/term-status';
 import type { Schedule } from '@/domain/schedule/types';
@@ -8,6 +7,7 @@ import { type AppData, getActiveTimetable, type Timetable } from '@/domain/timet
 import { copyPeriods, copySchedule } from '@/domain/timetable/copy-schedule';
 import type { EditError } from '@/domain/timetable/edit-error';
 import { findPreviousTerm, startTimetable, suggestNextTermStart } from '@/domain/timetable/new-timetable';
+import { nameSchema } from '@/domain/timetable/schemas';
 import { useAdapters } from '@/platform/adapters-context';
 import { useAppStore, useToday } from '@/store/hooks';
 import type { TermStart } from '@/ui/TermStartFields';
@@ -15,7 +15,7 @@ import type { TermStart } from '@/ui/TermStartFields';
 /** `nextTerm` is an empty timetable that follows the active one. */
 export type NewTimetableKind = { kind: 'empty' | 'nextTerm' } | { kind: 'duplicate'; source: Timetable };
 
-export type NewTimetableValues = TermStart & {
+type NewTimetableValues = TermStart & {
   name: string;
   label: string;
   copiesPeriods: boolean;

@@ -1,4 +1,5 @@
 import { findMostFrequent } from '@/domain/common/most-frequent';
+import { getRotationWeeks } from '@/domain/schedule/recurrence';
 import { resolveDay } from '@/domain/schedule/resolve-day';
 import type { Occurrence, Schedule } from '@/domain/schedule/types';
 import { joinText } from '@/domain/text/join-text';
@@ -37,7 +38,7 @@ function removeDateChanges(occurrence: Occurrence): Occurrence {
 /** Returns the letter of a class in one of two weeks, because dates alone do not tell week A from week B. */
 function getWeekLetter(schedule: Schedule, sessionId: string): string {
   const recurrence = findSession(schedule, sessionId)?.recurrence;
-  const indexes = recurrence?.kind === 'weekday' ? recurrence.rotationIndexes : null;
+  const indexes = recurrence && getRotationWeeks(recurrence);
   return schedule.rotation?.length === 2 && indexes?.length === 1 ? getRotationSymbol(schedule, indexes[0]!) : '';
 }
 

@@ -4,6 +4,7 @@ import type { DataFormat, SessionEntry, TimetableEntry } from '@/domain/formats/
 import { isScheduleConsistent } from '@/domain/schedule/consistency';
 import { EMPTY_SCHEDULE } from '@/domain/schedule/empty-schedule';
 import { findOverlap } from '@/domain/schedule/overlap';
+import { getRotationWeeks } from '@/domain/schedule/recurrence';
 import type { Rotation } from '@/domain/schedule/types';
 import { getLocalDate, getMonday, MONDAY_TO_FRIDAY } from '@/domain/time/date';
 import { findExceededLimit, MAX_SUBJECT_LENGTH, ROTATION_LENGTH_RANGES } from '@/domain/timetable/limits';
@@ -38,9 +39,7 @@ function inferRotation(entries: SessionEntry[], now: Date): Rotation | null {
   const dayIndexes = recurrences.flatMap((recurrence) =>
     recurrence.kind === 'rotationDay' ? recurrence.rotationIndex : [],
   );
-  const weekIndexes = recurrences.flatMap(
-    (recurrence) => (recurrence.kind === 'weekday' && recurrence.rotationIndexes) || [],
-  );
+  const weekIndexes = recurrences.flatMap((recurrence) => getRotationWeeks(recurrence) ?? []);
   if (dayIndexes.length + weekIndexes.length === 0) return null;
   const unit = dayIndexes.length > 0 ? 'day' : 'week';
   const { min, max } = ROTATION_LENGTH_RANGES[unit];

@@ -2,9 +2,10 @@ import isEqual from 'fast-deep-equal';
 
 import { getVacationRange } from '@/domain/schedule/closures';
 import { EMPTY_SCHEDULE } from '@/domain/schedule/empty-schedule';
+import { listSessionWeekdays } from '@/domain/schedule/recurrence';
 import { createUsualBellSchedules, getUsualPeriods, matchPeriods } from '@/domain/schedule/session-time';
 import type { ClassSession, DaysOff, Schedule } from '@/domain/schedule/types';
-import { getWeekday, MONDAY_TO_FRIDAY, type Weekday, WEEKDAYS } from '@/domain/time/date';
+import { getWeekday, MONDAY_TO_FRIDAY, type Weekday } from '@/domain/time/date';
 import { repairReferences } from '@/domain/timetable/merge/repair-references';
 
 import type { CalendarV1, ClassV1 } from './records';
@@ -47,9 +48,7 @@ export function mapCalendarV1({ periods, weekRotation, excludedDateRanges }: Cal
 
 /** Version 1 paused a week when every weekday with a class was off. */
 export function listSchoolWeekdaysV1(sessions: readonly ClassSession[]): Weekday[] {
-  const classWeekdays = WEEKDAYS.filter((weekday) =>
-    sessions.some(({ recurrence }) => recurrence.kind === 'weekday' && recurrence.weekday === weekday),
-  );
+  const classWeekdays = listSessionWeekdays(sessions);
   return classWeekdays.length > 0 ? classWeekdays : [...MONDAY_TO_FRIDAY];
 }
 

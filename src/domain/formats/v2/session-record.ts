@@ -101,8 +101,8 @@ export const sessionRecordSchema = detailsSchema
   .refine(areTimeFieldsValid, TIME_MESSAGE)
   .refine((record) => mapRecurrence(record) && mapTime(record), 'a session must have a recurrence and a time');
 
-export type OverrideRecord = z.infer<typeof overrideRecordSchema>;
-export type SessionRecord = z.infer<typeof sessionRecordSchema>;
+type OverrideRecord = z.infer<typeof overrideRecordSchema>;
+type SessionRecord = z.infer<typeof sessionRecordSchema>;
 
 function mapOverrideRecord({ periods, startMin, durationMin, ...fields }: OverrideRecord): OccurrenceOverride {
   const time = mapTime({ periods, startMin, durationMin });

@@ -1,14 +1,15 @@
 import isEqual from 'fast-deep-equal';
 
-import { compareSlots, listUsualRanges } from '@/domain/import/session-slot';
-import { isRepeating } from '@/domain/schedule/recurrence';
+import { compareSlots, describeSessionDay } from '@/domain/import/session-slot';
+import { getCourseDates, getRotationWeeks } from '@/domain/schedule/recurrence';
 import { resolveDay } from '@/domain/schedule/resolve-day';
 import { getUsualRange, resolveTime } from '@/domain/schedule/session-time';
 import type { ClassSession, OccurrenceOverride, Schedule } from '@/domain/schedule/types';
+import { getSessionRange } from '@/domain/schedule/usual-times';
 import { describeCourseDates } from '@/domain/text/course-text';
-import { joinText } from '@/domain/text/join-text';
+import { joinDifferingParts, joinText } from '@/domain/text/join-text';
 import type { Localizer } from '@/domain/text/localizer';
-import { describeRotationDay, getRotationSymbol } from '@/domain/text/rotation-text';
+import { getRotationSymbol } from '@/domain/text/rotation-text';
 import type { IsoDate } from '@/domain/time/date';
 import { findOverride } from '@/domain/timetable/occurrence-edits';
 
@@ -33,19 +34,12 @@ export function describePlacement(
   schedule: Schedule,
   localizer: Localizer,
 ): Pick<ChangeRow, 'dayText' | 'timeText'> {
-  const { recurrence, time } = session;
-  const { startMin } = listUsualRanges(schedule, session)[0] ?? getUsualRange(schedule, time);
-  const timeText = localizer.formatTime(startMin);
-  if (recurrence.kind === 'singleDate')
-    return { dayText: localizer.formatDate(recurrence.date, 'dayShortMonth'), timeText };
-  if (recurrence.kind === 'rotationDay')
-    return { dayText: describeRotationDay(schedule, recurrence.rotationIndex, localizer) ?? '', timeText };
-  const letters = recurrence.rotationIndexes?.map((index) => getRotationSymbol(schedule, index)).join('/');
-  return { dayText: joinText([localizer.formatWeekday(recurrence.weekday, 'short'), letters], ' '), timeText };
-}
-
-function describeTime({ time }: ClassSession, schedule: Schedule, localizer: Localizer): string {
-  return localizer.formatTimeRange(getUsualRange(schedule, time));
+  const { recurrence } = session;
+  const letters = getRotationWeeks(recurrence)?.map((index) => getRotationSymbol(schedule, index));
+  return {
+    dayText: joinText([describeSessionDay(schedule, recurrence, 'dayShortMonth', localizer), letters?.join('/')], ' '),
+    timeText: localizer.formatTime(getSessionRange(schedule, session).startMin),
+  };
 }
 
 function describeOverride(
@@ -70,7 +64,7 @@ export function listSessionChanges(
 ): ChangeRow[] {
   function createRow(status: ChangeRow['status'], session: ClassSession, schedule: Schedule): SessionChange {
     const { subject: title, location: text, color } = session;
-    const slot: ClassSession = { ...session, time: { kind: 'clock', ...getUsualRange(schedule, session.time) } };
+    const slot: ClassSession = { ...session, time: { ...getSessionRange(schedule, session), kind: 'clock' } };
     return { status, ...describePlacement(session, schedule, localizer), title, previousText: '', text, color, slot };
   }
 
@@ -78,14 +72,14 @@ export function listSessionChanges(
     if (isEqual({ ...previous, overrides: [] }, { ...session, overrides: [] })) return [];
     const listParts = (version: ClassSession, schedule: Schedule): string[] => [
       describePlacement(version, schedule, localizer).dayText,
-      describeTime(version, schedule, localizer),
-      describeCourseDates(isRepeating(version) ? version.recurrence.dateRanges : null, schedule.term, today, localizer),
+      localizer.formatTimeRange(getSessionRange(schedule, version)),
+      describeCourseDates(getCourseDates(version.recurrence), schedule.term, today, localizer),
       version.location,
       version.teacher,
     ];
     const [previousParts, parts] = [listParts(previous, before), listParts(session, after)];
-    const previousText = joinText(previousParts.filter((part, index) => part !== parts[index]));
-    const text = joinText(parts.filter((part, index) => part !== previousParts[index]));
+    const previousText = joinDifferingParts(previousParts, parts);
+    const text = joinDifferingParts(parts, previousParts);
     if (previousText || text) return [{ ...createRow('changed', session, after), previousText, text }];
     // The same time can be written as periods or as a clock time, which is no change.
     if (isEqual({ ...previous, overrides: [], time: null }, { ...session, overrides: [], time: null })) return [];

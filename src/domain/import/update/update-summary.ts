@@ -8,6 +8,7 @@ import { listAddedDaysOff, mergeSchedules } from '@/domain/timetable/merge/merge
 import type { MergeVersions } from '@/domain/timetable/merge/three-way-merge';
 import { findOverride } from '@/domain/timetable/occurrence-edits';
 import { findSession } from '@/domain/timetable/session-edits';
+import { TERM_BOUNDS } from '@/domain/timetable/term-edits';
 
 import { type ChangeRow, describePlacement, listSessionChanges } from './session-changes';
 import { keepRemovals, type UpdatePlan } from './update-plan';
@@ -33,7 +34,7 @@ function createRow(status: ChangeRow['status'], title: string, text = '', previo
   return { status, dayText: '', timeText: '', title, previousText, text, color: null };
 }
 
-function listChangedDays(before: Schedule, after: Schedule): IsoDate[] {
+function listDifferingOverrideDates(before: Schedule, after: Schedule): IsoDate[] {
   const isMissingFrom = (schedule: Schedule) => (override: DayOverride) =>
     !schedule.dayOverrides.some((other) => isEqual(override, other));
   const overrides = [
@@ -51,22 +52,20 @@ function listCalendarChanges(before: Schedule, after: Schedule, localizer: Local
       createRow(status, range.name || translate('update.daysOff'), localizer.formatDateRange(range)),
     );
   return [
-    ...(['startDate', 'endDate'] as const)
-      .filter((bound) => before.term[bound] !== after.term[bound])
-      .map((bound) =>
-        createRow(
-          'changed',
-          translate(`update.${bound}`),
-          describeBound(after.term[bound]),
-          describeBound(before.term[bound]),
-        ),
+    ...TERM_BOUNDS.filter((bound) => before.term[bound] !== after.term[bound]).map((bound) =>
+      createRow(
+        'changed',
+        translate(`update.${bound}`),
+        describeBound(after.term[bound]),
+        describeBound(before.term[bound]),
       ),
+    ),
     ...(['rotation', 'bellSchedules'] as const)
       .filter((field) => !isEqual(before[field], after[field]))
       .map((field) => createRow('changed', translate(`update.${field}`))),
     ...listDaysOffRows('added', listAddedDaysOff(after.daysOff, before.daysOff)),
     ...listDaysOffRows('removed', listAddedDaysOff(before.daysOff, after.daysOff)),
-    ...listChangedDays(before, after).map((date) =>
+    ...listDifferingOverrideDates(before, after).map((date) =>
       createRow('changed', formatDate(date, 'short'), translate('update.changedDay')),
     ),
   ];
@@ -101,7 +100,10 @@ function listAdditions(
         translate('update.and'),
       ),
     },
-    { kind: 'dates', title: describeCount('datedChange', overrideCount + listChangedDays(incoming, merged).length) },
+    {
+      kind: 'dates',
+      title: describeCount('datedChange', overrideCount + listDifferingOverrideDates(incoming, merged).length),
+    },
     ...listAddedDaysOff(current.daysOff, baseline.daysOff).map((daysOff) =>
       describeItem({ daysOff }, merged, localizer),
     ),

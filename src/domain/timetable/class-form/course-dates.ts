@@ -6,7 +6,7 @@ import { clipDateRanges, getEnclosingRange, mergeDateRanges, subtractDateRanges 
 /** The dates within which a class repeats. Null is the whole term. */
 export type CourseDates = DateRange[] | null;
 
-export type WeekPreset = { name: 'all' | 'odd' | 'even' | 'firstHalf' | 'secondHalf'; dateRanges: CourseDates };
+type WeekPreset = { name: 'all' | 'odd' | 'even' | 'firstHalf' | 'secondHalf'; dateRanges: CourseDates };
 
 /** A course needs a last date, which is this far from its first when the term has none. */
 const DEFAULT_COURSE_DAY_COUNT = 364;

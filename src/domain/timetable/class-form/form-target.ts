@@ -9,7 +9,7 @@ import { findSession, getMovedFrom } from '@/domain/timetable/session-edits';
 export type EditScope = 'usual' | 'date';
 
 /** What the user tapped. `time` is that of a free cell. */
-export type FormRequest = { sessionId?: string; date: IsoDate; time?: SessionTime; scope?: EditScope };
+type FormRequest = { sessionId?: string; date: IsoDate; time?: SessionTime; scope?: EditScope };
 
 /** What one editor works on. It is fixed while the editor is open. */
 export type FormTarget = {

@@ -1,8 +1,8 @@
 import { memoizeByIdentity } from '@/domain/common/memoize';
-import { toggleNumber } from '@/domain/common/toggle-number';
-import { isRepeating } from '@/domain/schedule/recurrence';
+import { toggleNumber } from '@/domain/common/number-lists';
+import { getCourseDates, getRotationWeeks, isRepeating } from '@/domain/schedule/recurrence';
 import { resolveDay } from '@/domain/schedule/resolve-day';
-import { findBellSchedule, listHeldPeriods } from '@/domain/schedule/session-time';
+import { getWeekdayPeriods, listHeldPeriods } from '@/domain/schedule/session-time';
 import type { ClassDetails, ClassSession, PeriodTimes, Schedule, SessionTime } from '@/domain/schedule/types';
 import { getWeekday, type IsoDate, type Weekday } from '@/domain/time/date';
 import { findOverride } from '@/domain/timetable/occurrence-edits';
@@ -13,7 +13,7 @@ import type { EditScope, FormTarget } from './form-target';
 import { createTimeEntry, DEFAULT_TIME_RANGE, getEnteredTime, type TimeEntry } from './time-entry';
 
 /** At most one of `weekdays` and `rotationDays` has elements. Null `rotationWeeks` is every week. */
-export type FormDays = { weekdays: Weekday[]; rotationDays: number[]; rotationWeeks: number[] | null };
+type FormDays = { weekdays: Weekday[]; rotationDays: number[]; rotationWeeks: number[] | null };
 
 /** Scope `usual` saves the days and `dateRanges`. Scope `date` saves `date`, `isTest` and `isCancelled`. */
 export type FormValues = ClassDetails &
@@ -31,7 +31,7 @@ export type TimedValues = Omit<FormValues, 'timeEntry'> & { time: SessionTime };
 
 const NO_DAYS: FormDays = { weekdays: [], rotationDays: [], rotationWeeks: null };
 
-/** A repeating class describes its subject better than an exam in another room does. */
+/** A repeating class describes its subject better than an exam in another location does. */
 export const listKnownSubjects = memoizeByIdentity(({ sessions }: Schedule): SubjectDetails[] =>
   listSubjects([...sessions.filter(isRepeating), ...sessions]),
 );
@@ -59,9 +59,7 @@ export function getFormPeriods(
   schedule: Schedule,
   { scope, date, weekdays }: Pick<FormValues, 'scope' | 'date' | 'weekdays'>,
 ): PeriodTimes {
-  return scope === 'date'
-    ? resolveDay(schedule, date).periods
-    : (findBellSchedule(schedule, weekdays[0] ?? null)?.periods ?? []);
+  return scope === 'date' ? resolveDay(schedule, date).periods : getWeekdayPeriods(schedule, weekdays[0] ?? null);
 }
 
 export function getTimedValues(schedule: Schedule, { timeEntry, ...values }: FormValues): TimedValues {
@@ -89,8 +87,8 @@ function getSessionValues(session: ClassSession, scope: EditScope, targetDate: I
     timeEntry: createTimeEntry(override?.time ?? session.time),
     weekdays: recurrence.kind === 'weekday' ? [recurrence.weekday] : [],
     rotationDays: recurrence.kind === 'rotationDay' ? [recurrence.rotationIndex] : [],
-    rotationWeeks: recurrence.kind === 'weekday' ? recurrence.rotationIndexes : null,
-    dateRanges: recurrence.kind === 'singleDate' ? null : recurrence.dateRanges,
+    rotationWeeks: getRotationWeeks(recurrence),
+    dateRanges: getCourseDates(recurrence),
     date,
     isTest: override?.isTest ?? false,
     isCancelled: override?.isCancelled ?? false,

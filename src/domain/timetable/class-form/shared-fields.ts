@@ -8,7 +8,7 @@ const TEXT_FIELDS = ['subject', 'location', 'teacher'] as const;
 
 /**
  * The two switches that apply an edit to every class of the subject. A colour belongs to the subject, so its switch is
- * on until the user sets it. A name, room or teacher is as often meant for one class, so theirs is off.
+ * on until the user sets it. A name, location or teacher is as often meant for one class, so theirs is off.
  */
 export type SharingChoice = {
   /** The fields that the switch offered when the user turned it on, or null while it is off. */

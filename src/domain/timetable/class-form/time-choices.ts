@@ -1,3 +1,4 @@
+import { sortUniqueNumbers } from '@/domain/common/number-lists';
 import { resolveTime } from '@/domain/schedule/session-time';
 import type { ClassSession, PeriodTimes } from '@/domain/schedule/types';
 import { MAX_DURATION_MIN } from '@/domain/timetable/limits';
@@ -6,13 +7,9 @@ import { getEnteredRange, type TimeEntry } from './time-entry';
 
 const STANDARD_DURATIONS_MIN = [45, 50, 75, 90];
 
-function sortUnique(values: readonly number[]): number[] {
-  return [...new Set(values)].sort((first, second) => first - second);
-}
-
 /** Returns the clock times at which `sessions` start, except those that `periods` already offer. */
 export function listStartChoices(sessions: readonly ClassSession[], periods: PeriodTimes): number[] {
-  const startMinutes = sortUnique(sessions.flatMap(({ time }) => (time.kind === 'clock' ? time.startMin : [])));
+  const startMinutes = sortUniqueNumbers(sessions.flatMap(({ time }) => (time.kind === 'clock' ? time.startMin : [])));
   return startMinutes.filter((minute) => !periods.some((period) => period?.startMin === minute));
 }
 
@@ -28,5 +25,7 @@ export function listDurationChoices(
       : [];
   const usedRanges = sessions.flatMap(({ time }) => resolveTime(time, periods));
   const durations = [...periodRanges, ...usedRanges].map(({ durationMin }) => durationMin);
-  return sortUnique([...STANDARD_DURATIONS_MIN, ...durations]).filter((duration) => duration <= MAX_DURATION_MIN);
+  return sortUniqueNumbers([...STANDARD_DURATIONS_MIN, ...durations]).filter(
+    (duration) => duration <= MAX_DURATION_MIN,
+  );
 }

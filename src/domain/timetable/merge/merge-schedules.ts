@@ -1,3 +1,4 @@
+import { isTermReversed } from '@/domain/schedule/consistency';
 import type { BellSchedule, ClassSession, DaysOff, OccurrenceOverride, Schedule, Term } from '@/domain/schedule/types';
 import { areDateRangesOverlapping, compareDates } from '@/domain/time/date';
 import { compareStartDates, subtractDateRanges } from '@/domain/time/date-ranges';
@@ -52,7 +53,7 @@ function mergeSession({
 export function mergeTerm(versions: MergeVersions<Term>): Term {
   const startDate = mergeValue(selectVersions(versions, 'startDate'));
   const endDate = mergeValue(selectVersions(versions, 'endDate'));
-  return startDate !== null && endDate !== null && endDate < startDate ? versions.incoming : { startDate, endDate };
+  return isTermReversed({ startDate, endDate }) ? versions.incoming : { startDate, endDate };
 }
 
 /** Returns, once each, the dates that are off in `daysOff` and are not off under the same name in `otherDaysOff`. */

@@ -3,16 +3,11 @@ import isEqual from 'fast-deep-equal';
 import { findOverlap, type Overlap } from '@/domain/schedule/overlap';
 import { resolveTime } from '@/domain/schedule/session-time';
 import type { BellSchedule, ClassSession, Schedule } from '@/domain/schedule/types';
+import { getSessionPeriods } from '@/domain/schedule/usual-times';
 import { updateDayOverride } from '@/domain/timetable/day-edits';
 
 import { getUsualSetup, listBellDates, listBellDrafts, type PeriodsDraft } from './periods-draft';
-import {
-  attachToPeriods,
-  convertToClockTime,
-  getSessionPeriods,
-  reindexOverrides,
-  reindexTime,
-} from './session-reindexing';
+import { attachToPeriods, convertToClockTime, reindexOverrides, reindexTime } from './session-reindexing';
 
 /** What happens to an orphan, which is a class whose periods are all removed. */
 export type OrphanPolicy = 'delete' | 'keepTime';

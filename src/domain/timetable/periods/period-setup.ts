@@ -1,3 +1,4 @@
+import { listIndexes } from '@/domain/common/number-lists';
 import { listHeldPeriods } from '@/domain/schedule/session-time';
 import type { PeriodTimes } from '@/domain/schedule/types';
 import { areRangesOverlapping } from '@/domain/time/minutes';
@@ -33,7 +34,7 @@ export type PeriodSetup = {
   firstNumber: number;
 };
 
-const INITIAL_PERIOD_IDS = Array.from({ length: MAX_PERIOD_COUNT }, (_, index) => index);
+const INITIAL_PERIOD_IDS = listIndexes(MAX_PERIOD_COUNT);
 /** With this length the maximum period count ends by midnight. */
 const SHORT_DURATION_MIN = 40;
 

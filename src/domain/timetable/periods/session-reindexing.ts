@@ -1,13 +1,8 @@
 import { resolveDay } from '@/domain/schedule/resolve-day';
-import { findBellSchedule, matchPeriods, resolveTime } from '@/domain/schedule/session-time';
+import { matchPeriods, resolveTime } from '@/domain/schedule/session-time';
 import type { ClassSession, PeriodTimes, Schedule, SessionTime } from '@/domain/schedule/types';
+import { getSessionPeriods } from '@/domain/schedule/usual-times';
 import { hasEffect } from '@/domain/timetable/occurrence-edits';
-
-/** Returns the periods in which `session` usually happens: those of its date, its weekday or the usual ones. */
-export function getSessionPeriods(schedule: Schedule, { recurrence }: ClassSession): PeriodTimes {
-  if (recurrence.kind === 'singleDate') return resolveDay(schedule, recurrence.date).periods;
-  return findBellSchedule(schedule, recurrence.kind === 'weekday' ? recurrence.weekday : null)?.periods ?? [];
-}
 
 /** `periodIds` has the former index of each period that remains. Returns null when no period of `time` remains. */
 export function reindexTime(time: SessionTime, periodIds: readonly number[]): SessionTime | null {

@@ -3,14 +3,14 @@ import isEqual from 'fast-deep-equal';
 import type { GridBlock, GridRect, GridRow, WeekLayout } from '@/domain/layout/week-layout';
 import type { DayType } from '@/domain/schedule/recurrence';
 import { listUsualOccurrences } from '@/domain/schedule/session-occurrences';
-import { getUsualPeriods } from '@/domain/schedule/session-time';
-import type { Schedule } from '@/domain/schedule/types';
+import { getUsualPeriods, getWeekdayPeriods } from '@/domain/schedule/session-time';
+import type { RepeatingSession, Schedule } from '@/domain/schedule/types';
 import type { Localizer } from '@/domain/text/localizer';
 import { getRotationSymbol } from '@/domain/text/rotation-text';
 import type { IsoDate } from '@/domain/time/date';
 
 import { listPeriodCells, type PeriodCell } from './period-cells';
-import { countWeeks, getDayPeriods, listWeekIndexes, type RepeatingSession } from './slots';
+import { countWeeks, listWeekIndexes } from './slots';
 
 export type PlacedCell = PeriodCell & { rect: GridRect; columnIndex: number; showsTime: boolean };
 
@@ -41,7 +41,7 @@ export function describeUnheldCell(
   return translate(isHeldOnSomeDates ? 'quickFill.someDates' : 'periods.notHeld');
 }
 
-/** Returns the line under the subject: that the period is not held, the weeks in a cell of every week, or the room. */
+/** Returns the second line: that the period is not held, the weeks in a cell of every week, or the location. */
 export function describeCellSession(
   schedule: Schedule,
   cell: PeriodCell,
@@ -88,7 +88,7 @@ export function computeEmptyLayout(schedule: Schedule, days: DayType[]): WeekLay
   const rows = listRows(schedule, rowWeight, totalWeight);
   const width = 1 / days.length;
   const columns = days.map((day, index) => ({
-    periods: getDayPeriods(schedule, day),
+    periods: getWeekdayPeriods(schedule, day.weekday),
     occurrences: [],
     left: index * width,
     width,

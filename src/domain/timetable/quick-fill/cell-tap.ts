@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
 
 import { createId } from '@/domain/common/id';
-import type { Schedule } from '@/domain/schedule/types';
+import type { RepeatingSession, Schedule } from '@/domain/schedule/types';
 import { addDays, compareDates, type DateRange, type IsoDate } from '@/domain/time/date';
 import { subtractDateRanges } from '@/domain/time/date-ranges';
 import { isSameSubject } from '@/domain/timetable/subjects';
@@ -13,7 +13,6 @@ import {
   hasPresetInSlot,
   listDaySessions,
   listWeekIndexes,
-  type RepeatingSession,
   setWeekIndexes,
   type Slot,
 } from './slots';
@@ -35,7 +34,7 @@ function listFreeDateRanges({ term }: Schedule, courses: RepeatingSession[], tod
   return freeRanges.length > 0 ? freeRanges : null;
 }
 
-/** A class that only changes its room or weeks keeps the details, dates and overrides of `previous`. */
+/** A class that only changes its location or weeks keeps the details, dates and overrides of `previous`. */
 function inheritDetails(schedule: Schedule, session: RepeatingSession, previous: RepeatingSession): RepeatingSession {
   const { overrides } = restrictToWeeks(schedule, previous, listWeekIndexes(schedule, session.recurrence));
   const isPartOfPrevious = previous.time.kind === 'periods' && previous.time.firstIndex < previous.time.lastIndex;

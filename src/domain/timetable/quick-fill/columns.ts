@@ -1,3 +1,4 @@
+import { listIndexes } from '@/domain/common/number-lists';
 import type { DayType } from '@/domain/schedule/recurrence';
 import { getRotationIndex } from '@/domain/schedule/rotation';
 import type { Schedule } from '@/domain/schedule/types';
@@ -27,7 +28,7 @@ export function listWeekdayColumns(schedule: Schedule, weekIndex: number | null,
 /** Divides the indexes of a rotation by day evenly into pages of at most `maxColumnCount`. Without one it has none. */
 export function listRotationDayPages({ rotation }: Schedule, maxColumnCount: number): number[][] {
   if (rotation?.unit !== 'day') return [];
-  const indexes = Array.from({ length: rotation.length }, (_, index) => index);
+  const indexes = listIndexes(rotation.length);
   const pageCount = Math.ceil(rotation.length / maxColumnCount);
   return Array.from({ length: pageCount }, (_, pageIndex) =>
     indexes.filter((index) => Math.floor((index * pageCount) / rotation.length) === pageIndex),

@@ -1,11 +1,12 @@
 import { memoize, memoizeByIdentity } from '@/domain/common/memoize';
 import type { DayType } from '@/domain/schedule/recurrence';
 import { resolvePattern } from '@/domain/schedule/resolve-pattern';
-import type { BellSchedule, DayOverride, Schedule } from '@/domain/schedule/types';
+import { getWeekdayPeriods } from '@/domain/schedule/session-time';
+import type { BellSchedule, DayOverride, RepeatingSession, Schedule } from '@/domain/schedule/types';
 import { getWeekday, type IsoDate } from '@/domain/time/date';
 import type { TimeRange } from '@/domain/time/minutes';
 
-import { getDayPeriods, isInPeriod, listDaySessions, type RepeatingSession, type Slot } from './slots';
+import { isInPeriod, listDaySessions, type Slot } from './slots';
 
 export type PeriodCell = {
   slot: Slot;
@@ -40,7 +41,7 @@ function listDatedBellSchedules({ bellSchedules, dayOverrides }: Schedule, { wee
 /** Returns one cell for each period index of `day`, with the classes of the pattern around `today`. */
 export function listPeriodCells(schedule: Schedule, day: DayType, today: IsoDate): PeriodCell[] {
   const patternIds = getPatternIdResolver(schedule)(today);
-  const periods = getDayPeriods(schedule, day);
+  const periods = getWeekdayPeriods(schedule, day.weekday);
   const daySessions = listDaySessions(schedule, day);
   const datedBellSchedules = listDatedBellSchedules(schedule, day);
   return periods.map((range, periodIndex) => {

@@ -1,12 +1,11 @@
 import isEqual from 'fast-deep-equal';
 
-import type { Schedule } from '@/domain/schedule/types';
+import type { RepeatingSession, Schedule } from '@/domain/schedule/types';
 import type { EditResult } from '@/domain/timetable/edit-error';
 import { findOverride } from '@/domain/timetable/occurrence-edits';
 import { validateSession } from '@/domain/timetable/session-validation';
 import { isSameSubject } from '@/domain/timetable/subjects';
 
-import type { RepeatingSession } from './slots';
 import type { SubjectPreset } from './subject-presets';
 
 /** A modified session is in both lists under the same `id`. */

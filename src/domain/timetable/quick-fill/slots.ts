@@ -1,18 +1,18 @@
-import { type DayType, isRepeating } from '@/domain/schedule/recurrence';
-import { findBellSchedule } from '@/domain/schedule/session-time';
-import type { ClassSession, PeriodTimes, RepeatingRecurrence, Schedule, SessionTime } from '@/domain/schedule/types';
+import { listIndexes } from '@/domain/common/number-lists';
+import { type DayType, getRotationWeeks, isRepeating } from '@/domain/schedule/recurrence';
+import type {
+  PeriodTimes,
+  RepeatingRecurrence,
+  RepeatingSession,
+  Schedule,
+  SessionTime,
+} from '@/domain/schedule/types';
 import { areRangesOverlapping } from '@/domain/time/minutes';
 
 import { isSamePreset, type SubjectPreset } from './subject-presets';
 
-export type RepeatingSession = ClassSession & { recurrence: RepeatingRecurrence };
-
 /** One period of a rotation day or of a weekday. With a weekday, `rotationIndex` is its week, or null for every week. */
 export type Slot = DayType & { periodIndex: number };
-
-export function getDayPeriods(schedule: Schedule, { weekday }: DayType): PeriodTimes {
-  return findBellSchedule(schedule, weekday)?.periods ?? [];
-}
 
 export function createRecurrence({ weekday, rotationIndex }: DayType): RepeatingRecurrence {
   if (weekday === null) return { kind: 'rotationDay', rotationIndex: rotationIndex!, dateRanges: null };
@@ -26,8 +26,7 @@ export function countWeeks({ rotation }: Schedule): number {
 }
 
 export function listWeekIndexes(schedule: Schedule, recurrence: RepeatingRecurrence): number[] {
-  const rotationIndexes = recurrence.kind === 'weekday' ? recurrence.rotationIndexes : null;
-  return rotationIndexes ?? Array.from({ length: countWeeks(schedule) }, (_, index) => index);
+  return getRotationWeeks(recurrence) ?? listIndexes(countWeeks(schedule));
 }
 
 /** Returns `session` in the weeks `weekIndexes`, which are distinct and not empty. */

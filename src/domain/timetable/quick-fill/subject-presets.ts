@@ -8,7 +8,7 @@ import {
   type SubjectDetails,
 } from '@/domain/timetable/subjects';
 
-/** What a tap writes into a cell. A subject that is taught in several rooms has one preset per room. */
+/** What a tap writes into a cell. A subject that is taught in several locations has one preset per location. */
 export type SubjectPreset = SubjectDetails;
 
 export function getPresetKey({ subject, location }: SubjectPreset): string {
@@ -29,22 +29,22 @@ export function listPresets(sessions: readonly SubjectDetails[]): SubjectPreset[
   return [...presetsByKey.values()];
 }
 
-/** A new `subject` gets the next colour. A known one keeps its details, and its room unless `location` is given. */
+/** A new `subject` gets the next colour. A known one keeps its details, and its location unless `location` is given. */
 export function createPreset(presets: readonly SubjectPreset[], subject: string, location: string): SubjectPreset {
   const existingPreset = presets.find((preset) => isSameSubject(preset.subject, subject));
   if (existingPreset) return { ...existingPreset, location: location.trim() || existingPreset.location };
   return { subject: subject.trim(), location: location.trim(), teacher: '', color: pickNextColor(presets) };
 }
 
-/** Returns the subject, followed by the room when `presets` has that subject in several rooms. */
+/** Returns the subject, followed by the location when `presets` has that subject in several locations. */
 export function getPresetLabel(preset: SubjectPreset, presets: readonly SubjectPreset[]): string {
-  const roomCount = presets.filter(({ subject }) => isSameSubject(subject, preset.subject)).length;
-  return roomCount > 1 ? joinText([preset.subject, preset.location]) : preset.subject;
+  const locationCount = presets.filter(({ subject }) => isSameSubject(subject, preset.subject)).length;
+  return locationCount > 1 ? joinText([preset.subject, preset.location]) : preset.subject;
 }
 
 export type PresetEdit = { original: SubjectPreset; edited: SubjectPreset };
 
-/** A changed name or colour applies to the whole subject, and a changed room or teacher only to the preset's room. */
+/** A changed name or colour applies to the whole subject, and a location or teacher only to the preset's location. */
 export function applyPresetEdit<Item extends SubjectDetails>(item: Item, { original, edited }: PresetEdit): Item {
   if (!isSameSubject(item.subject, original.subject)) return item;
   const editedItem = { ...item, ...getSubjectChanges(original, edited) };

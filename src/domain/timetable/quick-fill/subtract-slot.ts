@@ -1,19 +1,11 @@
 import { createId } from '@/domain/common/id';
 import { resolveDay } from '@/domain/schedule/resolve-day';
-import { listHeldPeriods } from '@/domain/schedule/session-time';
-import type { PeriodTimes, Schedule, SessionTime } from '@/domain/schedule/types';
+import { getWeekdayPeriods, listHeldPeriods } from '@/domain/schedule/session-time';
+import type { PeriodTimes, RepeatingSession, Schedule, SessionTime } from '@/domain/schedule/types';
 import { areRangesOverlapping, createTimeRange, getEndMin, type TimeRange } from '@/domain/time/minutes';
 import { MIN_DURATION_MIN } from '@/domain/timetable/limits';
 
-import {
-  countWeeks,
-  createRecurrence,
-  getDayPeriods,
-  listWeekIndexes,
-  type RepeatingSession,
-  setWeekIndexes,
-  type Slot,
-} from './slots';
+import { countWeeks, createRecurrence, listWeekIndexes, setWeekIndexes, type Slot } from './slots';
 
 /** Returns the parts of `range` before and after `period`, without the breaks that separate them from it. */
 function listClockRemainders(range: TimeRange, period: TimeRange, periods: PeriodTimes): TimeRange[] {
@@ -62,7 +54,7 @@ export function subtractSlot(schedule: Schedule, session: RepeatingSession, slot
   const otherWeekIndexes = weekIndexes.filter((index) => !slotWeekIndexes.includes(index));
   const sharedWeekIndexes = weekIndexes.filter((index) => slotWeekIndexes.includes(index));
   const sharedPart = restrictToWeeks(schedule, session, sharedWeekIndexes);
-  const parts = listRemainders(session.time, getDayPeriods(schedule, slot), slot.periodIndex).map(
+  const parts = listRemainders(session.time, getWeekdayPeriods(schedule, slot.weekday), slot.periodIndex).map(
     (time, index): RepeatingSession => ({
       ...sharedPart,
       time,

@@ -5,7 +5,7 @@ import { ExampleCell } from './ExampleCell';
 import { QuestionScreen } from './QuestionScreen';
 import type { StepProps } from './step-props';
 
-/** Asks what the parts of a cell are. Nothing is preselected, because a teacher taken for a room would be sent in links. */
+/** Asks what the parts of a cell are. Nothing is preselected: a teacher taken for a location would be sent in links. */
 export function PartStep({
   question: { examples },
   previousAnswer,

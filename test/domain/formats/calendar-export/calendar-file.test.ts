@@ -195,15 +195,17 @@ test('writes both parts of a double lesson whose periods are apart on one date',
 
 test('expands to exactly the occurrences of resolveDay', () => {
   const range = { ...SCHEDULE_RANGE, startDate: getLocalDate(NOW) };
-  const serialize = ({ date, startMin, durationMin, subject, location }) =>
+  const serializeOccurrence = ({ date, startMin, durationMin, subject, location }) =>
     [date, startMin, durationMin, subject, location].join();
 
   fc.assert(
     fc.property(scheduleArbitrary, (schedule) => {
       const expected = listDates(range).flatMap((date) =>
-        resolveDay(schedule, date).occurrences.map((occurrence) => serialize({ ...occurrence, date })),
+        resolveDay(schedule, date).occurrences.map((occurrence) => serializeOccurrence({ ...occurrence, date })),
       );
-      expect(listInstances(exportFile(schedule, range.endDate)).map(serialize).sort()).toEqual(expected.sort());
+      expect(listInstances(exportFile(schedule, range.endDate)).map(serializeOccurrence).sort()).toEqual(
+        expected.sort(),
+      );
     }),
     { seed: 1, numRuns: 40 },
   );

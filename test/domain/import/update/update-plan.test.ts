@@ -176,6 +176,21 @@ test('lists a removed class beside its replacement, and coming dates after the w
   ]);
 });
 
+test('describes a moved class at the bell times of its weekday', () => {
+  const lateStart = buildBellSchedule(['10:00-10:30', '10:40-11:10'], {
+    id: 'late',
+    name: 'Late start',
+    weekdays: [1],
+  });
+  const bellSchedules = [buildBellSchedule(['09:00-09:50', '10:00-10:50']), lateStart];
+  const baseline = buildSchedule({ bellSchedules, sessions: [buildSession({ periods: [0] })] });
+  const plan = planLinkUpdate(baseline, { ...baseline, sessions: [buildSession({ periods: [1] })] }, baseline);
+
+  expect(summarizeUpdate(plan, MONDAY, buildLocalizer()).changes).toMatchObject([
+    { previousText: '10:00–10:30', text: '10:40–11:10' },
+  ]);
+});
+
 test('lists what the receiver added', () => {
   const { additions } = summarizeUpdate(planLinkUpdate(WITH_ADDITIONS, WITH_NEW_ROOM), MONDAY, buildLocalizer());
 

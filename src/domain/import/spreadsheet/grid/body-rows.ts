@@ -14,7 +14,7 @@ import type { DayColumn } from './day-columns';
 import type { GridColumns } from './grid-columns';
 import { mergeVariants, type Variant } from './variant';
 
-export type DayCell = {
+type DayCell = {
   /** Empty where there is no class. */
   text: string;
   /** True when the cell has no text of its own, not even a mark for a free period. A merged cell may cover it. */

@@ -1,4 +1,5 @@
 import { groupByKey } from '@/domain/common/group-by-key';
+import { sortUniqueNumbers } from '@/domain/common/number-lists';
 import { type Entry, getEntryDayKey, type Slot, type TableContent } from '@/domain/import/spreadsheet/entry';
 import type { Answers, Resolution } from '@/domain/import/spreadsheet/questions';
 import { MINUTES_PER_DAY } from '@/domain/time/minutes';
@@ -6,7 +7,7 @@ import { MAX_DURATION_MIN, MIN_DURATION_MIN } from '@/domain/timetable/limits';
 import { DEFAULT_PERIOD_PATTERN, findMode } from '@/domain/timetable/periods/period-pattern';
 
 function listStarts(slots: readonly Slot[]): number[] {
-  return [...new Set(slots.flatMap(({ startMin }) => startMin ?? []))].sort((first, second) => first - second);
+  return sortUniqueNumbers(slots.flatMap(({ startMin }) => startMin ?? []));
 }
 
 /** Returns a function that finds the start of the next row or, on the day of `entry`, of the next class. */

@@ -46,7 +46,7 @@ const TERMS = {
   ],
 } as const;
 
-export type HeadingTerm = keyof typeof TERMS;
+type HeadingTerm = keyof typeof TERMS;
 
 const MAX_HEADING_LENGTH = 40;
 

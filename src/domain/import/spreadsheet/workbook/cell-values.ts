@@ -4,7 +4,7 @@ import { formatNumber, type NumberFormat } from './number-formats';
 import { walkXml } from './walk-xml';
 
 /** Both count from 0. */
-export type CellPosition = { row: number; column: number };
+type CellPosition = { row: number; column: number };
 export type TextCell = CellPosition & { text: string };
 export type MergedRange = { first: CellPosition; last: CellPosition };
 export type WorksheetCells = { cells: TextCell[]; mergedRanges: MergedRange[] };

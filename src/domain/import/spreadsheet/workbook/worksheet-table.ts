@@ -1,4 +1,5 @@
 import { groupByKey } from '@/domain/common/group-by-key';
+import { sortUniqueNumbers } from '@/domain/common/number-lists';
 import type { Result } from '@/domain/common/result';
 import { normalizeText } from '@/domain/import/import-text';
 import type { SpreadsheetError } from '@/domain/import/spreadsheet/spreadsheet-error';
@@ -45,7 +46,7 @@ export function convertWorksheet(sheet: WorksheetCells): Result<Table, Spreadshe
   const textCells = normalizeCells(sheet.cells);
   if (!textCells) return { ok: false, error: { code: 'tooMuchText' } };
   const cellsByRow = groupByKey(textCells, ({ row }) => row);
-  const columns = [...new Set(textCells.map(({ column }) => column))].sort((first, second) => first - second);
+  const columns = sortUniqueNumbers(textCells.map(({ column }) => column));
   if (cellsByRow.size > MAX_ROW_COUNT) return { ok: false, error: { code: 'tooManyRows' } };
   if (columns.length > MAX_COLUMN_COUNT) return { ok: false, error: { code: 'tooManyColumns' } };
 
