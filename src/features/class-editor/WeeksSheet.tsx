@@ -19,11 +19,13 @@ import { Chip } from '@/ui/Chip';
 import { ChipGroup } from '@/ui/ChipGroup';
 import { ListRow } from '@/ui/ListRow';
 import { DateSheet } from '@/ui/pickers/DateSheet';
+import { TermDateSheet } from '@/ui/pickers/TermDateSheet';
 import { Sheet, type SheetRef } from '@/ui/sheet/Sheet';
 import { Text } from '@/ui/Text';
 import { useLocalizer } from '@/ui/use-localizer';
 
 import { type PickerProps, useFormField, useFormState } from './form-store';
+import { useSaveTermBound } from './use-save-term-bound';
 import { WeekTile } from './WeekTile';
 
 export function WeeksSheet({ onClose }: PickerProps): ReactElement {
@@ -34,6 +36,9 @@ export function WeeksSheet({ onClose }: PickerProps): ReactElement {
   const term = useFormState((state) => state.target.schedule.term);
   const [dateRanges, setDateRanges] = useFormField('dateRanges');
   const [editedBound, setEditedBound] = useState<keyof DateRange | null>(null);
+  const [editedTermBound, setEditedTermBound] = useState<keyof DateRange | null>(null);
+  const saveTermBound = useSaveTermBound();
+  const missingTermBound = BOUNDS.find((bound) => term[bound] === null);
   const bounds = getCourseBounds(dateRanges, term);
   const weeks = listTermWeeks(term);
 
@@ -43,6 +48,11 @@ export function WeeksSheet({ onClose }: PickerProps): ReactElement {
     setDateRanges(
       bound === 'startDate' ? setCourseStart(dateRanges, date, term) : setCourseEnd(dateRanges, date, term, today),
     );
+  }
+
+  function applyTermBound(bound: keyof DateRange, date: IsoDate | null): void {
+    setEditedTermBound(null);
+    if (date !== null) saveTermBound(bound, date);
   }
 
   return (
@@ -56,16 +66,18 @@ export function WeeksSheet({ onClose }: PickerProps): ReactElement {
         <Text aria-live="polite" variant="label" color="textSecondary" style={styles.summary}>
           {describeCourseDates(dateRanges, term, today, localizer)}
         </Text>
-        <ChipGroup layout="scroll">
-          {listWeekPresets(term).map((preset) => (
-            <Chip
-              key={preset.name}
-              label={t(`classEditor.weeks.presets.${preset.name}`)}
-              isSelected={isEqual(preset.dateRanges, dateRanges)}
-              onPress={() => setDateRanges(preset.dateRanges)}
-            />
-          ))}
-        </ChipGroup>
+        {(weeks.length > 0 || dateRanges !== null) && (
+          <ChipGroup layout="scroll">
+            {listWeekPresets(term).map((preset) => (
+              <Chip
+                key={preset.name}
+                label={t(`classEditor.weeks.presets.${preset.name}`)}
+                isSelected={isEqual(preset.dateRanges, dateRanges)}
+                onPress={() => setDateRanges(preset.dateRanges)}
+              />
+            ))}
+          </ChipGroup>
+        )}
         <View>
           {TERM_BOUNDS.map((bound) => (
             <ListRow
@@ -77,12 +89,14 @@ export function WeeksSheet({ onClose }: PickerProps): ReactElement {
               onPress={() => setEditedBound(bound)}
             />
           ))}
+          {missingTermBound && (
+            <ListRow
+              title={t(`classEditor.weeks.setTerm.${missingTermBound}.title`)}
+              description={t(`classEditor.weeks.setTerm.${missingTermBound}.description`)}
+              onPress={() => setEditedTermBound(missingTermBound)}
+            />
+          )}
         </View>
-        {term.startDate === null && (
-          <Text variant="caption" color="textSecondary">
-            {t('classEditor.weeks.hint')}
-          </Text>
-        )}
         {weeks.length > 0 && (
           <ChipGroup>
             {weeks.map((week) => (
@@ -99,6 +113,14 @@ export function WeeksSheet({ onClose }: PickerProps): ReactElement {
           minDate={(editedBound === 'endDate' ? bounds.startDate : term.startDate) ?? undefined}
           maxDate={term.endDate ?? undefined}
           onClose={(date) => applyBound(editedBound, date)}
+        />
+      )}
+      {editedTermBound && (
+        <TermDateSheet
+          term={term}
+          bound={editedTermBound}
+          today={today}
+          onClose={(date) => applyTermBound(editedTermBound, date)}
         />
       )}
     </>

@@ -6,7 +6,7 @@ import type { IsoDate } from '@/domain/time/date';
 import { setTermBound, TERM_BOUNDS } from '@/domain/timetable/term-edits';
 import { useActiveSchedule, useToday } from '@/store/hooks';
 import { ListRow } from '@/ui/ListRow';
-import { DateSheet } from '@/ui/pickers/DateSheet';
+import { TermDateSheet } from '@/ui/pickers/TermDateSheet';
 import { useLocalizer } from '@/ui/use-localizer';
 
 import { Section } from './Section';
@@ -32,7 +32,6 @@ export function TermSection({ onEditBound }: { onEditBound: (bound: keyof Term) 
 }
 
 export function TermBoundSheet({ bound, onClose }: { bound: keyof Term; onClose: () => void }): ReactElement {
-  const { t } = useTranslation();
   const today = useToday();
   const { term } = useActiveSchedule();
   const editSchedule = useScheduleEdit();
@@ -42,15 +41,5 @@ export function TermBoundSheet({ bound, onClose }: { bound: keyof Term; onClose:
     onClose();
   }
 
-  return (
-    <DateSheet
-      title={t(`schoolYear.term.${bound}`)}
-      description={t(`schoolYear.term.hints.${bound}`)}
-      today={today}
-      value={term[bound]}
-      minDate={(bound === 'endDate' && term.startDate) || undefined}
-      clearLabel={t('schoolYear.term.clear')}
-      onClose={applyDate}
-    />
-  );
+  return <TermDateSheet term={term} bound={bound} today={today} onClose={applyDate} />;
 }

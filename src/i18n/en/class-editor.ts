@@ -33,7 +33,10 @@ export const classEditor = {
     presets: { all: 'All', odd: 'Odd', even: 'Even', firstHalf: '1st half', secondHalf: '2nd half' },
     startDate: 'First date',
     endDate: 'Last date',
-    hint: 'To choose weeks by number, set the first day of the term in School year.',
+    setTerm: {
+      startDate: { title: 'Choose weeks by number', description: "Set the term's first day" },
+      endDate: { title: 'Choose half of the term', description: "Set the term's last day" },
+    },
     allWeeks: 'All weeks',
     list: 'Weeks {{numbers}}',
     oddRange: 'Odd weeks {{first}}–{{last}}',

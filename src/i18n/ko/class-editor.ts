@@ -33,7 +33,10 @@ export const classEditor = {
     presets: { all: '전체', odd: '홀수 주', even: '짝수 주', firstHalf: '전반', secondHalf: '후반' },
     startDate: '시작일',
     endDate: '종료일',
-    hint: '학사 일정에서 학기 첫날을 정하면 주차로 고를 수 있어요.',
+    setTerm: {
+      startDate: { title: '주차로 고르기', description: '학기 첫날을 정해 주세요' },
+      endDate: { title: '전반·후반으로 고르기', description: '학기 마지막 날을 정해 주세요' },
+    },
     allWeeks: '전체 기간',
     list: '{{numbers}}주차',
     oddRange: '{{first}}–{{last}}주차 중 홀수 주',

@@ -50,6 +50,19 @@ test('a class can have a last date without a term', async () => {
   expect(getSessions()[0].recurrence.dateRanges).toEqual([{ startDate: '2027-03-08', endDate: '2027-03-22' }]);
 });
 
+test("weeks can be chosen by number after the term's first day is set in the editor", async () => {
+  const { getData } = await openEditor(/^Math, Monday/);
+  for (const name of [/^Weeks/, /^Choose weeks by number/]) await pressControl(name);
+
+  for (const name of ['Monday 1 March', /^Week 3,/]) await pressControl(name, 'checkbox');
+  for (const name of ['Done', 'Save']) await pressControl(name);
+
+  expect(getData().timetables[0].schedule).toMatchObject({
+    term: { startDate: '2027-03-01' },
+    sessions: [{ recurrence: { dateRanges: [{ startDate: '2027-03-15', endDate: '2027-03-21' }] } }, FRIDAY_MATH],
+  });
+});
+
 test('a class can be in two of four weeks', async () => {
   const { getSessions } = await openEditor('Free, Tuesday 11:00', { rotation: buildRotation({ length: 4 }) });
 
