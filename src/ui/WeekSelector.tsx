@@ -7,8 +7,8 @@ import { getRotationSymbol } from '@/domain/text/rotation-text';
 import { SegmentedControl } from './SegmentedControl';
 import { useLocalizer } from './use-localizer';
 
-/** More segments than this have space for only the letter of each week. */
-const MAX_FULL_LABEL_COUNT = 3;
+/** More weeks than this have space for only the letter of each week. */
+const MAX_FULL_LABEL_COUNT = 2;
 
 type WeekSelectorProps = {
   /** Must have a rotation by week. */
@@ -16,24 +16,15 @@ type WeekSelectorProps = {
   accessibleName: string;
   /** A rotation index, or null for every week. */
   value: number | null;
-  onChange: (rotationIndex: number) => void;
-  /** Adds a last segment for every week. */
-  onSelectEveryWeek?: () => void;
-  /** Shortens each week to its letter. */
-  isCompact?: boolean;
+  /** The label of the last segment, whose value is null. */
+  everyWeekLabel: string;
+  onChange: (rotationIndex: number | null) => void;
 };
 
-export function WeekSelector({
-  schedule,
-  onChange,
-  onSelectEveryWeek,
-  isCompact,
-  ...controlProps
-}: WeekSelectorProps): ReactElement {
+export function WeekSelector({ schedule, everyWeekLabel, ...controlProps }: WeekSelectorProps): ReactElement {
   const { translate } = useLocalizer();
   const weekIndexes = listRotationIndexes(schedule);
-  const everyWeekOptions = onSelectEveryWeek ? [{ value: null, label: translate('common.everyWeek') }] : [];
-  const showsLetters = isCompact || weekIndexes.length + everyWeekOptions.length > MAX_FULL_LABEL_COUNT;
+  const showsLetters = weekIndexes.length > MAX_FULL_LABEL_COUNT;
   const weekOptions = weekIndexes.map((index) => {
     const letter = getRotationSymbol(schedule, index);
     const accessibleName = translate('common.rotationWeek', { letter });
@@ -42,8 +33,7 @@ export function WeekSelector({
   return (
     <SegmentedControl<number | null>
       {...controlProps}
-      options={[...weekOptions, ...everyWeekOptions]}
-      onChange={(index) => (index === null ? onSelectEveryWeek?.() : onChange(index))}
+      options={[...weekOptions, { value: null, label: everyWeekLabel }]}
     />
   );
 }

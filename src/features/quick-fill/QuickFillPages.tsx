@@ -58,7 +58,7 @@ export function QuickFillPages({
             accessibleName={t('quickFill.weekSelector')}
             value={weekIndex}
             onChange={setWeekIndex}
-            onSelectEveryWeek={() => setWeekIndex(null)}
+            everyWeekLabel={t('common.everyWeek')}
           />
         </View>
       )}

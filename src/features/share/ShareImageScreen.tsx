@@ -65,7 +65,7 @@ export function ShareImageScreen(): ReactElement {
           accessibleName={t('shareImage.week')}
           value={rotationIndex}
           onChange={setRotationIndex}
-          onSelectEveryWeek={() => setRotationIndex(null)}
+          everyWeekLabel={t('shareImage.allWeeks')}
         />
       )}
       <SaveImageButton status={status} onPress={saveImage} />

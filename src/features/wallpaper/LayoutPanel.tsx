@@ -44,7 +44,7 @@ export function LayoutPanel({ editor: { config, commitChanges }, plan, onChooseW
           accessibleName={t('shareImage.week')}
           value={plan.rotationIndex}
           onChange={onChooseWeek}
-          onSelectEveryWeek={() => onChooseWeek(null)}
+          everyWeekLabel={t('shareImage.allWeeks')}
         />
       )}
       <View style={styles.switches}>

@@ -7,6 +7,7 @@ export const shareImage = {
     message: 'A picture shows your usual week. Classes on a single date appear on home and in the widgets.',
   },
   week: 'Week in the image',
+  allWeeks: 'All weeks',
   save: 'Save to Photos',
   saving: 'Saving…',
   stillWorking: 'One moment, your image is almost ready.',

@@ -7,6 +7,7 @@ export const shareImage = {
     message: '이미지에는 평소 시간표가 담겨요. 하루만 있는 수업은 홈 화면과 위젯에서 볼 수 있어요.',
   },
   week: '이미지에 담을 주',
+  allWeeks: '모든 주',
   save: '앨범에 저장',
   saving: '저장 중…',
   stillWorking: '이미지를 만들고 있어요. 잠시만 기다려 주세요.',

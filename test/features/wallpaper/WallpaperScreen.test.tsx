@@ -192,7 +192,7 @@ describe('offer on home', () => {
   }
 
   test('appears only after an edit to what the wallpaper shows', async () => {
-    const store = await saveAndReturnHome('Every week');
+    const store = await saveAndReturnHome('All weeks');
     expect(screen.queryByRole('button', { name: 'Update' })).toBeNull();
 
     await renameWeekBClass(store, 'Music');
@@ -201,7 +201,7 @@ describe('offer on home', () => {
   });
 
   test('returns with the next edit after a dismissal', async () => {
-    const store = await saveAndReturnHome('Every week');
+    const store = await saveAndReturnHome('All weeks');
     await renameWeekBClass(store, 'Music');
     await pressControl('Dismiss');
     expect(screen.queryByRole('button', { name: 'Update' })).toBeNull();
