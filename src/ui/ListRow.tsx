@@ -5,13 +5,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { PAGE_MARGIN } from './theme/tokens';
+import { type ColorToken, PAGE_MARGIN } from './theme/tokens';
 import { Touchable } from './Touchable';
 import { useIsLargeText } from './use-font-scale';
 
 export type ListRowProps = {
   title: string;
   description?: string;
+  descriptionColor?: ColorToken;
   icon?: LucideIcon;
   /** The current value, shown at the end of the row. */
   value?: string;
@@ -27,6 +28,7 @@ export type ListRowProps = {
 export function ListRow({
   title,
   description,
+  descriptionColor = 'textSecondary',
   icon,
   value,
   trailing,
@@ -53,7 +55,7 @@ export function ListRow({
         <Text variant={isEmphasized ? 'bodyBold' : 'body'}>{title}</Text>
         {isLargeText && valueText}
         {description !== undefined && (
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color={descriptionColor}>
             {description}
           </Text>
         )}

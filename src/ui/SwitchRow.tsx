@@ -6,6 +6,7 @@ import useLatestCallback from 'use-latest-callback';
 import { joinText } from '@/domain/text/join-text';
 
 import { ListRow, type ListRowProps } from './ListRow';
+import { useIsLargeText } from './use-font-scale';
 
 type SwitchRowProps = Pick<ListRowProps, 'title' | 'description' | 'icon'> & {
   isOn: boolean;
@@ -16,6 +17,8 @@ type SwitchRowProps = Pick<ListRowProps, 'title' | 'description' | 'icon'> & {
 export function SwitchRow({ title, description, icon, isOn, onChange }: SwitchRowProps): ReactElement {
   // `onChange` usually depends on a whole form, whose other fields should not render this row.
   const handleChange = useLatestCallback(onChange);
+  // Between an icon and the switch, large text would have one word on each line.
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.row}>
       <Pressable
@@ -24,7 +27,7 @@ export function SwitchRow({ title, description, icon, isOn, onChange }: SwitchRo
         onPress={() => handleChange(!isOn)}
         style={({ pressed }) => [styles.text, pressed && styles.pressed]}
       >
-        <ListRow title={title} description={description} icon={icon} />
+        <ListRow title={title} description={description} icon={isLargeText ? undefined : icon} />
       </Pressable>
       <View style={styles.control}>
         <Switch

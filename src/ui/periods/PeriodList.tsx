@@ -52,6 +52,7 @@ export function PeriodList({ form: { setup, setSetup, setOpenSheet } }: { form: 
           <ListRow
             title={t('common.period', { number: setup.firstNumber + index })}
             description={describePeriodOverlap(setup, index, localizer) ?? undefined}
+            descriptionColor="danger"
             value={period ? localizer.formatTimeRange(period) : t('periods.notHeld')}
             onPress={() => setOpenSheet({ kind: 'period', index })}
           />

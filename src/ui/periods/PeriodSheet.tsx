@@ -46,6 +46,7 @@ export function PeriodSheet({ setup, index, offersNotHeld, onChange, onClose }: 
   const extendedSetup = setup.isUsual ? insertPeriodBefore(setup, index) : null;
   // Decided once, because a change of the sheet's height would move the steppers from under the finger.
   const [offersInsertion] = useState(extendedSetup !== null);
+  const overlapText = describePeriodOverlap(setup, index, localizer);
   const lengthText = values.isHeld ? localizer.formatDuration(values.durationMin) : t('periods.notHeld');
 
   function submitSetup(changedSetup: PeriodSetup | null): void {
@@ -99,8 +100,8 @@ export function PeriodSheet({ setup, index, offersNotHeld, onChange, onClose }: 
             />
           ))}
         </View>
-        <Text variant="caption" color="textSecondary" align="right">
-          {joinText([describePeriodOverlap(setup, index, localizer), lengthText])}
+        <Text variant="caption" color={overlapText ? 'danger' : 'textSecondary'} align="right">
+          {joinText([overlapText, lengthText])}
         </Text>
         {hasLaterPeriods && (
           <SwitchRow
