@@ -38,7 +38,7 @@ export function WeeksSheet({ onClose }: PickerProps): ReactElement {
   const [editedBound, setEditedBound] = useState<keyof DateRange | null>(null);
   const [editedTermBound, setEditedTermBound] = useState<keyof DateRange | null>(null);
   const saveTermBound = useSaveTermBound();
-  const missingTermBound = BOUNDS.find((bound) => term[bound] === null);
+  const missingTermBound = TERM_BOUNDS.find((bound) => term[bound] === null);
   const bounds = getCourseBounds(dateRanges, term);
   const weeks = listTermWeeks(term);
 
