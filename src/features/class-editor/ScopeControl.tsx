@@ -16,11 +16,14 @@ export function ScopeControl(): ReactElement {
   const [scope, setScope] = useFormField('scope');
   const [weekdays] = useFormField('weekdays');
   const [rotationDays] = useFormField('rotationDays');
+  const [rotationWeeks] = useFormField('rotationWeeks');
   const [enteredDate] = useFormField('date');
   const [day, ...otherDays] = [
     ...weekdays.map((weekday) => localizer.formatWeekday(weekday, 'long')),
     ...rotationDays.map((index) => describeRotationDay(schedule, index, localizer)),
   ];
+  // A class of week A does not meet on every such weekday.
+  const canNameDay = otherDays.length === 0 && rotationWeeks === null;
   const date = localizer.formatDate(session ? targetDate : enteredDate, 'dayMonth', today);
 
   return (
@@ -29,8 +32,7 @@ export function ScopeControl(): ReactElement {
       options={[
         {
           value: 'usual',
-          label:
-            day && otherDays.length === 0 ? t('classEditor.scope.every', { day }) : t('classEditor.scope.repeating'),
+          label: day && canNameDay ? t('classEditor.scope.every', { day }) : t('classEditor.scope.repeating'),
         },
         { value: 'date', label: t('classEditor.scope.only', { date }) },
       ]}

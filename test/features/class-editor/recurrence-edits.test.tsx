@@ -63,6 +63,15 @@ test("weeks can be chosen by number after the term's first day is set in the edi
   });
 });
 
+test('a class of week A is not said to meet every Monday', async () => {
+  await openEditor(/^Math, Monday/, {
+    rotation: buildRotation(),
+    sessions: [buildSession({ rotationIndexes: [0] }), FRIDAY_MATH],
+  });
+
+  expect(screen.getByRole('radio', { name: 'Repeating' })).toBeChecked();
+});
+
 test('a class can be in two of four weeks', async () => {
   const { getSessions } = await openEditor('Free, Tuesday 11:00', { rotation: buildRotation({ length: 4 }) });
 
