@@ -1,3 +1,4 @@
+import { memoize } from '@/domain/common/memoize';
 import { addDays, type DateRange, getLatestDate, getWeekday, type IsoDate, type Weekday } from '@/domain/time/date';
 import { intersectDateRanges, mergeDateRanges } from '@/domain/time/date-ranges';
 import { areRangesOverlapping, type TimeRange } from '@/domain/time/minutes';
@@ -7,7 +8,15 @@ import { type DayType, isOnDayType, isRepeating } from './recurrence';
 import { resolveDay } from './resolve-day';
 import { getRotationIndex, listRotationIndexes } from './rotation';
 import { getWeekdayPeriods, resolveTime } from './session-time';
-import type { ClassSession, Occurrence, RepeatingRecurrence, Schedule, SessionDraft, SessionTime } from './types';
+import type {
+  ClassSession,
+  Occurrence,
+  PeriodTimes,
+  RepeatingRecurrence,
+  Schedule,
+  SessionDraft,
+  SessionTime,
+} from './types';
 
 /** `session` is in the way at `range`. `weekday` and `rotationIndex` are null when they do not narrow the dates. */
 export type Overlap = DayType & { session: ClassSession; range: TimeRange };
@@ -68,12 +77,18 @@ export function findOverlap(
 ): Overlap | null {
   const { recurrence, time } = candidate;
   if (recurrence.kind === 'singleDate') return null;
-  for (const session of sessions.filter(isRepeating)) {
+  // Only a rotation day meets sessions of several weekdays, whose bell times can differ.
+  const getPeriods = memoize((weekday: Weekday | null) => getWeekdayPeriods(schedule, weekday));
+  const listCandidateRanges = memoize((periods: PeriodTimes) => resolveTime(time, periods));
+  const canShareWeekday = ({ recurrence: other }: ClassSession): boolean =>
+    recurrence.kind !== 'weekday' || other.kind !== 'weekday' || other.weekday === recurrence.weekday;
+
+  for (const session of sessions.filter(canShareWeekday).filter(isRepeating)) {
     const recurrences = [recurrence, session.recurrence];
-    const weekday = findWeekday(recurrences);
-    if (session.recurrence.kind === 'weekday' && session.recurrence.weekday !== weekday) continue;
-    const periods = getWeekdayPeriods(schedule, weekday);
-    const range = resolveTime(session.time, periods).find((other) => isIntersecting(other, resolveTime(time, periods)));
+    const periods = getPeriods(findWeekday(recurrences));
+    const range = resolveTime(session.time, periods).find((other) =>
+      isIntersecting(other, listCandidateRanges(periods)),
+    );
     const dayType = range && findSharedDayType(schedule, recurrences);
     if (dayType) return { ...dayType, session, range };
   }
