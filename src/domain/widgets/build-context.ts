@@ -1,10 +1,16 @@
+import { memoize } from '@/domain/common/memoize';
 import type { Localizer } from '@/domain/text/localizer';
 import { addDays, type IsoDate } from '@/domain/time/date';
 
 import { COUNT_PLACEHOLDER, type WidgetLabels } from './snapshot-format';
 
 /** What all timetables of one snapshot share. */
-export type BuildContext = { dates: IsoDate[]; dateTexts: string[]; labels: WidgetLabels; localizer: Localizer };
+export type BuildContext = {
+  dates: IsoDate[];
+  getDateText: (date: IsoDate) => string;
+  labels: WidgetLabels;
+  localizer: Localizer;
+};
 
 function buildLabels({ translate }: Localizer): WidgetLabels {
   return {
@@ -26,6 +32,7 @@ function buildLabels({ translate }: Localizer): WidgetLabels {
 
 export function createBuildContext(firstDate: IsoDate, dayCount: number, localizer: Localizer): BuildContext {
   const dates = Array.from({ length: dayCount }, (_, dayIndex) => addDays(firstDate, dayIndex));
-  const dateTexts = dates.map((date) => localizer.formatDate(date, 'full'));
-  return { dates, dateTexts, labels: buildLabels(localizer), localizer };
+  // Formatting every date here would block the thread at launch for longer than any step of the build.
+  const getDateText = memoize((date: IsoDate) => localizer.formatDate(date, 'full'));
+  return { dates, getDateText, labels: buildLabels(localizer), localizer };
 }

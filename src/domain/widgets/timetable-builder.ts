@@ -35,6 +35,7 @@ export function createTimetableBuilder(source: TimetableSource, context: BuildCo
   // `resolveDay` caches for as long as its schedule is reachable, so a copy releases the year of days after the build.
   const schedule = { ...source.schedule };
   const days: WidgetDay[] = [];
+  const dateTexts: string[] = [];
   const tables: { [Name in keyof WidgetTables]: InternTable<WidgetTables[Name][number]> } = {
     templates: createInternTable(),
     rows: createInternTable(),
@@ -72,6 +73,7 @@ export function createTimetableBuilder(source: TimetableSource, context: BuildCo
         const byteCount = countBytes();
         if (byteCount > MAX_TABLE_BYTE_COUNT) return false;
         days.push(day);
+        dateTexts.push(context.getDateText(date));
         for (const table of Object.values(tables)) table.commitValues();
         if (byteCount > maxStepByteCount) break;
       }
@@ -83,7 +85,7 @@ export function createTimetableBuilder(source: TimetableSource, context: BuildCo
       label: source.label,
       url: `weekglass://timetable/${encodeURIComponent(source.id)}`,
       firstEpochDay: convertDateToDay(dates[0]!),
-      dateTexts: context.dateTexts.slice(0, days.length),
+      dateTexts,
       labels: context.labels,
       days,
       templates: tables.templates.listCommittedValues(),
