@@ -1,5 +1,5 @@
 import { buildBellSchedule } from '@test/support/builders';
-import { advanceTime, enterText, pressControl, renderApp } from '@test/support/render-app';
+import { advanceTime, enterText, pressControl } from '@test/support/render-app';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { FRIDAY_MATH, MATH, openEditor } from './open-editor';
