@@ -22,7 +22,11 @@ const WALLPAPERS = [
   name: `wallpaper-${name}`,
   sample,
   controlNames: ['Make lock screen', ...controlNames],
-  getSubject: (page) => page.getByRole('img', { name: /preview/i }).locator('svg').first(),
+  getSubject: (page) =>
+    page
+      .getByRole('img', { name: /preview/i })
+      .locator('svg')
+      .first(),
 }));
 
 await runWithPreview(async ({ openSample }) => {

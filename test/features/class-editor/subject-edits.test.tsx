@@ -89,7 +89,11 @@ test('another known subject brings its room, teacher and colour', async () => {
   enterText('Subject', 'Art');
   await pressControl('Save');
 
-  expect(getSessions()).toMatchObject([{ location: 'Studio', teacher: 'Head of art', color: ART.color }, FRIDAY_MATH, ART]);
+  expect(getSessions()).toMatchObject([
+    { location: 'Studio', teacher: 'Head of art', color: ART.color },
+    FRIDAY_MATH,
+    ART,
+  ]);
 });
 
 test('a class that leaves its subject does not recolour it', async () => {
