@@ -1,3 +1,4 @@
+import { compareStrings } from '@/domain/common/compare-strings';
 import type { IsoDate } from '@/domain/time/date';
 
 import { type ResolvedTime, resolveTime } from './session-time';
@@ -68,6 +69,6 @@ export function compareOccurrences(first: Occurrence, second: Occurrence): numbe
   return (
     first.startMin - second.startMin ||
     first.durationMin - second.durationMin ||
-    Number(first.subject > second.subject) - Number(first.subject < second.subject)
+    compareStrings(first.subject, second.subject)
   );
 }

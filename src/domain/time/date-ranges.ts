@@ -1,7 +1,9 @@
+import { compareStrings } from '@/domain/common/compare-strings';
+
 import { addDays, areDateRangesOverlapping, clampDate, type DateRange } from './date';
 
 export function compareStartDates(first: DateRange, second: DateRange): number {
-  return Number(first.startDate > second.startDate) - Number(first.startDate < second.startDate);
+  return compareStrings(first.startDate, second.startDate);
 }
 
 /** Returns the dates of `ranges` as ascending ranges that neither overlap nor touch. */

@@ -1,3 +1,4 @@
+import { compareStrings } from '@/domain/common/compare-strings';
 import { memoize } from '@/domain/common/memoize';
 
 import { MILLISECONDS_PER_MINUTE, MINUTES_PER_DAY } from './minutes';
@@ -95,5 +96,5 @@ export function listDates(range: DateRange): IsoDate[] {
 }
 
 export function compareDates(first: { date: IsoDate }, second: { date: IsoDate }): number {
-  return Number(first.date > second.date) - Number(first.date < second.date);
+  return compareStrings(first.date, second.date);
 }
