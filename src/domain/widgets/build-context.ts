@@ -1,6 +1,6 @@
 import { memoize } from '@/domain/common/memoize';
 import type { Localizer } from '@/domain/text/localizer';
-import { addDays, type IsoDate } from '@/domain/time/date';
+import { addDays, type IsoDate, listDates } from '@/domain/time/date';
 
 import { COUNT_PLACEHOLDER, type WidgetLabels } from './snapshot-format';
 
@@ -31,7 +31,7 @@ function buildLabels({ translate }: Localizer): WidgetLabels {
 }
 
 export function createBuildContext(firstDate: IsoDate, dayCount: number, localizer: Localizer): BuildContext {
-  const dates = Array.from({ length: dayCount }, (_, dayIndex) => addDays(firstDate, dayIndex));
+  const dates = listDates({ startDate: firstDate, endDate: addDays(firstDate, dayCount - 1) });
   // Formatting every date here would block the thread at launch for longer than any step of the build.
   const getDateText = memoize((date: IsoDate) => localizer.formatDate(date, 'full'));
   return { dates, getDateText, labels: buildLabels(localizer), localizer };
